@@ -1,0 +1,11 @@
+declare module "*.css";
+
+/** The engine's bundler turns these into an address that `fetch` can read, on both platforms. */
+declare module "*.wasm" {
+  const url: string;
+  export default url;
+}
+declare module "*.woff2" {
+  const url: string;
+  export default url;
+}

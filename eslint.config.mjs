@@ -1,0 +1,65 @@
+import expoConfig from "eslint-config-expo/flat.js";
+import { defineConfig, globalIgnores } from "eslint/config";
+
+/** What each folder may import besides itself. See docs/architecture.md. */
+const mayImport = {
+  "packages/timeline": [],
+  "packages/tools": ["packages/timeline"],
+  "packages/engine": ["packages/timeline", "packages/tools"],
+  "packages/platform": ["packages/timeline", "packages/engine"],
+  "packages/api": ["packages/timeline"],
+  "packages/i18n": ["packages/timeline", "packages/platform"],
+  "packages/store": ["packages/timeline", "packages/tools", "packages/platform", "packages/api"],
+  "packages/components": ["packages"],
+  app: ["packages"],
+  "apps/server": ["packages/timeline", "packages/tools", "packages/api"],
+};
+
+const zones = Object.entries(mayImport).map(([folder, allowed]) => ({
+  target: `./${folder}`,
+  from: ["app", "apps/cli", ...Object.keys(mayImport)]
+    .filter((other) => other !== folder && !allowed.some((prefix) => other.startsWith(prefix)))
+    .map((other) => `./${other}`),
+  message: `${folder} may import only: ${allowed.join(", ") || "itself"}.`,
+}));
+
+export default defineConfig([
+  globalIgnores([
+    "dist",
+    "build",
+    "public/engine",
+    ".expo",
+    ".cache",
+    "data",
+    "android",
+    "ios",
+    "test-results",
+  ]),
+  expoConfig,
+  {
+    settings: { "import/resolver": { typescript: true } },
+    rules: {
+      "import/no-restricted-paths": ["error", { zones }],
+      // TypeScript checks these, and far faster.
+      "import/namespace": "off",
+      "import/no-unresolved": "off",
+      "import/no-named-as-default": "off",
+      "import/no-named-as-default-member": "off",
+      "no-console": ["error", { allow: ["warn", "error"] }],
+    },
+  },
+  {
+    files: ["**/*.ts", "**/*.tsx"],
+    rules: { "@typescript-eslint/no-explicit-any": "error" },
+  },
+  {
+    files: ["**/*.ts", "**/*.tsx"],
+    ignores: ["**/*.test.*", "tests/**"],
+    rules: { "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }] },
+  },
+  {
+    files: ["packages/timeline/**", "packages/tools/**", "packages/engine/**"],
+    rules: { "no-restricted-imports": ["error", { patterns: ["react", "react-*", "expo*", "@reduxjs/*"] }] },
+  },
+  { files: ["apps/cli/**", "bench/**", "scripts/**"], rules: { "no-console": "off" } },
+]);

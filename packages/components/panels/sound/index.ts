@@ -1,0 +1,3 @@
+import type { CustomPanels } from "../panel";
+
+export const soundPanels: CustomPanels = {};

@@ -1,0 +1,3 @@
+import type { Analyser } from "./analyser";
+
+export const footageAnalysers: Analyser[] = [];

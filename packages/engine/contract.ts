@@ -1,0 +1,24 @@
+import type { AnalysisTasks } from "./analysis/tasks";
+import type { ExportTasks } from "./export/contract";
+import type { ImportTasks } from "./import/contract";
+import type { Caller } from "./peer";
+import type { PreviewEvents, PreviewTasks } from "./preview/contract";
+
+export type EngineTasks = ImportTasks & ExportTasks & AnalysisTasks & PreviewTasks;
+
+export interface EngineEvents extends PreviewEvents {
+  /** The engine was stopped or died. The next call starts a new one, in which no preview is open. */
+  stopped: null;
+}
+
+/** The engine as the app sees it, the same on both platforms. */
+export interface EngineClient {
+  call: Caller<EngineTasks>;
+  /** Returns the function that stops listening. */
+  on<Name extends keyof EngineEvents>(
+    name: Name,
+    listener: (payload: EngineEvents[Name]) => void,
+  ): () => void;
+  /** Ends all running work, which fails as `cancelled`. Once it settles, nothing more is written. */
+  stop(): Promise<void>;
+}

@@ -1,0 +1,31 @@
+import type { FrameRate, ProjectDocument } from "@/packages/timeline/schema";
+import type { StoredFile } from "../files";
+import type { CompositorChoice } from "../picture/compositor";
+
+export const RESOLUTIONS = ["720p", "1080p", "4k"] as const;
+export const QUALITIES = ["small", "standard", "high", "source"] as const;
+export type Resolution = (typeof RESOLUTIONS)[number];
+export type Quality = (typeof QUALITIES)[number];
+
+export interface ExportSettings {
+  resolution: Resolution;
+  fps: FrameRate;
+  quality: Quality;
+  compositor: CompositorChoice;
+}
+
+export interface ExportedFile {
+  file: StoredFile;
+  sizeBytes: number;
+  durationMs: number;
+}
+
+export interface ExportTasks {
+  /** Those that this device can encode for the project's shape. */
+  supportedResolutions(input: { document: ProjectDocument; fps: FrameRate }): Resolution[];
+  /** Bitrate times duration over 8. */
+  estimateExport(input: { document: ProjectDocument; settings: ExportSettings }): { sizeBytes: number };
+  exportVideo(input: { document: ProjectDocument; settings: ExportSettings }): ExportedFile;
+  /** JPEG data URLs of one timeline frame of each document: covers, and the live thumbnails of presets. */
+  snapshots(input: { documents: ProjectDocument[]; timelineMs: number; shortSidePx: number }): string[];
+}

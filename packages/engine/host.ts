@@ -1,0 +1,55 @@
+import type { MediaSource, StoredFile } from "./files";
+import type { Task } from "./task";
+
+export interface ByteReader {
+  sizeBytes: number;
+  /** `endByte` is exclusive. */
+  read(startByte: number, endByte: number): Promise<Uint8Array>;
+}
+
+/** The file appears, whole, on `commit`. Until then, and after a crash, there is none. */
+export interface ByteWriter {
+  write(bytes: Uint8Array, positionByte: number): Promise<void>;
+  commit(): Promise<void>;
+  discard(): Promise<void>;
+}
+
+export interface FfmpegJob {
+  /** `{name}` in an argument stands for the path of the input or output of that name. */
+  args: string[];
+  inputs: Record<string, MediaSource>;
+  /** They appear only if FFmpeg succeeds. */
+  outputs: Record<string, StoredFile>;
+  /** The output's length, for progress. */
+  durationMs?: number;
+}
+
+export interface FfmpegResult {
+  succeeded: boolean;
+  log: string;
+}
+
+/** All that the engine needs from a device. A file that is gone throws `mediaMissing`; no room, `diskFull`. */
+export interface EngineHost {
+  /**
+   * `native`: a phone, where FFmpeg is fast, has only LGPL parts, and does all sound decoding, AAC and muxing.
+   * `wasm`: a browser, where it is slow and does only what WebCodecs cannot.
+   */
+  ffmpegBuild: "native" | "wasm";
+  /** FFmpeg's H.264 encoders here, best first. */
+  ffmpegH264Encoders: readonly string[];
+  open(source: MediaSource): Promise<ByteReader>;
+  create(file: StoredFile): Promise<ByteWriter>;
+  copy(source: MediaSource, file: StoredFile, task: Task): Promise<void>;
+  exists(file: StoredFile): Promise<boolean>;
+  /** A file that is not there is no error. */
+  remove(file: StoredFile): Promise<void>;
+  ffmpeg(job: FfmpegJob, task: Task): Promise<FfmpegResult>;
+}
+
+/** Replaces each `{name}` in a job's arguments with the path that the host gave that file. */
+export function ffmpegArguments({ args }: FfmpegJob, paths: Record<string, string>): string[] {
+  return args.map((argument) =>
+    argument.replace(/\{(\w+)\}/g, (token, name: string) => paths[name] ?? token),
+  );
+}

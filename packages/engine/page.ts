@@ -1,0 +1,56 @@
+import { EditorError } from "@/packages/timeline/errors";
+import type { EngineClient } from "./contract";
+import { createPeer, dispatch, type CallOptions, type Message, type Peer, type PeerSetup } from "./peer";
+import { createPreviewPage, type PreviewPage } from "./preview/page";
+import type { PlayerTasks } from "./preview/tasks";
+
+export interface EnginePageSetup {
+  stage: HTMLElement;
+  createWorker(): Worker;
+  emit(name: string, payload: unknown): void;
+  /** Answers the calls of the worker's host. */
+  onHostCall?: PeerSetup["onCall"];
+}
+
+interface RunningEngine {
+  worker: Worker;
+  peer: Peer<PlayerTasks>;
+  preview: PreviewPage;
+}
+
+/** Runs the engine from a page, be it the web app or the phone's web view. The worker starts on first use. */
+export function createEnginePage(setup: EnginePageSetup): Pick<EngineClient, "call" | "stop"> {
+  let running: RunningEngine | undefined;
+
+  function end(error: EditorError): void {
+    if (!running) return;
+    const { worker, peer, preview } = running;
+    running = undefined;
+    worker.terminate();
+    peer.abandon(error);
+    preview.dispose();
+    setup.emit("stopped", null);
+  }
+
+  function start(): RunningEngine {
+    const worker = setup.createWorker();
+    const peer = createPeer<PlayerTasks>({
+      post: (message, transfer) => worker.postMessage(message, { transfer }),
+      onCall: (name, input, task) => setup.onHostCall?.(name, input, task),
+      onEvent: (name, payload) => preview.onWorkerEvent(name, payload),
+    });
+    const preview = createPreviewPage({ stage: setup.stage, callWorker: peer.call, emit: setup.emit });
+    worker.onmessage = (event: MessageEvent<Message>) => peer.receive(event.data);
+    worker.onerror = (event) => end(new EditorError("engineStopped", { cause: event.message ?? "" }));
+    return { worker, peer, preview };
+  }
+
+  async function call(name: string, input: unknown, options: CallOptions = {}): Promise<unknown> {
+    const { peer, preview } = (running ??= start());
+    if (!(name in preview.tasks)) return peer.call(name as never, input as never, options);
+    const { signal = new AbortController().signal, report = () => {} } = options;
+    return dispatch(preview.tasks, name, input, { signal, report });
+  }
+
+  return { call: call as EngineClient["call"], stop: async () => end(new EditorError("cancelled")) };
+}

@@ -1,0 +1,3 @@
+import type { Analyser } from "../analysis/analyser";
+
+export const pictureAnalysers: Analyser[] = [];

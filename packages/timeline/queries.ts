@@ -1,0 +1,48 @@
+import type { Aspect, Clip, MediaAsset, ProjectDocument, Slot, Track } from "./schema";
+import { timeMapOf } from "./time-map";
+
+export interface Size {
+  widthPx: number;
+  heightPx: number;
+}
+
+export function clipEndMs(clip: Clip): number {
+  return clip.startMs + timeMapOf(clip).durationMs;
+}
+
+export function projectDurationMs({ clips, graphics }: ProjectDocument): number {
+  const clipsEndMs = clips.reduce((endMs, clip) => Math.max(endMs, clipEndMs(clip)), 0);
+  return graphics.reduce(
+    (endMs, { startMs, durationMs }) => Math.max(endMs, startMs + durationMs),
+    clipsEndMs,
+  );
+}
+
+export function trackInSlot(document: ProjectDocument, slot: Slot): Track | undefined {
+  return document.tracks.find((track) => track.slot === slot);
+}
+
+/** In timeline order. */
+export function clipsOnTrack(document: ProjectDocument, trackId: string): Clip[] {
+  return document.clips.filter((clip) => clip.trackId === trackId).sort((a, b) => a.startMs - b.startMs);
+}
+
+export function assetOf(document: ProjectDocument, clip: Clip): MediaAsset | undefined {
+  return document.assets.find((asset) => asset.id === clip.assetId);
+}
+
+/** Width over height. */
+export function aspectRatio(aspect: Aspect): number {
+  const [width, height] = aspect.split(":").map(Number);
+  return width / height;
+}
+
+/** Both sides are even, as 4:2:0 video needs. */
+export function frameSize(aspect: Aspect, shortSidePx: number): Size {
+  const ratio = aspectRatio(aspect);
+  const even = (lengthPx: number): number => 2 * Math.round(lengthPx / 2);
+  return {
+    widthPx: even(shortSidePx * Math.max(ratio, 1)),
+    heightPx: even(shortSidePx / Math.min(ratio, 1)),
+  };
+}

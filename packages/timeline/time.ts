@@ -1,0 +1,43 @@
+/** Milliseconds in a document are rounded frame times, so an edge this near a frame is on it. */
+export const EDGE_TOLERANCE_MS = 1;
+
+export interface TimeRange {
+  startMs: number;
+  /** Exclusive. */
+  endMs: number;
+}
+
+export function frameToMs(frame: number, fps: number): number {
+  return (frame * 1000) / fps;
+}
+
+/** The first frame on or after an edge: a range covers frames `frameAtEdge(start)` up to `frameAtEdge(end)`. */
+export function frameAtEdge(edgeMs: number, fps: number): number {
+  return Math.max(0, Math.ceil(((edgeMs - EDGE_TOLERANCE_MS) * fps) / 1000 - 1e-9));
+}
+
+/** The frame that is on screen at a time. */
+export function frameOnScreen(timeMs: number, fps: number): number {
+  return Math.floor(((timeMs + EDGE_TOLERANCE_MS) * fps) / 1000);
+}
+
+/** The nearest frame time, in the whole milliseconds that a document stores. */
+export function snapToFrame(timeMs: number, fps: number): number {
+  return Math.round(frameToMs(Math.round((timeMs * fps) / 1000), fps));
+}
+
+export function clamp(value: number, min: number, max: number): number {
+  return Math.min(max, Math.max(min, value));
+}
+
+/** How many leading items of a sorted list pass `isBefore`. */
+export function countLeading<Item>(items: ArrayLike<Item>, isBefore: (item: Item) => boolean): number {
+  let low = 0;
+  let high = items.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (isBefore(items[middle])) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}

@@ -1,0 +1,85 @@
+import type { Edit, Tier } from "@/packages/timeline/edits/edit";
+import type { Size } from "@/packages/timeline/queries";
+import type { Clip, MediaAsset, ProjectDocument } from "@/packages/timeline/schema";
+import type { AnalysisLookup, AnalysisRequest } from "./analysis";
+import type { Params, Values } from "./params";
+import type { Layer, LayerSource } from "./plan/layer";
+import type { SoundContext, SoundStep } from "./plan/sound-step";
+
+export const TOOL_GROUPS = [
+  "editing",
+  "sound",
+  "colour",
+  "looks",
+  "compositing",
+  "graphics",
+  "smart",
+  "tracks",
+  "delivery",
+] as const;
+export type ToolGroup = (typeof TOOL_GROUPS)[number];
+
+/** What must be selected: `sound` is any clip that has sound, and `project` needs no selection. */
+export type Subject = "video" | "image" | "sound" | "graphic" | "project";
+
+export interface PictureContext {
+  document: ProjectDocument;
+  /** The picture being rendered. Tools work in fractions of it, so they look the same at every size. */
+  output: Size;
+  timelineMs: number;
+  /** From the clip's or graphic's start; outside 0 to `durationMs` during a transition. */
+  localMs: number;
+  durationMs: number;
+  /** For a graphic, the same as `localMs`. */
+  sourceMs: number;
+  /** Absent for a graphic. */
+  clip?: Clip;
+  asset?: MediaAsset;
+  analysis: AnalysisLookup;
+}
+
+/** What a one-off tool works on. */
+export interface ActionContext {
+  document: ProjectDocument;
+  selectedIds: readonly string[];
+  playheadMs: number;
+  /** Runs in the engine, with progress and cancel shown to the user. */
+  analyse<Result>(request: AnalysisRequest<unknown, Result>): Promise<Result>;
+}
+
+/**
+ * One row of the catalogue. The drawer, locks, panel, validation and reference page all come from it.
+ * Its words are the messages `tools.<key>.name`, `.about`, `.params.<name>`, `.params.<name>.<option>` and
+ * `.presets.<name>`.
+ */
+export interface Tool<Specs extends Params = Params> {
+  /** Also the `type` of its effects or graphics. */
+  key: string;
+  tier: Tier;
+  group: ToolGroup;
+  /** A Material icon. */
+  icon: string;
+  appliesTo: readonly Subject[];
+  /**
+   * `effect`: stored on the selected clip or graphic. `graphic`: adds an entry to the graphics lane.
+   * `action`: makes one edit. `panel`: its own panel does the work.
+   */
+  use: "effect" | "graphic" | "action" | "panel";
+  params: Specs;
+  presets?: Record<string, Partial<Values<Specs>>>;
+  /** Plain timeline handling, such as `transform`: free, and not a row of the catalogue. */
+  uncatalogued?: boolean;
+  /** The cause, where values that are each in range do not fit together. */
+  refuse?(values: Values<Specs>): string | undefined;
+  needs?(values: Values<Specs>, clip: Clip, asset: MediaAsset): AnalysisRequest[];
+  /** Adds its primitives to the layer, once per frame. */
+  picture?(layer: Layer, values: Values<Specs>, context: PictureContext): void;
+  sound?(values: Values<Specs>, context: SoundContext): SoundStep[];
+  /** The picture of a graphic, which `picture` and the graphic's effects then place. */
+  graphic?(values: Values<Specs>, context: PictureContext): LayerSource;
+  action?(values: Values<Specs>, context: ActionContext): Edit | Promise<Edit>;
+}
+
+export function defineTool<Specs extends Params>(tool: Tool<Specs>): Tool<Specs> {
+  return tool;
+}
