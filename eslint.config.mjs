@@ -17,7 +17,7 @@ const mayImport = {
 
 const zones = Object.entries(mayImport).map(([folder, allowed]) => ({
   target: `./${folder}`,
-  from: ["app", "apps/cli", ...Object.keys(mayImport)]
+  from: ["apps/cli", ...Object.keys(mayImport)]
     .filter((other) => other !== folder && !allowed.some((prefix) => other.startsWith(prefix)))
     .map((other) => `./${other}`),
   message: `${folder} may import only: ${allowed.join(", ") || "itself"}.`,
