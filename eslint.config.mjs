@@ -59,7 +59,7 @@ export default defineConfig([
   },
   {
     files: ["packages/timeline/**", "packages/tools/**", "packages/engine/**"],
-    rules: { "no-restricted-imports": ["error", { patterns: ["react", "react-*", "expo*", "@reduxjs/*"] }] },
+    rules: { "no-restricted-imports": ["error", { patterns: ["react", "react-*", "expo", "expo-*", "@reduxjs/*"] }] },
   },
   { files: ["apps/cli/**", "bench/**", "scripts/**"], rules: { "no-console": "off" } },
 ]);
