@@ -1,0 +1,61 @@
+import type { Size } from "@/packages/timeline/queries";
+import { cornersOf, inverse, nearlyEqual, sideLengths } from "./affine";
+import { chain, type FramePlan, type Layer, type Matte, type MediaSource } from "./layer";
+import { placementOf } from "./placement";
+
+export type MediaLayer = Layer & { source: MediaSource };
+
+const SMALLEST_SIDE_PX = 0.05;
+const ROUNDING = 1e-6;
+
+/** Whether the layer's picture reaches every corner of the frame. */
+export function fillsFrame(layer: Layer, frame: Size): boolean {
+  const placement = placementOf(layer, frame);
+  return cornersOf(chain(placement.frame, inverse(placement.outline)))
+    .flat()
+    .every((share) => share >= -ROUNDING && share <= 1 + ROUNDING);
+}
+
+function hidesAllBelow(layer: Layer, frame: Size): boolean {
+  const { source, opacity, blend, key, mattes, takeover } = layer;
+  const solid = source.kind === "solid" || (source.kind === "media" && source.asset.kind === "video");
+  const whole = opacity >= 1 && blend === "normal" && !key && mattes.length === 0 && !takeover;
+  return solid && whole && fillsFrame(layer, frame);
+}
+
+/** Whether the layer's own picture can be seen at all. */
+export function isDrawn(layer: Layer, frame: Size): boolean {
+  return layer.opacity > 0 && Math.min(...sideLengths(placementOf(layer, frame).outline)) > SMALLEST_SIDE_PX;
+}
+
+/** The layers from the highest one that hides all below it. */
+export function visibleLayers(plan: FramePlan): Layer[] {
+  const { layers } = plan;
+  let lowest = layers.length - 1;
+  while (lowest > 0 && (layers[lowest + 1]?.takeover || !hidesAllBelow(layers[lowest], plan))) lowest--;
+  return layers.slice(lowest);
+}
+
+export function mattesOf({ mattes, passes, takeover }: Layer): Matte[] {
+  return [...mattes, ...[...passes, takeover].flatMap((step) => step?.within ?? [])];
+}
+
+/** The layers that the compositor needs a decoded picture of: those that show, and their mask videos. */
+export function layersToDecode(plan: FramePlan): MediaLayer[] {
+  const masksOf = (layer: Layer): Layer[] =>
+    mattesOf(layer).flatMap((matte) => (matte.kind === "media" ? [matte.mask] : []));
+  const layers = visibleLayers(plan).flatMap((layer) => [layer, ...masksOf(layer)]);
+  return [...new Set(layers)].filter((layer): layer is MediaLayer => layer.source.kind === "media");
+}
+
+/** The one video layer that is the whole frame, just as it was shot, if the plan is no more than that. */
+export function untouchedLayer(plan: FramePlan): MediaLayer | undefined {
+  const [layer, ...above] = visibleLayers(plan);
+  if (layer?.source.kind !== "media" || above.some((other) => other.takeover || isDrawn(other, plan)))
+    return undefined;
+  const plain =
+    layer.colour.length + layer.passes.length === 0 && !layer.source.blendFrames && !layer.showMatte;
+  const placement = placementOf(layer, plan);
+  const inPlace = nearlyEqual(placement.source, placement.frame, 0.01);
+  return plain && inPlace && hidesAllBelow(layer, plan) ? (layer as MediaLayer) : undefined;
+}
