@@ -1,0 +1,4 @@
+import { serveEngine } from "@/packages/engine/serve";
+import { createBrowserHost } from "./host";
+
+serveEngine(createBrowserHost);
