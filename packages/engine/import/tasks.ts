@@ -15,7 +15,9 @@ export const importTasks: Partial<Handlers<ImportTasks, TaskContext>> = {
       const asset = assetSchema.parse({ id: assetId, localUri, name: file.name });
       await host.copy(file, localUri, context);
       if (isStill) {
-        const { width, height } = await createImageBitmap(new Blob([(await readWhole(host, file)) as BlobPart]));
+        const { width, height } = await createImageBitmap(
+          new Blob([(await readWhole(host, file)) as BlobPart]),
+        );
         return { ...asset, kind: "image", width, height };
       }
       const video = await input.getPrimaryVideoTrack();

@@ -24,7 +24,9 @@ function blockReader(blob: Blob): StreamOperations["read"] {
     const startByte = positionByte - (positionByte % READ_BLOCK_BYTES);
     const block =
       blocks.get(startByte) ??
-      new Int8Array(new FileReaderSync().readAsArrayBuffer(blob.slice(startByte, startByte + READ_BLOCK_BYTES)));
+      new Int8Array(
+        new FileReaderSync().readAsArrayBuffer(blob.slice(startByte, startByte + READ_BLOCK_BYTES)),
+      );
     blocks.delete(startByte);
     blocks.set(startByte, block);
     if (blocks.size > READ_BLOCKS_KEPT) blocks.delete(blocks.keys().next().value!);

@@ -65,7 +65,9 @@ export async function createFile(file: StoredFile): Promise<ByteWriter> {
   const draft = newFile("scratch", "part");
   await claim(draft);
   const [scratch, draftName] = await locate(draft).catch(rethrow);
-  const handle = (await scratch.getFileHandle(draftName, { create: true }).catch(rethrow)) as WorkerFileHandle;
+  const handle = (await scratch
+    .getFileHandle(draftName, { create: true })
+    .catch(rethrow)) as WorkerFileHandle;
   const access = await handle.createSyncAccessHandle();
 
   async function write(bytes: Uint8Array, positionByte: number): Promise<void> {
