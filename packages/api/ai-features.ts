@@ -1,0 +1,42 @@
+import type { Tier } from "@/packages/timeline/edits/edit";
+
+/** Every AI feature, with the tier that may run it. */
+export const AI_FEATURE_TIERS = {
+  autoCaptions: "free",
+  voiceEnhance: "free",
+  studioSound: "pro",
+  voiceCoach: "pro",
+  chapters: "pro",
+  bleepWords: "pro",
+  removeSilences: "pro",
+  autoDuck: "pro",
+  voiceover: "pro",
+  translateCaptions: "pro",
+  dubbing: "pro",
+  beatSync: "pro",
+  highlightReel: "pro",
+  bestThumbnail: "pro",
+  faceZoom: "pro",
+  faceBlur: "pro",
+  skinSmooth: "pro",
+  eyeContact: "pro",
+  tagFootage: "pro",
+  magicMask: "pro",
+  backgroundBlur: "pro",
+  textBehindPerson: "pro",
+  portraitCutout: "pro",
+  objectRemoval: "pro",
+  upscale: "pro",
+  referenceGrade: "pro",
+  autoColour: "pro",
+  smoothSlowMotion: "pro",
+  voiceClone: "pro",
+  soundEffects: "pro",
+  bRoll: "pro",
+  regenerateShot: "pro",
+  textToDraft: "pro",
+  lipSync: "pro",
+  shotPlan: "pro",
+} as const satisfies Record<string, Tier>;
+
+export type AiFeature = keyof typeof AI_FEATURE_TIERS;
