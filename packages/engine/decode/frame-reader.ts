@@ -1,0 +1,58 @@
+import type { MediaAsset } from "@/packages/timeline/schema";
+import type { TimeRange } from "@/packages/timeline/time";
+import { EDGE_TOLERANCE_MS } from "@/packages/timeline/time";
+import type { EngineHost } from "../host";
+import { fileOf } from "../storage";
+import { closePicture, Footage, readFailure, type DecodedPicture, type ReadOptions } from "./footage";
+import { openVideoFile } from "./video-file";
+
+/** One asset's pictures, video or still. Each stays open until the next is asked for, and the reader closes it. */
+export interface FrameReader {
+  /** The frame on screen 1 ms after `sourceMs`. Any order works; forwards is fastest. One call at a time. */
+  frameAt(sourceMs: number, options?: ReadOptions): Promise<DecodedPicture>;
+  close(): void;
+}
+
+export function openFrameReader(host: EngineHost, asset: MediaAsset): FrameReader {
+  const footage = new Footage(host);
+  let lent: DecodedPicture[] = [];
+  const takeBack = (): void => lent.splice(0).forEach(closePicture);
+  return {
+    async frameAt(sourceMs, options) {
+      takeBack();
+      lent = await footage.read([{ readerId: asset.id, asset, sourceMs }], options);
+      return lent[0];
+    },
+    close() {
+      takeBack();
+      footage.close();
+    },
+  };
+}
+
+/** Every frame that is on screen during a range of a video, once each. A frame is closed when the loop moves on. */
+export async function* framesIn(
+  host: EngineHost,
+  asset: MediaAsset,
+  { startMs, endMs }: TimeRange,
+  signal?: AbortSignal,
+): AsyncGenerator<DecodedPicture, void> {
+  const video = await openVideoFile(host, fileOf(asset)).catch((error: unknown) => {
+    throw readFailure(error, asset, startMs);
+  });
+  const reader = openFrameReader(host, asset);
+  const lastMs = Math.min(endMs, asset.durationMs || endMs) - 2 * EDGE_TOLERANCE_MS;
+  try {
+    let packet = await video.frameAt(startMs);
+    for (;;) {
+      signal?.throwIfAborted();
+      yield await reader.frameAt(packet.timestamp * 1000, { signal });
+      const next = await video.frameAfter(packet);
+      if (!next || next.timestamp * 1000 > lastMs) return;
+      packet = next;
+    }
+  } finally {
+    reader.close();
+    video.close();
+  }
+}
