@@ -9,3 +9,9 @@ declare module "*.woff2" {
   const url: string;
   export default url;
 }
+
+/** Metro's handle for a bundled file. */
+declare module "*.html" {
+  const asset: number;
+  export default asset;
+}

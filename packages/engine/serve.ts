@@ -10,15 +10,21 @@ import { pictureAnalysers } from "./picture/analysers";
 import { createPlayerTasks } from "./preview/tasks";
 import { soundAnalysers } from "./sound/analysers";
 
+type HostFactory<HostTasks> = (callPage: Caller<HostTasks>) => EngineHost | Promise<EngineHost>;
+
 /** Makes this worker the engine. `createHost` may call back to whatever started the worker. */
-export function serveEngine<HostTasks>(createHost: (callPage: Caller<HostTasks>) => EngineHost): void {
+export function serveEngine<HostTasks>(createHost: HostFactory<HostTasks>): void {
   const peer = createPeer<HostTasks>({
     post: (message, transfer) => self.postMessage(message, { transfer }),
-    onCall: (name, input, task) => dispatch(handlers, name, input, { ...engine, ...task }),
+    async onCall(name, input, task) {
+      const { engine, handlers } = await started;
+      return dispatch(handlers, name, input, { ...engine, ...task });
+    },
   });
-  const host = createHost(peer.call);
-  const analysis = createAnalysisStore(host, [...footageAnalysers, ...pictureAnalysers, ...soundAnalysers]);
-  const engine: Engine = { host, analysis, emit: peer.emit };
-  const handlers = { ...importTasks, ...exportTasks, ...analysisTasks, ...createPlayerTasks(engine) };
   self.addEventListener("message", (event: MessageEvent<Message>) => peer.receive(event.data));
+  const started = Promise.resolve(createHost(peer.call)).then((host) => {
+    const analysis = createAnalysisStore(host, [...footageAnalysers, ...pictureAnalysers, ...soundAnalysers]);
+    const engine: Engine = { host, analysis, emit: peer.emit };
+    return { engine, handlers: { ...importTasks, ...exportTasks, ...analysisTasks, ...createPlayerTasks(engine) } };
+  });
 }

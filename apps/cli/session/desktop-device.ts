@@ -1,0 +1,72 @@
+import { execFile, spawn } from "node:child_process";
+import { copyFile, mkdir, open, rename, rm, stat, writeFile, type FileHandle } from "node:fs/promises";
+import { dirname } from "node:path";
+import { fileURLToPath, pathToFileURL } from "node:url";
+import { promisify } from "node:util";
+import type { FfmpegResult } from "@/packages/engine/host";
+import type { FfmpegRun, PhoneDevice } from "@/packages/platform/host/phone/contract";
+import { missingOnPhone } from "./phone-ffmpeg-rules";
+
+const FFMPEG = process.env.PHONE_FFMPEG || "ffmpeg";
+
+async function withFile<Result>(uri: string, mode: string, work: (file: FileHandle) => Promise<Result>): Promise<Result> {
+  const file = await open(new URL(uri), mode);
+  return work(file).finally(() => file.close());
+}
+
+async function withFolder(uri: string): Promise<string> {
+  const path = fileURLToPath(uri);
+  await mkdir(dirname(path), { recursive: true });
+  return path;
+}
+
+async function findH264Encoders(): Promise<string[]> {
+  const { stdout } = await promisify(execFile)(FFMPEG, ["-hide_banner", "-encoders"]).catch(() => {
+    throw new Error("The phone platform needs FFmpeg. Install it (on Debian: sudo apt-get install ffmpeg) or set PHONE_FFMPEG.");
+  });
+  return ["libx264", "libopenh264"].filter((name) => stdout.includes(` ${name} `));
+}
+
+function runFfmpeg({ args, signal, onOutputTime }: FfmpegRun): Promise<FfmpegResult> {
+  return new Promise((resolve, reject) => {
+    const child = spawn(FFMPEG, ["-nostats", "-progress", "pipe:1", ...args], { signal, killSignal: "SIGKILL" });
+    let log = "";
+    child.stderr.setEncoding("utf8").on("data", (text: string) => (log += text));
+    child.stdout.setEncoding("utf8").on("data", (text: string) => {
+      const timeUs = /out_time_us=(\d+)/.exec(text)?.[1];
+      if (timeUs) onOutputTime(Number(timeUs) / 1000);
+    });
+    child.on("error", (error) => signal.aborted || reject(error));
+    child.on("close", (code) => resolve({ succeeded: code === 0, log }));
+  });
+}
+
+/** Stands in for expo-file-system and ffmpeg-kit, and refuses any command that the phone's FFmpeg could not run. */
+export async function createDesktopDevice(storeFolder: string): Promise<PhoneDevice> {
+  const h264Encoders = await findH264Encoders();
+  return {
+    storeUri: `${pathToFileURL(storeFolder).href}/`,
+    h264Encoders,
+    sizeBytes: (uri) =>
+      stat(new URL(uri)).then(
+        ({ size }) => size,
+        () => null,
+      ),
+    readBase64: (uri, startByte, lengthBytes) =>
+      withFile(uri, "r", async (file) => {
+        const { buffer, bytesRead } = await file.read(Buffer.allocUnsafe(lengthBytes), 0, lengthBytes, startByte);
+        return buffer.toString("base64", 0, bytesRead);
+      }),
+    create: async (uri) => writeFile(await withFolder(uri), ""),
+    writeBase64: (uri, positionByte, base64) =>
+      withFile(uri, "r+", async (file) => void (await file.write(base64, positionByte, "base64"))),
+    copy: async (fromUri, toUri) => copyFile(new URL(fromUri), await withFolder(toUri)),
+    move: async (fromUri, toUri) => rename(new URL(fromUri), await withFolder(toUri)),
+    remove: (uri) => rm(new URL(uri), { force: true }),
+    async runFfmpeg(run) {
+      const missing = missingOnPhone(run.args, h264Encoders);
+      if (missing.length > 0) throw new Error(`The phone's FFmpeg has no ${missing.join(", ")}.`);
+      return runFfmpeg(run);
+    },
+  };
+}

@@ -1,0 +1,32 @@
+import type { PickedFile, StoredFile } from "@/packages/engine/files";
+import { serveOverBridge } from "@/packages/platform/host/bridge/page-end";
+
+declare global {
+  interface Window {
+    /** Adds a file input for Node to fill, which gives the page a file without copying it. */
+    addPicker(id: string): void;
+    upload(file: StoredFile, url: string): Promise<void>;
+  }
+}
+
+window.addPicker = (id) => {
+  document.head.append(Object.assign(document.createElement("input"), { id, type: "file" }));
+};
+
+window.upload = async (file, url) => {
+  const [folderName, name] = file.split("/");
+  const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle(folderName);
+  const response = await fetch(url, { method: "PUT", body: await (await folder.getFileHandle(name)).getFile() });
+  if (!response.ok) throw new Error(await response.text());
+};
+
+serveOverBridge({
+  createWorker: () => new Worker("/engine/worker.js", { type: "module" }),
+  adaptInput(input) {
+    const file = (input as { file?: PickedFile } | null)?.file;
+    if (typeof file?.handle === "string") {
+      file.handle = (document.getElementById(file.handle) as HTMLInputElement).files![0];
+    }
+    return input;
+  },
+});

@@ -1,0 +1,114 @@
+import { Asset } from "expo-asset";
+import { createRef, useEffect, useLayoutEffect, useRef, useState, useSyncExternalStore } from "react";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View, type LayoutRectangle } from "react-native";
+import { WebView } from "react-native-webview";
+import enginePage from "@/build/engine.html";
+import { createPhoneBridge } from "../host/phone/device-host";
+import { nativeDevice } from "../host/phone/native-device";
+import type { PreviewSurfaceProps } from "./types";
+
+const webView = createRef<WebView>();
+const bridge = createPhoneBridge(nativeDevice, (text) => webView.current?.postMessage(text));
+
+export const { engine } = bridge;
+
+interface Placement {
+  /** In the window. */
+  bounds: LayoutRectangle;
+  overlay: ReactNode;
+}
+
+let placement: Placement | null = null;
+const placementListeners = new Set<() => void>();
+
+function place(next: Placement | null): void {
+  placement = next;
+  placementListeners.forEach((listener) => listener());
+}
+
+function watchPlacement(listener: () => void): () => void {
+  placementListeners.add(listener);
+  return () => void placementListeners.delete(listener);
+}
+
+/** Still on screen, because the system slows a web view that is not. */
+const PARKED = { left: 0, top: 0, width: 1, height: 1, opacity: 0.01 };
+
+/**
+ * The one web view, rendered at the app's root so that imports and exports outlive any screen.
+ * It lies over the editor's `PreviewSurface` while there is one.
+ */
+export function EngineView(): ReactElement | null {
+  const placed = useSyncExternalStore(watchPlacement, () => placement);
+  const [pageUri, setPageUri] = useState<string | null>(null);
+  const [generation, setGeneration] = useState(0);
+
+  useEffect(() => {
+    Asset.fromModule(enginePage)
+      .downloadAsync()
+      .then((asset) => setPageUri(asset.localUri))
+      .catch((error: unknown) => bridge.pageLost(String(error)));
+  }, []);
+
+  function replaceDeadView(): void {
+    bridge.pageLost("the system ended the web view");
+    setGeneration((count) => count + 1);
+  }
+
+  if (!pageUri) return null;
+  const { x: left, y: top, width, height } = placed?.bounds ?? {};
+  return (
+    <View style={[styles.holder, placed ? { left, top, width, height } : PARKED]} pointerEvents="box-none">
+      <View style={StyleSheet.absoluteFill} pointerEvents="none" importantForAccessibility="no-hide-descendants">
+        <WebView
+          key={generation}
+          ref={webView}
+          source={{ uri: pageUri }}
+          style={styles.page}
+          originWhitelist={["file://*"]}
+          allowFileAccess
+          allowsInlineMediaPlayback
+          mediaPlaybackRequiresUserAction={false}
+          scrollEnabled={false}
+          onMessage={(event) => bridge.receive(event.nativeEvent.data)}
+          onContentProcessDidTerminate={replaceDeadView}
+          onRenderProcessGone={replaceDeadView}
+        />
+      </View>
+      {placed?.overlay}
+    </View>
+  );
+}
+
+/** Holds the picture's place in the editor's layout. */
+export function PreviewSurface({ width, height, visible, children }: PreviewSurfaceProps): ReactElement {
+  const view = useRef<View>(null);
+  const [bounds, setBounds] = useState<LayoutRectangle | null>(null);
+
+  function measure(): void {
+    view.current?.measure((_x, _y, measuredWidth, measuredHeight, x, y) =>
+      setBounds((known) =>
+        known?.x === x && known.y === y && known.width === measuredWidth && known.height === measuredHeight
+          ? known
+          : { x, y, width: measuredWidth, height: measuredHeight },
+      ),
+    );
+  }
+
+  // After every render, since a parent can move this view without a layout event reaching it.
+  useLayoutEffect(measure);
+  useLayoutEffect(() => {
+    if (!visible || !bounds) return;
+    place({ bounds, overlay: children });
+    return () => place(null);
+  }, [visible, bounds, children]);
+
+  return <View ref={view} onLayout={measure} collapsable={false} style={{ width, height }} />;
+}
+
+const styles = StyleSheet.create({
+  // `left` must mean left in right-to-left languages too.
+  holder: { position: "absolute", direction: "ltr" },
+  page: { backgroundColor: "#000" },
+});

@@ -1,0 +1,114 @@
+import { isStoredFile, type MediaSource, type StoredFile } from "@/packages/engine/files";
+import { ffmpegArguments, type FfmpegJob, type FfmpegResult } from "@/packages/engine/host";
+import { dispatch, type Handlers } from "@/packages/engine/peer";
+import type { Task } from "@/packages/engine/task";
+import { EditorError } from "@/packages/timeline/errors";
+import { createBridge, type Bridge } from "../bridge/app-end";
+import type { PhoneDevice, PhoneHostTasks } from "./contract";
+
+/** How Android, iOS and FFmpeg each say it. */
+const DISK_FULL = /ENOSPC|No space left on device|out of space|enough space/i;
+
+function pathOf(uri: string): string {
+  return decodeURIComponent(uri.replace(/^file:\/\//, ""));
+}
+
+/** React Native's half of the phone's host: it answers the web view with files and FFmpeg. */
+export function createPhoneBridge(device: PhoneDevice, post: (text: string) => void): Bridge {
+  const drafts = new Set<StoredFile>();
+  const running = new Set<Promise<unknown>>();
+  let draftCount = 0;
+
+  function uriOf(source: MediaSource): string {
+    if (typeof source !== "string") return source.handle as string;
+    if (!isStoredFile(source)) throw new EditorError("mediaMissing", { name: source });
+    return device.storeUri + source;
+  }
+
+  /** It keeps the file's ending, from which FFmpeg takes the format. */
+  async function createDraft(file: StoredFile): Promise<StoredFile> {
+    const draft: StoredFile = `scratch/draft${Date.now()}-${++draftCount}.${file.split(".").pop()}`;
+    drafts.add(draft);
+    await device.create(uriOf(draft));
+    return draft;
+  }
+
+  async function commit(draft: StoredFile, file: StoredFile): Promise<void> {
+    await device.move(uriOf(draft), uriOf(file));
+    drafts.delete(draft);
+  }
+
+  async function remove(file: StoredFile): Promise<void> {
+    await device.remove(uriOf(file));
+    drafts.delete(file);
+  }
+
+  async function ffmpeg(job: FfmpegJob, { signal, report }: Task): Promise<FfmpegResult> {
+    const paths: Record<string, string> = {};
+    const outputs: [draft: StoredFile, file: StoredFile][] = [];
+    try {
+      for (const [name, source] of Object.entries(job.inputs)) {
+        if ((await device.sizeBytes(uriOf(source))) === null) throw new EditorError("mediaMissing", { name });
+        paths[name] = pathOf(uriOf(source));
+      }
+      for (const [name, file] of Object.entries(job.outputs)) {
+        const draft = await createDraft(file);
+        outputs.push([draft, file]);
+        paths[name] = pathOf(uriOf(draft));
+      }
+      const result = await device.runFfmpeg({
+        args: ["-hide_banner", "-nostdin", "-y", ...ffmpegArguments(job, paths)],
+        signal,
+        onOutputTime: (timeMs) => job.durationMs && report({ fraction: Math.min(1, timeMs / job.durationMs) }),
+      });
+      if (signal.aborted) throw new EditorError("cancelled");
+      // FFmpeg 6.0 can exit with success after failing to write the index.
+      if (/No space left on device/.test(result.log)) throw new EditorError("diskFull");
+      if (result.succeeded) for (const [draft, file] of outputs) await commit(draft, file);
+      return result;
+    } finally {
+      for (const [draft] of outputs) await remove(draft);
+    }
+  }
+
+  const handlers: Handlers<PhoneHostTasks> = {
+    h264Encoders: () => device.h264Encoders,
+    sizeBytes: ({ source }) => device.sizeBytes(uriOf(source)),
+    read: ({ source, startByte, lengthBytes }) => device.readBase64(uriOf(source), startByte, lengthBytes),
+    createDraft: ({ file }) => createDraft(file),
+    write: ({ draft, positionByte, base64 }) => device.writeBase64(uriOf(draft), positionByte, base64),
+    commit: ({ draft, file }) => commit(draft, file),
+    async copy({ source, file }, { signal }) {
+      const draft = await createDraft(file);
+      try {
+        await device.copy(uriOf(source), uriOf(draft));
+        if (signal.aborted) throw new EditorError("cancelled");
+        await commit(draft, file);
+      } finally {
+        await remove(draft);
+      }
+    },
+    remove: ({ file }) => remove(file),
+    ffmpeg,
+  };
+
+  async function onHostCall(name: string, input: unknown, task: Task): Promise<unknown> {
+    const work = Promise.resolve(dispatch(handlers, name, input, task));
+    running.add(work);
+    try {
+      return await work;
+    } catch (error) {
+      throw DISK_FULL.test(String(error)) ? new EditorError("diskFull") : error;
+    } finally {
+      running.delete(work);
+    }
+  }
+
+  async function stopHost(): Promise<void> {
+    const abandoned = [...drafts];
+    await Promise.allSettled([...running]);
+    await Promise.allSettled(abandoned.map(remove));
+  }
+
+  return createBridge({ post, onHostCall, stopHost });
+}

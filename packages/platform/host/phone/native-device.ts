@@ -1,0 +1,66 @@
+import { fromByteArray, toByteArray } from "base64-js";
+import { File, FileMode, Paths, type FileHandle } from "expo-file-system";
+import { readAsStringAsync } from "expo-file-system/legacy";
+import { FFmpegKit, ReturnCode, type FFmpegSession } from "ffmpeg-kit-react-native";
+import { Platform } from "react-native";
+import type { FfmpegResult } from "@/packages/engine/host";
+import type { FfmpegRun, PhoneDevice } from "./contract";
+
+/** The call that reads base64 natively takes its position as a 32-bit integer on Android. */
+const NATIVE_BASE64_LIMIT_BYTES = 2 ** 31 - 1;
+
+function atPosition<Result>(uri: string, mode: FileMode, offset: number, work: (handle: FileHandle) => Result): Result {
+  const handle = new File(uri).open(mode);
+  try {
+    handle.offset = offset;
+    return work(handle);
+  } finally {
+    handle.close();
+  }
+}
+
+function withFolder(uri: string): File {
+  const file = new File(uri);
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  return file;
+}
+
+async function runFfmpeg({ args, signal, onOutputTime }: FfmpegRun): Promise<FfmpegResult> {
+  const session = await new Promise<FFmpegSession>((resolve, reject) => {
+    FFmpegKit.executeWithArgumentsAsync(args, resolve, undefined, (statistics) => onOutputTime(statistics.getTime()))
+      .then((started) => {
+        const cancel = (): void => void FFmpegKit.cancel(started.getSessionId());
+        if (signal.aborted) cancel();
+        else signal.addEventListener("abort", cancel);
+      })
+      .catch(reject);
+  });
+  return { succeeded: ReturnCode.isSuccess(await session.getReturnCode()), log: await session.getAllLogsAsString() };
+}
+
+export const nativeDevice: PhoneDevice = {
+  storeUri: Paths.document.uri,
+  h264Encoders: [Platform.OS === "ios" ? "h264_videotoolbox" : "h264_mediacodec"],
+  async sizeBytes(uri) {
+    const file = new File(uri);
+    return file.exists ? file.size : null;
+  },
+  readBase64: async (uri, position, length) =>
+    position <= NATIVE_BASE64_LIMIT_BYTES
+      ? readAsStringAsync(uri, { encoding: "base64", position, length })
+      : atPosition(uri, FileMode.ReadOnly, position, (handle) => fromByteArray(handle.readBytes(length))),
+  create: async (uri) => withFolder(uri).create({ overwrite: true }),
+  async writeBase64(uri, positionByte, base64) {
+    const file = new File(uri);
+    // Nearly every write appends, and then the decoding is native. The rest patch a header.
+    if (positionByte === file.size) file.write(base64, { encoding: "base64", append: true });
+    else atPosition(uri, FileMode.ReadWrite, positionByte, (handle) => handle.writeBytes(toByteArray(base64)));
+  },
+  copy: (fromUri, toUri) => new File(fromUri).copy(withFolder(toUri), { overwrite: true }),
+  move: (fromUri, toUri) => new File(fromUri).move(withFolder(toUri), { overwrite: true }),
+  async remove(uri) {
+    const file = new File(uri);
+    if (file.exists) file.delete();
+  },
+  runFfmpeg,
+};

@@ -1,0 +1,58 @@
+import { fromByteArray, toByteArray } from "base64-js";
+import type { MediaSource } from "@/packages/engine/files";
+import type { ByteReader, EngineHost } from "@/packages/engine/host";
+import type { Caller } from "@/packages/engine/peer";
+import { serveEngine } from "@/packages/engine/serve";
+import { EditorError } from "@/packages/timeline/errors";
+import type { PhoneHostTasks } from "./contract";
+
+/** Small enough that one message never stalls React Native's thread. */
+const PIECE_BYTES = 768 * 1024;
+
+function pieceOffsets(lengthBytes: number): number[] {
+  return Array.from({ length: Math.ceil(lengthBytes / PIECE_BYTES) }, (_, index) => index * PIECE_BYTES);
+}
+
+async function open(call: Caller<PhoneHostTasks>, source: MediaSource): Promise<ByteReader> {
+  const sizeBytes = await call("sizeBytes", { source });
+  if (sizeBytes === null) {
+    throw new EditorError("mediaMissing", { name: typeof source === "string" ? source : source.name });
+  }
+  async function read(startByte: number, endByte: number): Promise<Uint8Array> {
+    const bytes = new Uint8Array(Math.max(0, Math.min(endByte, sizeBytes!) - startByte));
+    for (const offset of pieceOffsets(bytes.length)) {
+      const lengthBytes = Math.min(PIECE_BYTES, bytes.length - offset);
+      bytes.set(toByteArray(await call("read", { source, startByte: startByte + offset, lengthBytes })), offset);
+    }
+    return bytes;
+  }
+  return { sizeBytes, read };
+}
+
+/** The web view's half of the phone's host. */
+async function createPhoneHost(call: Caller<PhoneHostTasks>): Promise<EngineHost> {
+  return {
+    ffmpegBuild: "native",
+    ffmpegH264Encoders: await call("h264Encoders", null),
+    open: (source) => open(call, source),
+    async create(file) {
+      const draft = await call("createDraft", { file });
+      return {
+        async write(bytes, positionByte) {
+          for (const offset of pieceOffsets(bytes.length)) {
+            const base64 = fromByteArray(bytes.subarray(offset, offset + PIECE_BYTES));
+            await call("write", { draft, positionByte: positionByte + offset, base64 });
+          }
+        },
+        commit: () => call("commit", { draft, file }),
+        discard: () => call("remove", { file: draft }),
+      };
+    },
+    copy: (source, file, task) => call("copy", { source, file }, task),
+    exists: async (file) => (await call("sizeBytes", { source: file })) !== null,
+    remove: (file) => call("remove", { file }),
+    ffmpeg: (job, task) => call("ffmpeg", job, task),
+  };
+}
+
+serveEngine(createPhoneHost);

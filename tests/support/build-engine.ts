@@ -1,0 +1,3 @@
+import { prepare } from "../../scripts/prepare.mjs";
+
+export const setup = () => prepare(["engine"]);
