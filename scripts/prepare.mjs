@@ -13,7 +13,13 @@ const ENGINE_SOURCES = ["packages", "apps/cli", "apps/server", "scripts", "pnpm-
 const TARGETS = {
   engine: { sources: ENGINE_SOURCES, product: "dist/cli/main.mjs" },
   web: {
-    sources: [...ENGINE_SOURCES, "app", "assets", "public", ...readdirSync(root).filter((name) => /\.(ts|js|css)$/.test(name))],
+    sources: [
+      ...ENGINE_SOURCES,
+      "app",
+      "assets",
+      "public",
+      ...readdirSync(root).filter((name) => /\.(ts|js|css)$/.test(name)),
+    ],
     product: "dist/web/index.html",
   },
 };
@@ -92,7 +98,11 @@ export async function prepare(targetNames) {
       const stamp = stampOf(sources);
       if (readText(stampFile) === stamp && existsSync(join(root, product))) continue;
       rmSync(stampFile, { force: true });
-      runStep(`Building the ${name === "web" ? "web app" : name}`, process.execPath, [tsx, "scripts/build.ts", name]);
+      runStep(`Building the ${name === "web" ? "web app" : name}`, process.execPath, [
+        tsx,
+        "scripts/build.ts",
+        name,
+      ]);
       writeFileSync(stampFile, stamp);
     }
   });

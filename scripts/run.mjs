@@ -3,4 +3,5 @@ import { spawnSync } from "node:child_process";
 import { prepare, root, tsx } from "./prepare.mjs";
 
 await prepare(["engine"]);
-process.exitCode = spawnSync(process.execPath, [tsx, ...process.argv.slice(2)], { cwd: root, stdio: "inherit" }).status ?? 1;
+process.exitCode =
+  spawnSync(process.execPath, [tsx, ...process.argv.slice(2)], { cwd: root, stdio: "inherit" }).status ?? 1;

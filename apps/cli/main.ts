@@ -4,14 +4,18 @@ type Command = (args: string[], signal: AbortSignal) => Promise<void>;
 
 /** Loaded on demand, so that `render` does not pay for the server. */
 const COMMANDS: Record<string, () => Promise<Command>> = {
+  start: async () => (await import("./start")).start,
   render: async () => (await import("./render/command")).render,
 };
 
 async function main([name = "", ...args]: string[]): Promise<void> {
   const interruption = new AbortController();
   for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => interruption.abort());
-  if (!Object.hasOwn(COMMANDS, name)) throw new Error(`Usage: browser-video-editor ${Object.keys(COMMANDS).join("|")}`);
-  await (await COMMANDS[name]())(args, interruption.signal);
+  if (!Object.hasOwn(COMMANDS, name))
+    throw new Error(`Usage: browser-video-editor ${Object.keys(COMMANDS).join("|")}`);
+  await (
+    await COMMANDS[name]()
+  )(args, interruption.signal);
 }
 
 main(process.argv.slice(2)).catch((error: unknown) => {

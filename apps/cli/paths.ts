@@ -2,7 +2,9 @@ import { createRequire } from "node:module";
 import { dirname, join } from "node:path";
 
 /** The same from the source and from the bundle, in a checkout and when installed. */
-export const PACKAGE_ROOT = dirname(createRequire(import.meta.url).resolve("browser-video-editor/package.json"));
+export const PACKAGE_ROOT = dirname(
+  createRequire(import.meta.url).resolve("browser-video-editor/package.json"),
+);
 export const WEB_ROOT = join(PACKAGE_ROOT, "dist/web");
 export const ENGINE_FOLDER = join(PACKAGE_ROOT, "public/engine");
 export const PHONE_PAGE = join(PACKAGE_ROOT, "build/engine.html");

@@ -1,4 +1,4 @@
-import type { MediaSource, StoredFile } from "./files";
+import type { MediaSource, PickedFile, StoredFile } from "./files";
 import type { Task } from "./task";
 
 export interface ByteReader {
@@ -20,6 +20,8 @@ export interface FfmpegJob {
   inputs: Record<string, MediaSource>;
   /** They appear only if FFmpeg succeeds. */
   outputs: Record<string, StoredFile>;
+  /** Outputs handed over in order as they are written, with back-pressure. Only the `wasm` build has them. */
+  streams?: Record<string, (bytes: Uint8Array) => Promise<void>>;
   /** The output's length, for progress. */
   durationMs?: number;
 }
@@ -41,6 +43,8 @@ export interface EngineHost {
   open(source: MediaSource): Promise<ByteReader>;
   create(file: StoredFile): Promise<ByteWriter>;
   copy(source: MediaSource, file: StoredFile, task: Task): Promise<void>;
+  /** Makes `file` read from the original, without a copy, until the engine stops. */
+  link?(source: PickedFile, file: StoredFile): void;
   exists(file: StoredFile): Promise<boolean>;
   /** A file that is not there is no error. */
   remove(file: StoredFile): Promise<void>;

@@ -5,7 +5,7 @@ import type { Engine } from "./context";
 import { exportTasks } from "./export/tasks";
 import type { EngineHost } from "./host";
 import { importTasks } from "./import/tasks";
-import { createPeer, dispatch, type Caller, type Message } from "./peer";
+import { createPeer, dispatch, type Caller, type Message, type Peer } from "./peer";
 import { pictureAnalysers } from "./picture/analysers";
 import { createPlayerTasks } from "./preview/tasks";
 import { soundAnalysers } from "./sound/analysers";
@@ -14,7 +14,7 @@ type HostFactory<HostTasks> = (callPage: Caller<HostTasks>) => EngineHost | Prom
 
 /** Makes this worker the engine. `createHost` may call back to whatever started the worker. */
 export function serveEngine<HostTasks>(createHost: HostFactory<HostTasks>): void {
-  const peer = createPeer<HostTasks>({
+  const peer: Peer<HostTasks> = createPeer<HostTasks>({
     post: (message, transfer) => self.postMessage(message, { transfer }),
     async onCall(name, input, task) {
       const { engine, handlers } = await started;
@@ -25,6 +25,9 @@ export function serveEngine<HostTasks>(createHost: HostFactory<HostTasks>): void
   const started = Promise.resolve(createHost(peer.call)).then((host) => {
     const analysis = createAnalysisStore(host, [...footageAnalysers, ...pictureAnalysers, ...soundAnalysers]);
     const engine: Engine = { host, analysis, emit: peer.emit };
-    return { engine, handlers: { ...importTasks, ...exportTasks, ...analysisTasks, ...createPlayerTasks(engine) } };
+    return {
+      engine,
+      handlers: { ...importTasks, ...exportTasks, ...analysisTasks, ...createPlayerTasks(engine) },
+    };
   });
 }

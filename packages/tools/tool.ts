@@ -71,6 +71,14 @@ export interface Tool<Specs extends Params = Params> {
   uncatalogued?: boolean;
   /** The cause, where values that are each in range do not fit together. */
   refuse?(values: Values<Specs>): string | undefined;
+  /**
+   * Parameters for the two halves of a cut, where the tool counts from its subject's edges. They are merged over
+   * the stored ones; null drops the effect from that half. The cut is in clip time.
+   */
+  split?(
+    stored: Values<Specs>,
+    cut: { atMs: number; durationMs: number },
+  ): [left: Partial<Values<Specs>> | null, right: Partial<Values<Specs>> | null];
   needs?(values: Values<Specs>, clip: Clip, asset: MediaAsset): AnalysisRequest[];
   /** Adds its primitives to the layer, once per frame. */
   picture?(layer: Layer, values: Values<Specs>, context: PictureContext): void;

@@ -40,7 +40,10 @@ export type TestEngine = Awaited<ReturnType<typeof startEngine>>;
 /** The real engine on one platform's host. Start one per file and platform, and close it in `afterAll`. */
 export async function startEngine(platform: Platform) {
   const session = await startSession(platform);
-  session.page.on("console", (message) => message.type() === "error" && console.error(`[${platform}]`, message.text()));
+  session.page.on(
+    "console",
+    (message) => message.type() === "error" && console.error(`[${platform}]`, message.text()),
+  );
   session.page.on("pageerror", (error) => console.error(`[${platform}]`, error));
   const importDocument = (written: unknown) => importProject(session, written, PACKAGE_ROOT, quietTask);
   return {
@@ -51,7 +54,13 @@ export async function startEngine(platform: Platform) {
     /** Imports and exports as `render` does, but at 720p by default. Returns the MP4's path, valid until `close`. */
     async render(written: unknown, settings: Partial<ExportSettings> = {}): Promise<string> {
       const path = join(session.workFolder, `${randomUUID()}.mp4`);
-      await exportToPath(session, await importDocument(written), { resolution: "720p", ...settings }, path, quietTask);
+      await exportToPath(
+        session,
+        await importDocument(written),
+        { resolution: "720p", ...settings },
+        path,
+        quietTask,
+      );
       return path;
     },
     /** Bundles a module, given from the project's root, into the page. Returns a caller of its exported functions. */

@@ -5,11 +5,15 @@ export const JUDGE_RATE_HZ = 48_000;
 const maxBuffer = 2 ** 31;
 
 /** Returns standard output. */
-export const ffmpeg = (...args: string[]) => execFileSync("ffmpeg", ["-v", "error", "-nostdin", "-y", ...args], { maxBuffer });
+export const ffmpeg = (...args: string[]) =>
+  execFileSync("ffmpeg", ["-v", "error", "-nostdin", "-y", ...args], { maxBuffer });
 
 /** Returns the log, where filters such as psnr and ebur128 report. */
 export const ffmpegLog = (...args: string[]) =>
-  spawnSync("ffmpeg", ["-hide_banner", "-nostdin", ...args, "-f", "null", "-"], { maxBuffer, encoding: "utf8" }).stderr;
+  spawnSync("ffmpeg", ["-hide_banner", "-nostdin", ...args, "-f", "null", "-"], {
+    maxBuffer,
+    encoding: "utf8",
+  }).stderr;
 
 type Fields = Record<string, string | number | Record<string, string> | undefined>;
 
@@ -30,7 +34,19 @@ export interface RgbFrame {
 export function readFrames(path: string, width: number, height: number, only?: number[]): RgbFrame[] {
   const select = only ? `select='${only.map((n) => `eq(n,${n})`).join("+")}',` : "";
   const scale = `scale=${width}:${height}:flags=area+accurate_rnd+full_chroma_int`;
-  const bytes = ffmpeg("-i", path, "-vf", select + scale, "-vsync", "passthrough", "-pix_fmt", "rgb24", "-f", "rawvideo", "-");
+  const bytes = ffmpeg(
+    "-i",
+    path,
+    "-vf",
+    select + scale,
+    "-vsync",
+    "passthrough",
+    "-pix_fmt",
+    "rgb24",
+    "-f",
+    "rawvideo",
+    "-",
+  );
   const frameBytes = width * height * 3;
   return Array.from({ length: bytes.length / frameBytes }, (_, index) => ({
     width,
@@ -46,8 +62,12 @@ export function colourAt({ width, height, rgb }: RgbFrame, x: number, y: number,
     const last = Math.min(length - 1, Math.floor((centre + radius) * length));
     return Array.from({ length: last - first + 1 }, (_, index) => first + index);
   };
-  const offsets = span(y, height).flatMap((row) => span(x, width).map((column) => (row * width + column) * 3));
-  return [0, 1, 2].map((channel) => offsets.reduce((sum, offset) => sum + rgb[offset + channel], 0) / offsets.length);
+  const offsets = span(y, height).flatMap((row) =>
+    span(x, width).map((column) => (row * width + column) * 3),
+  );
+  return [0, 1, 2].map(
+    (channel) => offsets.reduce((sum, offset) => sum + rgb[offset + channel], 0) / offsets.length,
+  );
 }
 
 export const largestDifference = (a: ArrayLike<number>, b: ArrayLike<number>) =>
@@ -64,7 +84,8 @@ export function readSound(path: string): [left: Float32Array, right: Float32Arra
   const filter = `aresample=${JUDGE_RATE_HZ}:async=1:min_hard_comp=0.001:first_pts=0`;
   const bytes = ffmpeg("-i", path, "-vn", "-af", filter, "-ac", "2", "-f", "f32le", "-");
   const both = new Float32Array(new Uint8Array(bytes).buffer);
-  const channel = (offset: number) => Float32Array.from({ length: both.length / 2 }, (_, index) => both[2 * index + offset]);
+  const channel = (offset: number) =>
+    Float32Array.from({ length: both.length / 2 }, (_, index) => both[2 * index + offset]);
   return [channel(0), channel(1)];
 }
 

@@ -5,8 +5,18 @@ import { join } from "node:path";
 import { PACKAGE_ROOT } from "@/apps/cli/paths";
 import { colourAt, ffmpeg, readFrames, type RgbFrame } from "./judge";
 
-export const BT709_TAGS = ["-colorspace", "bt709", "-color_primaries", "bt709", "-color_trc", "bt709", "-color_range", "tv"];
-export const TO_BT709 = "scale=out_color_matrix=bt709:out_range=tv:flags=accurate_rnd+full_chroma_int,format=yuv420p";
+export const BT709_TAGS = [
+  "-colorspace",
+  "bt709",
+  "-color_primaries",
+  "bt709",
+  "-color_trc",
+  "bt709",
+  "-color_range",
+  "tv",
+];
+export const TO_BT709 =
+  "scale=out_color_matrix=bt709:out_range=tv:flags=accurate_rnd+full_chroma_int,format=yuv420p";
 export const X264 = ["-c:v", "libx264", "-preset", "veryfast", "-crf", "16", ...BT709_TAGS];
 
 /** Runs FFmpeg with these arguments unless it already has, and returns the file that it wrote. */
@@ -56,12 +66,18 @@ export function numberedClip({
   extra = [] as string[],
 } = {}): string {
   const bit = `255*mod(floor((N+${firstNumber})/pow(2,X)),2)`;
-  const patch = (channel: number) => PATCHES.map((colour, index) => `${colour[channel]}*eq(floor(X/2),${index})`).join("+");
+  const patch = (channel: number) =>
+    PATCHES.map((colour, index) => `${colour[channel]}*eq(floor(X/2),${index})`).join("+");
   const planes = ["r", "g", "b"].map((name, channel) => `${name}='if(Y,${patch(channel)},${bit})'`).join(":");
   const picture = `color=s=${BITS}x2:r=${fps}:d=${durationS},format=gbrp,geq=${planes}:i=n,scale=${width}:${height}:flags=neighbor,setsar=1`;
   const periodS = beepEveryMs / 1000;
   const beeps = `0.5*cos(2*PI*1000*mod(t,${periodS}))*lt(mod(t,${periodS}),${BEEP_LENGTH_MS / 1000})*gte(t,${periodS})`;
-  const soundInput = ["-f", "lavfi", "-i", `aevalsrc='${beeps}|${beeps}':s=${sampleRate}:d=${soundS ?? durationS}`];
+  const soundInput = [
+    "-f",
+    "lavfi",
+    "-i",
+    `aevalsrc='${beeps}|${beeps}':s=${sampleRate}:d=${soundS ?? durationS}`,
+  ];
   return madeFile(extension, [
     ...["-f", "lavfi", "-i", picture],
     ...(sound ? [...soundInput, "-c:a", "aac", "-b:a", "192k"] : []),
@@ -72,17 +88,35 @@ export function numberedClip({
 /** The number on a frame that a numbered clip fills. */
 export function numberOn(frame: RgbFrame): number {
   const isSet = (bit: number) => colourAt(frame, (bit + 0.5) / BITS, 0.25, 0)[1] > 128;
-  return Array.from({ length: BITS }, (_, bit) => (isSet(bit) ? 2 ** bit : 0)).reduce((sum, value) => sum + value);
+  return Array.from({ length: BITS }, (_, bit) => (isSet(bit) ? 2 ** bit : 0)).reduce(
+    (sum, value) => sum + value,
+  );
 }
 
 export const frameNumbers = (path: string) => readFrames(path, 64, 36).map(numberOn);
 
-export const patchColours = (frame: RgbFrame) => PATCHES.map((_, index) => colourAt(frame, (index + 0.5) / PATCHES.length, 0.75));
+export const patchColours = (frame: RgbFrame) =>
+  PATCHES.map((_, index) => colourAt(frame, (index + 0.5) / PATCHES.length, 0.75));
 
 /** A silent card of one colour, given as `#rrggbb`. */
 export const colourCard = (colour: string, { durationS = 2, width = 640, height = 360, fps = 30 } = {}) =>
-  madeFile("mp4", ["-f", "lavfi", "-i", `color=${colour}:s=${width}x${height}:r=${fps}:d=${durationS},format=gbrp`, "-vf", TO_BT709, ...X264]);
+  madeFile("mp4", [
+    "-f",
+    "lavfi",
+    "-i",
+    `color=${colour}:s=${width}x${height}:r=${fps}:d=${durationS},format=gbrp`,
+    "-vf",
+    TO_BT709,
+    ...X264,
+  ]);
 
 /** A WAV file of an FFmpeg expression in `t`; `left|right` makes it stereo. */
 export const madeSound = (expression: string, { durationS = 2, sampleRate = 48_000 } = {}) =>
-  madeFile("wav", ["-f", "lavfi", "-i", `aevalsrc='${expression}':s=${sampleRate}:d=${durationS}`, "-c:a", "pcm_s16le"]);
+  madeFile("wav", [
+    "-f",
+    "lavfi",
+    "-i",
+    `aevalsrc='${expression}':s=${sampleRate}:d=${durationS}`,
+    "-c:a",
+    "pcm_s16le",
+  ]);

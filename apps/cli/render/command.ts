@@ -73,7 +73,12 @@ export async function render(args: string[], signal: AbortSignal): Promise<void>
 
   const session = await startSession(platform);
   try {
-    const document = await importProject(session, written, dirname(projectPath), progressTask("Importing", signal));
+    const document = await importProject(
+      session,
+      written,
+      dirname(projectPath),
+      progressTask("Importing", signal),
+    );
     await exportToPath(session, document, settings, outputPath, progressTask("Exporting", signal));
   } finally {
     await session.close();

@@ -8,7 +8,9 @@ import { checkTools } from "@/packages/tools/bind";
 
 /** Only what must be looked at before the document can be parsed. */
 const openEndedSchema = z.looseObject({
-  clips: z.array(z.looseObject({ assetId: z.string(), inMs: z.number().optional(), outMs: z.unknown().optional() })),
+  clips: z.array(
+    z.looseObject({ assetId: z.string(), inMs: z.number().optional(), outMs: z.unknown().optional() }),
+  ),
 });
 
 export async function readProjectFile(path: string): Promise<unknown> {

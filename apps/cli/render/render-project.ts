@@ -19,10 +19,16 @@ export class SourceError extends Error {
 }
 
 /** The path of each asset that something in the project refers to. */
-export async function sourcePaths(document: ProjectDocument, projectFolder: string): Promise<Map<string, string>> {
+export async function sourcePaths(
+  document: ProjectDocument,
+  projectFolder: string,
+): Promise<Map<string, string>> {
   // Tools name assets in their parameters, so look for the id anywhere outside the asset list.
   const mentioned = new Set<unknown>();
-  JSON.stringify([document.clips, document.graphics], (_key, value: unknown) => (mentioned.add(value), value));
+  JSON.stringify(
+    [document.clips, document.graphics],
+    (_key, value: unknown) => (mentioned.add(value), value),
+  );
   const paths = new Map<string, string>();
   for (const { id, localUri } of document.assets.filter((asset) => mentioned.has(asset.id))) {
     const path = localUri.startsWith("file://") ? fileURLToPath(localUri) : resolve(projectFolder, localUri);
@@ -46,7 +52,9 @@ export async function importProject(
   for (const [assetId, path] of paths) {
     const part = subtask(task, imported.size / paths.size, (imported.size + 1) / paths.size);
     try {
-      const asset = byPath.get(path) ?? (await session.engine.call("importMedia", { file: await session.pick(path), assetId }, part));
+      const asset =
+        byPath.get(path) ??
+        (await session.engine.call("importMedia", { file: await session.pick(path), assetId, inPlace: true }, part));
       byPath.set(path, asset);
       imported.set(assetId, { ...asset, id: assetId });
     } catch (error) {
@@ -64,8 +72,17 @@ export async function exportToPath(
   path: string,
   task: Task,
 ): Promise<void> {
-  const defaults = { resolution: "1080p", fps: document.project.fps, quality: "standard", compositor: "auto" } as const;
-  const { file } = await session.engine.call("exportVideo", { document, settings: { ...defaults, ...settings } }, task);
+  const defaults = {
+    resolution: "1080p",
+    fps: document.project.fps,
+    quality: "standard",
+    compositor: "auto",
+  } as const;
+  const { file } = await session.engine.call(
+    "exportVideo",
+    { document, settings: { ...defaults, ...settings } },
+    task,
+  );
   const partialPath = join(dirname(path), `.${basename(path).slice(0, 40)}.${process.pid}.part`);
   try {
     await session.save(file, partialPath);

@@ -26,7 +26,9 @@ export async function startBrowserHost({ page, post }: HostSetup): Promise<Sessi
     } else if (url === "/") {
       response.writeHead(200, { "Content-Type": "text/html" }).end(PAGE);
     } else {
-      const file = createReadStream(url === "/headless.js" ? HEADLESS_SCRIPT : join(ENGINE_FOLDER, basename(url)));
+      const file = createReadStream(
+        url === "/headless.js" ? HEADLESS_SCRIPT : join(ENGINE_FOLDER, basename(url)),
+      );
       await once(file, "open");
       await pipeline(file, response.writeHead(200, { "Content-Type": CONTENT_TYPES[extname(url)] ?? "" }));
     }

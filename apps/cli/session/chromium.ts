@@ -2,7 +2,14 @@ import { accessSync, constants } from "node:fs";
 import { delimiter, join } from "node:path";
 import type { LaunchOptions } from "playwright-core";
 
-const PROGRAMS = ["chromium", "chromium-browser", "google-chrome", "google-chrome-stable", "chrome", "chrome.exe"];
+const PROGRAMS = [
+  "chromium",
+  "chromium-browser",
+  "google-chrome",
+  "google-chrome-stable",
+  "chrome",
+  "chrome.exe",
+];
 const MAC_CHROME = "/Applications/Google Chrome.app/Contents/MacOS/Google Chrome";
 
 function isExecutable(path: string): boolean {
@@ -15,13 +22,12 @@ function isExecutable(path: string): boolean {
 }
 
 export function findProgram(names: readonly string[]): string | undefined {
-  const folders = (process.env.PATH ?? "").split(delimiter);
+  const folders: string[] = (process.env.PATH ?? "").split(delimiter);
   return names.flatMap((name) => folders.map((folder) => join(folder, name))).find(isExecutable);
 }
 
 export function findChromium(): string | undefined {
-  const { CHROMIUM_PATH } = process.env;
-  if (CHROMIUM_PATH) return [CHROMIUM_PATH].find(isExecutable);
+  if (process.env.CHROMIUM_PATH) return [process.env.CHROMIUM_PATH].find(isExecutable);
   return findProgram(PROGRAMS) ?? [MAC_CHROME].find(isExecutable);
 }
 

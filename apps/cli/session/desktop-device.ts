@@ -9,7 +9,11 @@ import { missingOnPhone } from "./phone-ffmpeg-rules";
 
 const FFMPEG = process.env.PHONE_FFMPEG || "ffmpeg";
 
-async function withFile<Result>(uri: string, mode: string, work: (file: FileHandle) => Promise<Result>): Promise<Result> {
+async function withFile<Result>(
+  uri: string,
+  mode: string,
+  work: (file: FileHandle) => Promise<Result>,
+): Promise<Result> {
   const file = await open(new URL(uri), mode);
   return work(file).finally(() => file.close());
 }
@@ -22,14 +26,19 @@ async function withFolder(uri: string): Promise<string> {
 
 async function findH264Encoders(): Promise<string[]> {
   const { stdout } = await promisify(execFile)(FFMPEG, ["-hide_banner", "-encoders"]).catch(() => {
-    throw new Error("The phone platform needs FFmpeg. Install it (on Debian: sudo apt-get install ffmpeg) or set PHONE_FFMPEG.");
+    throw new Error(
+      "The phone platform needs FFmpeg. Install it (on Debian: sudo apt-get install ffmpeg) or set PHONE_FFMPEG.",
+    );
   });
   return ["libx264", "libopenh264"].filter((name) => stdout.includes(` ${name} `));
 }
 
 function runFfmpeg({ args, signal, onOutputTime }: FfmpegRun): Promise<FfmpegResult> {
   return new Promise((resolve, reject) => {
-    const child = spawn(FFMPEG, ["-nostats", "-progress", "pipe:1", ...args], { signal, killSignal: "SIGKILL" });
+    const child = spawn(FFMPEG, ["-nostats", "-progress", "pipe:1", ...args], {
+      signal,
+      killSignal: "SIGKILL",
+    });
     let log = "";
     child.stderr.setEncoding("utf8").on("data", (text: string) => (log += text));
     child.stdout.setEncoding("utf8").on("data", (text: string) => {
@@ -54,7 +63,12 @@ export async function createDesktopDevice(storeFolder: string): Promise<PhoneDev
       ),
     readBase64: (uri, startByte, lengthBytes) =>
       withFile(uri, "r", async (file) => {
-        const { buffer, bytesRead } = await file.read(Buffer.allocUnsafe(lengthBytes), 0, lengthBytes, startByte);
+        const { buffer, bytesRead } = await file.read(
+          Buffer.allocUnsafe(lengthBytes),
+          0,
+          lengthBytes,
+          startByte,
+        );
         return buffer.toString("base64", 0, bytesRead);
       }),
     create: async (uri) => writeFile(await withFolder(uri), ""),

@@ -16,7 +16,10 @@ window.addPicker = (id) => {
 window.upload = async (file, url) => {
   const [folderName, name] = file.split("/");
   const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle(folderName);
-  const response = await fetch(url, { method: "PUT", body: await (await folder.getFileHandle(name)).getFile() });
+  const response = await fetch(url, {
+    method: "PUT",
+    body: await (await folder.getFileHandle(name)).getFile(),
+  });
   if (!response.ok) throw new Error(await response.text());
 };
 

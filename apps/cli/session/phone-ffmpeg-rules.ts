@@ -25,9 +25,13 @@ function filterNames(graph: string): string[] {
 export function missingOnPhone(args: readonly string[], standInEncoders: readonly string[]): string[] {
   return args.flatMap((option, index) => {
     const value = args[index + 1] ?? "";
-    if (CODEC_OPTION.test(option)) return value.startsWith("lib") && !standInEncoders.includes(value) ? [value] : [];
+    if (CODEC_OPTION.test(option))
+      return value.startsWith("lib") && !standInEncoders.includes(value) ? [value] : [];
     if (X264_OPTION.test(option)) return [option];
     if (!FILTER_OPTION.test(option)) return [];
-    return [...filterNames(value).filter((name) => MISSING_FILTERS.has(name)), ...(value.includes("soxr") ? ["soxr"] : [])];
+    return [
+      ...filterNames(value).filter((name) => MISSING_FILTERS.has(name)),
+      ...(value.includes("soxr") ? ["soxr"] : []),
+    ];
   });
 }

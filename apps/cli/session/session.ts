@@ -40,7 +40,9 @@ export interface EngineSession extends Pick<SessionHost, "pick" | "save" | "clos
 export async function startSession(platform: Platform): Promise<EngineSession> {
   const options = chromiumOptions();
   const workFolder = await mkdtemp(join(tmpdir(), "browser-video-editor-"));
-  const closers: (() => Promise<void>)[] = [() => rm(workFolder, { recursive: true, force: true, maxRetries: 3 })];
+  const closers: (() => Promise<void>)[] = [
+    () => rm(workFolder, { recursive: true, force: true, maxRetries: 3 }),
+  ];
   async function close(): Promise<void> {
     for (const closer of closers.splice(0).reverse()) await closer();
   }
@@ -53,11 +55,16 @@ export async function startSession(platform: Platform): Promise<EngineSession> {
     const devtools = await browser.newCDPSession(page);
     const post = (text: string): void => {
       const expression = `window.dispatchEvent(new MessageEvent("message", { data: ${JSON.stringify(text)} }))`;
-      devtools.send("Runtime.evaluate", { expression }).catch((error: Error) => host.bridge.pageLost(error.message));
+      devtools
+        .send("Runtime.evaluate", { expression })
+        .catch((error: Error) => host.bridge.pageLost(error.message));
     };
     const host = await (platform === "phone" ? startPhoneHost : startBrowserHost)({ page, workFolder, post });
     closers.push(host.close);
-    devtools.on("Runtime.bindingCalled", ({ name, payload }) => name === "toApp" && host.bridge.receive(payload));
+    devtools.on(
+      "Runtime.bindingCalled",
+      ({ name, payload }) => name === "toApp" && host.bridge.receive(payload),
+    );
     page.on("crash", () => host.bridge.pageLost("the browser's page crashed"));
     page.on("close", () => host.bridge.pageLost("the browser was closed"));
     await Promise.all([

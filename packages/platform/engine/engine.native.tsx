@@ -60,7 +60,11 @@ export function EngineView(): ReactElement | null {
   const { x: left, y: top, width, height } = placed?.bounds ?? {};
   return (
     <View style={[styles.holder, placed ? { left, top, width, height } : PARKED]} pointerEvents="box-none">
-      <View style={StyleSheet.absoluteFill} pointerEvents="none" importantForAccessibility="no-hide-descendants">
+      <View
+        style={StyleSheet.absoluteFill}
+        pointerEvents="none"
+        importantForAccessibility="no-hide-descendants"
+      >
         <WebView
           key={generation}
           ref={webView}

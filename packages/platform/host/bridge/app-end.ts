@@ -49,5 +49,9 @@ export function createBridge({ post, onHostCall, stopHost }: BridgeSetup): Bridg
     await stopHost?.();
   }
 
-  return { engine: { call: peer.call, on: events.on, stop }, receive: (text) => peer.receive(fromWire(text)), pageLost };
+  return {
+    engine: { call: peer.call, on: events.on, stop },
+    receive: (text) => peer.receive(fromWire(text)),
+    pageLost,
+  };
 }

@@ -21,8 +21,17 @@ export function serveOverBridge({ createWorker, adaptInput = (input) => input }:
     onCall: (name, input, task) =>
       name === "stop" ? engine.stop() : engine.call(name as never, adaptInput(input) as never, task),
   });
-  const engine = createEnginePage({ stage: document.body, createWorker, emit: peer.emit, onHostCall: peer.call });
+  const engine = createEnginePage({
+    stage: document.body,
+    createWorker,
+    emit: peer.emit,
+    onHostCall: peer.call,
+  });
   // Capturing, because Android sends the event to the document and iOS to the window.
-  window.addEventListener("message", (event: MessageEvent<string>) => peer.receive(fromWire(event.data)), true);
+  window.addEventListener(
+    "message",
+    (event: MessageEvent<string>) => peer.receive(fromWire(event.data)),
+    true,
+  );
   peer.emit("ready", null);
 }

@@ -59,7 +59,8 @@ export function createPhoneBridge(device: PhoneDevice, post: (text: string) => v
       const result = await device.runFfmpeg({
         args: ["-hide_banner", "-nostdin", "-y", ...ffmpegArguments(job, paths)],
         signal,
-        onOutputTime: (timeMs) => job.durationMs && report({ fraction: Math.min(1, timeMs / job.durationMs) }),
+        onOutputTime: (timeMs) =>
+          job.durationMs && report({ fraction: Math.min(1, timeMs / job.durationMs) }),
       });
       if (signal.aborted) throw new EditorError("cancelled");
       // FFmpeg 6.0 can exit with success after failing to write the index.

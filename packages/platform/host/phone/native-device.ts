@@ -9,7 +9,12 @@ import type { FfmpegRun, PhoneDevice } from "./contract";
 /** The call that reads base64 natively takes its position as a 32-bit integer on Android. */
 const NATIVE_BASE64_LIMIT_BYTES = 2 ** 31 - 1;
 
-function atPosition<Result>(uri: string, mode: FileMode, offset: number, work: (handle: FileHandle) => Result): Result {
+function atPosition<Result>(
+  uri: string,
+  mode: FileMode,
+  offset: number,
+  work: (handle: FileHandle) => Result,
+): Result {
   const handle = new File(uri).open(mode);
   try {
     handle.offset = offset;
@@ -27,7 +32,9 @@ function withFolder(uri: string): File {
 
 async function runFfmpeg({ args, signal, onOutputTime }: FfmpegRun): Promise<FfmpegResult> {
   const session = await new Promise<FFmpegSession>((resolve, reject) => {
-    FFmpegKit.executeWithArgumentsAsync(args, resolve, undefined, (statistics) => onOutputTime(statistics.getTime()))
+    FFmpegKit.executeWithArgumentsAsync(args, resolve, undefined, (statistics) =>
+      onOutputTime(statistics.getTime()),
+    )
       .then((started) => {
         const cancel = (): void => void FFmpegKit.cancel(started.getSessionId());
         if (signal.aborted) cancel();
@@ -35,7 +42,10 @@ async function runFfmpeg({ args, signal, onOutputTime }: FfmpegRun): Promise<Ffm
       })
       .catch(reject);
   });
-  return { succeeded: ReturnCode.isSuccess(await session.getReturnCode()), log: await session.getAllLogsAsString() };
+  return {
+    succeeded: ReturnCode.isSuccess(await session.getReturnCode()),
+    log: await session.getAllLogsAsString(),
+  };
 }
 
 export const nativeDevice: PhoneDevice = {
@@ -54,7 +64,8 @@ export const nativeDevice: PhoneDevice = {
     const file = new File(uri);
     // Nearly every write appends, and then the decoding is native. The rest patch a header.
     if (positionByte === file.size) file.write(base64, { encoding: "base64", append: true });
-    else atPosition(uri, FileMode.ReadWrite, positionByte, (handle) => handle.writeBytes(toByteArray(base64)));
+    else
+      atPosition(uri, FileMode.ReadWrite, positionByte, (handle) => handle.writeBytes(toByteArray(base64)));
   },
   copy: (fromUri, toUri) => new File(fromUri).copy(withFolder(toUri), { overwrite: true }),
   move: (fromUri, toUri) => new File(fromUri).move(withFolder(toUri), { overwrite: true }),

@@ -1,5 +1,5 @@
 import { fromByteArray, toByteArray } from "base64-js";
-import type { MediaSource } from "@/packages/engine/files";
+import type { MediaSource, PickedFile } from "@/packages/engine/files";
 import type { ByteReader, EngineHost } from "@/packages/engine/host";
 import type { Caller } from "@/packages/engine/peer";
 import { serveEngine } from "@/packages/engine/serve";
@@ -22,7 +22,10 @@ async function open(call: Caller<PhoneHostTasks>, source: MediaSource): Promise<
     const bytes = new Uint8Array(Math.max(0, Math.min(endByte, sizeBytes!) - startByte));
     for (const offset of pieceOffsets(bytes.length)) {
       const lengthBytes = Math.min(PIECE_BYTES, bytes.length - offset);
-      bytes.set(toByteArray(await call("read", { source, startByte: startByte + offset, lengthBytes })), offset);
+      bytes.set(
+        toByteArray(await call("read", { source, startByte: startByte + offset, lengthBytes })),
+        offset,
+      );
     }
     return bytes;
   }
@@ -31,10 +34,12 @@ async function open(call: Caller<PhoneHostTasks>, source: MediaSource): Promise<
 
 /** The web view's half of the phone's host. */
 async function createPhoneHost(call: Caller<PhoneHostTasks>): Promise<EngineHost> {
+  const links = new Map<MediaSource, PickedFile>();
+  const behind = (source: MediaSource): MediaSource => links.get(source) ?? source;
   return {
     ffmpegBuild: "native",
     ffmpegH264Encoders: await call("h264Encoders", null),
-    open: (source) => open(call, source),
+    open: (source) => open(call, behind(source)),
     async create(file) {
       const draft = await call("createDraft", { file });
       return {
@@ -48,10 +53,14 @@ async function createPhoneHost(call: Caller<PhoneHostTasks>): Promise<EngineHost
         discard: () => call("remove", { file: draft }),
       };
     },
-    copy: (source, file, task) => call("copy", { source, file }, task),
-    exists: async (file) => (await call("sizeBytes", { source: file })) !== null,
-    remove: (file) => call("remove", { file }),
-    ffmpeg: (job, task) => call("ffmpeg", job, task),
+    copy: (source, file, task) => call("copy", { source: behind(source), file }, task),
+    link: (source, file) => void links.set(file, source),
+    exists: async (file) => (await call("sizeBytes", { source: behind(file) })) !== null,
+    remove: async (file) => void (links.delete(file) || (await call("remove", { file }))),
+    ffmpeg(job, task) {
+      const inputs = Object.entries(job.inputs).map(([name, source]) => [name, behind(source)]);
+      return call("ffmpeg", { ...job, inputs: Object.fromEntries(inputs) }, task);
+    },
   };
 }
 
