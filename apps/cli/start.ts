@@ -25,13 +25,21 @@ function openWindow(url: string): void {
 }
 
 export async function start(_args: string[], signal: AbortSignal): Promise<void> {
-  const port = z.coerce.number().int().min(0).max(65_535).safeParse(process.env.PORT || DEFAULT_PORT).data;
-  if (port === undefined) throw new Error(`PORT must be a number from 0 to 65535, not "${process.env.PORT}".`);
+  const port = z.coerce
+    .number()
+    .int()
+    .min(0)
+    .max(65_535)
+    .safeParse(process.env.PORT || DEFAULT_PORT).data;
+  if (port === undefined)
+    throw new Error(`PORT must be a number from 0 to 65535, not "${process.env.PORT}".`);
   const host = process.env.HOST || "127.0.0.1";
   const server = await startServer({ port, host, dataDir: dataFolder(), webRoot: WEB_ROOT }).catch(
     (error: NodeJS.ErrnoException) => {
       if (error.code !== "EADDRINUSE") throw error;
-      throw new Error(`Port ${port} is in use. Stop what uses it, or set PORT; your browser keeps projects per address.`);
+      throw new Error(
+        `Port ${port} is in use. Stop what uses it, or set PORT; your browser keeps projects per address.`,
+      );
     },
   );
   console.log(`Browser Video Editor is running at ${server.url}`);

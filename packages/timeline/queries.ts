@@ -31,6 +31,15 @@ export function assetOf(document: ProjectDocument, clip: Clip): MediaAsset | und
   return document.assets.find((asset) => asset.id === clip.assetId);
 }
 
+/** The assets that clips show or that a tool names in its parameters, such as a logo. */
+export function usedAssets({ assets, clips, graphics }: ProjectDocument): MediaAsset[] {
+  const named = new Set<unknown>(clips.map((clip) => clip.assetId));
+  for (const { params } of [...graphics, ...[...clips, ...graphics].flatMap((entry) => entry.effects)]) {
+    for (const value of Object.values(params)) named.add(value);
+  }
+  return assets.filter((asset) => named.has(asset.id));
+}
+
 /** Width over height. */
 export function aspectRatio(aspect: Aspect): number {
   const [width, height] = aspect.split(":").map(Number);

@@ -84,7 +84,13 @@ export const graphicSchema = z.object({
 });
 
 /** Times are on the timeline. */
-export const wordSchema = z.object({ text: z.string().max(1000), startMs: timeMs, endMs: timeMs });
+export const wordSchema = z.object({
+  text: z.string().max(1000),
+  startMs: timeMs,
+  endMs: timeMs,
+  /** A break that the author chose. Without any, words are grouped by their pauses and length. */
+  breakAfter: z.enum(["line", "cue"]).optional(),
+});
 
 export const captionSchema = z.object({
   id: idSchema,

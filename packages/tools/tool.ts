@@ -84,7 +84,7 @@ export interface Tool<Specs extends Params = Params> {
   picture?(layer: Layer, values: Values<Specs>, context: PictureContext): void;
   sound?(values: Values<Specs>, context: SoundContext): SoundStep[];
   /** The picture of a graphic, which `picture` and the graphic's effects then place. */
-  graphic?(values: Values<Specs>, context: PictureContext): LayerSource;
+  graphic?(values: Values<Specs>, context: PictureContext): LayerSource | undefined;
   action?(values: Values<Specs>, context: ActionContext): Edit | Promise<Edit>;
 }
 

@@ -4,6 +4,7 @@ import { fileURLToPath } from "node:url";
 import type { ExportSettings } from "@/packages/engine/export/contract";
 import { subtask, type Task } from "@/packages/engine/task";
 import { EditorError } from "@/packages/timeline/errors";
+import { usedAssets } from "@/packages/timeline/queries";
 import type { MediaAsset, ProjectDocument } from "@/packages/timeline/schema";
 import type { EngineSession } from "../session/session";
 import { parseProject } from "./project-file";
@@ -23,14 +24,8 @@ export async function sourcePaths(
   document: ProjectDocument,
   projectFolder: string,
 ): Promise<Map<string, string>> {
-  // Tools name assets in their parameters, so look for the id anywhere outside the asset list.
-  const mentioned = new Set<unknown>();
-  JSON.stringify(
-    [document.clips, document.graphics],
-    (_key, value: unknown) => (mentioned.add(value), value),
-  );
   const paths = new Map<string, string>();
-  for (const { id, localUri } of document.assets.filter((asset) => mentioned.has(asset.id))) {
+  for (const { id, localUri } of usedAssets(document)) {
     const path = localUri.startsWith("file://") ? fileURLToPath(localUri) : resolve(projectFolder, localUri);
     const stats = await stat(path).catch(() => undefined);
     if (!stats?.isFile()) throw new SourceError(path, new EditorError("mediaMissing"));
@@ -54,7 +49,11 @@ export async function importProject(
     try {
       const asset =
         byPath.get(path) ??
-        (await session.engine.call("importMedia", { file: await session.pick(path), assetId, inPlace: true }, part));
+        (await session.engine.call(
+          "importMedia",
+          { file: await session.pick(path), assetId, inPlace: true },
+          part,
+        ));
       byPath.set(path, asset);
       imported.set(assetId, { ...asset, id: assetId });
     } catch (error) {

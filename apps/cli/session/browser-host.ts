@@ -9,7 +9,7 @@ import { createBridge } from "@/packages/platform/host/bridge/app-end";
 import { ENGINE_FOLDER, HEADLESS_SCRIPT } from "../paths";
 import type { HostSetup, SessionHost } from "./session";
 
-const PAGE = `<!doctype html><body style="margin:0;position:fixed;inset:0"><script src="/headless.js"></script>`;
+const PAGE = `<!doctype html><link rel="icon" href="data:,"><body style="margin:0;position:fixed;inset:0"><script src="/headless.js"></script>`;
 const CONTENT_TYPES: Record<string, string> = { ".js": "text/javascript", ".wasm": "application/wasm" };
 
 /** The web app's own worker and media store, on a page with no interface. */
