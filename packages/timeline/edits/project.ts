@@ -1,0 +1,71 @@
+import { LIMITS } from "../limits";
+import { aspectRatio } from "../queries";
+import {
+  ASPECTS,
+  documentSchema,
+  FORMAT_VERSION,
+  FRAME_RATES,
+  type MediaAsset,
+  type Project,
+  type ProjectDocument,
+} from "../schema";
+import { EDGE_TOLERANCE_MS } from "../time";
+import type { Edit, EditContext } from "./edit";
+import { MAIN_SLOT } from "./tracks";
+
+function fitName(name: string): string | undefined {
+  return name.trim().slice(0, LIMITS.nameLength) || undefined;
+}
+
+/** An empty project. Its first picture gives it its aspect and frame rate. */
+export function createProject(name: string, { newId }: Pick<EditContext, "newId">): ProjectDocument {
+  return documentSchema.parse({
+    formatVersion: FORMAT_VERSION,
+    project: { id: newId(), name: fitName(name) },
+    tracks: [{ id: newId(), slot: MAIN_SLOT }],
+  });
+}
+
+export function updateProject(changes: Partial<Omit<Project, "id">>): Edit {
+  return (document) => {
+    const name = fitName(changes.name ?? "") ?? document.project.name;
+    const project = { ...document.project, ...changes, name };
+    const names = Object.keys(project) as (keyof Project)[];
+    return names.every((key) => project[key] === document.project[key]) ? document : { ...document, project };
+  };
+}
+
+function nearestByRatio<Option>(options: readonly Option[], ratioTo: (option: Option) => number): Option {
+  const distance = (option: Option): number => Math.abs(Math.log(ratioTo(option)));
+  return options.reduce((best, option) => (distance(option) < distance(best) ? option : best));
+}
+
+export function adoptFormat({ width, height, fps }: MediaAsset): Edit {
+  return updateProject({
+    aspect: nearestByRatio(ASPECTS, (aspect) => (aspectRatio(aspect) * height) / width),
+    ...(fps > 0 && { fps: nearestByRatio(FRAME_RATES, (rate) => rate / fps) }),
+  });
+}
+
+/** Markers that are already there are not doubled. */
+export function addMarkers(timesMs: readonly number[], label = ""): Edit {
+  return (document, { newId }) => {
+    const taken = new Set(document.markers.map(({ atMs }) => Math.round(atMs)));
+    const added = [...new Set(timesMs.map(Math.round))]
+      .filter((atMs) => !taken.has(atMs))
+      .map((atMs) => ({ id: newId(), atMs, label }));
+    return { ...document, markers: [...document.markers, ...added] };
+  };
+}
+
+export function removeMarkers(ids: readonly string[]): Edit {
+  return (document) => ({ ...document, markers: document.markers.filter(({ id }) => !ids.includes(id)) });
+}
+
+export function toggleMarker(atMs: number): Edit {
+  return (document, context) => {
+    const reachMs = 500 / document.project.fps + EDGE_TOLERANCE_MS;
+    const here = document.markers.find((marker) => Math.abs(marker.atMs - atMs) < reachMs);
+    return (here ? removeMarkers([here.id]) : addMarkers([atMs]))(document, context);
+  };
+}

@@ -1,0 +1,42 @@
+import { applyChanges, changesBetween, type Change } from "../changes";
+import type { ProjectDocument } from "../schema";
+import { withoutOverlaps } from "./place";
+
+/** One undoable step. The two documents share all that it left alone. */
+export interface Step {
+  before: ProjectDocument;
+  after: ProjectDocument;
+}
+
+const keyOf = (change: Change): string => (change.list === "project" ? "" : `${change.list}/${change.id}`);
+
+/** Keeps whichever tracks and media the remaining clips still stand on. */
+function withReferences(document: ProjectDocument, sources: readonly ProjectDocument[]): ProjectDocument {
+  const restore = <Entry extends { id: string }>(kept: Entry[], known: Entry[], ids: string[]): Entry[] => {
+    const missing = new Set(ids);
+    for (const { id } of kept) missing.delete(id);
+    return missing.size === 0 ? kept : [...kept, ...known.filter(({ id }) => missing.delete(id))];
+  };
+  return {
+    ...document,
+    tracks: restore(
+      document.tracks,
+      sources.flatMap(({ tracks }) => tracks),
+      document.clips.map(({ trackId }) => trackId),
+    ),
+    assets: restore(
+      document.assets,
+      sources.flatMap(({ assets }) => assets),
+      document.clips.map(({ assetId }) => assetId),
+    ),
+  };
+}
+
+/** Takes a step back. An entry that someone else has changed since is theirs now, and stays. */
+export function revertStep(current: ProjectDocument, { before, after }: Step): ProjectDocument {
+  const since = changesBetween(after, current);
+  if (since.length === 0) return before;
+  const theirs = new Set(since.map(keyOf));
+  const own = changesBetween(after, before).filter((change) => !theirs.has(keyOf(change)));
+  return withoutOverlaps(withReferences(applyChanges(current, own), [current, before]));
+}

@@ -1,0 +1,35 @@
+import { clipEndMs } from "../queries";
+import type { Clip, Effect, Graphic } from "../schema";
+import type { Edit } from "./edit";
+import { getClip, getItem, isClip, withItems, withoutItems } from "./items";
+import { shiftFrom } from "./place";
+
+/** Changes a clip. Where its end moves, the later clips of its track move with it. */
+export function updateClip(id: string, update: (clip: Clip) => Clip): Edit {
+  return (document) => {
+    const clip = getClip(document, id);
+    const updated = update(clip);
+    if (updated === clip) return document;
+    const endMs = clipEndMs(clip);
+    const others = shiftFrom(withoutItems(document, [clip]), clip.trackId, endMs, clipEndMs(updated) - endMs);
+    return withItems(document, [...others.clips, updated]);
+  };
+}
+
+export function updateGraphic(id: string, update: (graphic: Graphic) => Graphic): Edit {
+  return (document) => {
+    const item = getItem(document, id);
+    return isClip(item) ? document : withItems(document, [update(item)]);
+  };
+}
+
+/** Of a clip or a graphic. */
+export function updateEffects(id: string, update: (effects: Effect[]) => Effect[]): Edit {
+  return (document, context) => {
+    const item = getItem(document, id);
+    const effects = update(item.effects);
+    if (effects === item.effects) return document;
+    if (!isClip(item)) return withItems(document, [{ ...item, effects }]);
+    return updateClip(id, (clip) => ({ ...clip, effects }))(document, context);
+  };
+}

@@ -1,0 +1,5 @@
+// These read the catalogue, so a tool's own definition uses packages/timeline/edits instead.
+export * from "./apply-edit";
+export * from "./effects";
+export * from "./keyframes";
+export * from "./subjects";
