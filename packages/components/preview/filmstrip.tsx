@@ -1,0 +1,46 @@
+import type { ReactElement } from "react";
+import { Image, View } from "react-native";
+import type { MediaAsset } from "@/packages/timeline/schema";
+import { clamp } from "@/packages/timeline/time";
+import { useThumbnails } from "./use-thumbnails";
+
+/** One size for every strip, so that they share their pictures. */
+export const THUMBNAIL_HEIGHT_PX = 96;
+
+export interface FilmstripProps {
+  asset: MediaAsset;
+  height: number;
+  /** The part of the strip to draw, in points from its start. The view begins at `fromX`. */
+  fromX?: number;
+  toX: number;
+  sourceAt(x: number): number;
+}
+
+/** A row of frames, left to right in every language. */
+export function Filmstrip({ asset, height, fromX = 0, toX, sourceAt }: FilmstripProps): ReactElement {
+  const tileWidth = Math.round(height * clamp(asset.width / asset.height || 1, 0.75, 1.5));
+  const firstTile = Math.floor(fromX / tileWidth);
+  const tiles = Array.from({ length: Math.ceil(toX / tileWidth) - firstTile }, (_, index) => firstTile + index);
+  const timesMs = tiles.map((tile) => {
+    const startMs = sourceAt(tile * tileWidth);
+    const spanMs = Math.abs(sourceAt((tile + 1) * tileWidth) - startMs);
+    // On a coarse grid, so that trimming and zooming meet pictures that are already made.
+    const gridMs = 2 ** Math.floor(Math.log2(Math.max(16, spanMs)));
+    return Math.ceil(startMs / gridMs) * gridMs;
+  });
+  const urls = useThumbnails(asset, timesMs, THUMBNAIL_HEIGHT_PX);
+  const standIn = urls.find(Boolean);
+  return (
+    <View aria-hidden style={{ width: toX - fromX, height, overflow: "hidden", pointerEvents: "none" }}>
+      {standIn &&
+        tiles.map((tile, index) => (
+          <Image
+            key={tile}
+            source={{ uri: urls[index] ?? standIn }}
+            fadeDuration={0}
+            style={{ position: "absolute", left: tile * tileWidth - fromX, width: tileWidth, height }}
+          />
+        ))}
+    </View>
+  );
+}

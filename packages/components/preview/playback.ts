@@ -1,0 +1,84 @@
+import { engine, type EngineClient, type EngineEvents } from "@/packages/platform/engine";
+import { clamp, frameAtEdge, frameOnScreen, frameToMs, snapToFrame } from "@/packages/timeline/time";
+import { createSignal, useSignal } from "./signal";
+
+export const playhead = createSignal(0);
+/** 1 is normal, negative is backwards, 0 is paused. */
+export const playRate = createSignal(0);
+/** Of the open project. */
+export const extent = createSignal({ durationMs: 0, fps: 30 });
+export const previewFailure = createSignal<unknown>(null);
+
+/** Pictures from before a play began still say that it is paused. */
+let engineIsPlaying = false;
+
+/** Tells the preview something without waiting. A failure is shown in the picture's place. */
+export function tellPreview(...[name, input]: Parameters<EngineClient["call"]>): void {
+  engine.call(name, input).catch((error: { code?: string }) => {
+    // A stopped engine is opened again, and told everything anew.
+    if (error.code !== "cancelled" && error.code !== "engineStopped") previewFailure.set(error);
+  });
+}
+
+export function lastFrameMs(): number {
+  const { durationMs, fps } = extent.get();
+  return Math.round(frameToMs(Math.max(0, frameAtEdge(durationMs, fps) - 1), fps));
+}
+
+/** Shows a frame and leaves the playhead where it is, as a trim handle does. */
+export function showFrame(timelineMs: number): void {
+  tellPreview("previewSeek", { timelineMs: clamp(timelineMs, 0, lastFrameMs()) });
+}
+
+/** To the nearest frame. The very end is allowed, and shows the last frame. */
+export function seekTo(timelineMs: number): void {
+  const { durationMs, fps } = extent.get();
+  const targetMs = clamp(snapToFrame(timelineMs, fps), 0, durationMs);
+  if (targetMs === playhead.get()) return;
+  playhead.set(targetMs);
+  showFrame(targetMs);
+}
+
+export function play(rate = 1): void {
+  if (extent.get().durationMs === 0) return;
+  if (rate > 0 && playhead.get() >= lastFrameMs()) seekTo(0);
+  if (rate < 0 && playhead.get() <= 0) return;
+  playRate.set(rate);
+  tellPreview("previewPlay", { rate });
+}
+
+export function pause(): void {
+  if (playRate.get() === 0) return;
+  engineIsPlaying = false;
+  playRate.set(0);
+  tellPreview("previewPlay", { rate: 0 });
+  showFrame(playhead.get());
+}
+
+export function togglePlay(): void {
+  if (playRate.get() === 0) play();
+  else pause();
+}
+
+export function stepFrames(count: number): void {
+  const { fps } = extent.get();
+  pause();
+  seekTo(frameToMs(frameOnScreen(playhead.get(), fps) + count, fps));
+}
+
+export function followShown({ timelineMs, rate }: EngineEvents["shown"]): void {
+  if (playRate.get() === 0 || (rate === 0 && !engineIsPlaying)) return;
+  const { durationMs, fps } = extent.get();
+  engineIsPlaying = rate !== 0;
+  playhead.set(clamp(snapToFrame(timelineMs, fps), 0, durationMs));
+  if (rate === 0) playRate.set(0);
+}
+
+/** Renders on every played frame, so keep the component that calls it small. */
+export function usePlayheadMs(): number {
+  return useSignal(playhead);
+}
+
+export function useIsPlaying(): boolean {
+  return useSignal(playRate) !== 0;
+}

@@ -1,0 +1,69 @@
+import { useEffect } from "react";
+import { engine } from "@/packages/platform/engine";
+import type { MediaAsset } from "@/packages/timeline/schema";
+import { createSignal, useDerived } from "./signal";
+
+const KEPT_COUNT = 1500;
+/** Small, so that what scrolled into view need not wait for what scrolled out. */
+const BATCH_COUNT = 6;
+
+interface Wish {
+  asset: MediaAsset;
+  timesMs: readonly number[];
+  heightPx: number;
+}
+
+/** Oldest first. An empty picture is one that could not be made. */
+const pictures = new Map<string, string>();
+const wishes = new Set<Wish>();
+const arrivals = createSignal(0);
+let fetching = false;
+
+function keyOf({ asset, heightPx }: Wish, timeMs: number): string {
+  return `${asset.localUri}|${heightPx}|${timeMs}`;
+}
+
+function nextBatch(): Wish | undefined {
+  for (const wish of wishes) {
+    const lacking = [...new Set(wish.timesMs)].filter((timeMs) => !pictures.has(keyOf(wish, timeMs)));
+    if (lacking.length > 0) return { ...wish, timesMs: lacking.slice(0, BATCH_COUNT).sort((a, b) => a - b) };
+    wishes.delete(wish);
+  }
+}
+
+async function fetchWished(): Promise<void> {
+  if (fetching) return;
+  fetching = true;
+  for (let batch = nextBatch(); batch; batch = nextBatch()) {
+    const wish = batch;
+    // Missing media is reported by the preview; a filmstrip just stays blank.
+    const urls = await engine.call("thumbnails", { ...wish, timesMs: [...wish.timesMs] }).catch(() => []);
+    wish.timesMs.forEach((timeMs, index) => pictures.set(keyOf(wish, timeMs), urls[index] ?? ""));
+    for (const key of pictures.keys()) if (pictures.size > KEPT_COUNT) pictures.delete(key);
+    arrivals.set(arrivals.get() + 1);
+  }
+  fetching = false;
+}
+
+export function forgetThumbnails(): void {
+  pictures.clear();
+}
+
+/** Image URLs for source times, each undefined until it has been made. */
+export function useThumbnails(
+  asset: MediaAsset,
+  timesMs: readonly number[],
+  heightPx: number,
+): (string | undefined)[] {
+  const lastMs = asset.kind === "video" ? Math.max(0, asset.durationMs - 1) : 0;
+  const wish = { asset, heightPx, timesMs: timesMs.map((ms) => Math.round(Math.min(lastMs, Math.max(0, ms)))) };
+  const timesKey = wish.timesMs.join();
+  useEffect(() => {
+    const wished = { asset, heightPx, timesMs: timesKey ? timesKey.split(",").map(Number) : [] };
+    wishes.add(wished);
+    void fetchWished();
+    return () => void wishes.delete(wished);
+  }, [asset, heightPx, timesKey]);
+  useDerived(arrivals, () => wish.timesMs.filter((timeMs) => pictures.has(keyOf(wish, timeMs))).length);
+  return wish.timesMs.map((timeMs) => pictures.get(keyOf(wish, timeMs)) || undefined);
+}
