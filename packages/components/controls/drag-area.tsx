@@ -1,0 +1,116 @@
+import { useLayoutEffect, useState, type ReactElement } from "react";
+import { View, type ViewProps } from "react-native";
+import {
+  Gesture,
+  GestureDetector,
+  PointerType,
+  State,
+  type ComposedGesture,
+  type PanGestureHandlerEventPayload,
+} from "react-native-gesture-handler";
+
+export interface DragPoint {
+  /** In points from the area's top left, as it lay when pressed. */
+  x: number;
+  y: number;
+  /** From the press. */
+  dx: number;
+  dy: number;
+  /** In points a second. */
+  velocityX: number;
+  /** A finger, not a mouse. */
+  touch: boolean;
+}
+
+export interface DragHandlers {
+  /** At once, before it is known whether a tap or a drag follows. */
+  onPress?(point: DragPoint): void;
+  /** Given the point that was pressed. */
+  onStart?(point: DragPoint): void;
+  onMove?(point: DragPoint): void;
+  /** After every `onStart`, also where the system took the touch away. */
+  onEnd?(point: DragPoint): void;
+  onTap?(point: DragPoint): void;
+  /** After every `onPress`, last of all. */
+  onRelease?(): void;
+  /** Two fingers. Each value is the change since the last call. */
+  onPinch?(change: { scale: number; degrees: number }): void;
+  onPinchEnd?(): void;
+}
+
+export interface DragAreaProps extends DragHandlers, ViewProps {
+  /** `x` leaves vertical swipes to the scroll view around it. */
+  axis?: "x" | "both";
+}
+
+const START_PT = 4;
+const TAP_PT = 8;
+
+interface Drag {
+  gesture: ComposedGesture;
+  setHandlers(handlers: DragHandlers): void;
+}
+
+function createDrag(axis: "x" | "both", pinches: boolean): Drag {
+  let handlers: DragHandlers = {};
+  let pressed = { x: 0, y: 0, absoluteX: 0, absoluteY: 0, touch: false };
+  let last: DragPoint;
+  let pinched = false;
+  const pointOf = (event: PanGestureHandlerEventPayload): DragPoint => {
+    const dx = event.absoluteX - pressed.absoluteX || 0;
+    const dy = event.absoluteY - pressed.absoluteY || 0;
+    return { x: pressed.x + dx, y: pressed.y + dy, dx, dy, velocityX: event.velocityX, touch: pressed.touch };
+  };
+  const pan = Gesture.Pan()
+    .runOnJS(true)
+    .maxPointers(1)
+    .onBegin((event) => {
+      pressed = { ...event, touch: event.pointerType !== PointerType.MOUSE };
+      last = pointOf(event);
+      pinched = false;
+      handlers.onPress?.(last);
+    })
+    .onStart((event) => {
+      handlers.onStart?.(last);
+      handlers.onMove?.((last = pointOf(event)));
+    })
+    .onUpdate((event) => handlers.onMove?.((last = pointOf(event))))
+    .onEnd((event, lifted) => handlers.onEnd?.({ ...last, velocityX: lifted ? event.velocityX : 0 }))
+    .onFinalize((event) => {
+      const { dx, dy } = pointOf(event);
+      const still = Math.hypot(dx, dy) < TAP_PT && event.numberOfPointers < 2 && !pinched;
+      if (event.state === State.FAILED && still) handlers.onTap?.(last);
+      handlers.onRelease?.();
+    });
+  if (axis === "x") pan.activeOffsetX([-START_PT, START_PT]).failOffsetY([-2 * TAP_PT, 2 * TAP_PT]);
+  else pan.minDistance(START_PT);
+  const pinch = Gesture.Pinch()
+    .runOnJS(true)
+    .onChange(({ scaleChange }) => {
+      pinched = true;
+      handlers.onPinch?.({ scale: scaleChange, degrees: 0 });
+    })
+    .onEnd(() => handlers.onPinchEnd?.());
+  const turn = Gesture.Rotation()
+    .runOnJS(true)
+    .onChange(({ rotationChange }) => handlers.onPinch?.({ scale: 1, degrees: (rotationChange * 180) / Math.PI }))
+    .onEnd(() => handlers.onPinchEnd?.());
+  return {
+    gesture: pinches ? Gesture.Simultaneous(pan, pinch, turn) : Gesture.Simultaneous(pan),
+    setHandlers: (latest) => void (handlers = latest),
+  };
+}
+
+/** A view that is dragged and tapped by finger or mouse. Give it a keyboard way too, with `adjustable`. */
+export function DragArea(props: DragAreaProps): ReactElement {
+  const { axis = "both", onPress, onStart, onMove, onEnd, onTap, onRelease, onPinch, onPinchEnd, ...rest } = props;
+  const [drag] = useState(() => createDrag(axis, !!onPinch));
+  useLayoutEffect(() =>
+    drag.setHandlers({ onPress, onStart, onMove, onEnd, onTap, onRelease, onPinch, onPinchEnd }),
+  );
+  return (
+    <GestureDetector gesture={drag.gesture} touchAction={axis === "x" ? "pan-y" : "none"}>
+      <View collapsable={false} {...rest} />
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,7 @@
+export { adjustable } from "./adjustable";
+export { ColourField } from "./colour-field";
+export { DragArea, type DragPoint } from "./drag-area";
+export { KeyframeButton } from "./keyframe-button";
+export { NumberField } from "./number-field";
+export { GeneratedControls, ParamControl } from "./param-control";
+export { Slider } from "./slider";
