@@ -102,14 +102,27 @@ export function ColourField(props: ColourFieldProps): ReactElement {
                   onCommit?.();
                 }}
               >
-                <View className={clsx("rounded-full border-2 p-0.5", colour === value ? "border-primary" : "border-transparent")}>
-                  <View className="h-7 w-7 rounded-full border border-muted" style={{ backgroundColor: colour }} />
+                <View
+                  className={clsx(
+                    "rounded-full border-2 p-0.5",
+                    colour === value ? "border-primary" : "border-transparent",
+                  )}
+                >
+                  <View
+                    className="h-7 w-7 rounded-full border border-muted"
+                    style={{ backgroundColor: colour }}
+                  />
                 </View>
               </Touchable>
             ))}
           </View>
         </ScrollView>
-        <IconButton icon="palette" label={t("controls.mix")} selected={mixing} onPress={() => setMixing(!mixing)} />
+        <IconButton
+          icon="palette"
+          label={t("controls.mix")}
+          selected={mixing}
+          onPress={() => setMixing(!mixing)}
+        />
       </View>
       {mixing && <Mixer {...props} value={value} />}
     </View>

@@ -93,7 +93,9 @@ function createDrag(axis: "x" | "both", pinches: boolean): Drag {
     .onEnd(() => handlers.onPinchEnd?.());
   const turn = Gesture.Rotation()
     .runOnJS(true)
-    .onChange(({ rotationChange }) => handlers.onPinch?.({ scale: 1, degrees: (rotationChange * 180) / Math.PI }))
+    .onChange(({ rotationChange }) =>
+      handlers.onPinch?.({ scale: 1, degrees: (rotationChange * 180) / Math.PI }),
+    )
     .onEnd(() => handlers.onPinchEnd?.());
   return {
     gesture: pinches ? Gesture.Simultaneous(pan, pinch, turn) : Gesture.Simultaneous(pan),
@@ -103,7 +105,18 @@ function createDrag(axis: "x" | "both", pinches: boolean): Drag {
 
 /** A view that is dragged and tapped by finger or mouse. Give it a keyboard way too, with `adjustable`. */
 export function DragArea(props: DragAreaProps): ReactElement {
-  const { axis = "both", onPress, onStart, onMove, onEnd, onTap, onRelease, onPinch, onPinchEnd, ...rest } = props;
+  const {
+    axis = "both",
+    onPress,
+    onStart,
+    onMove,
+    onEnd,
+    onTap,
+    onRelease,
+    onPinch,
+    onPinchEnd,
+    ...rest
+  } = props;
   const [drag] = useState(() => createDrag(axis, !!onPinch));
   useLayoutEffect(() =>
     drag.setHandlers({ onPress, onStart, onMove, onEnd, onTap, onRelease, onPinch, onPinchEnd }),

@@ -25,7 +25,8 @@ export function KeyframeButton({ tool, name, label }: KeyframeButtonProps): Reac
   const dispatch = useAppDispatch();
   const item = useAppSelector(selectActiveItem);
   const entry = item && entryOf(item, tool.key);
-  const stored = (entry ? bindTool(entry).stored[name] : tool.params[name].initial) as number | AnimatedNumber;
+  const stored = (entry ? bindTool(entry).stored[name] : tool.params[name].initial) as
+    number | AnimatedNumber;
   const here = useDerived(
     playhead,
     (timelineMs) => !!item && isAnimated(stored) && !!keyframeAt(stored, keyframeTimeAt(item, timelineMs)),

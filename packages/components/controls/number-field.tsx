@@ -15,7 +15,14 @@ export interface NumberFieldProps {
 }
 
 /** Takes what was typed on Enter or on leaving. Anything but a number puts the old value back. */
-export function NumberField({ label, value, decimals, suffix, signed, onSubmit }: NumberFieldProps): ReactElement {
+export function NumberField({
+  label,
+  value,
+  decimals,
+  suffix,
+  signed,
+  onSubmit,
+}: NumberFieldProps): ReactElement {
   const { i18n } = useTranslation();
   const colours = useColours();
   const [typed, setTyped] = useState<string | null>(null);

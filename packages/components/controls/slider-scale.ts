@@ -8,7 +8,9 @@ export interface SliderScale {
 }
 
 export function decimalsOf(step: number): number {
-  return clamp(Math.ceil(-Math.log10(step) - 1e-9), 0, 6) + (step % 1 !== 0 && /[27]5$/.test(`${step}`) ? 1 : 0);
+  return (
+    clamp(Math.ceil(-Math.log10(step) - 1e-9), 0, 6) + (step % 1 !== 0 && /[27]5$/.test(`${step}`) ? 1 : 0)
+  );
 }
 
 /** On a step and in range, without the dust of binary fractions. */

@@ -20,7 +20,10 @@ export interface FilmstripProps {
 export function Filmstrip({ asset, height, fromX = 0, toX, sourceAt }: FilmstripProps): ReactElement {
   const tileWidth = Math.round(height * clamp(asset.width / asset.height || 1, 0.75, 1.5));
   const firstTile = Math.floor(fromX / tileWidth);
-  const tiles = Array.from({ length: Math.ceil(toX / tileWidth) - firstTile }, (_, index) => firstTile + index);
+  const tiles = Array.from(
+    { length: Math.ceil(toX / tileWidth) - firstTile },
+    (_, index) => firstTile + index,
+  );
   const timesMs = tiles.map((tile) => {
     const startMs = sourceAt(tile * tileWidth);
     const spanMs = Math.abs(sourceAt((tile + 1) * tileWidth) - startMs);

@@ -29,6 +29,9 @@ export function useSignal<Value>(signal: Signal<Value>): Value {
 }
 
 /** Renders only when the derived value changes, so `derive` must return a primitive or a stable object. */
-export function useDerived<Value, Derived>(signal: Signal<Value>, derive: (value: Value) => Derived): Derived {
+export function useDerived<Value, Derived>(
+  signal: Signal<Value>,
+  derive: (value: Value) => Derived,
+): Derived {
   return useSyncExternalStore(signal.subscribe, () => derive(signal.get()));
 }

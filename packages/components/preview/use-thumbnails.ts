@@ -56,7 +56,11 @@ export function useThumbnails(
   heightPx: number,
 ): (string | undefined)[] {
   const lastMs = asset.kind === "video" ? Math.max(0, asset.durationMs - 1) : 0;
-  const wish = { asset, heightPx, timesMs: timesMs.map((ms) => Math.round(Math.min(lastMs, Math.max(0, ms)))) };
+  const wish = {
+    asset,
+    heightPx,
+    timesMs: timesMs.map((ms) => Math.round(Math.min(lastMs, Math.max(0, ms)))),
+  };
   const timesKey = wish.timesMs.join();
   useEffect(() => {
     const wished = { asset, heightPx, timesMs: timesKey ? timesKey.split(",").map(Number) : [] };
