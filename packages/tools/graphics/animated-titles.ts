@@ -47,16 +47,26 @@ export const animatedTitles = defineTool({
     const { style, font, colour } = values;
     const sizePx = (shortSidePx(context.output) * values.size) / 100;
     const align = style === "lowerThird" ? "left" : "centre";
-    const shared = { font, colour, align, shadow: style !== "banner", maxWidthPx: context.output.widthPx * 0.76 } as const;
+    const shared = {
+      font,
+      colour,
+      align,
+      shadow: style !== "banner",
+      maxWidthPx: context.output.widthPx * 0.76,
+    } as const;
     const title = layOutText(values.text, textStyle({ ...shared, sizePx }));
-    const subtitle = layOutText(values.subtitle, textStyle({ ...shared, sizePx: sizePx * 0.55, bold: false }));
+    const subtitle = layOutText(
+      values.subtitle,
+      textStyle({ ...shared, sizePx: sizePx * 0.55, bold: false }),
+    );
     const { entered, remaining } = presence(context, ANIMATION_MS);
     const shown = eased(Math.min(values.animateIn ? entered : 1, values.animateOut ? remaining : 1), "out");
 
     const linePx = Math.max(2, sizePx * 0.1);
     const subtitleTopPx = title.heightPx - sizePx * (style === "underline" ? 0.15 : 0.6);
     const widthPx = 2 * Math.ceil(Math.max(title.widthPx, subtitle.widthPx + sizePx * 0.4) / 2);
-    const heightPx = 2 * Math.ceil((values.subtitle ? subtitleTopPx + subtitle.heightPx : title.heightPx) / 2);
+    const heightPx =
+      2 * Math.ceil((values.subtitle ? subtitleTopPx + subtitle.heightPx : title.heightPx) / 2);
     const boxOf = (block: TextBlock, top: number, indentPx: number): Box => ({
       left: align === "left" ? indentPx : (widthPx - block.widthPx) / 2,
       top,
@@ -71,7 +81,13 @@ export const animatedTitles = defineTool({
       canvas.fillStyle = values.accent;
       if (style === "underline") {
         canvas.fillRect((widthPx * hidden) / 2, title.heightPx - sizePx * 0.25, widthPx * shown, linePx);
-        paintThrough(canvas, title, { ...titleBox, height: title.heightPx - sizePx * 0.25 }, 0, title.heightPx * hidden);
+        paintThrough(
+          canvas,
+          title,
+          { ...titleBox, height: title.heightPx - sizePx * 0.25 },
+          0,
+          title.heightPx * hidden,
+        );
         paintThrough(canvas, subtitle, subtitleBox, 0, -subtitle.heightPx * hidden);
       } else if (style === "lowerThird") {
         paintThrough(canvas, title, titleBox, -widthPx * hidden, 0);

@@ -36,7 +36,10 @@ export const branding = defineTool({
     const towardsEdge = (framePx: number, logoPx: number): number =>
       ((framePx - logoPx * scale) / 2 - margin * percentPx) / output.heightPx;
     const [right, down] = CORNERS[corner];
-    const move = translation(right * towardsEdge(output.widthPx, width), down * towardsEdge(output.heightPx, height));
+    const move = translation(
+      right * towardsEdge(output.widthPx, width),
+      down * towardsEdge(output.heightPx, height),
+    );
     layer.geometry.place = chain(layer.geometry.place, scaling(scale / fittedScale), move);
     layer.opacity *= opacity / 100;
   },

@@ -21,7 +21,11 @@ function cueRaster(cue: Cue, spoken: Cue["words"][number], style: string, { outp
   const animated = CAPTION_STYLES.slice(1).some((name) => name === style);
   const block = layOutText(
     style === "pop" ? spoken.text : cue.text,
-    textStyle({ sizePx, maxWidthPx: output.widthPx * 0.84, ...(animated ? { outline: 0.09 } : { backgroundOpacity: 0.65 }) }),
+    textStyle({
+      sizePx,
+      maxWidthPx: output.widthPx * 0.84,
+      ...(animated ? { outline: 0.09 } : { backgroundOpacity: 0.65 }),
+    }),
   );
   const spokenEnd = spoken.offset + spoken.text.length;
   function draw(canvas: OffscreenCanvasRenderingContext2D): void {
@@ -31,7 +35,8 @@ function cueRaster(cue: Cue, spoken: Cue["words"][number], style: string, { outp
       const padPx = sizePx * 0.16;
       canvas.fillStyle = "#6366f1";
       canvas.beginPath();
-      for (const { left, top, width, height } of spokenBoxes) canvas.roundRect(left - padPx, top, width + 2 * padPx, height, padPx * 1.5);
+      for (const { left, top, width, height } of spokenBoxes)
+        canvas.roundRect(left - padPx, top, width + 2 * padPx, height, padPx * 1.5);
       canvas.fill();
     }
     block.paintLetters(canvas, { within: style === "reveal" ? block.boxesOf(0, spokenEnd) : undefined });

@@ -11,6 +11,18 @@ export const captions = defineTool({
   uncatalogued: true,
 });
 
-export const subtitleFiles = defineTool({ ...panelTool, key: "subtitleFiles", tier: "pro", group: "graphics", icon: "subtitles" });
+export const subtitleFiles = defineTool({
+  ...panelTool,
+  key: "subtitleFiles",
+  tier: "pro",
+  group: "graphics",
+  icon: "subtitles",
+});
 
-export const transcriptEdit = defineTool({ ...panelTool, key: "transcriptEdit", tier: "pro", group: "editing", icon: "notes" });
+export const transcriptEdit = defineTool({
+  ...panelTool,
+  key: "transcriptEdit",
+  tier: "pro",
+  group: "editing",
+  icon: "notes",
+});

@@ -22,12 +22,19 @@ function cueOf(words: Word[], firstIndex: number, chosen: boolean): Cue {
   let text = "";
   const placed = words.map((word, index) => {
     if (words[index - 1]?.breakAfter === "line") text += "\n";
-    else if (index > 0 && (chosen || !(UNSPACED.test(text.slice(-1)) && UNSPACED.test(word.text.charAt(0))))) text += " ";
+    else if (index > 0 && (chosen || !(UNSPACED.test(text.slice(-1)) && UNSPACED.test(word.text.charAt(0)))))
+      text += " ";
     const offset = text.length;
     text += word.text;
     return { ...word, offset };
   });
-  return { text, words: placed, firstIndex, startMs: words[0].startMs, endMs: Math.max(...words.map((word) => word.endMs)) };
+  return {
+    text,
+    words: placed,
+    firstIndex,
+    startMs: words[0].startMs,
+    endMs: Math.max(...words.map((word) => word.endMs)),
+  };
 }
 
 /** Cuts a list wherever `endsAt` holds, and after its last item. */
@@ -53,18 +60,27 @@ export function cuesOf({ words }: Caption): Cue[] {
   if (cached) return cached;
   const cues: Cue[] = [];
   let index = 0;
-  for (const run of runsOf(words, (word, next) => word.breakAfter === "cue" || next.startMs - word.endMs > LONGEST_PAUSE_MS)) {
+  for (const run of runsOf(
+    words,
+    (word, next) => word.breakAfter === "cue" || next.startMs - word.endMs > LONGEST_PAUSE_MS,
+  )) {
     const length = run.reduce((sum, word) => sum + word.text.length + 1, 0);
     const chosen = run[run.length - 1].breakAfter === "cue" && length <= CHOSEN_LENGTH;
     const parts = chosen
       ? [run]
-      : runsOf(run, (word, next, soFar) => ENDS_SENTENCE.test(word.text) || soFar + next.text.length > GROUPED_LENGTH);
+      : runsOf(
+          run,
+          (word, next, soFar) => ENDS_SENTENCE.test(word.text) || soFar + next.text.length > GROUPED_LENGTH,
+        );
     for (const part of parts) {
       cues.push(cueOf(part, index, chosen));
       index += part.length;
     }
   }
-  known.set(words, cues.sort((a, b) => a.startMs - b.startMs));
+  known.set(
+    words,
+    cues.sort((a, b) => a.startMs - b.startMs),
+  );
   return cues;
 }
 

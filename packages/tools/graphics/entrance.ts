@@ -8,7 +8,10 @@ export const ENTRANCES = ["none", "fade", "rise", "slide", "pop", "typewriter"] 
 export type Entrance = (typeof ENTRANCES)[number];
 
 /** How far a graphic has come in, and how much of it has yet to go out; 1 while it simply shows. */
-export function presence({ localMs, durationMs }: PictureContext, animationMs: number): { entered: number; remaining: number } {
+export function presence(
+  { localMs, durationMs }: PictureContext,
+  animationMs: number,
+): { entered: number; remaining: number } {
   const spanMs = Math.min(animationMs, durationMs / 2);
   return { entered: clamp(localMs / spanMs, 0, 1), remaining: clamp((durationMs - localMs) / spanMs, 0, 1) };
 }

@@ -6,4 +6,13 @@ import { progressBar } from "./progress-bar";
 import { shapes } from "./shapes";
 import { text } from "./text";
 
-export const graphicsTools: Tool[] = [text, captions, branding, animatedTitles, shapes, progressBar, subtitleFiles, transcriptEdit];
+export const graphicsTools: Tool[] = [
+  text,
+  captions,
+  branding,
+  animatedTitles,
+  shapes,
+  progressBar,
+  subtitleFiles,
+  transcriptEdit,
+];

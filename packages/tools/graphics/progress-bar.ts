@@ -33,7 +33,10 @@ export const progressBar = defineTool({
       canvas.fillStyle = colour;
       canvas.fillRect(0, 0, filledPx, heightPx);
     }
-    return { kind: "raster", raster: { key: `bar ${colour} ${filledPx} ${widthPx} ${heightPx}`, widthPx, heightPx, draw } };
+    return {
+      kind: "raster",
+      raster: { key: `bar ${colour} ${filledPx} ${widthPx} ${heightPx}`, widthPx, heightPx, draw },
+    };
   },
   picture({ source, geometry }, { edge }, { output }) {
     if (source.kind !== "raster") return;

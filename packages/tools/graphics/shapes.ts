@@ -5,8 +5,20 @@ import { shortSidePx } from "./text-block";
 
 /** Corners in a box from -1 to 1. */
 const POLYGONS = {
-  triangle: [[0, -1], [1, 1], [-1, 1]],
-  arrow: [[-1, -0.35], [0.2, -0.35], [0.2, -1], [1, 0], [0.2, 1], [0.2, 0.35], [-1, 0.35]],
+  triangle: [
+    [0, -1],
+    [1, 1],
+    [-1, 1],
+  ],
+  arrow: [
+    [-1, -0.35],
+    [0.2, -0.35],
+    [0.2, -1],
+    [1, 0],
+    [0.2, 1],
+    [0.2, 0.35],
+    [-1, 0.35],
+  ],
   star: Array.from({ length: 10 }, (_, corner): Point => {
     const radius = corner % 2 === 0 ? 1 : 0.42;
     return [radius * Math.sin((corner * Math.PI) / 5), -radius * Math.cos((corner * Math.PI) / 5)];
@@ -41,10 +53,18 @@ export const shapes = defineTool({
       else if (values.shape === "ellipse") canvas.ellipse(0, 0, radiusX, radiusY, 0, 0, 2 * Math.PI);
       else for (const [x, y] of POLYGONS[values.shape]) canvas.lineTo(x * radiusX, y * radiusY);
       canvas.closePath();
-      Object.assign(canvas, { fillStyle: values.colour, strokeStyle: values.colour, lineWidth: linePx, lineJoin: "round" });
+      Object.assign(canvas, {
+        fillStyle: values.colour,
+        strokeStyle: values.colour,
+        lineWidth: linePx,
+        lineJoin: "round",
+      });
       if (values.filled) canvas.fill();
       else canvas.stroke();
     }
-    return { kind: "raster", raster: { key: JSON.stringify(["shape", values, percentPx]), widthPx, heightPx, draw } };
+    return {
+      kind: "raster",
+      raster: { key: JSON.stringify(["shape", values, percentPx]), widthPx, heightPx, draw },
+    };
   },
 });

@@ -15,17 +15,31 @@ const LIKE_TIMING = /^-?\d+[:.,]\d+[:.,].*[-–—]+>|^\d+:\d+:\d+[.,]\d+\s+\S{0
 const VTT_BLOCK = /^(WEBVTT|NOTE|STYLE|REGION)(\s|$)/;
 /** HTML-like styling, VTT's voices and word times, and the override codes that leak in from ASS. */
 const MARKUP = /<\/?(?:[biusc]|v|font|lang|ruby|rt|span)(?:[.\s][^<>]*)?>|<[\d:.]+>|\{\\[^{}]*\}/gi;
-const ENTITIES: Record<string, string> = { amp: "&", lt: "<", gt: ">", nbsp: " ", quot: '"', apos: "'", lrm: "", rlm: "" };
+const ENTITIES: Record<string, string> = {
+  amp: "&",
+  lt: "<",
+  gt: ">",
+  nbsp: " ",
+  quot: '"',
+  apos: "'",
+  lrm: "",
+  rlm: "",
+};
 
 function toMs([hours = "0", minutes, seconds, fraction = "0"]: string[]): number {
-  return ((Number(hours) * 60 + Number(minutes)) * 60 + Number(seconds)) * 1000 + Math.round(Number(`0.${fraction}`) * 1000);
+  return (
+    ((Number(hours) * 60 + Number(minutes)) * 60 + Number(seconds)) * 1000 +
+    Math.round(Number(`0.${fraction}`) * 1000)
+  );
 }
 
 function plainText(line: string): string {
   return line
     .replace(MARKUP, "")
     .replace(/<br\s*\/?>|\\N/g, "\n")
-    .replace(/&([a-z]+);/g, (entity, name: string) => (Object.hasOwn(ENTITIES, name) ? ENTITIES[name] : entity));
+    .replace(/&([a-z]+);/g, (entity, name: string) =>
+      Object.hasOwn(ENTITIES, name) ? ENTITIES[name] : entity,
+    );
 }
 
 /** Reads SRT or WebVTT, whatever the file is called. A fault names its line. */
@@ -51,25 +65,34 @@ export function readSubtitles(text: string): Word[] {
     } else if (line && !inVttBlock) {
       if (LIKE_TIMING.test(line)) throw fault("subtitleTiming", index);
       const isNumber = /^\d+$/.test(line);
-      const beforeTiming = TIMING.test(lines[index + 1] || (isNumber && startsBlock && lines[index + 2]) || "");
+      const beforeTiming = TIMING.test(
+        lines[index + 1] || (isNumber && startsBlock && lines[index + 2]) || "",
+      );
       const isCueName = beforeTiming && (isNumber || (isVtt && startsBlock));
       if (!isCueName) cues.at(-1)?.lines.push(plainText(line));
     }
   });
 
-  const words = cues.sort((a, b) => a.startMs - b.startMs).flatMap((cue) => wordsOfCue(cue.lines.join("\n"), cue));
+  const words = cues
+    .sort((a, b) => a.startMs - b.startMs)
+    .flatMap((cue) => wordsOfCue(cue.lines.join("\n"), cue));
   if (words.length === 0) throw new EditorError("subtitleEmpty");
-  if (words.length > LIMITS.captionWords) throw new EditorError("subtitleTooLong", { words: LIMITS.captionWords });
+  if (words.length > LIMITS.captionWords)
+    throw new EditorError("subtitleTooLong", { words: LIMITS.captionWords });
   return words;
 }
 
 export function writeSubtitles(cues: readonly Cue[], format: SubtitleFormat): string {
   const clock = (timeMs: number): string =>
-    new Date(Math.round(timeMs)).toISOString().slice(11, 23).replace(".", format === "srt" ? "," : ".");
+    new Date(Math.round(timeMs))
+      .toISOString()
+      .slice(11, 23)
+      .replace(".", format === "srt" ? "," : ".");
   const escaped = (text: string): string =>
     format === "srt" ? text : text.replace(/&/g, "&amp;").replace(/</g, "&lt;").replace(/>/g, "&gt;");
   const blocks = cues.map(
-    ({ startMs, endMs, text }, index) => `${index + 1}\n${clock(startMs)} --> ${clock(endMs)}\n${escaped(text)}\n`,
+    ({ startMs, endMs, text }, index) =>
+      `${index + 1}\n${clock(startMs)} --> ${clock(endMs)}\n${escaped(text)}\n`,
   );
   return [...(format === "vtt" ? ["WEBVTT\n"] : []), ...blocks].join("\n");
 }

@@ -46,7 +46,10 @@ function buildBlock(key: string, text: string, style: TextStyle): TextBlock {
 
   const marginPx = sizePx * (0.4 + style.outline);
   const linePx = sizePx * LINE_HEIGHT;
-  const wrapped = wrapText(text, style.maxWidthPx, widthOf).map((line) => ({ ...line, width: widthOf(line.text) }));
+  const wrapped = wrapText(text, style.maxWidthPx, widthOf).map((line) => ({
+    ...line,
+    width: widthOf(line.text),
+  }));
   const textWidthPx = Math.max(...wrapped.map((line) => line.width));
   const side = (contentPx: number): number => Math.min(MAX_SIDE_PX, 2 * Math.ceil(contentPx / 2 + marginPx));
   const widthPx = side(textWidthPx);
@@ -67,9 +70,15 @@ function buildBlock(key: string, text: string, style: TextStyle): TextBlock {
       lines
         .filter((line) => startOffset < line.offset + line.text.length && endOffset > line.offset)
         .map((line) => {
-          const upTo = (offset: number): number => widthOf(line.text.slice(0, Math.max(0, offset - line.offset)));
+          const upTo = (offset: number): number =>
+            widthOf(line.text.slice(0, Math.max(0, offset - line.offset)));
           const [from, to] = [upTo(startOffset), upTo(endOffset)];
-          return { left: line.left + (rightToLeft ? line.width - to : from), top: line.top, width: to - from, height: linePx };
+          return {
+            left: line.left + (rightToLeft ? line.width - to : from),
+            top: line.top,
+            width: to - from,
+            height: linePx,
+          };
         }),
     paintBackground(canvas) {
       if (style.backgroundOpacity === 0) return;
@@ -79,7 +88,13 @@ function buildBlock(key: string, text: string, style: TextStyle): TextBlock {
       canvas.fillStyle = style.backgroundColour;
       canvas.beginPath();
       for (const { left, top, width } of lines.filter((line) => line.text)) {
-        canvas.roundRect(left - padPx, top - padPx / 3, width + 2 * padPx, linePx + (2 * padPx) / 3, padPx * 0.7);
+        canvas.roundRect(
+          left - padPx,
+          top - padPx / 3,
+          width + 2 * padPx,
+          linePx + (2 * padPx) / 3,
+          padPx * 0.7,
+        );
       }
       canvas.fill();
       canvas.restore();
@@ -89,17 +104,29 @@ function buildBlock(key: string, text: string, style: TextStyle): TextBlock {
       if (within) {
         const bleedPx = sizePx * (0.04 + style.outline);
         canvas.beginPath();
-        for (const { left, top, width, height } of within) canvas.rect(left - bleedPx, top, width + 2 * bleedPx, height);
+        for (const { left, top, width, height } of within)
+          canvas.rect(left - bleedPx, top, width + 2 * bleedPx, height);
         canvas.clip();
       }
       canvas.scale(scale, scale);
-      Object.assign(canvas, { font, textAlign: "left", direction: rightToLeft ? "rtl" : "ltr", lineJoin: "round" });
+      Object.assign(canvas, {
+        font,
+        textAlign: "left",
+        direction: rightToLeft ? "rtl" : "ltr",
+        lineJoin: "round",
+      });
       Object.assign(canvas, { fillStyle: colour, strokeStyle: style.outlineColour });
       if (style.shadow) {
-        Object.assign(canvas, { shadowColor: "rgba(0,0,0,0.6)", shadowBlur: sizePx * 0.16, shadowOffsetY: sizePx * 0.04 });
+        Object.assign(canvas, {
+          shadowColor: "rgba(0,0,0,0.6)",
+          shadowBlur: sizePx * 0.16,
+          shadowOffsetY: sizePx * 0.04,
+        });
       }
       const paint = (method: "strokeText" | "fillText"): void =>
-        lines.forEach((line) => canvas[method](line.text, line.left / scale, (line.top + linePx * 0.78) / scale));
+        lines.forEach((line) =>
+          canvas[method](line.text, line.left / scale, (line.top + linePx * 0.78) / scale),
+        );
       if (style.outline > 0) {
         canvas.lineWidth = 2 * style.outline * MEASURING_SIZE_PX;
         paint("strokeText");

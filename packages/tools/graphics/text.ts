@@ -36,7 +36,14 @@ export const text = defineTool({
   presets: {
     clean: { ...bare, font: "sans" },
     outlined: { ...bare, font: "rounded", outline: 50, outlineColour: "#000000", shadow: false },
-    label: { ...bare, font: "sans", colour: "#111111", background: 100, backgroundColour: "#ffffff", shadow: false },
+    label: {
+      ...bare,
+      font: "sans",
+      colour: "#111111",
+      background: 100,
+      backgroundColour: "#ffffff",
+      shadow: false,
+    },
     headline: { ...bare, font: "condensed", colour: "#ffd60a", outline: 30, outlineColour: "#000000" },
     elegant: { ...bare, font: "serif", bold: false },
     note: { ...bare, font: "handwritten" },
@@ -73,7 +80,9 @@ export const text = defineTool({
         heightPx: block.heightPx,
         draw(canvas) {
           block.paintBackground(canvas);
-          block.paintLetters(canvas, { within: shownLength === undefined ? undefined : block.boxesOf(0, shownLength) });
+          block.paintLetters(canvas, {
+            within: shownLength === undefined ? undefined : block.boxesOf(0, shownLength),
+          });
         },
       },
     };

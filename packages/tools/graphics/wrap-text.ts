@@ -8,16 +8,22 @@ export interface WrappedLine {
 export const UNSPACED = /[\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3000-\u30ff\u3400-\u9fff\uff00-\uffef]/;
 
 export function graphemesOf(text: string): string[] {
-  return Array.from(new Intl.Segmenter(undefined, { granularity: "grapheme" }).segment(text), ({ segment }) => segment);
+  return Array.from(
+    new Intl.Segmenter(undefined, { granularity: "grapheme" }).segment(text),
+    ({ segment }) => segment,
+  );
 }
 
 /** The pieces that stay together, each with its trailing space and punctuation. */
 function unbreakableRuns(paragraph: string): string[] {
   const runs = [""];
-  for (const { segment, isWordLike } of new Intl.Segmenter(undefined, { granularity: "word" }).segment(paragraph)) {
+  for (const { segment, isWordLike } of new Intl.Segmenter(undefined, { granularity: "word" }).segment(
+    paragraph,
+  )) {
     const last = runs[runs.length - 1];
     const afterSpace = /[ \t-]$/.test(last) && /\S/.test(segment);
-    const betweenUnspaced = isWordLike && UNSPACED.test(last.slice(-1) + segment[0]) && !/[「『（(]$/.test(last);
+    const betweenUnspaced =
+      isWordLike && UNSPACED.test(last.slice(-1) + segment[0]) && !/[「『（(]$/.test(last);
     if (last && (afterSpace || betweenUnspaced)) runs.push(segment);
     else runs[runs.length - 1] += segment;
   }
