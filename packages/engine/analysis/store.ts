@@ -59,7 +59,7 @@ export function createAnalysisStore(
     return entry;
   }
 
-  function use(entry: Entry, { kind, range }: AnalysisRequest): Span | undefined {
+  function servingSpan(entry: Entry, { kind, range }: AnalysisRequest): Span | undefined {
     const { isTimeSeries } = analysersByKind.get(kind)!;
     const span = isTimeSeries ? rangeAt(entry.spans, range.startMs) : entry.spans[0];
     if (!span || span.endMs < range.endMs) return undefined;
@@ -121,7 +121,7 @@ export function createAnalysisStore(
   return {
     lookup(request) {
       const entry = entries.get(keyOf(request))?.deref();
-      return (entry && use(entry, request)?.result) as never;
+      return (entry && servingSpan(entry, request)?.result) as never;
     },
     async ensure(request, task) {
       const entry = entryFor(keyOf(request));
@@ -133,7 +133,7 @@ export function createAnalysisStore(
       const shareOf = (range: TimeRange): number =>
         overlapMs(range, request.range) / (request.range.endMs - request.range.startMs || 1);
       for (;;) {
-        const span = use(entry, request);
+        const span = servingSpan(entry, request);
         if (span) return span.result as never;
         task.signal.throwIfAborted();
         const { range, job } = (entry.running ??= start(entry, request));
