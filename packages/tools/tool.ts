@@ -69,6 +69,8 @@ export interface Tool<Specs extends Params = Params> {
   presets?: Record<string, Partial<Values<Specs>>>;
   /** Plain timeline handling, such as `transform`: free, and not a row of the catalogue. */
   uncatalogued?: boolean;
+  /** Its defaults already change something, so opening its panel adds the effect. Others wait for a change. */
+  startsOn?: boolean;
   /** A graphic that is added for the whole project, not for a few seconds at the playhead. */
   spansProject?: boolean;
   /** The cause, where values that are each in range do not fit together. */

@@ -1,0 +1,89 @@
+import fc from "fast-check";
+import { describe, expect, it } from "vitest";
+import { applyChanges, changesBetween } from "./changes";
+import { EditorError } from "./errors";
+import { parseDocument } from "./parse";
+import { FRAME_RATES } from "./schema";
+import { frameAtEdge, frameOnScreen, frameToMs } from "./time";
+
+const clip = { id: "c", trackId: "t", assetId: "a", inMs: 1000, outMs: 4000 };
+const written = {
+  formatVersion: 1,
+  project: { id: "p", name: "Beach" },
+  assets: [{ id: "a", localUri: "clips/beach.mov" }],
+  tracks: [{ id: "t", slot: "V1" }],
+  clips: [clip],
+};
+
+describe("parseDocument", () => {
+  it("fills in defaults and gives the same document when read again", () => {
+    const document = parseDocument(written);
+    expect(document.clips[0]).toEqual({ ...clip, startMs: 0, speedKeyframes: [], effects: [] });
+    expect(parseDocument(JSON.parse(JSON.stringify(document)))).toEqual(document);
+  });
+
+  it("sorts speed keyframes and keeps the later of two at one time", () => {
+    const speedKeyframes = [3, 1, 3].map((second, index) => ({ atMs: second * 1000, speed: index + 1 }));
+    expect(
+      parseDocument({ ...written, clips: [{ ...clip, speedKeyframes }] }).clips[0].speedKeyframes,
+    ).toEqual([
+      { atMs: 1000, speed: 2 },
+      { atMs: 3000, speed: 3 },
+    ]);
+  });
+
+  it.each([
+    ["clips.0.outMs", [{ ...clip, outMs: 500 }]],
+    ["clips.0.assetId", [{ ...clip, assetId: "gone" }]],
+    ["clips.0.speedKeyframes.0.speed", [{ ...clip, speedKeyframes: [{ atMs: 0, speed: 40 }] }]],
+    ["clips.1.id", [clip, clip]],
+    ["overlap on V1", [clip, { ...clip, id: "d", startMs: 2900 }]],
+  ])("names the fault at %s", (fault, clips) =>
+    expect(() => parseDocument({ ...written, clips })).toThrow(fault),
+  );
+
+  it("tells a newer format from a damaged one", () => {
+    expect(() => parseDocument({ ...written, formatVersion: 2 })).toThrow("newerProject");
+  });
+
+  it("never fails without a named cause", () => {
+    fc.assert(
+      fc.property(
+        fc.constantFrom(...Object.keys(clip), "effects", "speedKeyframes"),
+        fc.jsonValue(),
+        (field, value) => {
+          try {
+            return parseDocument({ ...written, clips: [{ ...clip, [field]: value }] }).clips.length === 1;
+          } catch (error) {
+            return error instanceof EditorError;
+          }
+        },
+      ),
+      { seed: 3, numRuns: 500 },
+    );
+  });
+});
+
+it("puts a rounded frame time on its frame", () => {
+  fc.assert(
+    fc.property(fc.nat(5_000_000), fc.constantFrom(...FRAME_RATES), (frame, fps) => {
+      const storedMs = Math.round(frameToMs(frame, fps));
+      return frameAtEdge(storedMs, fps) === frame && frameOnScreen(storedMs, fps) === frame;
+    }),
+    { seed: 4 },
+  );
+});
+
+it("turns one document into another by their changes", () => {
+  const base = parseDocument(written);
+  const markers = fc.uniqueArray(fc.record({ id: fc.constantFrom("a", "b", "c", "d"), atMs: fc.nat(9) }), {
+    selector: ({ id }) => id,
+  });
+  fc.assert(
+    fc.property(markers, markers, (before, after) => {
+      const [from, to] = [before, after].map((list) => ({ ...base, markers: list }));
+      expect(new Set(applyChanges(from, changesBetween(from, to)).markers)).toEqual(new Set(after));
+    }),
+    { seed: 5 },
+  );
+});
