@@ -1,0 +1,73 @@
+import { EditorError } from "@/packages/timeline/errors";
+import type { MediaAsset } from "@/packages/timeline/schema";
+import { newFile, type StoredFile } from "../../files";
+import type { EngineHost } from "../../host";
+import { fileOf } from "../../storage";
+import { SAMPLE_RATE_HZ, type SoundSource } from "../contract";
+import { Recent } from "../recent";
+import { silence } from "../samples";
+import { GAP_S, SEAM_SAMPLES, undecodable } from "./pieces";
+
+const STRETCH_S = 20;
+const STRETCH_SAMPLES = STRETCH_S * SAMPLE_RATE_HZ;
+const STRETCHES_KEPT = 6;
+/** Lets the decoder and the resampler settle. Whole seconds keep the resampler's phase. */
+const LEAD_S = 1;
+/** Sixteen bits halve what crosses the bridge. */
+const BYTES_PER_SAMPLE = 4;
+
+function decodeArguments(stretch: number): string[] {
+  const seekS = Math.max(0, stretch * STRETCH_S - LEAD_S);
+  const firstSample = (stretch * STRETCH_S - seekS) * SAMPLE_RATE_HZ;
+  const filters = [
+    `aresample=${SAMPLE_RATE_HZ}:filter_size=64:async=1:min_hard_comp=${GAP_S}:first_pts=0`,
+    `atrim=start_sample=${firstSample}:end_sample=${firstSample + STRETCH_SAMPLES + SEAM_SAMPLES}`,
+    "aformat=sample_fmts=fltp:channel_layouts=mono|stereo",
+    // FFmpeg's own upmix would make mono 3 dB quieter.
+    "pan=stereo|FL=FL+FC|FR=FR+FC",
+  ];
+  return [
+    ...(seekS > 0 ? ["-ss", String(seekS)] : []),
+    ...["-i", "{media}", "-map", "0:a:0", "-af", filters.join(",")],
+    ...["-c:a", "pcm_s16le", "-f", "s16le", "{samples}"],
+  ];
+}
+
+/** A phone's web view has no audio decoder, so FFmpeg decodes a stretch at a time into scratch files. */
+export async function openFfmpegDecoder(host: EngineHost, asset: MediaAsset): Promise<SoundSource> {
+  const media = fileOf(asset);
+  if (!(await host.exists(media))) throw new EditorError("mediaMissing", { name: asset.name });
+  const closing = new AbortController();
+  const stretches = new Recent<number, StoredFile>(STRETCHES_KEPT, (file) => host.remove(file));
+
+  async function decode(stretch: number): Promise<StoredFile> {
+    const samples = newFile("scratch", "pcm");
+    const job = { args: decodeArguments(stretch), inputs: { media }, outputs: { samples } };
+    const { succeeded, log } = await host.ffmpeg(job, { signal: closing.signal, report: () => {} });
+    if (!succeeded) throw undecodable(asset, log.trim().split("\n").pop() ?? "");
+    return samples;
+  }
+
+  return {
+    async read(startSample, sampleCount) {
+      closing.signal.throwIfAborted();
+      const stretch = Math.floor(startSample / STRETCH_SAMPLES);
+      const reader = await host.open(await stretches.use(stretch, () => decode(stretch)));
+      const startByte = (startSample - stretch * STRETCH_SAMPLES) * BYTES_PER_SAMPLE;
+      const endByte = Math.min(reader.sizeBytes, startByte + sampleCount * BYTES_PER_SAMPLE);
+      const [left, right] = silence(sampleCount);
+      if (startByte >= endByte) return [left, right];
+      const bytes = await reader.read(startByte, endByte);
+      const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+      for (let i = 0; i < bytes.length / BYTES_PER_SAMPLE; i++) {
+        left[i] = view.getInt16(i * BYTES_PER_SAMPLE, true) / 0x8000;
+        right[i] = view.getInt16(i * BYTES_PER_SAMPLE + 2, true) / 0x8000;
+      }
+      return [left, right];
+    },
+    close() {
+      closing.abort();
+      stretches.clear();
+    },
+  };
+}

@@ -1,0 +1,132 @@
+import {
+  AudioSample,
+  AudioSampleSink,
+  EncodedPacketSink,
+  type EncodedPacket,
+  type InputAudioTrack,
+} from "mediabunny";
+import type { MediaAsset } from "@/packages/timeline/schema";
+import type { EngineHost } from "../../host";
+import { fileOf, openInput } from "../../storage";
+import { SAMPLE_RATE_HZ, type SoundSource, type Stereo } from "../contract";
+import { resample, resampleReach } from "../resample";
+import { copyInto, silence } from "../samples";
+import { GAP_S, undecodable } from "./pieces";
+
+/** Decoded before a piece, for the decoder to settle, and after it, for the resampler. */
+const LEAD_S = 0.15;
+const TRAIL_S = 0.01;
+
+interface Decoded {
+  timeS: number;
+  rateHz: number;
+  samples: Stereo;
+}
+
+/** Mono goes to both sides at full level, and 5.1 folds down as in ITU-R BS.775. Closes the sample. */
+function toStereo(sample: AudioSample, timeS: number): Decoded {
+  const planes = Array.from({ length: sample.numberOfChannels }, (_, planeIndex) => {
+    const plane = new Float32Array(sample.numberOfFrames);
+    sample.copyTo(plane, { planeIndex, format: "f32-planar" });
+    return plane;
+  });
+  const [left, right = left, centre, , leftRear, rightRear] = planes;
+  if (rightRear) {
+    for (let i = 0; i < left.length; i++) {
+      left[i] += Math.SQRT1_2 * (centre[i] + leftRear[i]);
+      right[i] += Math.SQRT1_2 * (centre[i] + rightRear[i]);
+    }
+  }
+  const rateHz = sample.sampleRate;
+  sample.close();
+  return { timeS, rateHz, samples: [left, right] };
+}
+
+async function decodePcm(track: InputAudioTrack, startS: number, endS: number): Promise<Decoded[]> {
+  const decoded: Decoded[] = [];
+  for await (const sample of new AudioSampleSink(track).samples(startS, endS))
+    decoded.push(toStereo(sample, sample.timestamp));
+  return decoded;
+}
+
+/** Takes each time from its packet, because decoders close up gaps. A damaged packet becomes silence. */
+async function decodePackets(config: AudioDecoderConfig, packets: EncodedPacket[]): Promise<Decoded[]> {
+  const decoded: Decoded[] = [];
+  let failure: unknown;
+  for (let next = 0; next < packets.length; next++) {
+    const first = next;
+    const decoder = new AudioDecoder({
+      output: (data) => decoded.push(toStereo(new AudioSample(data), packets[next++]?.timestamp ?? Infinity)),
+      error: (error) => (failure = error),
+    });
+    decoder.configure(config);
+    for (const packet of packets.slice(first)) {
+      decoder.decode(
+        packet.clone({ timestamp: packet.timestamp - packets[first].timestamp }).toEncodedAudioChunk(),
+      );
+    }
+    await decoder.flush().catch(() => {});
+    if (decoder.state !== "closed") {
+      decoder.close();
+      break;
+    }
+  }
+  if (failure && decoded.length === 0) throw failure;
+  return decoded;
+}
+
+async function packetsBetween(
+  track: InputAudioTrack,
+  startS: number,
+  endS: number,
+): Promise<EncodedPacket[]> {
+  const sink = new EncodedPacketSink(track);
+  const first = (await sink.getPacket(startS)) ?? (await sink.getFirstPacket());
+  const packets: EncodedPacket[] = [];
+  for await (const packet of first ? sink.packets(first) : []) {
+    if (packet.timestamp >= endS) break;
+    packets.push(packet);
+  }
+  return packets;
+}
+
+function assemble(decoded: Decoded[], startSample: number, sampleCount: number): Stereo {
+  const rateHz = decoded[decoded.length - 1]?.rateHz ?? SAMPLE_RATE_HZ;
+  const step = rateHz / SAMPLE_RATE_HZ;
+  const reach = step === 1 ? 0 : resampleReach(step);
+  const first = Math.floor(startSample * step) - reach;
+  const native = silence(Math.ceil(sampleCount * step) + 2 * reach);
+  let position = -Infinity;
+  for (const { timeS, samples } of decoded) {
+    if (Math.abs(timeS - position / rateHz) > GAP_S) position = Math.round(timeS * rateHz);
+    copyInto(native, samples, position - first);
+    position += samples[0].length;
+  }
+  if (step === 1) return native;
+  const block = silence(sampleCount);
+  resample(native, block, startSample * step - first, step);
+  return block;
+}
+
+export async function openWebCodecsDecoder(host: EngineHost, asset: MediaAsset): Promise<SoundSource> {
+  const input = await openInput(host, fileOf(asset));
+
+  async function decode(startS: number, endS: number): Promise<Decoded[]> {
+    const track = await input.getPrimaryAudioTrack();
+    const config = await track?.getDecoderConfig();
+    if (!track || !config) return [];
+    if (/^(pcm|ulaw|alaw)/.test(config.codec)) return decodePcm(track, startS, endS);
+    return decodePackets(config, await packetsBetween(track, startS, endS)).catch((error: Error) => {
+      throw undecodable(asset, error.message);
+    });
+  }
+
+  return {
+    async read(startSample, sampleCount) {
+      const startS = startSample / SAMPLE_RATE_HZ;
+      const decoded = await decode(startS - LEAD_S, startS + sampleCount / SAMPLE_RATE_HZ + TRAIL_S);
+      return assemble(decoded, startSample, sampleCount);
+    },
+    close: () => input.dispose(),
+  };
+}

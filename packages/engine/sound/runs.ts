@@ -1,0 +1,133 @@
+import { EDGE_TOLERANCE_MS } from "@/packages/timeline/time";
+import { directionOf, legsOf, reversed, type Leg, type Span } from "@/packages/timeline/time-map-path";
+import { NORMAL_SPEED, speedClockOf, type SpeedClock } from "@/packages/timeline/time-map-speed";
+import type { AnalysisLookup } from "@/packages/tools/analysis";
+import type { PlannedClip, PlannedTrack } from "@/packages/tools/plan/render-plan";
+import type { FaderStep, ProcessorStep } from "@/packages/tools/plan/sound-step";
+import { sampleAt } from "./samples";
+
+/** Far less than a sample, and more than the rounding of a cut's times. */
+const SAME_MS = 0.005;
+
+export interface Timing {
+  tape: boolean;
+  semitones: number;
+  keepFormants: boolean;
+}
+
+export interface RunClip {
+  planned: PlannedClip;
+  fader: FaderStep[];
+}
+
+/**
+ * Neighbouring clips that carry on from each other with the same speed and processors, and so are played as one.
+ * This is why a split changes no sample.
+ */
+export interface Run {
+  clips: RunClip[];
+  clock: SpeedClock;
+  /** In timeline time, with the extra sound of transitions. */
+  legs: Leg[];
+  startSample: number;
+  endSample: number;
+  timing: Timing;
+  processors: ProcessorStep[];
+}
+
+function runOfClip(planned: PlannedClip, analysis: AnalysisLookup): Run {
+  const { clip, asset, map, effects, startMs } = planned;
+  const context = { clip, asset, durationMs: map.durationMs, analysis };
+  const timing = { tape: false, semitones: 0, keepFormants: false };
+  const processors: ProcessorStep[] = [];
+  const fader: FaderStep[] = [];
+  for (const step of effects.flatMap(
+    ({ tool, valuesAt }) => tool.sound?.(valuesAt(clip.inMs), context) ?? [],
+  )) {
+    if (step.kind === "level" || step.kind === "pan") fader.push(step);
+    else if (step.kind === "tape") timing.tape = true;
+    else if (step.kind === "pitch") {
+      timing.semitones += step.semitones;
+      timing.keepFormants ||= step.keepFormants;
+    } else processors.push(step);
+  }
+  const legs = map.legs.map((leg) => ({
+    ...leg,
+    startMs: startMs + leg.startMs,
+    endMs: startMs + leg.endMs,
+  }));
+  const clock = speedClockOf(clip.speedKeyframes);
+  return { clips: [{ planned, fader }], clock, legs, startSample: 0, endSample: 0, timing, processors };
+}
+
+function settingsOf({ clips: [{ planned }], clock, timing, processors }: Run): string {
+  return JSON.stringify([
+    planned.asset.id,
+    clock === NORMAL_SPEED || planned.clip.speedKeyframes,
+    timing,
+    processors,
+  ]);
+}
+
+/** Adds `next` to `run` if it carries straight on from it. */
+function extend(run: Run, next: Run): boolean {
+  const last = run.legs[run.legs.length - 1];
+  const [first] = next.legs;
+  // A cut in a ramp may have been rounded to milliseconds, and is heard as if it had not been.
+  const toleranceMs = run.clock === NORMAL_SPEED ? SAME_MS : EDGE_TOLERANCE_MS;
+  const carriesOn =
+    Math.abs(last.toMs - first.fromMs) < SAME_MS &&
+    Math.abs(last.endMs - first.startMs) < toleranceMs &&
+    next.clips[0].planned.leadMs === 0 &&
+    settingsOf(run) === settingsOf(next);
+  if (!carriesOn) return false;
+  const path: Span[] = [...next.legs];
+  let startMs = last.endMs;
+  if (directionOf(last) === directionOf(first)) {
+    run.legs.pop();
+    path[0] = { fromMs: last.fromMs, toMs: first.toMs };
+    startMs = last.startMs;
+  }
+  run.legs.push(...legsOf(path, run.clock, startMs));
+  run.clips.push(...next.clips);
+  return true;
+}
+
+/** Plays on past a path's end for a transition. Where the file has no more, it turns back, so there is no hole. */
+function playOn(path: Span[], extraMs: number, clock: SpeedClock, sourceDurationMs: number): Span[] {
+  if (extraMs === 0) return path;
+  const last = path[path.length - 1];
+  const direction = directionOf(last);
+  const wantedMs = clock.timeAt(last.toMs) + direction * extraMs;
+  const edgeMs = direction < 0 ? 0 : Math.max(sourceDurationMs, last.toMs);
+  const overMs = direction * (wantedMs - clock.timeAt(edgeMs));
+  if (overMs <= 0) return [...path.slice(0, -1), { fromMs: last.fromMs, toMs: clock.sourceAt(wantedMs) }];
+  const backMs = clock.sourceAt(clock.timeAt(edgeMs) - direction * overMs);
+  return [...path.slice(0, -1), { fromMs: last.fromMs, toMs: edgeMs }, { fromMs: edgeMs, toMs: backMs }];
+}
+
+function finished(run: Run): Run {
+  const { clips, clock } = run;
+  const { leadMs, startMs, asset } = clips[0].planned;
+  const { tailMs } = clips[clips.length - 1].planned;
+  const withTail = playOn(run.legs, tailMs, clock, asset.durationMs);
+  const path = reversed(playOn(reversed(withTail), leadMs, clock, asset.durationMs));
+  const legs = legsOf(path, clock, startMs - leadMs);
+  return {
+    ...run,
+    legs,
+    startSample: sampleAt(legs[0].startMs),
+    endSample: sampleAt(legs[legs.length - 1].endMs),
+  };
+}
+
+/** In timeline order. */
+export function runsOf({ clips }: PlannedTrack, analysis: AnalysisLookup): Run[] {
+  const runs: Run[] = [];
+  for (const planned of clips) {
+    if (!planned.audible || planned.map.legs.length === 0) continue;
+    const next = runOfClip(planned, analysis);
+    if (runs.length === 0 || !extend(runs[runs.length - 1], next)) runs.push(next);
+  }
+  return runs.map(finished);
+}
