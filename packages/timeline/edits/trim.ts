@@ -3,7 +3,7 @@ import { LIMITS } from "../limits";
 import { assetOf, clipEndMs, clipsOnTrack } from "../queries";
 import type { Clip, ProjectDocument } from "../schema";
 import { clamp, EDGE_TOLERANCE_MS, frameToMs, type TimeRange } from "../time";
-import { sliceClip, sliceLimits } from "../time-map";
+import { sliceClip, sliceLimits } from "../time-map-cut";
 import { requireTier, type Edit } from "./edit";
 import { getClip, getItem, isClip, startingAt, withItems, type Item } from "./items";
 import { updateClip } from "./update";

@@ -1,0 +1,80 @@
+import { clsx } from "clsx";
+import type { ReactElement } from "react";
+import { Image, ScrollView, View } from "react-native";
+import { haptics } from "@/packages/platform/haptics";
+import { Icon, Text, Touchable, useIsWide, type IconName } from "../ui";
+
+export interface OptionTilesProps<Value> {
+  /** The group's accessible name. */
+  label: string;
+  options: readonly { value: Value; label: string; icon?: IconName; imageUrl?: string }[];
+  value: Value | undefined;
+  onChange(value: Value): void;
+}
+
+/** Choices as pictures or icons: a row that scrolls under a thumb, and a grid where there is a mouse. */
+export function OptionTiles<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: OptionTilesProps<Value>): ReactElement {
+  const isWide = useIsWide();
+  const tiles = (
+    <View role="radiogroup" aria-label={label} className={clsx("flex-row gap-2 py-1", isWide && "flex-wrap")}>
+      {options.map((option) => {
+        const chosen = option.value === value;
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            aria-label={option.label}
+            aria-checked={chosen}
+            className="w-[70px] items-center gap-1"
+            onPress={() => {
+              haptics.tick();
+              onChange(option.value);
+            }}
+          >
+            <View
+              className={clsx(
+                "h-14 w-full items-center justify-center overflow-hidden rounded-lg border-2",
+                chosen ? "border-primary bg-primarySoft" : "border-transparent bg-raised",
+              )}
+            >
+              {option.imageUrl ? (
+                <Image
+                  aria-hidden
+                  source={{ uri: option.imageUrl }}
+                  fadeDuration={0}
+                  style={{ width: "100%", height: "100%" }}
+                />
+              ) : (
+                option.icon && <Icon name={option.icon} size={24} tone={chosen ? "primary" : "text"} />
+              )}
+            </View>
+            <Text
+              variant="caption"
+              tone={chosen ? "primary" : "muted"}
+              numberOfLines={2}
+              className="text-center"
+            >
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+  if (isWide) return tiles;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      className="-mx-4 grow-0"
+      contentContainerClassName="px-4"
+    >
+      {tiles}
+    </ScrollView>
+  );
+}
