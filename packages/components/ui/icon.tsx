@@ -1,0 +1,29 @@
+import MaterialIcons from "@expo/vector-icons/MaterialIcons";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { useIsRightToLeft } from "@/packages/i18n";
+import { useColours, type Tone } from "./theme";
+
+export type IconName = keyof typeof MaterialIcons.glyphMap;
+
+/** These point along the line of text. */
+const MIRRORED = new Set<string>(["arrow-back", "arrow-forward", "navigate-next"]);
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  tone?: Tone;
+  /** In place of a tone. */
+  colour?: string;
+}
+
+/** Decoration: the control around it carries the name. */
+export function Icon({ name, size = 22, tone = "text", colour }: IconProps): ReactElement {
+  const colours = useColours();
+  const mirrored = useIsRightToLeft() && MIRRORED.has(name);
+  return (
+    <View aria-hidden style={[{ width: size, height: size }, mirrored && { transform: [{ scaleX: -1 }] }]}>
+      <MaterialIcons name={name} size={size} color={colour ?? colours[tone]} />
+    </View>
+  );
+}

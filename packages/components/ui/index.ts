@@ -1,0 +1,13 @@
+export { Button, IconButton, type ButtonProps, type IconButtonProps } from "./button";
+export { Card, Section } from "./card";
+export { Chip, ChoiceChips } from "./chip";
+export { ConfirmDialog, Dialog } from "./dialog";
+export { Direction } from "./direction";
+export { Icon, type IconName } from "./icon";
+export { ListRow, SwitchRow } from "./rows";
+export { Screen } from "./screen";
+export { Badge, EmptyState, Notice, ProgressBar, Spinner } from "./status";
+export { Text, type TextProps } from "./text";
+export { TextField, type TextFieldProps } from "./text-field";
+export { ThemeScope, useColours, useIsWide, useScheme, type Colours, type Scheme, type Tone } from "./theme";
+export { Touchable } from "./touchable";

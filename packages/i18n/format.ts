@@ -1,0 +1,62 @@
+export interface Format {
+  number(value: number, maxFractionDigits?: number): string;
+  /** Of a fraction from 0 to 1. */
+  percent(fraction: number): string;
+  bytes(sizeBytes: number): string;
+  date(epochMs: number): string;
+  /** As on a clock: 0:07, 1:02:03. */
+  duration(durationMs: number): string;
+}
+
+const BYTE_UNITS = ["kilobyte", "megabyte", "gigabyte", "terabyte"];
+
+export function createFormat(locale: string): Format {
+  // Building a formatter is slow, above all on Hermes.
+  const made = new Map<string, Intl.NumberFormat>();
+  function numberWith(value: number, options: Intl.NumberFormatOptions): string {
+    const key = JSON.stringify(options);
+    if (!made.has(key)) made.set(key, new Intl.NumberFormat(locale, options));
+    return made.get(key)!.format(value);
+  }
+  const dates = new Intl.DateTimeFormat(locale, { year: "numeric", month: "short", day: "numeric" });
+  const twoDigits = (value: number): string => numberWith(value, { minimumIntegerDigits: 2 });
+
+  return {
+    // Without grouping, so that what is shown in a field can be typed back.
+    number: (value, maximumFractionDigits = 2) =>
+      numberWith(value, { maximumFractionDigits, useGrouping: false }),
+    percent: (fraction) => numberWith(Math.floor(fraction * 100 + 1e-6) / 100, { style: "percent" }),
+    bytes(sizeBytes) {
+      const power = Math.min(BYTE_UNITS.length, Math.max(1, Math.floor(Math.log10(sizeBytes || 1) / 3)));
+      const value = sizeBytes / 1000 ** power;
+      const maximumFractionDigits = value < 100 ? 1 : 0;
+      return numberWith(value, { style: "unit", unit: BYTE_UNITS[power - 1], maximumFractionDigits });
+    },
+    date: (epochMs) => dates.format(epochMs),
+    duration(durationMs) {
+      const seconds = Math.round(durationMs / 1000);
+      const [hours, minutes] = [Math.floor(seconds / 3600), Math.floor(seconds / 60) % 60];
+      const lead = hours ? `${numberWith(hours, {})}:${twoDigits(minutes)}` : numberWith(minutes, {});
+      return `${lead}:${twoDigits(seconds % 60)}`;
+    },
+  };
+}
+
+/** The zeros of Arabic, Persian, Devanagari, Thai and full-width digits. */
+const ZEROS = [0x660, 0x6f0, 0x966, 0xe50, 0xff10];
+
+function toAscii(character: string): string {
+  const code = character.charCodeAt(0);
+  const zero = ZEROS.find((first) => code >= first && code < first + 10);
+  return zero === undefined ? character : String(code - zero);
+}
+
+/** Reads a typed number, with a decimal point or comma and any keyboard's digits. Undefined where it is none. */
+export function parseNumber(text: string): number | undefined {
+  const plain = text
+    .replace(/[\s\u200e\u200f\u061c]/g, "")
+    .replace(/[,\u066b\uff0c\uff0e]/g, ".")
+    .replace(/[\u2212\u2013\uff0d]/g, "-")
+    .replace(/[^ -~]/g, toAscii);
+  return /^[+-]?(\d+\.?\d*|\.\d+)$/.test(plain) ? Number(plain) : undefined;
+}

@@ -1,0 +1,1 @@
+export { isOnline, onConnectivityChange } from "./connectivity";

@@ -1,0 +1,68 @@
+import { Directory, File, FileMode, Paths } from "expo-file-system";
+import { EditorError } from "@/packages/timeline/errors";
+import { newId } from "../ids";
+import { assertWritable } from "../write-guard";
+import { phoneFile, removeIfThere, toFileError } from "./phone-files";
+import type { Files } from "./types";
+
+/** The icon font and the engine's page are unpacked here and are in use; neither is the user's. */
+const APP_ASSET = /^ExponentAsset-/;
+
+export const files: Files = {
+  async list(folder) {
+    const directory = new Directory(Paths.document, folder);
+    return directory.exists ? directory.list().map(({ name }) => `${folder}/${name}` as const) : [];
+  },
+  sizeOf: async (file) => (phoneFile(file).exists ? phoneFile(file).size : undefined),
+  async open(source) {
+    const file = typeof source === "string" ? phoneFile(source) : new File(source.handle as string);
+    if (!file.exists) throw new EditorError("mediaMissing", { name: file.name });
+    return {
+      sizeBytes: file.size,
+      async read(startByte, endByte) {
+        const handle = file.open(FileMode.ReadOnly);
+        try {
+          handle.offset = startByte;
+          return handle.readBytes(endByte - startByte);
+        } finally {
+          handle.close();
+        }
+      },
+    };
+  },
+  async write(file, fill) {
+    assertWritable();
+    const draft = phoneFile(`scratch/${newId()}.part`);
+    try {
+      draft.create({ intermediates: true });
+      const handle = draft.open(FileMode.WriteOnly);
+      await fill(async (bytes) => {
+        assertWritable();
+        handle.writeBytes(bytes);
+        // The calls above block, so the interface gets a turn between chunks.
+        await new Promise((resume) => setTimeout(resume));
+      }).finally(() => handle.close());
+      assertWritable();
+      phoneFile(file).parentDirectory.create({ idempotent: true });
+      draft.moveSync(phoneFile(file), { overwrite: true });
+    } catch (error) {
+      const failure = toFileError(error);
+      removeIfThere(draft);
+      throw failure;
+    }
+  },
+  remove: async (file) => removeIfThere(phoneFile(file)),
+  eraseFolder: async (folder) => removeIfThere(new Directory(Paths.document, folder)),
+  async eraseSystemCaches() {
+    for (const entry of Paths.cache.list()) {
+      try {
+        if (!APP_ASSET.test(entry.name)) entry.delete();
+      } catch {
+        // iOS keeps folders of its own here, which an app may not remove.
+      }
+    }
+  },
+  freeBytes: async () => Paths.availableDiskSpace,
+  addressOf: async (file) => ({ uri: phoneFile(file).uri, release: () => {} }),
+  keepFromEviction: () => {},
+};

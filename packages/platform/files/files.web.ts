@@ -1,0 +1,72 @@
+import type { MediaFolder, StoredFile } from "@/packages/engine/files";
+import { findFile, removeFile } from "../host/browser/opfs";
+import { assertWritable } from "../write-guard";
+import { namedFile } from "./browser-files";
+import type { Files } from "./types";
+
+const BUSY_RETRY_MS = 50;
+const BUSY_RETRIES = 200;
+
+async function folderHandle(folder: string): Promise<FileSystemDirectoryHandle> {
+  return (await navigator.storage.getDirectory()).getDirectoryHandle(folder, { create: true });
+}
+
+async function eraseFolder(folder: MediaFolder): Promise<void> {
+  const root = await navigator.storage.getDirectory();
+  for (let retries = 0; ; retries++) {
+    try {
+      return await root.removeEntry(folder, { recursive: true });
+    } catch (error) {
+      if ((error as Error).name === "NotFoundError") return;
+      // A worker that was just stopped holds its files a moment longer.
+      if (retries === BUSY_RETRIES) throw error;
+      await new Promise((resume) => setTimeout(resume, BUSY_RETRY_MS));
+    }
+  }
+}
+
+export const files: Files = {
+  async list(folder) {
+    const names: StoredFile[] = [];
+    for await (const name of (await folderHandle(folder)).keys()) names.push(`${folder}/${name}`);
+    return names;
+  },
+  sizeOf: async (file) => (await findFile(file))?.size,
+  async open(source) {
+    const blob = typeof source === "string" ? await namedFile(source) : (source.handle as Blob);
+    return {
+      sizeBytes: blob.size,
+      read: async (startByte, endByte) => new Uint8Array(await blob.slice(startByte, endByte).arrayBuffer()),
+    };
+  },
+  async write(file, fill) {
+    assertWritable();
+    const [folder, name] = file.split("/");
+    const handle = await (await folderHandle(folder)).getFileHandle(name, { create: true });
+    // The bytes go to a swap file, which takes the file's place on close.
+    const stream = await handle.createWritable();
+    try {
+      await fill(async (bytes) => {
+        assertWritable();
+        await stream.write(bytes as Uint8Array<ArrayBuffer>);
+      });
+      await stream.close();
+    } catch (error) {
+      await stream.abort().catch(() => {});
+      await removeFile(file);
+      throw error;
+    }
+  },
+  remove: removeFile,
+  eraseFolder,
+  eraseSystemCaches: async () => sessionStorage.clear(),
+  async freeBytes() {
+    const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
+    return Math.max(0, quota - usage);
+  },
+  async addressOf(file) {
+    const uri = URL.createObjectURL(await namedFile(file));
+    return { uri, release: () => URL.revokeObjectURL(uri) };
+  },
+  keepFromEviction: () => void navigator.storage.persist(),
+};

@@ -1,0 +1,16 @@
+import type { MediaSource, StoredFile } from "@/packages/engine/files";
+import { files } from "./files";
+
+export { files };
+export { fileNameFor } from "./file-name";
+export type { Append } from "./types";
+
+/** For small files only, such as subtitles and colour tables. */
+export async function readBytes(source: MediaSource): Promise<Uint8Array> {
+  const { sizeBytes, read } = await files.open(source);
+  return read(0, sizeBytes);
+}
+
+export function writeText(file: StoredFile, text: string): Promise<void> {
+  return files.write(file, (append) => append(new TextEncoder().encode(text)));
+}

@@ -1,0 +1,24 @@
+import type { MediaFolder, MediaSource, StoredFile } from "@/packages/engine/files";
+import type { ByteReader } from "@/packages/engine/host";
+
+export type Append = (bytes: Uint8Array) => Promise<void>;
+
+/** The media store, from the app's side. The engine reaches the same files through its host. */
+export interface Files {
+  list(folder: MediaFolder): Promise<StoredFile[]>;
+  /** Undefined where there is no such file. */
+  sizeOf(file: StoredFile): Promise<number | undefined>;
+  open(source: MediaSource): Promise<ByteReader>;
+  /** The file appears, whole, only if `fill` succeeds. */
+  write(file: StoredFile, fill: (append: Append) => Promise<void>): Promise<void>;
+  /** A file that is not there is no error. */
+  remove(file: StoredFile): Promise<void>;
+  eraseFolder(folder: MediaFolder): Promise<void>;
+  /** Also what pickers and players have left in the system's cache folder. */
+  eraseSystemCaches(): Promise<void>;
+  freeBytes(): Promise<number>;
+  /** An address for a player, good until it is released. */
+  addressOf(file: StoredFile): Promise<{ uri: string; release(): void }>;
+  /** Asks the system never to evict the store. */
+  keepFromEviction(): void;
+}

@@ -1,0 +1,1 @@
+export { saveToFiles, saveToGallery } from "./gallery";

@@ -1,0 +1,1 @@
+export { applyLanguage, deviceLanguageTags } from "./locale";

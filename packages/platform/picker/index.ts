@@ -1,0 +1,2 @@
+export { picker } from "./picker";
+export type { PickKind } from "./types";

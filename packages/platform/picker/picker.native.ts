@@ -1,0 +1,38 @@
+import { getDocumentAsync } from "expo-document-picker";
+import { File, Paths } from "expo-file-system";
+import * as ImagePicker from "expo-image-picker";
+import { openSettings } from "expo-linking";
+import { EditorError } from "@/packages/timeline/errors";
+import { removeIfThere } from "../files/phone-files";
+import type { Picker } from "./types";
+
+export const picker: Picker = {
+  async pickFiles(kinds, multiple) {
+    // Systems do not know MKV, MTS and others as video, so a video may be any file; its content decides.
+    const type = kinds.length === 0 || kinds.includes("video") ? "*/*" : kinds.map((kind) => `${kind}/*`);
+    const { assets } = await getDocumentAsync({ type, multiple, copyToCacheDirectory: true });
+    return (assets ?? []).map(({ name, uri }) => ({ name, handle: uri }));
+  },
+  async pickFromGallery() {
+    if (!(await ImagePicker.requestMediaLibraryPermissionsAsync()).granted) {
+      throw new EditorError("galleryRefused");
+    }
+    const { assets } = await ImagePicker.launchImageLibraryAsync({
+      mediaTypes: ["videos", "images"],
+      allowsMultipleSelection: true,
+      orderedSelection: true,
+      // The file as it was shot: the system would otherwise compress it again.
+      quality: 1,
+      preferredAssetRepresentationMode: ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Current,
+    });
+    return (assets ?? []).map(({ fileName, uri }) => ({ name: fileName ?? Paths.basename(uri), handle: uri }));
+  },
+  async isGalleryRefused() {
+    return (await ImagePicker.getMediaLibraryPermissionsAsync()).status === ImagePicker.PermissionStatus.DENIED;
+  },
+  openSettings: () => openSettings().then(() => true),
+  release({ handle }) {
+    if ((handle as string).startsWith(Paths.cache.uri)) removeIfThere(new File(handle as string));
+  },
+  onDrop: () => () => {},
+};

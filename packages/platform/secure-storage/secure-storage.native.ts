@@ -1,0 +1,15 @@
+import * as SecureStore from "expo-secure-store";
+import { assertWritable } from "../write-guard";
+import type { SecureStorage } from "./types";
+
+/** Kept out of backups, where a wipe could not reach. */
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const secureStorage: SecureStorage = {
+  get: (key) => SecureStore.getItemAsync(key, OPTIONS),
+  async set(key, value) {
+    assertWritable();
+    await SecureStore.setItemAsync(key, value, OPTIONS);
+  },
+  remove: (key) => SecureStore.deleteItemAsync(key, OPTIONS),
+};

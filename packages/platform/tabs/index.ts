@@ -1,0 +1,2 @@
+export { tabs } from "./tabs";
+export type { TabMessage } from "./types";

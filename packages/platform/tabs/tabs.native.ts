@@ -1,0 +1,17 @@
+import { File, Paths } from "expo-file-system";
+import { removeIfThere } from "../files/phone-files";
+import type { Tabs } from "./types";
+
+const wipeMark = (): File => new File(Paths.document, "wiping");
+
+export const tabs: Tabs = {
+  claim: async () => () => {},
+  isAlone: async () => true,
+  announce: () => {},
+  onMessage: () => {},
+  join: async () => {},
+  whileOthersPause: (erase) => erase(),
+  isWipeMarked: () => wipeMark().exists,
+  markWipe: (marked) => (marked ? wipeMark().create({ overwrite: true }) : removeIfThere(wipeMark())),
+  guardClosing: () => {},
+};

@@ -1,0 +1,74 @@
+import type { TabMessage, Tabs } from "./types";
+
+/** Every tab holds it shared while it may write. A wipe holds it alone. */
+const STORAGE_LOCK = "storage";
+const WIPE_MARK = "wiping";
+const UNRESPONSIVE_TAB_MS = 3000;
+/** A page that is reloading holds its locks a moment longer. */
+const CLAIM_WAIT_MS = 400;
+
+const channel = new BroadcastChannel("video-editor");
+let leaveStorage: (() => void) | undefined;
+let onStorageLost: (() => void) | undefined;
+
+function hold(name: string, options: LockOptions, onLost?: () => void): Promise<(() => void) | undefined> {
+  return new Promise((resolve) => {
+    let granted = false;
+    navigator.locks
+      .request(name, options, () => {
+        granted = true;
+        return new Promise<void>((release) => resolve(() => release()));
+      })
+      .catch(() => (granted ? onLost?.() : resolve(undefined)));
+  });
+}
+
+async function enterStorage(): Promise<void> {
+  leaveStorage = await hold(STORAGE_LOCK, { mode: "shared" }, () => onStorageLost?.());
+}
+
+export const tabs: Tabs = {
+  claim: (name, { steal, onLost }) =>
+    hold(name, steal ? { steal } : { signal: AbortSignal.timeout(CLAIM_WAIT_MS) }, onLost),
+  async isAlone() {
+    const { held = [] } = await navigator.locks.query();
+    return held.filter(({ name }) => name === STORAGE_LOCK).length <= 1;
+  },
+  announce: (message) => channel.postMessage(message),
+  onMessage(listener) {
+    channel.addEventListener("message", ({ data }: MessageEvent<TabMessage | "wipe">) => {
+      if (data !== "wipe") listener(data);
+    });
+  },
+  join({ pause, resume }) {
+    async function standAside(): Promise<void> {
+      const leave = leaveStorage;
+      if (!leave) return;
+      leaveStorage = undefined;
+      await pause().finally(leave);
+      await enterStorage();
+      resume();
+    }
+    onStorageLost = () => void standAside();
+    channel.addEventListener("message", ({ data }) => data === "wipe" && void standAside());
+    return enterStorage();
+  },
+  async whileOthersPause(erase) {
+    leaveStorage?.();
+    leaveStorage = undefined;
+    // Asked for before the others are told, so that they queue behind it.
+    const asked = hold(STORAGE_LOCK, { signal: AbortSignal.timeout(UNRESPONSIVE_TAB_MS) });
+    await navigator.locks.query();
+    channel.postMessage("wipe");
+    const release = (await asked) ?? (await hold(STORAGE_LOCK, { steal: true }));
+    try {
+      await erase();
+    } finally {
+      release?.();
+      await enterStorage();
+    }
+  },
+  isWipeMarked: () => localStorage.getItem(WIPE_MARK) !== null,
+  markWipe: (marked) => (marked ? localStorage.setItem(WIPE_MARK, "") : localStorage.removeItem(WIPE_MARK)),
+  guardClosing: (isBusy) => addEventListener("beforeunload", (event) => isBusy() && event.preventDefault()),
+};

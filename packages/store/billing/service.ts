@@ -1,0 +1,37 @@
+import type { Tier } from "@/packages/timeline/edits/edit";
+
+export const PLANS = ["monthly", "yearly", "lifetime"] as const;
+export type Plan = (typeof PLANS)[number];
+
+export interface Entitlement {
+  tier: Tier;
+  plan: Plan | "none";
+  /** ISO 8601. Null for the free tier and a lifetime purchase. */
+  expiresAt: string | null;
+  source: string;
+  /** It runs until `expiresAt` and then does not renew. */
+  cancelled?: boolean;
+}
+
+export const FREE: Entitlement = { tier: "free", plan: "none", expiresAt: null, source: "local" };
+
+export interface PlanOffer {
+  plan: Plan;
+  price: number;
+  /** ISO 4217. */
+  currency: string;
+}
+
+/** What the app needs of a store. Failures are EditorErrors. */
+export interface BillingService {
+  /** No money changes hands, and the screens say so. */
+  isSandbox: boolean;
+  getPlans(): Promise<PlanOffer[]>;
+  purchase(plan: Plan): Promise<Entitlement>;
+  /** Also renews or ends a subscription whose period is over. */
+  restore(): Promise<Entitlement>;
+  /** Where a subscription is cancelled. */
+  manage(): Promise<void>;
+  /** Returns the function that stops listening. */
+  onEntitlementChange(listener: (entitlement: Entitlement) => void): () => void;
+}

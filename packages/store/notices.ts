@@ -1,0 +1,48 @@
+import { createAction, createSlice, type UnknownAction } from "@reduxjs/toolkit";
+import { toEditorError, type ErrorDetails } from "@/packages/timeline/errors";
+import type { AppThunk } from "./store";
+
+export const TOAST_DURATION_MS = 7000;
+
+interface Toast {
+  key: string;
+  values?: ErrorDetails;
+  button?: { labelKey: string; action: UnknownAction };
+}
+
+/** An error as the store holds it. `describeError` gives its words. */
+export interface Failure {
+  code: string;
+  details: ErrorDetails;
+}
+
+export function toFailure(error: unknown): Failure {
+  const { code, details } = toEditorError(error);
+  return { code, details };
+}
+
+/** Shows the message of that key for a few seconds, with at most one button. */
+export const toast = createAction(
+  "notices/toast",
+  (key: string, values?: Toast["values"], button?: Toast["button"]) => ({ payload: { key, values, button } }),
+);
+export const openPaywall = createAction("notices/openPaywall");
+
+const slice = createSlice({
+  name: "notices",
+  initialState: { toast: null as Toast | null },
+  reducers: { toastDismissed: () => ({ toast: null }) },
+  extraReducers: (builder) => builder.addCase(toast, (_state, { payload }) => ({ toast: payload })),
+});
+
+export const noticesReducer = slice.reducer;
+export const { toastDismissed } = slice.actions;
+
+/** A toast, or the Paywall where Pro is needed. What the user cancelled needs no telling. */
+export function reportError(error: unknown): AppThunk {
+  return (dispatch) => {
+    const { code, details } = toEditorError(error);
+    if (code === "proRequired") dispatch(openPaywall());
+    else if (code !== "cancelled") dispatch(toast(`errors.${code}`, details));
+  };
+}
