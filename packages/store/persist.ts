@@ -4,11 +4,20 @@ import { records } from "@/packages/platform/records";
 import { tabs } from "@/packages/platform/tabs";
 import type { AppThunk } from "./store";
 
+const FOLLOW = `${REHYDRATE}/fromOtherTab`;
+
+/** What this tab last read or wrote. Writing it back could undo what another tab has stored since. */
+const known = new Map<string, string | undefined>();
+
 const storage: Storage = {
-  getItem: (key: string) => records.read("state", key),
+  async getItem(key: string) {
+    known.set(key, await records.read("state", key));
+    return known.get(key);
+  },
   async setItem(key: string, text: string) {
-    if (text === (await records.read("state", key))) return;
+    if (text === known.get(key)) return;
     await records.write([{ table: "state", key, text }]);
+    known.set(key, text);
     tabs.announce({ type: "stateChanged", key });
   },
   removeItem: (key: string) => records.write([{ table: "state", key, text: null }]),
@@ -24,8 +33,6 @@ export function persistSlice<State extends object>(key: string, reducer: Reducer
       : reducer(state, action);
   return persistReducer(configOf<State>(key), following) as unknown as Reducer<State>;
 }
-
-const FOLLOW = `${REHYDRATE}/fromOtherTab`;
 
 /** Takes over what another tab has stored. */
 export function followSlice(key: string): AppThunk<Promise<void>> {

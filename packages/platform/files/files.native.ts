@@ -13,7 +13,10 @@ export const files: Files = {
     const directory = new Directory(Paths.document, folder);
     return directory.exists ? directory.list().map(({ name }) => `${folder}/${name}` as const) : [];
   },
-  sizeOf: async (file) => (phoneFile(file).exists ? phoneFile(file).size : undefined),
+  async describe(file) {
+    const found = phoneFile(file);
+    return found.exists ? { sizeBytes: found.size, modifiedAtMs: found.lastModified ?? 0 } : undefined;
+  },
   async open(source) {
     const file = typeof source === "string" ? phoneFile(source) : new File(source.handle as string);
     if (!file.exists) throw new EditorError("mediaMissing", { name: file.name });

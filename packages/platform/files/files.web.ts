@@ -6,6 +6,8 @@ import type { Files } from "./types";
 
 const BUSY_RETRY_MS = 50;
 const BUSY_RETRIES = 200;
+/** Chromium never reports more free space than this, whatever the disk holds. */
+const MOST_REPORTED_BYTES = 10 * 2 ** 30;
 
 async function folderHandle(folder: string): Promise<FileSystemDirectoryHandle> {
   return (await navigator.storage.getDirectory()).getDirectoryHandle(folder, { create: true });
@@ -25,13 +27,27 @@ async function eraseFolder(folder: MediaFolder): Promise<void> {
   }
 }
 
+async function canReserve(sizeBytes: number): Promise<boolean> {
+  const handle = await (await folderHandle("scratch")).getFileHandle("reserved", { create: true });
+  const stream = await handle.createWritable();
+  const fits = await stream.truncate(sizeBytes).then(
+    () => true,
+    () => false,
+  );
+  await stream.abort().catch(() => {});
+  return fits;
+}
+
 export const files: Files = {
   async list(folder) {
     const names: StoredFile[] = [];
     for await (const name of (await folderHandle(folder)).keys()) names.push(`${folder}/${name}`);
     return names;
   },
-  sizeOf: async (file) => (await findFile(file))?.size,
+  async describe(file) {
+    const found = await findFile(file);
+    return found && { sizeBytes: found.size, modifiedAtMs: found.lastModified };
+  },
   async open(source) {
     const blob = typeof source === "string" ? await namedFile(source) : (source.handle as Blob);
     return {
@@ -60,9 +76,11 @@ export const files: Files = {
   remove: removeFile,
   eraseFolder,
   eraseSystemCaches: async () => sessionStorage.clear(),
-  async freeBytes() {
+  async freeBytes(wantedBytes = 0) {
     const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
-    return Math.max(0, quota - usage);
+    const freeBytes = Math.max(0, quota - usage);
+    const mayBeMore = freeBytes === MOST_REPORTED_BYTES && wantedBytes > freeBytes;
+    return mayBeMore && (await canReserve(wantedBytes)) ? wantedBytes : freeBytes;
   },
   async addressOf(file) {
     const uri = URL.createObjectURL(await namedFile(file));

@@ -7,7 +7,7 @@ export type Append = (bytes: Uint8Array) => Promise<void>;
 export interface Files {
   list(folder: MediaFolder): Promise<StoredFile[]>;
   /** Undefined where there is no such file. */
-  sizeOf(file: StoredFile): Promise<number | undefined>;
+  describe(file: StoredFile): Promise<{ sizeBytes: number; modifiedAtMs: number } | undefined>;
   open(source: MediaSource): Promise<ByteReader>;
   /** The file appears, whole, only if `fill` succeeds. */
   write(file: StoredFile, fill: (append: Append) => Promise<void>): Promise<void>;
@@ -16,7 +16,8 @@ export interface Files {
   eraseFolder(folder: MediaFolder): Promise<void>;
   /** Also what pickers and players have left in the system's cache folder. */
   eraseSystemCaches(): Promise<void>;
-  freeBytes(): Promise<number>;
+  /** A browser may understate it, and is then asked for `wantedBytes` outright. */
+  freeBytes(wantedBytes?: number): Promise<number>;
   /** An address for a player, good until it is released. */
   addressOf(file: StoredFile): Promise<{ uri: string; release(): void }>;
   /** Asks the system never to evict the store. */

@@ -1,0 +1,67 @@
+import { whileAwake } from "@/packages/platform/awake";
+import { engine, type ExportSettings, type Progress } from "@/packages/platform/engine";
+import { fileNameFor, files } from "@/packages/platform/files";
+import { saveToGallery } from "@/packages/platform/gallery";
+import { haptics } from "@/packages/platform/haptics";
+import { EditorError } from "@/packages/timeline/errors";
+import type { ProjectDocument } from "@/packages/timeline/schema";
+import { removeOldExports } from "../library/tidy";
+import { toFailure } from "../notices";
+import type { AppThunk } from "../store";
+import { exportChanged, exportDismissed, exportStarted } from "./slice";
+import { createTimeLeft } from "./time-left";
+
+const SPACE_MARGIN = 1.2;
+
+export interface SpaceCheck {
+  sizeBytes: number;
+  neededBytes: number;
+  freeBytes: number;
+}
+
+export async function checkSpace(document: ProjectDocument, settings: ExportSettings): Promise<SpaceCheck> {
+  const { sizeBytes } = await engine.call("estimateExport", { document, settings });
+  const neededBytes = Math.ceil(sizeBytes * SPACE_MARGIN);
+  return { sizeBytes, neededBytes, freeBytes: await files.freeBytes(neededBytes) };
+}
+
+let running: AbortController | undefined;
+
+export function cancelExport(): void {
+  running?.abort();
+}
+
+/** The finished export stays in the app, so a refusal loses nothing. */
+export function saveExport(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const { result, name } = getState().exporting.job!;
+    const failure = await saveToGallery(result!.file, fileNameFor(name, "mp4")).then(() => undefined, toFailure);
+    dispatch(exportChanged({ status: "done", failure }));
+  };
+}
+
+export function startExport(document: ProjectDocument, settings: ExportSettings): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    if (running) return;
+    const { signal } = (running = new AbortController());
+    const { id: projectId, name, aspect } = document.project;
+    const timeLeft = createTimeLeft();
+    const report = (progress: Progress): void =>
+      void dispatch(exportChanged({ progress, remainingMs: timeLeft(progress.fraction, Date.now()) }));
+    dispatch(exportStarted({ projectId, name, aspect }));
+    try {
+      await removeOldExports();
+      const { neededBytes, freeBytes } = await checkSpace(document, settings);
+      if (freeBytes < neededBytes) throw new EditorError("noRoomToExport", { neededBytes, freeBytes });
+      const result = await whileAwake(() => engine.call("exportVideo", { document, settings }, { signal, report }));
+      dispatch(exportChanged({ result }));
+      await dispatch(saveExport());
+      haptics.success();
+    } catch (error) {
+      const failure = toFailure(error);
+      dispatch(failure.code === "cancelled" ? exportDismissed() : exportChanged({ status: "failed", failure }));
+    } finally {
+      running = undefined;
+    }
+  };
+}

@@ -1,0 +1,135 @@
+import { engine, isStoredFile, type PickedFile } from "@/packages/platform/engine";
+import { newId } from "@/packages/platform/ids";
+import { picker, type PickKind } from "@/packages/platform/picker";
+import { hasPicture, insertAssets, relinkAsset as pointAssetAt } from "@/packages/timeline/edits/add";
+import type { Edit } from "@/packages/timeline/edits/edit";
+import { adoptFormat, createProject } from "@/packages/timeline/edits/project";
+import { EditorError } from "@/packages/timeline/errors";
+import { clipEndMs } from "@/packages/timeline/queries";
+import type { MediaAsset } from "@/packages/timeline/schema";
+import { selectTier } from "../billing";
+import { removeMedia } from "../library/media";
+import { editProject, storeProject } from "../library/session";
+import { reportError } from "../notices";
+import type { AppThunk } from "../store";
+import { runJob } from "./queue";
+
+/** Relinking a shorter file by more than this would leave clips past its end. */
+const RELINK_SLACK_MS = 100;
+
+/** Imports a file and hands its asset to `place`. If that throws, the copy is removed again. */
+function importAnd(
+  file: PickedFile,
+  assetId: string,
+  place?: (asset: MediaAsset) => Promise<void>,
+): AppThunk<Promise<MediaAsset | undefined>> {
+  return runJob(file, async (task) => {
+    const asset = await engine.call("importMedia", { file, assetId }, task);
+    try {
+      if (task.signal.aborted) throw new EditorError("cancelled");
+      await place?.(asset);
+      return asset;
+    } catch (error) {
+      if (isStoredFile(asset.localUri)) await removeMedia([asset.localUri]);
+      throw error;
+    }
+  });
+}
+
+/** Undefined where it failed, which the user is shown, or was cancelled. */
+export function importAsset(file: PickedFile): AppThunk<Promise<MediaAsset | undefined>> {
+  return importAnd(file, newId());
+}
+
+function pickOne(kinds: readonly PickKind[]): AppThunk<Promise<PickedFile | undefined>> {
+  return (dispatch) =>
+    picker.pickFiles(kinds, false).then(
+      ([file]) => file,
+      (error: unknown) => void dispatch(reportError(error)),
+    );
+}
+
+export function importOneAsset(kinds: readonly PickKind[]): AppThunk<Promise<MediaAsset | undefined>> {
+  return async (dispatch) => {
+    const file = await dispatch(pickOne(kinds));
+    return file && dispatch(importAsset(file));
+  };
+}
+
+/** Asks for the file of one of the open project's assets. */
+export function relinkAsset(assetId: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const { project, assets, clips } = getState().editor.document!;
+    const { kind } = assets.find(({ id }) => id === assetId)!;
+    const neededMs = clips.reduce((endMs, clip) => (clip.assetId === assetId ? Math.max(endMs, clip.outMs) : endMs), 0);
+    const file = await dispatch(pickOne(kind === "data" ? [] : [kind]));
+    if (!file) return;
+    await dispatch(
+      importAnd(file, assetId, async (found) => {
+        if (found.kind === kind && kind !== "image" && found.durationMs < neededMs - RELINK_SLACK_MS) {
+          throw new EditorError("relinkTooShort");
+        }
+        await dispatch(editProject(project.id, pointAssetAt(assetId, found)));
+      }),
+    );
+  };
+}
+
+/** Files finish in any order, and each goes where it would have gone had they finished in the chosen one. */
+function inChosenOrder(asset: MediaAsset, chosenIds: readonly string[], nearMs: number): Edit {
+  const index = chosenIds.indexOf(asset.id);
+  return (document, context) => {
+    const pictures = document.assets.filter(hasPicture).map(({ id }) => id);
+    const placed = document.clips.filter(({ assetId }) => pictures.includes(assetId));
+    const orderOf = (assetId: string): number => chosenIds.indexOf(assetId);
+    const laterMs = placed.filter(({ assetId }) => orderOf(assetId) > index).map(({ startMs }) => startMs);
+    const earlierMs = placed
+      .filter(({ assetId }) => orderOf(assetId) >= 0 && orderOf(assetId) < index)
+      .map(clipEndMs);
+    const atMs =
+      laterMs.length > 0 ? Math.min(...laterMs) : earlierMs.length > 0 ? Math.max(...earlierMs) : nearMs;
+    const edited = insertAssets([asset], atMs)(document, context);
+    const isFirstPicture = hasPicture(asset) && pictures.every((id) => orderOf(id) > index);
+    return isFirstPicture ? adoptFormat(asset)(edited, context) : edited;
+  };
+}
+
+export interface ImportRequest {
+  /** Left out, the user is asked. */
+  files?: readonly PickedFile[];
+  /** Left out, the first file that is ready starts a new project. */
+  projectId?: string;
+  /** Where on the main track they go; by default, the end. */
+  nearMs?: number;
+  /** Called when the first file is in the project, while the rest go on. */
+  onReady?(projectId: string): void;
+}
+
+export function importFiles(request: ImportRequest): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const files = request.files ?? (await picker.pickFiles(["video", "audio", "image"], true));
+    const assetIds = files.map(() => newId());
+    let project = request.projectId === undefined ? undefined : Promise.resolve(request.projectId);
+    let announced = false;
+
+    async function startProject(edit: Edit, fileName: string): Promise<string> {
+      const context = { newId, tier: selectTier(getState()) };
+      const document = edit(createProject(fileName.replace(/\.\w{1,5}$/, ""), context), context);
+      await dispatch(storeProject(document));
+      return document.project.id;
+    }
+
+    async function place(asset: MediaAsset, fileName: string): Promise<void> {
+      const edit = inChosenOrder(asset, assetIds, request.nearMs ?? Infinity);
+      const existingId = project && (await project.catch(() => undefined));
+      if (existingId) await dispatch(editProject(existingId, edit, { undoable: !!request.projectId }));
+      const projectId = existingId ?? (await (project = startProject(edit, fileName)));
+      if (!announced) request.onReady?.(projectId);
+      announced = true;
+    }
+
+    await Promise.all(
+      files.map((file, index) => dispatch(importAnd(file, assetIds[index], (asset) => place(asset, file.name)))),
+    );
+  };
+}

@@ -1,0 +1,37 @@
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import type { Progress } from "@/packages/platform/engine";
+import type { Failure } from "../notices";
+
+export interface ImportJob {
+  id: string;
+  name: string;
+  status: "waiting" | "running" | "done" | "failed";
+  progress: Progress;
+  failure?: Failure;
+}
+
+const isActive = ({ status }: ImportJob): boolean => status === "waiting" || status === "running";
+
+/** Finished files count towards "2 of 5" only until the last one ends. Failures stay until dismissed. */
+function settled(jobs: ImportJob[]): ImportJob[] {
+  return jobs.some(isActive) ? jobs : jobs.filter(({ status }) => status === "failed");
+}
+
+const slice = createSlice({
+  name: "imports",
+  initialState: [] as ImportJob[],
+  reducers: {
+    jobsQueued: (jobs, { payload }: PayloadAction<Pick<ImportJob, "id" | "name">[]>) => [
+      ...jobs,
+      ...payload.map((job): ImportJob => ({ ...job, status: "waiting", progress: { fraction: 0 } })),
+    ],
+    jobChanged: (jobs, { payload }: PayloadAction<Pick<ImportJob, "id"> & Partial<ImportJob>>) =>
+      settled(jobs.map((job) => (job.id === payload.id ? { ...job, ...payload } : job))),
+    jobRemoved: (jobs, { payload }: PayloadAction<string>) => settled(jobs.filter(({ id }) => id !== payload)),
+    failuresDismissed: (jobs) => jobs.filter(({ status }) => status !== "failed"),
+  },
+});
+
+export const importsReducer = slice.reducer;
+export const { jobsQueued, jobChanged, jobRemoved, failuresDismissed } = slice.actions;
+export { isActive };

@@ -1,0 +1,133 @@
+import { newId } from "@/packages/platform/ids";
+import { tabs } from "@/packages/platform/tabs";
+import { changesBetween } from "@/packages/timeline/changes";
+import type { Edit } from "@/packages/timeline/edits/edit";
+import { EditorError } from "@/packages/timeline/errors";
+import type { ProjectDocument } from "@/packages/timeline/schema";
+import { selectTier } from "../billing";
+import { projectClosed, projectOpened, readOnlySet, remoteChangesReceived } from "../editor/slice";
+import type { AppThunk, RootState } from "../store";
+import { readDocument, writeDocument } from "./project-records";
+import { flushSaves, forgetUnsaved, saveEdited, unsavedDocument } from "./saving";
+import { openElsewhereSet, projectSaved } from "./slice";
+
+let lastTurn: Promise<unknown> = Promise.resolve();
+/** Lets go of this tab's sole right to edit the open project. */
+let releaseOpen: (() => void) | undefined;
+
+/** Opening, closing and changing stored projects take turns, so that none works from an old copy. */
+export function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+  const result = lastTurn.then(work);
+  lastTurn = result.catch(() => {});
+  return result;
+}
+
+const lockName = (id: string): string => `project/${id}`;
+const isOpen = (state: RootState, id: string): boolean => state.editor.document?.project.id === id;
+
+/** For a project that is not open in this tab. Throws where another tab is editing it. */
+export async function withProjectLock<Result>(id: string, work: () => Promise<Result>): Promise<Result> {
+  const release = await tabs.claim(lockName(id), {});
+  if (!release) throw new EditorError("openElsewhere");
+  return work().finally(release);
+}
+
+/** The newest version: open, waiting to be saved, or stored. */
+export function readProject(id: string): AppThunk<Promise<ProjectDocument>> {
+  return async (_dispatch, getState) =>
+    isOpen(getState(), id) ? getState().editor.document! : (unsavedDocument(id) ?? readDocument(id));
+}
+
+/** Forgets the open project at once, saved or not. */
+export function abandonSession(): void {
+  releaseOpen?.();
+  releaseOpen = undefined;
+  lastTurn = Promise.resolve();
+  forgetUnsaved();
+}
+
+function closeNow(): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    dispatch(projectClosed());
+    await dispatch(flushSaves());
+    releaseOpen?.();
+    releaseOpen = undefined;
+    dispatch(openElsewhereSet(false));
+  };
+}
+
+export function closeProject(id: string): AppThunk<Promise<void>> {
+  return (dispatch, getState) => inTurn(async () => void (isOpen(getState(), id) && (await dispatch(closeNow()))));
+}
+
+/** Read-only where another tab is editing it, unless `steal` takes it from that tab. */
+export function openProject(id: string, { steal = false } = {}): AppThunk<Promise<void>> {
+  return (dispatch, getState) =>
+    inTurn(async () => {
+      if (isOpen(getState(), id) && releaseOpen) return;
+      if (!isOpen(getState(), id)) await dispatch(closeNow());
+      const onLost = (): void => {
+        releaseOpen = undefined;
+        forgetUnsaved(id);
+        dispatch(openElsewhereSet(true));
+        dispatch(readOnlySet(true));
+      };
+      const release = await tabs.claim(lockName(id), { steal, onLost });
+      try {
+        const document = unsavedDocument(id) ?? (await readDocument(id));
+        releaseOpen = release;
+        dispatch(openElsewhereSet(!release));
+        dispatch(projectOpened({ document, readOnly: !release }));
+      } catch (error) {
+        release?.();
+        throw error;
+      }
+    });
+}
+
+/** Shows what the tab that is editing the open project has saved. */
+export function followOtherTab(id: string): AppThunk<Promise<void>> {
+  return (dispatch, getState) =>
+    inTurn(async () => {
+      if (!isOpen(getState(), id) || releaseOpen) return;
+      dispatch(projectOpened({ document: await readDocument(id), readOnly: true }));
+    });
+}
+
+function replaceStored(id: string, make: () => Promise<ProjectDocument>): AppThunk<Promise<void>> {
+  return (dispatch) =>
+    withProjectLock(id, async () => {
+      const summary = await writeDocument(await make());
+      forgetUnsaved(id);
+      dispatch(projectSaved(summary));
+    });
+}
+
+/** Adds a project, or replaces it, also while it is open. */
+export function storeProject(document: ProjectDocument): AppThunk<Promise<void>> {
+  const { id } = document.project;
+  return (dispatch, getState) =>
+    inTurn(async () => {
+      if (!isOpen(getState(), id) || !releaseOpen) return dispatch(replaceStored(id, async () => document));
+      dispatch(projectOpened({ document, readOnly: getState().editor.readOnly }));
+      dispatch(saveEdited(document));
+      await dispatch(flushSaves());
+    });
+}
+
+/** Edits a project whether it is open or not, without disturbing a drag in progress. */
+export function editProject(id: string, edit: Edit, { undoable = false } = {}): AppThunk<Promise<void>> {
+  return (dispatch, getState) =>
+    inTurn(async () => {
+      const context = { newId, tier: selectTier(getState()) };
+      if (!isOpen(getState(), id)) {
+        return dispatch(replaceStored(id, async () => edit(await dispatch(readProject(id)), context)));
+      }
+      if (!releaseOpen) throw new EditorError("openElsewhere");
+      const { runEdit } = await import("../editor");
+      const { document, history } = getState().editor;
+      if (!undoable || history.gesture !== null) {
+        dispatch(remoteChangesReceived(changesBetween(document!, edit(document!, context))));
+      } else if (!dispatch(runEdit(edit))) throw new EditorError("cancelled");
+    });
+}

@@ -1,0 +1,2 @@
+export { deviceWiped } from "./forget";
+export { deleteEverything, wipeDevice } from "./wipe";

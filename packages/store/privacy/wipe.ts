@@ -1,0 +1,60 @@
+import { engine } from "@/packages/platform/engine";
+import { tabs } from "@/packages/platform/tabs";
+import { setWritesBlocked } from "@/packages/platform/write-guard";
+import { requestCloudDeletion, stopCloud } from "../cloud";
+import { projectClosed } from "../editor/slice";
+import { cancelExport } from "../exporting";
+import { cancelImport } from "../importing";
+import { abandonSession } from "../library/session";
+import type { AppThunk } from "../store";
+import { DEVICE_STORES } from "./device-stores";
+import { deviceWiped } from "./forget";
+
+/** Once it settles, nothing in this tab writes until `deviceWiped`. */
+export function stopAllWork(): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    setWritesBlocked(true);
+    dispatch(stopCloud());
+    cancelImport();
+    cancelExport();
+    abandonSession();
+    dispatch(projectClosed());
+    await engine.stop();
+  };
+}
+
+/** A store that fails does not spare the rest, and leaves the mark, so that the next start tries again. */
+export async function eraseStores(): Promise<void> {
+  await tabs.whileOthersPause(async () => {
+    const failures: unknown[] = [];
+    for (const store of DEVICE_STORES) {
+      try {
+        await store.erase();
+      } catch (error) {
+        failures.push(error);
+      }
+    }
+    if (failures.length > 0) throw failures[0];
+    tabs.markWipe(false);
+  });
+}
+
+/** Clears this device, in every tab. */
+export function wipeDevice(): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    try {
+      tabs.markWipe(true);
+    } catch {
+      // A disk too full for the mark must not stand in the way of emptying it.
+    }
+    await dispatch(stopAllWork());
+    await eraseStores().finally(() => dispatch(deviceWiped()));
+  };
+}
+
+export function deleteEverything(): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    await dispatch(requestCloudDeletion());
+    await dispatch(wipeDevice());
+  };
+}
