@@ -68,12 +68,16 @@ export async function startStore(store: AppStore): Promise<void> {
   });
   await tabs.join({
     pause: () => dispatch(stopAllWork()),
-    resume: () => void finishCutWipe().finally(() => dispatch(deviceWiped())).catch(report),
+    resume: () =>
+      void finishCutWipe()
+        .finally(() => dispatch(deviceWiped()))
+        .catch(report),
   });
   await finishCutWipe().catch(report);
   tabs.guardClosing(() => wouldLoseWork(getState()));
   tabs.onMessage((message) => {
-    const follow = message.type === "stateChanged" ? followSlice(message.key) : noteChangeElsewhere(message.projectId);
+    const follow =
+      message.type === "stateChanged" ? followSlice(message.key) : noteChangeElsewhere(message.projectId);
     dispatch(follow).catch(report);
   });
   const [removeLeftovers] = await Promise.all([findLeftovers().catch(() => undefined), load()]);

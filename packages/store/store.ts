@@ -1,4 +1,11 @@
-import { combineReducers, configureStore, type Store, type ThunkAction, type ThunkDispatch, type UnknownAction } from "@reduxjs/toolkit";
+import {
+  combineReducers,
+  configureStore,
+  type Store,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from "@reduxjs/toolkit";
 import { useDispatch, useSelector, useStore } from "react-redux";
 import { billingReducer } from "./billing/slice";
 import { cloudReducers } from "./cloud";
@@ -31,7 +38,8 @@ export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
 export function createAppStore(): AppStore {
   return configureStore({
-    reducer: (state: RootState | undefined, action) => slices(deviceWiped.match(action) ? undefined : state, action),
+    reducer: (state: RootState | undefined, action) =>
+      slices(deviceWiped.match(action) ? undefined : state, action),
     // Both checks walk the whole document on every action, which would make a drag stutter in development.
     middleware: (defaults) =>
       defaults({ serializableCheck: false, immutableCheck: false }).prepend(

@@ -22,10 +22,20 @@ export function Dialog({ visible, title, onClose, actions, children }: DialogPro
   const insets = useSafeAreaInsets();
   if (!visible) return null;
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       <ThemeScope>
         <Direction>
-          <View className="absolute inset-0 bg-black/60" onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
+          <View
+            className="absolute inset-0 bg-black/60"
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={onClose}
+          />
           <KeyboardAvoidingView
             behavior="padding"
             pointerEvents="box-none"

@@ -36,7 +36,9 @@ export function Screen({ title, actions, footer, scroll = true, children }: Scre
         paddingRight: insets.right,
       }}
     >
-      <View className={clsx(column, "flex-row items-center gap-1", isTab ? "px-5 pb-3 pt-5" : "min-h-14 px-2")}>
+      <View
+        className={clsx(column, "flex-row items-center gap-1", isTab ? "px-5 pb-3 pt-5" : "min-h-14 px-2")}
+      >
         {!isTab && <IconButton icon="arrow-back" label={t("common.back")} onPress={goBack} />}
         <Text variant={isTab ? "title" : "section"} aria-level={1} numberOfLines={2} className="flex-1">
           {title}

@@ -27,7 +27,9 @@ interface BadgeProps {
 
 export function Badge({ label, tone = "muted", icon }: BadgeProps): ReactElement {
   return (
-    <View className={clsx("shrink flex-row items-center gap-1 self-start rounded px-2 py-0.5", GROUNDS[tone])}>
+    <View
+      className={clsx("shrink flex-row items-center gap-1 self-start rounded px-2 py-0.5", GROUNDS[tone])}
+    >
       {icon && <Icon name={icon} size={12} tone={tone} />}
       <Text variant="caption" tone={tone} className="shrink font-medium">
         {label}

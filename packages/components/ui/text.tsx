@@ -22,7 +22,13 @@ export interface TextProps extends NativeTextProps {
   tone?: Tone;
 }
 
-export function Text({ variant = "body", tone = "text", className, style, ...rest }: TextProps): ReactElement {
+export function Text({
+  variant = "body",
+  tone = "text",
+  className,
+  style,
+  ...rest
+}: TextProps): ReactElement {
   const colours = useColours();
   const level = HEADING_LEVELS[variant];
   return (

@@ -16,7 +16,7 @@ export function ToastHost(): ReactElement | null {
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
   const toast = useAppSelector((state) => state.notices.toast);
-  const message = toast && t(toast.key, toast.values);
+  const message = toast && t(toast.key, { ...toast.values });
 
   useEffect(() => {
     if (!message) return;
@@ -34,7 +34,10 @@ export function ToastHost(): ReactElement | null {
       style={{ bottom: insets.bottom + ABOVE_BOTTOM_PT }}
     >
       <ThemeScope scheme="dark" className="max-w-full">
-        <View role="alert" className="max-w-xl flex-row items-center rounded-lg border border-border bg-raised ps-4">
+        <View
+          role="alert"
+          className="max-w-xl flex-row items-center rounded-lg border border-border bg-raised ps-4"
+        >
           <Text variant="small" className="shrink py-3">
             {message}
           </Text>
@@ -48,7 +51,13 @@ export function ToastHost(): ReactElement | null {
               }}
             />
           )}
-          <IconButton icon="close" size={18} tone="muted" label={t("common.dismiss")} onPress={() => dispatch(toastDismissed())} />
+          <IconButton
+            icon="close"
+            size={18}
+            tone="muted"
+            label={t("common.dismiss")}
+            onPress={() => dispatch(toastDismissed())}
+          />
         </View>
       </ThemeScope>
     </View>

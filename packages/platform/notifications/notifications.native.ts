@@ -24,7 +24,13 @@ export const notifications: Notifications = {
     if (!(await Native.getPermissionsAsync()).granted) return;
     await Native.scheduleNotificationAsync({
       identifier: ID,
-      content: { title, body, sound: false, sticky: ongoing, interruptionLevel: ongoing ? "passive" : "active" },
+      content: {
+        title,
+        body,
+        sound: false,
+        sticky: ongoing,
+        interruptionLevel: ongoing ? "passive" : "active",
+      },
       trigger: { channelId: ID },
     });
   },

@@ -19,7 +19,9 @@ export const notifications: Notifications = {
   async show({ title, body, ongoing }) {
     // In view, the page itself shows the progress.
     if (!document.hidden) return clear();
-    await (await registration())?.showNotification(title, { body, tag: TAG, silent: ongoing, icon: "/icon-192.png" });
+    await (
+      await registration()
+    )?.showNotification(title, { body, tag: TAG, silent: ongoing, icon: "/icon-192.png" });
   },
   clear,
 };

@@ -25,10 +25,15 @@ export const picker: Picker = {
       quality: 1,
       preferredAssetRepresentationMode: ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Current,
     });
-    return (assets ?? []).map(({ fileName, uri }) => ({ name: fileName ?? Paths.basename(uri), handle: uri }));
+    return (assets ?? []).map(({ fileName, uri }) => ({
+      name: fileName ?? Paths.basename(uri),
+      handle: uri,
+    }));
   },
   async isGalleryRefused() {
-    return (await ImagePicker.getMediaLibraryPermissionsAsync()).status === ImagePicker.PermissionStatus.DENIED;
+    return (
+      (await ImagePicker.getMediaLibraryPermissionsAsync()).status === ImagePicker.PermissionStatus.DENIED
+    );
   },
   openSettings: () => openSettings().then(() => true),
   release({ handle }) {

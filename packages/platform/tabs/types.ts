@@ -1,4 +1,5 @@
-export type TabMessage = { type: "projectChanged"; projectId: string } | { type: "stateChanged"; key: string };
+export type TabMessage =
+  { type: "projectChanged"; projectId: string } | { type: "stateChanged"; key: string };
 
 /** Keeps the app's browser tabs out of each other's way. A phone has only one. */
 export interface Tabs {

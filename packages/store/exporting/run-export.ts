@@ -35,7 +35,10 @@ export function cancelExport(): void {
 export function saveExport(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const { result, name } = getState().exporting.job!;
-    const failure = await saveToGallery(result!.file, fileNameFor(name, "mp4")).then(() => undefined, toFailure);
+    const failure = await saveToGallery(result!.file, fileNameFor(name, "mp4")).then(
+      () => undefined,
+      toFailure,
+    );
     dispatch(exportChanged({ status: "done", failure }));
   };
 }
@@ -53,13 +56,17 @@ export function startExport(document: ProjectDocument, settings: ExportSettings)
       await removeOldExports();
       const { neededBytes, freeBytes } = await checkSpace(document, settings);
       if (freeBytes < neededBytes) throw new EditorError("noRoomToExport", { neededBytes, freeBytes });
-      const result = await whileAwake(() => engine.call("exportVideo", { document, settings }, { signal, report }));
+      const result = await whileAwake(() =>
+        engine.call("exportVideo", { document, settings }, { signal, report }),
+      );
       dispatch(exportChanged({ result }));
       await dispatch(saveExport());
       haptics.success();
     } catch (error) {
       const failure = toFailure(error);
-      dispatch(failure.code === "cancelled" ? exportDismissed() : exportChanged({ status: "failed", failure }));
+      dispatch(
+        failure.code === "cancelled" ? exportDismissed() : exportChanged({ status: "failed", failure }),
+      );
     } finally {
       running = undefined;
     }

@@ -61,7 +61,10 @@ export function relinkAsset(assetId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const { project, assets, clips } = getState().editor.document!;
     const { kind } = assets.find(({ id }) => id === assetId)!;
-    const neededMs = clips.reduce((endMs, clip) => (clip.assetId === assetId ? Math.max(endMs, clip.outMs) : endMs), 0);
+    const neededMs = clips.reduce(
+      (endMs, clip) => (clip.assetId === assetId ? Math.max(endMs, clip.outMs) : endMs),
+      0,
+    );
     const file = await dispatch(pickOne(kind === "data" ? [] : [kind]));
     if (!file) return;
     await dispatch(
@@ -129,7 +132,9 @@ export function importFiles(request: ImportRequest): AppThunk<Promise<void>> {
     }
 
     await Promise.all(
-      files.map((file, index) => dispatch(importAnd(file, assetIds[index], (asset) => place(asset, file.name)))),
+      files.map((file, index) =>
+        dispatch(importAnd(file, assetIds[index], (asset) => place(asset, file.name))),
+      ),
     );
   };
 }

@@ -27,7 +27,8 @@ const slice = createSlice({
     ],
     jobChanged: (jobs, { payload }: PayloadAction<Pick<ImportJob, "id"> & Partial<ImportJob>>) =>
       settled(jobs.map((job) => (job.id === payload.id ? { ...job, ...payload } : job))),
-    jobRemoved: (jobs, { payload }: PayloadAction<string>) => settled(jobs.filter(({ id }) => id !== payload)),
+    jobRemoved: (jobs, { payload }: PayloadAction<string>) =>
+      settled(jobs.filter(({ id }) => id !== payload)),
     failuresDismissed: (jobs) => jobs.filter(({ status }) => status !== "failed"),
   },
 });

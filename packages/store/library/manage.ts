@@ -62,7 +62,13 @@ export function deleteProject(id: string): AppThunk<Promise<void>> {
     await inTurn(() => withProjectLock(id, () => writeSummary({ ...summary, deletedAtMs: Date.now() })));
     forgetUnsaved(id);
     dispatch(projectRemoved(id));
-    dispatch(toast("home.deleted", { name: summary.name }, { labelKey: "common.undo", action: restoreRequested(id) }));
+    dispatch(
+      toast(
+        "home.deleted",
+        { name: summary.name },
+        { labelKey: "common.undo", action: restoreRequested(id) },
+      ),
+    );
     purgeLater(id);
   };
 }

@@ -27,7 +27,9 @@ export async function unusedAmong(
 export async function removeMedia(media: readonly StoredFile[]): Promise<void> {
   if (media.length === 0) return;
   const prefixes = media.map(cachePrefix);
-  const derived = (await files.list("cache")).filter((file) => prefixes.some((start) => file.startsWith(start)));
+  const derived = (await files.list("cache")).filter((file) =>
+    prefixes.some((start) => file.startsWith(start)),
+  );
   // One that a stopping task still holds is removed at the next start.
   await Promise.allSettled([...derived, ...media].map(files.remove));
 }

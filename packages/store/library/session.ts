@@ -57,7 +57,8 @@ function closeNow(): AppThunk<Promise<void>> {
 }
 
 export function closeProject(id: string): AppThunk<Promise<void>> {
-  return (dispatch, getState) => inTurn(async () => void (isOpen(getState(), id) && (await dispatch(closeNow()))));
+  return (dispatch, getState) =>
+    inTurn(async () => void (isOpen(getState(), id) && (await dispatch(closeNow()))));
 }
 
 /** Read-only where another tab is editing it, unless `steal` takes it from that tab. */

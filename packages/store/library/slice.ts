@@ -46,6 +46,7 @@ const slice = createSlice({
 });
 
 export const libraryReducer = slice.reducer;
-export const { libraryLoaded, projectSaved, projectRemoved, saveFailureSet, openElsewhereSet } = slice.actions;
+export const { libraryLoaded, projectSaved, projectRemoved, saveFailureSet, openElsewhereSet } =
+  slice.actions;
 /** The Undo button of a deleted project's toast. */
 export const restoreRequested = createAction<string>("library/restoreRequested");

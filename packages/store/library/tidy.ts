@@ -29,7 +29,9 @@ export async function findLeftovers(): Promise<() => Promise<void>> {
     const kept = new Set<string>(media.filter((file) => !orphans.has(file)).map(cachePrefix));
     const hasSource = (file: string): boolean =>
       [...file.matchAll(/\./g)].some(({ index }) => kept.has(file.slice(0, index + 1)));
-    await Promise.allSettled([...scratch, ...orphans, ...cache.filter((file) => !hasSource(file))].map(files.remove));
+    await Promise.allSettled(
+      [...scratch, ...orphans, ...cache.filter((file) => !hasSource(file))].map(files.remove),
+    );
     await removeOldExports();
   };
 }
