@@ -1,4 +1,15 @@
-import { ALL_FORMATS, CustomSource, Input, StreamTarget, type StreamTargetChunk } from "mediabunny";
+import {
+  CustomSource,
+  FLAC,
+  Input,
+  MATROSKA,
+  MP4,
+  QTFF,
+  StreamTarget,
+  WAVE,
+  WEBM,
+  type StreamTargetChunk,
+} from "mediabunny";
 import { EditorError } from "@/packages/timeline/errors";
 import type { MediaAsset } from "@/packages/timeline/schema";
 import { isStoredFile, type MediaSource, type StoredFile } from "./files";
@@ -11,12 +22,16 @@ export function fileOf({ localUri, name }: MediaAsset): StoredFile {
   return localUri;
 }
 
-/** Reads in ranges. The caller disposes of it. */
-export async function openInput(host: EngineHost, source: MediaSource): Promise<Input> {
+/** Reads in ranges; `network` reads far ahead, which suits one pass over the file. The caller disposes of it. */
+export async function openInput(
+  host: EngineHost,
+  source: MediaSource,
+  prefetchProfile: "fileSystem" | "network" = "fileSystem",
+): Promise<Input> {
   const { sizeBytes, read } = await host.open(source);
   return new Input({
-    formats: ALL_FORMATS,
-    source: new CustomSource({ getSize: () => sizeBytes, read, prefetchProfile: "fileSystem" }),
+    formats: [MP4, QTFF, MATROSKA, WEBM, WAVE, FLAC],
+    source: new CustomSource({ getSize: () => sizeBytes, read, prefetchProfile }),
   });
 }
 

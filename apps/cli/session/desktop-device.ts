@@ -80,7 +80,11 @@ export async function createDesktopDevice(storeFolder: string): Promise<PhoneDev
     async runFfmpeg(run) {
       const missing = missingOnPhone(run.args, h264Encoders);
       if (missing.length > 0) throw new Error(`The phone's FFmpeg has no ${missing.join(", ")}.`);
-      return runFfmpeg(run);
+      // x264 stands for a hardware encoder, so it gets a preset of about that speed.
+      const args = run.args.flatMap((argument) =>
+        argument === "libx264" ? [argument, "-preset", "veryfast"] : argument,
+      );
+      return runFfmpeg({ ...run, args });
     },
   };
 }
