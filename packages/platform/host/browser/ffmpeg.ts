@@ -81,9 +81,7 @@ function fileNameOf(name: string, source: MediaSource): string {
 
 /** Runs FFmpeg, a separate program, in a worker of its own. It cannot read back what it has written. */
 export async function runFfmpeg(job: FfmpegJob, files: Files, task: Task): Promise<FfmpegResult> {
-  const { streams = {}, durationMs } = job as FfmpegJob & {
-    streams?: Record<string, (bytes: Uint8Array) => Promise<void>>;
-  };
+  const { streams = {}, durationMs } = job;
   const paths: Record<string, string> = {};
   const inputs: Record<string, Blob> = {};
   const writers = new Map<string, ByteWriter>();

@@ -1,4 +1,4 @@
-import type { MediaSource, StoredFile } from "@/packages/engine/files";
+import type { MediaSource, PickedFile, StoredFile } from "@/packages/engine/files";
 import type { ByteReader, EngineHost } from "@/packages/engine/host";
 import { writeFile } from "@/packages/engine/storage";
 import type { Task } from "@/packages/engine/task";
@@ -11,7 +11,10 @@ const COPY_CHUNK_BYTES = 8 * 2 ** 20;
 export function createBrowserHost(): EngineHost {
   const cleared = clearScratch().catch(() => {});
 
-  async function blobOf(source: MediaSource): Promise<Blob> {
+  const links = new Map<MediaSource, PickedFile>();
+
+  async function blobOf(named: MediaSource): Promise<Blob> {
+    const source = links.get(named) ?? named;
     const blob = typeof source === "string" ? await findFile(source) : source.handle;
     if (!(blob instanceof Blob)) throw missing(source);
     return blob;
@@ -58,8 +61,9 @@ export function createBrowserHost(): EngineHost {
     copy,
     // Leftovers go first, in case their room is needed.
     create: (file) => cleared.then(() => createFile(file)),
-    exists: async (file) => (await findFile(file)) !== undefined,
-    remove: removeFile,
+    link: (source, file) => void links.set(file, source),
+    exists: async (file) => links.has(file) || (await findFile(file)) !== undefined,
+    remove: async (file) => void (links.delete(file) || (await removeFile(file))),
     ffmpeg: (job, task) => runFfmpeg(job, { blobOf, create: host.create }, task),
   };
   return host;

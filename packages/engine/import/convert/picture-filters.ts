@@ -1,0 +1,74 @@
+import type { Size } from "@/packages/timeline/queries";
+import { BT709 } from "../../decode";
+import type { ProbedPicture } from "../inspect/probe";
+
+const HAS_ALPHA = /^(yuva|gbrap|ya\d|pal8|rgba|bgra|argb|abgr)/;
+const EXACT = "flags=bicubic+accurate_rnd+full_chroma_int+full_chroma_inp";
+const TO_BT709 = `out_color_matrix=bt709:out_range=tv:${EXACT}`;
+/** The scale filter's names for FFmpeg's matrices. */
+const SCALER_MATRICES: Record<string, string> = {
+  bt709: "bt709",
+  bt470bg: "bt601",
+  smpte170m: "bt601",
+  bt2020nc: "bt2020",
+  bt2020c: "bt2020",
+  smpte240m: "smpte240m",
+  fcc: "fcc",
+};
+
+export interface PictureFilters {
+  filters: string[];
+  /** Of the frames that come out. */
+  colour: VideoColorSpaceInit;
+}
+
+function isYuv({ pixelFormat }: ProbedPicture): boolean {
+  return /^(yuv|nv\d|uyvy|yuyv|p\d)/.test(pixelFormat);
+}
+
+function matrixOf(picture: ProbedPicture): string {
+  const assumed = picture.wideColour ? "bt2020nc" : assumedMatrix(picture.storedSize);
+  return SCALER_MATRICES[picture.matrix ?? assumed] ?? SCALER_MATRICES[assumed];
+}
+
+/** Progressive frames at `size`, with the scale filter's `options` for their output. */
+function scaled(picture: ProbedPicture, { widthPx, heightPx }: Size, options: string): string[] {
+  const scale = `scale=${widthPx}:${heightPx}`;
+  if (!isYuv(picture)) return [`${scale}:${options}`];
+  return [
+    // Each field becomes a frame, which keeps the motion. Frames marked progressive pass untouched.
+    `bwdif=mode=${picture.interlaced ? "send_field" : "send_frame"}:deint=interlaced`,
+    `${scale}:in_color_matrix=${matrixOf(picture)}:in_range=${picture.fullRange ? "pc" : "tv"}:${options}`,
+  ];
+}
+
+/** To 8-bit limited range. BT.601 stays as it is, since the compositor converts it in passing. */
+export function plainFilters(picture: ProbedPicture, size: Size): PictureFilters {
+  if (HAS_ALPHA.test(picture.pixelFormat)) {
+    const onBlack = ["format=gbrap", "premultiply=inplace=1"];
+    return { filters: [...scaled(picture, size, EXACT), ...onBlack, `scale=${TO_BT709}`], colour: BT709 };
+  }
+  const matrix = matrixOf(picture);
+  if (!isYuv(picture) || (matrix !== "bt709" && matrix !== "bt601")) {
+    return { filters: scaled(picture, size, TO_BT709), colour: BT709 };
+  }
+  return {
+    filters: scaled(picture, size, `out_color_matrix=${matrix}:out_range=tv`),
+    colour: { ...BT709, matrix: matrix === "bt709" ? "bt709" : "smpte170m" },
+  };
+}
+
+/** To limited-range BT.2020, for the engine to tone-map. */
+export function wideFilters(picture: ProbedPicture, size: Size): PictureFilters {
+  return { filters: scaled(picture, size, "out_color_matrix=bt2020:out_range=tv"), colour: BT709 };
+}
+
+/** Tone-maps through the input named `table`. */
+export function toneMappingFilters(picture: ProbedPicture, size: Size): PictureFilters {
+  const mapping = ["format=gbrp16le", "lut3d=file='{table}'", `scale=${TO_BT709}`];
+  return { filters: [...scaled(picture, size, EXACT), ...mapping], colour: BT709 };
+}
+
+function assumedMatrix({ widthPx, heightPx }: Size): string {
+  return heightPx > 576 || widthPx > 1024 ? "bt709" : "smpte170m";
+}

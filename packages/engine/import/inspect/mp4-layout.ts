@@ -1,0 +1,124 @@
+import type { ByteReader } from "../../host";
+import { asText } from "./sniff";
+
+/** How a track's media is laid on the file's timeline. */
+export interface TrackEdit {
+  /** One stretch, at normal speed, in one format: all that mediabunny follows. */
+  plain: boolean;
+  /** The span that its edit list shows. Absent where there is none, or it leaves the length open. */
+  shown?: { startS: number; endS: number };
+}
+
+export interface Mp4Layout {
+  fragmented: boolean;
+  /** The file ends inside a box. */
+  truncated: boolean;
+  /** The first track of each kind. */
+  picture?: TrackEdit;
+  sound?: TrackEdit;
+}
+
+interface Box {
+  type: string;
+  /** Of its content. */
+  startByte: number;
+  endByte: number;
+}
+
+const WINDOW_BYTES = 16 * 1024;
+/** Far more than any box that is read here really has. */
+const MAX_CHILDREN = 256;
+const MAX_EDITS = 8;
+const NORMAL_RATE = 0x10000;
+
+/** Headers lie close together, and on a phone each read crosses the bridge. */
+function windowed({ read, sizeBytes }: ByteReader): (startByte: number, length: number) => Promise<DataView> {
+  let window: Uint8Array = new Uint8Array();
+  let windowStart = 0;
+  return async (startByte, length) => {
+    if (startByte < windowStart || startByte + length > windowStart + window.length) {
+      window = await read(startByte, Math.min(sizeBytes, startByte + WINDOW_BYTES));
+      windowStart = startByte;
+    }
+    // Past the end of the file, it reads as zeros.
+    const bytes = new Uint8Array(length);
+    bytes.set(window.subarray(startByte - windowStart, startByte - windowStart + length));
+    return new DataView(bytes.buffer);
+  };
+}
+
+function fourCc(view: DataView, offset: number): string {
+  return asText(new Uint8Array(view.buffer, offset, 4));
+}
+
+function parseEdits(list: DataView, ticksPerSecond: number): TrackEdit {
+  const wide = list.getUint8(0) === 1;
+  const count = list.getUint32(4);
+  if (count > MAX_EDITS) return { plain: false };
+  const edits = Array.from({ length: count }, (_, index) => {
+    const offset = 8 + index * (wide ? 20 : 12);
+    return {
+      lengthS: (wide ? Number(list.getBigUint64(offset)) : list.getUint32(offset)) / ticksPerSecond,
+      empty: list.getInt32(offset + (wide ? 8 : 4)) === -1,
+      rate: list.getInt32(offset + (wide ? 16 : 8)),
+    };
+  });
+  const [main, ...others] = edits.filter(({ empty }) => !empty);
+  const plain = others.length === 0 && (!main || main.rate === NORMAL_RATE);
+  if (!plain || !main?.lengthS) return { plain };
+  const startS = edits.slice(0, edits.indexOf(main)).reduce((sum, { lengthS }) => sum + lengthS, 0);
+  return { plain, shown: { startS, endS: startS + main.lengthS } };
+}
+
+/** Reads what mediabunny leaves out of its account of an MP4 or QuickTime file. */
+export async function readMp4Layout(reader: ByteReader): Promise<Mp4Layout> {
+  const view = windowed(reader);
+
+  async function* children(parent: Omit<Box, "type">): AsyncGenerator<Box> {
+    const lastByte = Math.min(parent.endByte, reader.sizeBytes);
+    for (
+      let position = parent.startByte, count = 0;
+      position + 8 <= lastByte && count < MAX_CHILDREN;
+      count++
+    ) {
+      const header = await view(position, 16);
+      const wide = header.getUint32(0) === 1;
+      const size = wide ? Number(header.getBigUint64(8)) : header.getUint32(0) || lastByte - position;
+      if (size < 8) return;
+      yield { type: fourCc(header, 4), startByte: position + (wide ? 16 : 8), endByte: position + size };
+      position += size;
+    }
+  }
+
+  async function content(parent: Box, [type, ...deeper]: string[], length: number): Promise<DataView | void> {
+    for await (const box of children(parent)) {
+      if (box.type === type)
+        return deeper.length ? content(box, deeper, length) : view(box.startByte, length);
+    }
+  }
+
+  const layout: Mp4Layout = { fragmented: false, truncated: false };
+  let movie: Box | undefined;
+  for await (const box of children({ startByte: 0, endByte: reader.sizeBytes })) {
+    if (box.type === "moov") movie ??= box;
+    // Some cameras append data of their own, which only looks like a box that is cut short.
+    layout.truncated ||= box.type === "mdat" && box.endByte > reader.sizeBytes;
+    if (box.type === "moof") break;
+  }
+  const header = movie && (await content(movie, ["mvhd"], 24));
+  if (!movie || !header) return layout;
+  const ticksPerSecond = header.getUint32(header.getUint8(0) === 1 ? 20 : 12) || 1;
+
+  for await (const box of children(movie)) {
+    layout.fragmented ||= box.type === "mvex";
+    const handler = box.type === "trak" && (await content(box, ["mdia", "hdlr"], 12));
+    const kind =
+      handler && ({ vide: "picture", soun: "sound" } as const)[fourCc(handler, 8) as "vide" | "soun"];
+    if (!kind || layout[kind]) continue;
+    const list = await content(box, ["edts", "elst"], 8 + 20 * MAX_EDITS);
+    const formats = await content(box, ["mdia", "minf", "stbl", "stsd"], 8);
+    const edit = list ? parseEdits(list, ticksPerSecond) : { plain: true };
+    layout[kind] = formats?.getUint32(4) === 1 ? edit : { plain: false };
+  }
+  return layout;
+}

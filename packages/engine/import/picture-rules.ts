@@ -1,0 +1,45 @@
+import type { Size } from "@/packages/timeline/queries";
+
+/** BT.2020 footage, by its transfer. All three are mapped to BT.709 on import. */
+export type WideColour = "pq" | "hlg" | "sdr";
+
+/** Takes the names of WebCodecs or of FFmpeg. */
+export function wideColourOf(transfer?: string | null, primaries?: string | null): WideColour | undefined {
+  if (transfer === "pq" || transfer === "smpte2084") return "pq";
+  if (transfer === "hlg" || transfer === "arib-std-b67") return "hlg";
+  return primaries === "bt2020" ? "sdr" : undefined;
+}
+
+export function turned(size: Size, rotationDegrees: number): Size {
+  return Math.abs(rotationDegrees) % 180 === 90 ? { widthPx: size.heightPx, heightPx: size.widthPx } : size;
+}
+
+export function shownSize({ widthPx, heightPx }: Size, pixelAspect: number, rotationDegrees: number): Size {
+  return turned({ widthPx: Math.max(1, Math.round(widthPx * pixelAspect)), heightPx }, rotationDegrees);
+}
+
+/** The most that H.264 level 5.1 holds, and so that phones encode and decode. */
+const MAX_PIXELS = 4096 * 2304;
+const MAX_SIDE_PX = 4096;
+/** Hardware encoders refuse less. */
+const MIN_SIDE_PX = 96;
+
+/** The size at which a picture is encoded: its own where H.264 allows, which needs even sides. */
+export function encodedSize({ widthPx, heightPx }: Size): Size {
+  const enlarged = Math.ceil(MIN_SIDE_PX / Math.min(widthPx, heightPx));
+  const scale = Math.min(
+    enlarged,
+    MAX_SIDE_PX / Math.max(widthPx, heightPx),
+    Math.sqrt(MAX_PIXELS / (widthPx * heightPx)),
+  );
+  const even = (sidePx: number): number => Math.max(16, 2 * Math.round((sidePx * scale) / 2));
+  return { widthPx: even(widthPx), heightPx: even(heightPx) };
+}
+
+/** Enough to look the same as the source. A small picture gets more for each pixel, since it is shown enlarged. */
+export function bitsPerFrame({ widthPx, heightPx }: Size): number {
+  return Math.round(60_000 + 13 * (widthPx * heightPx) ** 0.75);
+}
+
+/** Close enough that scrubbing needs no proxy. */
+export const FRAMES_PER_KEY_FRAME = 30;
