@@ -1,6 +1,6 @@
 import type { Size } from "@/packages/timeline/queries";
 import { cornersOf, inverse, nearlyEqual, sideLengths } from "./affine";
-import { chain, type FramePlan, type Layer, type Matte, type MediaSource } from "./layer";
+import { chain, type Affine, type FramePlan, type Layer, type Matte, type MediaSource } from "./layer";
 import { placementOf } from "./placement";
 
 export type MediaLayer = Layer & { source: MediaSource };
@@ -8,19 +8,20 @@ export type MediaLayer = Layer & { source: MediaSource };
 const SMALLEST_SIDE_PX = 0.05;
 const ROUNDING = 1e-6;
 
-/** Whether the layer's picture reaches every corner of the frame. */
-export function fillsFrame(layer: Layer, frame: Size): boolean {
-  const placement = placementOf(layer, frame);
-  return cornersOf(chain(placement.frame, inverse(placement.outline)))
+/** Whether what one map makes of the unit square holds all that another makes of it. */
+export function covers(outer: Affine, inner: Affine): boolean {
+  return cornersOf(chain(inner, inverse(outer)))
     .flat()
     .every((share) => share >= -ROUNDING && share <= 1 + ROUNDING);
 }
 
-function hidesAllBelow(layer: Layer, frame: Size): boolean {
-  const { source, opacity, blend, key, mattes, takeover } = layer;
+/** A still may be partly clear, so only video and solids count. */
+export function hidesAllBelow(layer: Layer, frame: Size): boolean {
+  const { source, opacity, blend, key, mattes } = layer;
   const solid = source.kind === "solid" || (source.kind === "media" && source.asset.kind === "video");
-  const whole = opacity >= 1 && blend === "normal" && !key && mattes.length === 0 && !takeover;
-  return solid && whole && fillsFrame(layer, frame);
+  if (!solid || opacity < 1 || blend !== "normal" || key || mattes.length > 0) return false;
+  const placement = placementOf(layer, frame);
+  return covers(placement.outline, placement.frame);
 }
 
 /** Whether the layer's own picture can be seen at all. */
@@ -32,7 +33,8 @@ export function isDrawn(layer: Layer, frame: Size): boolean {
 export function visibleLayers(plan: FramePlan): Layer[] {
   const { layers } = plan;
   let lowest = layers.length - 1;
-  while (lowest > 0 && (layers[lowest + 1]?.takeover || !hidesAllBelow(layers[lowest], plan))) lowest--;
+  const isMixed = (index: number): boolean => Boolean(layers[index].takeover ?? layers[index + 1]?.takeover);
+  while (lowest > 0 && (isMixed(lowest) || !hidesAllBelow(layers[lowest], plan))) lowest--;
   return layers.slice(lowest);
 }
 
@@ -51,7 +53,7 @@ export function layersToDecode(plan: FramePlan): MediaLayer[] {
 /** The one video layer that is the whole frame, just as it was shot, if the plan is no more than that. */
 export function untouchedLayer(plan: FramePlan): MediaLayer | undefined {
   const [layer, ...above] = visibleLayers(plan);
-  if (layer?.source.kind !== "media" || above.some((other) => other.takeover || isDrawn(other, plan)))
+  if (layer?.source.kind !== "media" || above.some((other) => other.takeover || other.backdrop || isDrawn(other, plan)))
     return undefined;
   const plain =
     layer.colour.length + layer.passes.length === 0 && !layer.source.blendFrames && !layer.showMatte;

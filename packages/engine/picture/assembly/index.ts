@@ -1,0 +1,13 @@
+// Most kernels do one row. They work in whole vectors, so they may read, and unless they say otherwise write, up to
+// 31 bytes past a row's end: the heap pads every row for that. An address of 0 means "none".
+export * from "./colour";
+export * from "./convert";
+export * from "./mix";
+export * from "./resample";
+export * from "./shape";
+export * from "./table";
+export * from "./warp";
+
+export function heapStart(): usize {
+  return __heap_base;
+}

@@ -1,0 +1,170 @@
+import { mapPoint } from "@/packages/tools/plan/affine";
+import { BLEND_MODES } from "@/packages/tools/plan/layer";
+import { FILTERS, reachOf, type Axis, type Device, type Filter } from "../device";
+import type { Plane } from "../plane";
+import { frameOfStores } from "./frames";
+import { roundUp, type Heap, type HeapStore } from "./heap";
+
+function strideOf(plane: Plane): number {
+  return (plane.store as HeapStore).stride;
+}
+
+/** The address of a row, or 0 for a plane that is not there. */
+function at(plane: Plane | undefined, row: number): number {
+  return plane ? (plane.store as HeapStore).address + (plane.top + row) * strideOf(plane) + plane.left : 0;
+}
+
+function eachRow({ height }: Plane, work: (row: number) => void): void {
+  for (let row = 0; row < height; row++) work(row);
+}
+
+interface Taps {
+  store: HeapStore;
+  starts: number;
+  weights: number;
+  taps: number;
+}
+
+/** The reference: every step is a SIMD kernel run row by row. */
+export function createCpuDevice(heap: Heap): Device {
+  const { kernels } = heap;
+
+  function planTaps(count: number, length: number, filter: Filter, axis: Axis, vectorTaps: number): Taps {
+    const reach = reachOf(filter, axis.width);
+    const needed = Math.ceil(2 * reach - 1e-6);
+    const taps = needed <= 4 ? 4 : roundUp(needed, vectorTaps);
+    const store = heap.allocate(count * (4 + 2 * taps), 1);
+    const [starts, weights] = [store.address, store.address + 4 * count];
+    const { step, offset, width } = axis;
+    kernels.planTaps(starts, weights, count, taps, length, step, offset, FILTERS.indexOf(filter), width, reach);
+    return { store, starts, weights, taps };
+  }
+
+  return {
+    kind: "cpu",
+    allocate: heap.allocate,
+    receive: (store) => store,
+    free: heap.free,
+    dispose: () => {},
+
+    createTable(nodes) {
+      const table = heap.allocate(kernels.tableBytes(), 1);
+      const copy = heap.allocate(nodes.byteLength, 1);
+      new Float32Array(heap.bytes().buffer, copy.address).set(nodes);
+      kernels.packTable(table.address, copy.address);
+      heap.free(copy);
+      return table;
+    },
+
+    toFrame(picture, timestampUs) {
+      const stores = picture.map(({ store }) => store as HeapStore);
+      return frameOfStores(heap, stores, picture[0].width, picture[0].height, timestampUs);
+    },
+
+    fill(target, level) {
+      eachRow(target, (row) => heap.bytes().fill(Math.round(level), at(target, row), at(target, row) + target.width));
+    },
+
+    copy(target, source) {
+      eachRow(target, (row) => heap.bytes().copyWithin(at(target, row), at(source, row), at(source, row) + target.width));
+    },
+
+    transpose(target, source) {
+      for (let row = 0; row < target.height; row += 16) {
+        kernels.transposeColumns(at(target, row), strideOf(target), at(source, 0) + row, strideOf(source), target.width);
+      }
+    },
+
+    resample(target, source, filter, across, down) {
+      const columns = planTaps(roundUp(target.width, 8), source.width, filter, across, 8);
+      const rows = planTaps(target.height, source.height, filter, down, 2);
+      const words = heap.allocate(2 * (source.width + columns.taps), 1);
+      const numbers = new Int32Array(heap.bytes().buffer);
+      const start = ({ starts }: Taps, index: number): number => numbers[starts / 4 + index];
+      const ends = [start(columns, 0), start(columns, target.width - 1)];
+      const first = Math.min(...ends);
+      const count = Math.min(source.width, Math.max(...ends) + columns.taps) - first;
+      const rowTaps = Math.min(rows.taps, roundUp(source.height, 2));
+      eachRow(target, (row) => {
+        const samples = at(source, start(rows, row)) + first;
+        const weights = rows.weights + 2 * row * rows.taps;
+        kernels.filterRows(words.address + 2 * first, samples, strideOf(source), weights, rowTaps, count);
+        const ditherRow = filter === "spline" ? row : -1;
+        kernels.filterColumns(at(target, row), words.address, columns.starts, columns.weights, columns.taps, target.width, ditherRow);
+      });
+      [columns.store, rows.store, words].forEach(heap.free);
+    },
+
+    warp(target, source, map) {
+      const { width, height } = source;
+      eachRow(target, (row) => {
+        const [x, y] = mapPoint(map, [0, row]);
+        kernels.warpRow(at(target, row), target.width, at(source, 0), strideOf(source), width, height, x, y, map[0], map[1]);
+      });
+    },
+
+    shape(target, { halfWidth, halfHeight, corner, edgeWidth }, map) {
+      eachRow(target, (row) => {
+        const [x, y] = mapPoint(map, [0, row]);
+        kernels.shapeRow(at(target, row), target.width, x, y, map[0], map[1], halfWidth, halfHeight, corner, edgeWidth);
+      });
+    },
+
+    sum(target, terms, bias) {
+      const sum = heap.allocate(2 * target.width, 1);
+      heap.bytes().fill(0, sum.address, sum.address + sum.stride);
+      eachRow(target, (row) => {
+        for (const [plane, weight] of terms) {
+          const halvings = Math.sign(plane.width - target.width);
+          const own = halvings < 0 ? row >> 1 : row << halvings;
+          kernels.addToSum(sum.address, at(plane, own), at(plane, own + 1), halvings, weight, target.width);
+        }
+        kernels.storeSum(at(target, row), sum.address, bias, target.width);
+      });
+      heap.free(sum);
+    },
+
+    over(target, source, { alpha, coverage, opacity, zero }) {
+      eachRow(target, (row) =>
+        kernels.overRow(at(target, row), at(source, row), at(alpha, row), at(coverage, row), opacity, zero, target.width),
+      );
+    },
+
+    multiply(target, shares, zero) {
+      eachRow(target, (row) => kernels.multiplyRow(at(target, row), at(shares, row), zero, target.width));
+    },
+
+    divide(target, shares, zero) {
+      eachRow(target, (row) => kernels.divideRow(at(target, row), at(shares, row), zero, target.width));
+    },
+
+    noise(target, seed) {
+      eachRow(target, (row) => kernels.noiseRow(at(target, row), row, seed, target.width));
+    },
+
+    grain(luma, noise, gain) {
+      eachRow(luma, (row) => kernels.grainRow(at(luma, row), at(noise, row), gain, luma.width));
+    },
+
+    grade([y, cb, cr], table) {
+      const { address } = table as HeapStore;
+      eachRow(cb, (row) =>
+        kernels.gradeRows(at(y, 2 * row), at(y, 2 * row + 1), at(cb, row), at(cr, row), address, row, cb.width),
+      );
+    },
+
+    light([y, cb, cr], { colour, shade, gain }) {
+      const planes = [cb, cr, colour?.[0], colour?.[1], colour?.[2], shade];
+      eachRow(cb, (row) =>
+        kernels.lightRows(at(y, 2 * row), at(y, 2 * row + 1), ...planes.map((plane) => at(plane, row)), ...gain, row, cb.width),
+      );
+    },
+
+    blend(picture, below, mode) {
+      eachRow(picture[1], (row) => {
+        const rows = [picture, below].flatMap(([y, cb, cr]) => [at(y, 2 * row), at(y, 2 * row + 1), at(cb, row), at(cr, row)]);
+        kernels.blendRows(...rows, BLEND_MODES.indexOf(mode), picture[1].width);
+      });
+    },
+  };
+}

@@ -1,0 +1,95 @@
+import type { Heap, HeapStore } from "./heap";
+
+export const OUTPUT_COLOUR_SPACE = {
+  matrix: "bt709",
+  primaries: "bt709",
+  transfer: "bt709",
+  fullRange: false,
+} as const satisfies VideoColorSpaceInit;
+
+function layoutOf(stores: HeapStore[], start = 0): PlaneLayout[] {
+  return stores.map(({ address, stride }) => ({ offset: address - start, stride }));
+}
+
+export function frameOfStores(
+  heap: Heap,
+  stores: HeapStore[],
+  codedWidth: number,
+  codedHeight: number,
+  timestamp: number,
+): VideoFrame {
+  const start = Math.min(...stores.map(({ address }) => address));
+  const end = Math.max(...stores.map(({ address, sizeBytes }) => address + sizeBytes));
+  return new VideoFrame(heap.bytes().subarray(start, end), {
+    format: "I420",
+    codedWidth,
+    codedHeight,
+    timestamp,
+    layout: layoutOf(stores, start),
+    colorSpace: OUTPUT_COLOUR_SPACE,
+  });
+}
+
+export interface HeapPlane {
+  store: HeapStore;
+  width: number;
+  height: number;
+}
+
+/** The pixels per chroma sample, across and down, of the formats that `readYuv` takes. */
+export function chromaStepsOf({ format, colorSpace }: VideoFrame): [across: number, down: number] | undefined {
+  if (colorSpace.matrix === "rgb") return undefined;
+  const sampling = format === "NV12" ? "420" : /^I(420|422|444)(P1[02])?$/.exec(format ?? "")?.[1];
+  return sampling ? [sampling === "444" ? 1 : 2, sampling === "420" ? 2 : 1] : undefined;
+}
+
+/** A frame's Y, Cb and Cr as 8-bit planes, in its own matrix and range. The caller frees them. */
+export async function readYuv(heap: Heap, frame: VideoFrame): Promise<HeapPlane[]> {
+  const { width, height } = frame.visibleRect!;
+  const [across, down] = chromaStepsOf(frame)!;
+  const interleaved = frame.format === "NV12";
+  const extraBits = Number(/P(1\d)$/.exec(frame.format!)?.[1] ?? 8) - 8;
+  const chromaSize = { width: Math.ceil(width / across), height: Math.ceil(height / down) };
+  const planes = [{ width, height }, chromaSize, chromaSize].map((size, index) => {
+    const sampleBytes = extraBits > 0 || (interleaved && index > 0) ? 2 : 1;
+    return { ...size, store: heap.allocate(size.width * sampleBytes, size.height) };
+  });
+  const stores = planes.map(({ store }) => store);
+  try {
+    await frame.copyTo(heap.bytes(), { layout: layoutOf(stores.slice(0, interleaved ? 2 : 3)) });
+  } catch (error) {
+    stores.forEach(heap.free);
+    throw error;
+  }
+  const [, cb, cr] = stores;
+  for (let row = 0; interleaved && row < chromaSize.height; row++) {
+    heap.kernels.splitPairs(cb.address + row * cb.stride, cr.address + row * cr.stride, chromaSize.width);
+  }
+  for (const plane of extraBits > 0 ? planes : []) {
+    const { address, stride } = plane.store;
+    for (let row = 0; row < plane.height; row++)
+      heap.kernels.narrowSamples(address + row * stride, plane.width, extraBits);
+  }
+  return planes;
+}
+
+const STRIP_ROWS = 256;
+
+/** A canvas as premultiplied Y, Cb and Cr at full size, then alpha unless it is opaque. The caller frees them. */
+export function readCanvas(heap: Heap, context: OffscreenCanvasRenderingContext2D): HeapPlane[] {
+  const { width, height } = context.canvas;
+  const stores = Array.from({ length: 4 }, () => heap.allocate(width, height));
+  const rgba = heap.allocate(width * 4, 1);
+  let opaque = true;
+  for (let top = 0; top < height; top += STRIP_ROWS) {
+    const strip = context.getImageData(0, top, width, Math.min(STRIP_ROWS, height - top));
+    for (let row = 0; row < strip.height; row++) {
+      heap.bytes().set(strip.data.subarray(row * width * 4, (row + 1) * width * 4), rgba.address);
+      const rows = stores.map(({ address, stride }) => address + (top + row) * stride);
+      if (!heap.kernels.rgbaToPlanes(rgba.address, ...rows, width)) opaque = false;
+    }
+  }
+  heap.free(rgba);
+  if (opaque) heap.free(stores.pop()!);
+  return stores.map((store) => ({ store, width, height }));
+}

@@ -1,0 +1,88 @@
+import type { Affine, BlendMode, Rgb } from "@/packages/tools/plan/layer";
+import type { HeapStore } from "./cpu/heap";
+import type { ColourPlanes, Plane, Store } from "./plane";
+
+/** `cubic` is Catmull-Rom. `spline` is for enlarging what is smooth, and is dithered. `box` averages an area. */
+export const FILTERS = ["cubic", "spline", "gaussian", "box"] as const;
+export type Filter = (typeof FILTERS)[number];
+
+/** Target sample i is centred on source sample `step * i + offset`. */
+export interface Axis {
+  step: number;
+  offset: number;
+  /** How far the filter is stretched, in source samples: a Gaussian's standard deviation, or a box's side. */
+  width: number;
+}
+
+/** How many source samples to either side a filter reads. */
+export function reachOf(filter: Filter, width: number): number {
+  if (filter === "box") return width / 2 + 0.5;
+  return width * (filter === "gaussian" ? 3 : 2);
+}
+
+/** Centred on the origin, in the frame's pixels. */
+export interface Shape {
+  halfWidth: number;
+  halfHeight: number;
+  /** The corners' radius; below 0 for an ellipse. */
+  corner: number;
+  /** Over which coverage falls from all to none; below 0, from none to all. */
+  edgeWidth: number;
+}
+
+/** A plane of the target's size, or of half or twice that, and its weight. */
+export type Term = [plane: Plane, weight: number];
+export const MAX_TERM_WEIGHT = 7.9;
+
+export interface Over {
+  /** The source's own alpha, by which it is premultiplied. */
+  alpha?: Plane;
+  coverage?: Plane;
+  opacity: number;
+  /** The level of black. */
+  zero: number;
+}
+
+/** Planes of chroma's size. */
+export interface Light {
+  colour?: [red: Plane, green: Plane, blue: Plane];
+  shade?: Plane;
+  gain: Rgb;
+}
+
+/**
+ * The only code that exists twice, on the CPU and in WebGL2. Everything that a layer can do is made of these.
+ * The first argument is what changes. Only `fill`, `copy` and `over` may change part of a store.
+ */
+export interface Device {
+  readonly kind: "cpu" | "gpu";
+  allocate(width: number, height: number): Store;
+  /** Takes over samples from the heap. */
+  receive(store: HeapStore, width: number, height: number): Store;
+  /** `nodes` is as colour-table.ts bakes it. */
+  createTable(nodes: Float32Array): Store;
+  free(store: Store): void;
+  toFrame(picture: ColourPlanes, timestampUs: number): VideoFrame;
+  dispose(): void;
+
+  fill(target: Plane, level: number): void;
+  copy(target: Plane, source: Plane): void;
+  transpose(target: Plane, source: Plane): void;
+  /** Beyond its edges, the source repeats them. */
+  resample(target: Plane, source: Plane, filter: Filter, across: Axis, down: Axis): void;
+  /** Bicubic, through a map from the target's samples to the source's, which are held one inside its edges. */
+  warp(target: Plane, source: Plane, map: Affine): void;
+  /** `map` is from the target's samples to the shape's coordinates. */
+  shape(target: Plane, shape: Shape, map: Affine): void;
+  /** Before it is clamped, the sum must stay within 2,000 levels of 0. */
+  sum(target: Plane, terms: Term[], bias: number): void;
+  over(target: Plane, source: Plane, how: Over): void;
+  multiply(target: Plane, shares: Plane, zero: number): void;
+  divide(target: Plane, shares: Plane, zero: number): void;
+  /** About level 128, with a standard deviation of 37. */
+  noise(target: Plane, seed: number): void;
+  grain(luma: Plane, noise: Plane, gain: number): void;
+  grade(picture: ColourPlanes, table: Store): void;
+  light(picture: ColourPlanes, light: Light): void;
+  blend(picture: ColourPlanes, below: ColourPlanes, mode: BlendMode): void;
+}

@@ -1,0 +1,133 @@
+import { nearlyEqual, ontoRegion } from "@/packages/tools/plan/affine";
+import { IDENTITY, WHOLE, type FramePlan, type Layer } from "@/packages/tools/plan/layer";
+import { placementOf } from "@/packages/tools/plan/placement";
+import { covers, hidesAllBelow, isDrawn, visibleLayers } from "@/packages/tools/plan/visibility";
+import { bakeColourTable } from "./colour-table";
+import { copyImage, cutOut, fillImage, inTrueColour, layOver, mixInto, projectSource } from "./images";
+import { coverageOf, intersect, matteBounds, shapeCoverage } from "./mattes";
+import { reachOfPass, runPass } from "./passes";
+import { boundsOf, imagePart, type Box, type Coverage, type Image } from "./plane";
+import type { Sources, Stage } from "./stage";
+import type { Workspace } from "./workspace";
+
+/** Fills the image with the layer's source, placed. */
+function place({ work, sources, placement }: Stage, layer: Layer, image: Image): void {
+  if (layer.source.kind === "solid") return fillImage(work, image, layer.source.colour);
+  const { source, next } = sources.get(layer)!;
+  const fresh = (): Image => work.image(image.box, image.alpha !== undefined);
+  if (layer.source.kind === "raster" || layer.source.asset.kind === "image") {
+    const key = JSON.stringify(["placed", source.key, placement.source, image.box]);
+    copyImage(work, image, work.cached(key, "whileUsed", () => projectSource(work, fresh(), source, placement.source)));
+    return;
+  }
+  projectSource(work, image, source, placement.source);
+  if (next) work.scope(() => mixInto(work, image, projectSource(work, fresh(), next.source, placement.source), next.share));
+}
+
+function grade({ work }: Stage, { colour: steps }: Layer, image: Image): void {
+  if (steps.length === 0) return;
+  const key = JSON.stringify(["table", ...steps.map((step) => step.key)]);
+  const table = work.cached(key, "whileRoom", () => work.own(work.device.createTable(bakeColourTable(steps))));
+  inTrueColour(work, image, () => work.device.grade(image.colour, table));
+}
+
+/** Replaces the picture with how much of it shows, white on black. */
+function showMatte({ work }: Stage, image: Image, kept: Coverage | undefined): void {
+  fillImage(work, image, [1, 1, 1]);
+  if (kept) work.device.sum(image.colour[0], [[kept[0], 219 / 255]], 16);
+  image.alpha = undefined;
+}
+
+/** The part of the frame that a layer can change, with room for its passes to read around it. */
+function boxOf(stage: Stage, layer: Layer, frameBox: Box, hasAlpha: boolean): Box | undefined {
+  const reachPx = layer.passes.reduce((reach, pass) => reach + reachOfPass(pass), 0) * stage.unitPx;
+  const bounds = boundsOf(stage.placement.outline, frameBox, hasAlpha ? reachPx : 0);
+  if (layer.showMatte) return bounds;
+  return layer.mattes.reduce((box, matte) => box && matteBounds(stage, matte, box, reachPx), bounds);
+}
+
+/** `isBlank` says that the canvas holds nothing yet, so a layer that hides it can be made right there. */
+function drawPicture(stage: Stage, layer: Layer, canvas: Image, isBlank: boolean): void {
+  const { work, placement } = stage;
+  const hasAlpha = stage.sources.get(layer)?.source.alpha !== undefined;
+  const box = boxOf(stage, layer, canvas.box, hasAlpha);
+  if (!box) return;
+  const image = isBlank ? canvas : work.image(box, hasAlpha);
+  place(stage, layer, image);
+  let edge = covers(placement.outline, ontoRegion(box)) ? undefined : shapeCoverage(stage, box, placement.outline);
+  // A cut-out blurs past its edge, where footage keeps a sharp one.
+  if (edge && hasAlpha) {
+    cutOut(work, image, edge);
+    edge = undefined;
+  }
+  const mattes = layer.mattes.map((matte) => coverageOf(stage, matte, box, image));
+  if (layer.showMatte) {
+    showMatte(stage, image, intersect(stage, [image.alpha, ...mattes]));
+    return isBlank ? undefined : layOver(work, canvas, image, 1, edge);
+  }
+  grade(stage, layer, image);
+  for (const pass of layer.passes) runPass(stage, image, pass);
+  if (isBlank) return;
+  if (layer.blend !== "normal") {
+    inTrueColour(work, image, () => work.device.blend(image.colour, imagePart(canvas, box).colour, layer.blend));
+  }
+  layOver(work, canvas, image, Math.min(1, layer.opacity), intersect(stage, [edge, ...mattes]));
+}
+
+function backdropOf(layer: Layer, { radius, dim }: NonNullable<Layer["backdrop"]>): Layer {
+  const { source, geometry, colour, opacity, id } = layer;
+  const isWhole = nearlyEqual(ontoRegion(geometry.cell), IDENTITY);
+  return {
+    id,
+    source,
+    geometry: { ...geometry, fit: "fill", place: IDENTITY },
+    colour,
+    passes: [
+      { kind: "blur", radius },
+      { kind: "fill", colour: [0, 0, 0], opacity: dim },
+    ],
+    mattes: isWhole ? [] : [{ kind: "shape", form: "rectangle", space: "picture", region: WHOLE }],
+    opacity,
+    blend: "normal",
+  };
+}
+
+/** Draws a whole frame into planes of the present scope. */
+export function drawFrame(work: Workspace, plan: FramePlan, sources: Sources): Image {
+  const canvas = work.image({ left: 0, top: 0, width: plan.widthPx, height: plan.heightPx });
+  const unitPx = Math.min(plan.widthPx, plan.heightPx);
+  const stageOf = (layer: Layer): Stage => ({ work, sources, placement: placementOf(layer, plan), unitPx });
+
+  function draw(layer: Layer, target: Image, isBlank: boolean): void {
+    const loaded = sources.get(layer);
+    const isThere = layer.source.kind === "solid" || loaded !== undefined;
+    if (isThere && layer.backdrop) {
+      const backdrop = backdropOf(layer, layer.backdrop);
+      sources.set(backdrop, loaded!);
+      draw(backdrop, target, isBlank);
+      isBlank = false;
+    }
+    const inPlace = isBlank && isThere && !loaded?.source.alpha && hidesAllBelow(layer, plan);
+    if (isBlank && !inPlace) fillImage(work, target, [0, 0, 0]);
+    if (isThere && isDrawn(layer, plan)) work.scope(() => drawPicture(stageOf(layer), layer, target, inPlace));
+  }
+
+  function takeOver(outgoing: Layer, incoming: Layer, isBlank: boolean): void {
+    const { share, within } = incoming.takeover!;
+    const other = work.image(canvas.box);
+    if (!isBlank) copyImage(work, other, canvas);
+    draw(outgoing, canvas, isBlank);
+    draw(incoming, other, isBlank);
+    mixInto(work, canvas, other, share, within && coverageOf(stageOf(incoming), within, canvas.box, other));
+  }
+
+  const layers = visibleLayers(plan);
+  if (layers.length === 0) fillImage(work, canvas, [0, 0, 0]);
+  for (let index = 0; index < layers.length; index++) {
+    const isBlank = index === 0;
+    const layer = layers[index];
+    if (layers[index + 1]?.takeover) work.scope(() => takeOver(layer, layers[++index], isBlank));
+    else draw(layer, canvas, isBlank);
+  }
+  return canvas;
+}
