@@ -24,13 +24,16 @@ async function compile(folder: string): Promise<Uint8Array> {
   const { main } = await import("assemblyscript/asc");
   const { default: binaryen } = await import("assemblyscript/binaryen");
   let compiled: Uint8Array = new Uint8Array();
-  const options = "-O3 --noAssert --runtime stub --enable simd --use abort= --outFile kernels.wasm".split(" ");
+  const options = "-O3 --noAssert --runtime stub --enable simd --use abort= --disableWarning --outFile kernels.wasm".split(
+    " ",
+  );
   const { error, stderr } = await main(["index.ts", "--baseDir", folder, ...options], {
     writeFile: (_name, contents) => void (compiled = contents as Uint8Array),
   });
   if (error) throw new Error(`The kernels in ${folder} did not compile:\n${stderr.toString()}`);
   const module = binaryen.readBinary(compiled);
-  const { SIMD128, BulkMemory, BulkMemoryOpt, NontrappingFPToInt, SignExt, MutableGlobals } = binaryen.Features;
+  const { SIMD128, BulkMemory, BulkMemoryOpt, NontrappingFPToInt, SignExt, MutableGlobals } =
+    binaryen.Features;
   module.setFeatures(SIMD128 | BulkMemory | BulkMemoryOpt | NontrappingFPToInt | SignExt | MutableGlobals);
   binaryen.setAlwaysInlineMaxSize(INLINE_SIZE);
   module.runPasses(["inlining-optimizing", "remove-unused-module-elements"]);

@@ -54,7 +54,8 @@ export function bakeColourTable(steps: readonly ColourStep[]): Float32Array {
           outside = Math.max(outside, Math.abs(value - edge[channel]));
         }
         if (outside > NEAR_GAMUT) {
-          for (let slot = at; slot < at + 3; slot++) nodes[slot] = 2 * nodes[slot + back] - nodes[slot + 2 * back];
+          for (let slot = at; slot < at + 3; slot++)
+            nodes[slot] = 2 * nodes[slot + back] - nodes[slot + 2 * back];
           continue;
         }
         runSteps(steps, edge);

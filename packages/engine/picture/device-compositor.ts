@@ -33,7 +33,10 @@ export function createDeviceCompositor(device: Device, heap: Heap): Compositor {
     for (const layer of layersToDecode(plan)) {
       const picture = pictures.get(layer);
       if (!picture) continue;
-      const source = await loader.picture(picture, layer.source.asset.kind === "image" ? "whileRoom" : "whileUsed");
+      const source = await loader.picture(
+        picture,
+        layer.source.asset.kind === "image" ? "whileRoom" : "whileUsed",
+      );
       const next = picture.next && {
         source: await loader.picture({ ...picture, ...picture.next }, "whileUsed"),
         share: picture.next.share,
@@ -45,7 +48,8 @@ export function createDeviceCompositor(device: Device, heap: Heap): Compositor {
   }
 
   async function loadRasters(layer: Layer, sources: Sources): Promise<void> {
-    if (layer.source.kind === "raster") sources.set(layer, { source: await loader.raster(layer.source.raster) });
+    if (layer.source.kind === "raster")
+      sources.set(layer, { source: await loader.raster(layer.source.raster) });
     for (const matte of mattesOf(layer)) {
       if (matte.kind === "raster") sources.set(matte.raster, { source: await loader.raster(matte.raster) });
     }

@@ -17,17 +17,26 @@ function place({ work, sources, placement }: Stage, layer: Layer, image: Image):
   const fresh = (): Image => work.image(image.box, image.alpha !== undefined);
   if (layer.source.kind === "raster" || layer.source.asset.kind === "image") {
     const key = JSON.stringify(["placed", source.key, placement.source, image.box]);
-    copyImage(work, image, work.cached(key, "whileUsed", () => projectSource(work, fresh(), source, placement.source)));
+    copyImage(
+      work,
+      image,
+      work.cached(key, "whileUsed", () => projectSource(work, fresh(), source, placement.source)),
+    );
     return;
   }
   projectSource(work, image, source, placement.source);
-  if (next) work.scope(() => mixInto(work, image, projectSource(work, fresh(), next.source, placement.source), next.share));
+  if (next)
+    work.scope(() =>
+      mixInto(work, image, projectSource(work, fresh(), next.source, placement.source), next.share),
+    );
 }
 
 function grade({ work }: Stage, { colour: steps }: Layer, image: Image): void {
   if (steps.length === 0) return;
   const key = JSON.stringify(["table", ...steps.map((step) => step.key)]);
-  const table = work.cached(key, "whileRoom", () => work.own(work.device.createTable(bakeColourTable(steps))));
+  const table = work.cached(key, "whileRoom", () =>
+    work.own(work.device.createTable(bakeColourTable(steps))),
+  );
   inTrueColour(work, image, () => work.device.grade(image.colour, table));
 }
 
@@ -54,7 +63,9 @@ function drawPicture(stage: Stage, layer: Layer, canvas: Image, isBlank: boolean
   if (!box) return;
   const image = isBlank ? canvas : work.image(box, hasAlpha);
   place(stage, layer, image);
-  let edge = covers(placement.outline, ontoRegion(box)) ? undefined : shapeCoverage(stage, box, placement.outline);
+  let edge = covers(placement.outline, ontoRegion(box))
+    ? undefined
+    : shapeCoverage(stage, box, placement.outline);
   // A cut-out blurs past its edge, where footage keeps a sharp one.
   if (edge && hasAlpha) {
     cutOut(work, image, edge);
@@ -69,7 +80,9 @@ function drawPicture(stage: Stage, layer: Layer, canvas: Image, isBlank: boolean
   for (const pass of layer.passes) runPass(stage, image, pass);
   if (isBlank) return;
   if (layer.blend !== "normal") {
-    inTrueColour(work, image, () => work.device.blend(image.colour, imagePart(canvas, box).colour, layer.blend));
+    inTrueColour(work, image, () =>
+      work.device.blend(image.colour, imagePart(canvas, box).colour, layer.blend),
+    );
   }
   layOver(work, canvas, image, Math.min(1, layer.opacity), intersect(stage, [edge, ...mattes]));
 }
@@ -109,7 +122,8 @@ export function drawFrame(work: Workspace, plan: FramePlan, sources: Sources): I
     }
     const inPlace = isBlank && isThere && !loaded?.source.alpha && hidesAllBelow(layer, plan);
     if (isBlank && !inPlace) fillImage(work, target, [0, 0, 0]);
-    if (isThere && isDrawn(layer, plan)) work.scope(() => drawPicture(stageOf(layer), layer, target, inPlace));
+    if (isThere && isDrawn(layer, plan))
+      work.scope(() => drawPicture(stageOf(layer), layer, target, inPlace));
   }
 
   function takeOver(outgoing: Layer, incoming: Layer, isBlank: boolean): void {

@@ -38,16 +38,33 @@ export function inTrueColour({ device }: Workspace, { colour, alpha }: Image, ch
 }
 
 /** Lays an image over the same box of a larger, opaque one. */
-export function layOver({ device }: Workspace, canvas: Image, image: Image, opacity: number, coverage?: Coverage): void {
+export function layOver(
+  { device }: Workspace,
+  canvas: Image,
+  image: Image,
+  opacity: number,
+  coverage?: Coverage,
+): void {
   imagePart(canvas, image.box).colour.forEach((target, index) => {
     if (!image.alpha && !coverage && opacity >= 1) return device.copy(target, image.colour[index]);
-    const how = { alpha: shareOf(image.alpha, index), coverage: shareOf(coverage, index), opacity, zero: BLACK[index] };
+    const how = {
+      alpha: shareOf(image.alpha, index),
+      coverage: shareOf(coverage, index),
+      opacity,
+      zero: BLACK[index],
+    };
     device.over(target, image.colour[index], how);
   });
 }
 
 /** Moves part of an image, alpha and all, towards another. */
-export function mixInto({ device }: Workspace, target: Image, image: Image, opacity: number, coverage?: Coverage): void {
+export function mixInto(
+  { device }: Workspace,
+  target: Image,
+  image: Image,
+  opacity: number,
+  coverage?: Coverage,
+): void {
   const from = planesOf(image);
   planesOf(imagePart(target, image.box)).forEach((plane, index) => {
     const share = coverage?.[plane.width === image.box.width ? 0 : 1];

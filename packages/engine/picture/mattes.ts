@@ -1,4 +1,12 @@
-import { inverse, mapPoint, ontoRegion, rotation, scaling, sideLengths, translation } from "@/packages/tools/plan/affine";
+import {
+  inverse,
+  mapPoint,
+  ontoRegion,
+  rotation,
+  scaling,
+  sideLengths,
+  translation,
+} from "@/packages/tools/plan/affine";
 import { chain, type Affine, type Matte } from "@/packages/tools/plan/layer";
 import { boundsOf, imagePart, type Box, type Coverage, type Image } from "./plane";
 import { project, stretchLevels } from "./project";

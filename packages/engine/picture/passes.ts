@@ -22,14 +22,30 @@ const LIGHT_CELLS_PER_UNIT = 36;
 const MOST_BLOOM_GAIN = 3.5;
 
 /** Writes one of red, green and blue, times `gain`, with the level `black` of luma's scale at 0. */
-function extractChannel({ work }: Stage, target: Plane, { colour }: Image, channel: number, gain: number, black: number): void {
+function extractChannel(
+  { work }: Stage,
+  target: Plane,
+  { colour }: Image,
+  channel: number,
+  gain: number,
+  black: number,
+): void {
   const { byCb, byCr } = CHANNELS[channel];
   const terms = colour.map((plane, index): Term => [plane, gain * [1, byCb, byCr][index]]);
-  work.device.sum(target, terms.filter(([, weight]) => weight !== 0), -gain * (black + 128 * (byCb + byCr)));
+  work.device.sum(
+    target,
+    terms.filter(([, weight]) => weight !== 0),
+    -gain * (black + 128 * (byCb + byCr)),
+  );
 }
 
 /** Square cells that cover a box and `margin` more, lined up on the frame's centre so they stay put as it changes. */
-function cellsOver({ placement }: Stage, box: Box, cellPx: number, margin: number): [columns: number, rows: number, grid: Affine] {
+function cellsOver(
+  { placement }: Stage,
+  box: Box,
+  cellPx: number,
+  margin: number,
+): [columns: number, rows: number, grid: Affine] {
   const [centreX, centreY] = mapPoint(placement.frame, [0.5, 0.5]);
   const span = (start: number, length: number): [first: number, count: number] => {
     const first = Math.floor(start / cellPx) - margin;
@@ -37,7 +53,11 @@ function cellsOver({ placement }: Stage, box: Box, cellPx: number, margin: numbe
   };
   const [column, columns] = span(box.left - centreX, box.width);
   const [row, rows] = span(box.top - centreY, box.height);
-  return [columns, rows, chain(translation(column + 0.5, row + 0.5), scaling(cellPx), translation(centreX, centreY))];
+  return [
+    columns,
+    rows,
+    chain(translation(column + 0.5, row + 0.5), scaling(cellPx), translation(centreX, centreY)),
+  ];
 }
 
 function sharpen({ work, unitPx }: Stage, { colour: [luma] }: Image, pass: PassOf<"sharpen">): void {
@@ -45,10 +65,21 @@ function sharpen({ work, unitPx }: Stage, { colour: [luma] }: Image, pass: PassO
   const soft = work.like(luma);
   work.device.copy(soft, luma);
   blur(work, soft, pass.radius * unitPx);
-  work.device.sum(luma, [[luma, 1 + amount], [soft, -amount]], 0);
+  work.device.sum(
+    luma,
+    [
+      [luma, 1 + amount],
+      [soft, -amount],
+    ],
+    0,
+  );
 }
 
-function bloom(stage: Stage, image: Image, { radius, threshold, amount, tint = [1, 1, 1] }: PassOf<"bloom">): void {
+function bloom(
+  stage: Stage,
+  image: Image,
+  { radius, threshold, amount, tint = [1, 1, 1] }: PassOf<"bloom">,
+): void {
   const { work } = stage;
   const wantedGain = 255 / 219 / Math.max(0.02, 1 - threshold);
   const gain = Math.min(wantedGain, MOST_BLOOM_GAIN);
@@ -80,10 +111,17 @@ function fringe(stage: Stage, image: Image, { centre, spread, shift }: PassOf<"f
     extractChannel(stage, before, image, 1 - sign, 1, 0);
     const moved = translation(x + sign * shift[0] * unitPx, y + sign * shift[1] * unitPx);
     project(work, after, before, chain(translation(-x, -y), scaling(1 + sign * spread), moved));
-    return (weight) => [[after, weight], [before, -weight]];
+    return (weight) => [
+      [after, weight],
+      [before, -weight],
+    ];
   });
   // What a level of red and of blue adds to Y, Cb and Cr.
-  [[0.2126, 0.0722], [-0.1172, 0.5114], [0.5114, -0.0469]].forEach(([byRed, byBlue], index) => {
+  [
+    [0.2126, 0.0722],
+    [-0.1172, 0.5114],
+    [0.5114, -0.0469],
+  ].forEach(([byRed, byBlue], index) => {
     const plane = image.colour[index];
     work.device.sum(plane, [[plane, 1], ...red(byRed), ...blue(byBlue)], 0);
   });
@@ -125,7 +163,9 @@ function sampleLight(stage: Stage, image: Image, pass: PassOf<"light">): Light {
   };
   const shade = levels.pop()!;
   return {
-    colour: levels.some((cells) => cells.some(Boolean)) ? (levels.map(enlarged) as Light["colour"]) : undefined,
+    colour: levels.some((cells) => cells.some(Boolean))
+      ? (levels.map(enlarged) as Light["colour"])
+      : undefined,
     shade: shade.some((level) => level < 255) ? enlarged(shade) : undefined,
     gain: [1, 1, 1],
   };

@@ -16,9 +16,16 @@ function axisOf(step: number, offset: number, filter: Filter): Axis {
   return { step, offset, width: filter === "box" ? Math.abs(step) : Math.max(1, Math.abs(step)) };
 }
 
-function projectUpright({ device }: Workspace, target: Plane, source: Plane, map: Affine, filter: Filter): void {
+function projectUpright(
+  { device }: Workspace,
+  target: Plane,
+  source: Plane,
+  map: Affine,
+  filter: Filter,
+): void {
   const [left, top] = [Math.round(map[4]), Math.round(map[5])];
-  const inside = left >= 0 && top >= 0 && left + target.width <= source.width && top + target.height <= source.height;
+  const inside =
+    left >= 0 && top >= 0 && left + target.width <= source.width && top + target.height <= source.height;
   if (filter === "cubic" && inside && nearlyEqual(map, translation(left, top))) {
     device.copy(target, partOf(source, { left, top, width: target.width, height: target.height }));
   } else {
@@ -38,7 +45,13 @@ function coarser(work: Workspace, plane: Plane, stepX: number, stepY: number, pa
  * Fills the target with the source as their grids place them, after `move` has taken the source's space to the
  * target's. Shrinking is filtered, so it does not alias.
  */
-export function project(work: Workspace, target: Plane, source: Plane, move = IDENTITY, filter: Filter = "cubic"): void {
+export function project(
+  work: Workspace,
+  target: Plane,
+  source: Plane,
+  move = IDENTITY,
+  filter: Filter = "cubic",
+): void {
   const map = chain(target.grid, inverse(chain(source.grid, move)));
   const [a, b, c, d] = map.map(Math.abs);
   if (b + c < NEGLIGIBLE) return projectUpright(work, target, source, map, filter);
@@ -48,7 +61,9 @@ export function project(work: Workspace, target: Plane, source: Plane, move = ID
       projectUpright(work, turned, source, chain(SWAP_AXES, map), filter);
       return work.device.transpose(target, turned);
     }
-    const [stepX, stepY] = [Math.hypot(a, c), Math.hypot(b, d)].map((step) => (step > MOST_WARP_STEP ? step : 1));
+    const [stepX, stepY] = [Math.hypot(a, c), Math.hypot(b, d)].map((step) =>
+      step > MOST_WARP_STEP ? step : 1,
+    );
     if (stepX * stepY === 1 && Math.min(source.width, source.height) >= LEAST_UNPADDED_SIDE) {
       return work.device.warp(target, source, map);
     }

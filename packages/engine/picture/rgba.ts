@@ -29,5 +29,9 @@ export async function toRgba(frame: VideoFrame): Promise<ImageData> {
   }
   [rgba, luma.store, cb.store, cr.store].forEach(heap.free);
   idleHeaps.push(heap);
-  return new ImageData(new Uint8ClampedArray(heap.bytes().buffer, rgba.address, width * height * 4), width, height);
+  return new ImageData(
+    new Uint8ClampedArray(heap.bytes().buffer, rgba.address, width * height * 4),
+    width,
+    height,
+  );
 }

@@ -61,7 +61,10 @@ export function evenGrid(columns: number, rows: number): Affine {
 }
 
 export interface SourceLoader {
-  picture(picture: Pick<SourcePicture, "key" | "frame" | "rotationDegrees">, lifetime: Lifetime): Promise<Source>;
+  picture(
+    picture: Pick<SourcePicture, "key" | "frame" | "rotationDegrees">,
+    lifetime: Lifetime,
+  ): Promise<Source>;
   raster(raster: Raster): Promise<Source>;
 }
 
@@ -78,7 +81,13 @@ export function createSourceLoader(work: Workspace): SourceLoader {
     return planes;
   }
 
-  function keep(key: string, lifetime: Lifetime, planes: HeapPlane[], grids: Affine[], encoding: Encoding): Source {
+  function keep(
+    key: string,
+    lifetime: Lifetime,
+    planes: HeapPlane[],
+    grids: Affine[],
+    encoding: Encoding,
+  ): Source {
     return work.cached(key, lifetime, () => {
       const [y, cb, cr, alpha] = planes.map((plane, index) => work.receive(plane, grids[index] ?? grids[0]));
       return { key, colour: [y, cb, cr], alpha, encoding };
@@ -99,7 +108,13 @@ export function createSourceLoader(work: Workspace): SourceLoader {
         return keep(key, lifetime, planes, [luma], BT709);
       }
       const chroma = chain([steps[0], 0, 0, steps[1], 0, (steps[1] - 1) / 2], luma);
-      return keep(key, lifetime, await readYuv(heap, frame), [luma, chroma, chroma], encodingOf(frame.colorSpace));
+      return keep(
+        key,
+        lifetime,
+        await readYuv(heap, frame),
+        [luma, chroma, chroma],
+        encodingOf(frame.colorSpace),
+      );
     },
 
     async raster(raster) {

@@ -24,7 +24,10 @@ export class Workspace {
   private readonly kept = new Map<string, Kept>();
   private frame = 0;
 
-  constructor(readonly device: Device, readonly heap: Heap) {}
+  constructor(
+    readonly device: Device,
+    readonly heap: Heap,
+  ) {}
 
   /** Makes a store part of the present scope. */
   own(store: Store): Store {
@@ -37,7 +40,14 @@ export class Workspace {
   }
 
   receive({ store, width, height }: HeapPlane, grid: Affine): Plane {
-    return { store: this.own(this.device.receive(store, width, height)), left: 0, top: 0, width, height, grid };
+    return {
+      store: this.own(this.device.receive(store, width, height)),
+      left: 0,
+      top: 0,
+      width,
+      height,
+      grid,
+    };
   }
 
   /** A small plane from its levels, row by row. */
@@ -56,7 +66,10 @@ export class Workspace {
   }
 
   coverage(box: Box): Coverage {
-    return [this.plane(box.width, box.height, lumaGrid(box)), this.plane(box.width / 2, box.height / 2, chromaGrid(box))];
+    return [
+      this.plane(box.width, box.height, lumaGrid(box)),
+      this.plane(box.width / 2, box.height / 2, chromaGrid(box)),
+    ];
   }
 
   image(box: Box, withAlpha = false): Image {

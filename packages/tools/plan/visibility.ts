@@ -53,7 +53,10 @@ export function layersToDecode(plan: FramePlan): MediaLayer[] {
 /** The one video layer that is the whole frame, just as it was shot, if the plan is no more than that. */
 export function untouchedLayer(plan: FramePlan): MediaLayer | undefined {
   const [layer, ...above] = visibleLayers(plan);
-  if (layer?.source.kind !== "media" || above.some((other) => other.takeover || other.backdrop || isDrawn(other, plan)))
+  if (
+    layer?.source.kind !== "media" ||
+    above.some((other) => other.takeover || other.backdrop || isDrawn(other, plan))
+  )
     return undefined;
   const plain =
     layer.colour.length + layer.passes.length === 0 && !layer.source.blendFrames && !layer.showMatte;

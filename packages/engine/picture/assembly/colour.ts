@@ -81,7 +81,10 @@ export function lightRows(
     const kept = lumaOf(redKept, greenKept, blueKept);
     const base = lumaOf(redBase, greenBase, blueBase);
     const lift = f32x4.add(times(base, 219), times(oneMinus(kept), 16));
-    const sum = f32x4.add(relight(upper + (x << 1), kept, lift, 2 * row), relight(lower + (x << 1), kept, lift, 2 * row + 1));
+    const sum = f32x4.add(
+      relight(upper + (x << 1), kept, lift, 2 * row),
+      relight(lower + (x << 1), kept, lift, 2 * row + 1),
+    );
     const luma = unitLuma(times(sum, 0.25));
     const newBlue = f32x4.add(f32x4.mul(luma, f32x4.sub(blueKept, kept)), f32x4.sub(blueBase, base));
     const newRed = f32x4.add(f32x4.mul(luma, f32x4.sub(redKept, kept)), f32x4.sub(redBase, base));

@@ -83,7 +83,14 @@ function midway(first: v128, second: v128): v128 {
 }
 
 /** `chromaStep` is from a nearer row of chroma to the farther one. Writes up to 63 bytes past the end. */
-export function planesToRgba(rgba: usize, y: usize, cb: usize, cr: usize, chromaStep: isize, count: i32): void {
+export function planesToRgba(
+  rgba: usize,
+  y: usize,
+  cb: usize,
+  cr: usize,
+  chromaStep: isize,
+  count: i32,
+): void {
   const last = (count - 1) >> 1;
   for (let row = 0; row < 2; row++) {
     store<u8>(cb + row * chromaStep + last + 1, load<u8>(cb + row * chromaStep + last));

@@ -41,14 +41,20 @@ export function overRow(
 export function multiplyRow(target: usize, shares: usize, zeroLevel: i32, count: i32): void {
   const zero = i16x8.splat(<i16>zeroLevel);
   for (let x = 0; x < count; x += 8) {
-    storeEight(target + x, toLevels(i16x8.q15mulr_sat_s(loadAbove(target + x, zero), loadShares(shares + x)), zero));
+    storeEight(
+      target + x,
+      toLevels(i16x8.q15mulr_sat_s(loadAbove(target + x, zero), loadShares(shares + x)), zero),
+    );
   }
 }
 
 export function divideRow(target: usize, shares: usize, zeroLevel: f32, count: i32): void {
   for (let x = 0; x < count; x += 4) {
     const share = greater(loadFour(shares + x), f32x4.splat(1));
-    storeFour(target + x, plus(f32x4.div(times(plus(loadFour(target + x), -zeroLevel), 255), share), zeroLevel));
+    storeFour(
+      target + x,
+      plus(f32x4.div(times(plus(loadFour(target + x), -zeroLevel), 255), share), zeroLevel),
+    );
   }
 }
 
@@ -59,10 +65,18 @@ function addWeighted(sum: usize, in128ths: v128, weight: v128): void {
 }
 
 /** The row has `count << halvings` samples, or half of `count` for -1. Halving averages it with `nextRow`. */
-export function addToSum(sum: usize, row: usize, nextRow: usize, halvings: i32, weight: f32, count: i32): void {
+export function addToSum(
+  sum: usize,
+  row: usize,
+  nextRow: usize,
+  halvings: i32,
+  weight: f32,
+  count: i32,
+): void {
   const factor = i16x8.splat(<i16>nearest(weight * 4096));
   if (halvings == 0) {
-    for (let x = 0; x < count; x += 8) addWeighted(sum + (x << 1), i16x8.shl(v128.load8x8_u(row + x), 7), factor);
+    for (let x = 0; x < count; x += 8)
+      addWeighted(sum + (x << 1), i16x8.shl(v128.load8x8_u(row + x), 7), factor);
   } else if (halvings > 0) {
     for (let x = 0; x < count; x += 8) {
       const upper = i16x8.extadd_pairwise_i8x16_u(v128.load(row + (x << 1)));
@@ -72,7 +86,11 @@ export function addToSum(sum: usize, row: usize, nextRow: usize, halvings: i32, 
   } else {
     for (let x = 0; x < count; x += 8) {
       const bytes = v128.load32_zero(row + (x >> 1));
-      addWeighted(sum + (x << 1), i16x8.shl(i16x8.extend_low_i8x16_u(interleaveLow(bytes, bytes)), 7), factor);
+      addWeighted(
+        sum + (x << 1),
+        i16x8.shl(i16x8.extend_low_i8x16_u(interleaveLow(bytes, bytes)), 7),
+        factor,
+      );
     }
   }
 }

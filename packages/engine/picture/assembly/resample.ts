@@ -1,4 +1,14 @@
-import { dither, interleaveHigh, interleaveLow, pairSums, plus, rounded, times, toBytes, totals } from "./lanes";
+import {
+  dither,
+  interleaveHigh,
+  interleaveLow,
+  pairSums,
+  plus,
+  rounded,
+  times,
+  toBytes,
+  totals,
+} from "./lanes";
 
 // In the order of FILTERS in device.ts.
 const CUBIC = 0;
@@ -73,7 +83,14 @@ function toWords(first: v128, second: v128): v128 {
 }
 
 /** Weighs `taps` rows, an even number, into one row of 16-bit samples. */
-export function filterRows(words: usize, rows: usize, stride: i32, weights: usize, taps: i32, count: i32): void {
+export function filterRows(
+  words: usize,
+  rows: usize,
+  stride: i32,
+  weights: usize,
+  taps: i32,
+  count: i32,
+): void {
   const half = i32x4.splat(1 << (WEIGHT_BITS - SPARE_BITS - 1));
   const zero = i8x16.splat(0);
   for (let x = 0; x < count; x += 16) {

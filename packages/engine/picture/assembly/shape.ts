@@ -38,14 +38,26 @@ export function shapeRow(
   const clear = f32x4.splat(abs(edgeWidth) / 2 + <f32>SPAN * 0.5 * sqrt(stepX * stepX + stepY * stepY));
   for (let start = 0; start < count; start += SPAN) {
     const probes = plus(f32x4(0, 5, 10, 15), <f32>start);
-    const far = distanceOutside(plus(times(probes, stepX), x), plus(times(probes, stepY), y), halfWidth, halfHeight, corner);
+    const far = distanceOutside(
+      plus(times(probes, stepX), x),
+      plus(times(probes, stepY), y),
+      halfWidth,
+      halfHeight,
+      corner,
+    );
     if (i32x4.all_true(f32x4.gt(f32x4.abs(far), clear))) {
       v128.store(target + start, i8x16.splat(f32x4.extract_lane(far, 0) * edgeWidth < 0 ? -1 : 0));
       continue;
     }
     for (let index = start; index < start + SPAN; index += 4) {
       const steps = plus(f32x4(0, 1, 2, 3), <f32>index);
-      const near = distanceOutside(plus(times(steps, stepX), x), plus(times(steps, stepY), y), halfWidth, halfHeight, corner);
+      const near = distanceOutside(
+        plus(times(steps, stepX), x),
+        plus(times(steps, stepY), y),
+        halfWidth,
+        halfHeight,
+        corner,
+      );
       const share = toUnit(plus(times(near, -1 / edgeWidth), 0.5));
       storeFour(target + index, f32x4.mul(f32x4.mul(share, share), plus(times(share, -510), 765)));
     }

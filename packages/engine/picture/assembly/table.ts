@@ -16,7 +16,10 @@ for (let slot = 0; slot < 8 * 8 * 4 * 8; slot++) {
   const luma = (slot >> 3) & 3;
   const cb = (slot >> 5) & 7;
   const cr = slot >> 8;
-  store<i16>(WEIGHTS + (slot << 1), (slot & 1 ? cb : 8 - cb) * (slot & 2 ? cr : 8 - cr) * (slot & 4 ? luma : 4 - luma));
+  store<i16>(
+    WEIGHTS + (slot << 1),
+    (slot & 1 ? cb : 8 - cb) * (slot & 2 ? cr : 8 - cr) * (slot & 4 ? luma : 4 - luma),
+  );
 }
 
 export function tableBytes(): i32 {
@@ -30,7 +33,12 @@ export function packTable(table: usize, nodes: usize): void {
     for (let cell = 0; cell < 32 * 32; cell++) {
       let node = nodes + (cell >> 5) * crStep + (cell & 31) * cbStep + (channel << 2);
       for (let luma = 0; luma < LUMA_NODES; luma++, node += 12, table += 8) {
-        const corners = f32x4(load<f32>(node), load<f32>(node + cbStep), load<f32>(node + crStep), load<f32>(node + crStep + cbStep));
+        const corners = f32x4(
+          load<f32>(node),
+          load<f32>(node + cbStep),
+          load<f32>(node + crStep),
+          load<f32>(node + crStep + cbStep),
+        );
         const fine = i32x4.trunc_sat_f32x4_s(f32x4.nearest(f32x4.mul(corners, f32x4.splat(64))));
         v128.store64_lane(table, i16x8.narrow_i32x4_s(fine, fine), 0);
       }
@@ -43,7 +51,15 @@ function lookUp(column: usize, weights: usize, luma: u32): v128 {
 }
 
 /** Two rows of luma and their row of chroma through the table, trilinearly. Chroma goes by its block's mean luma. */
-export function gradeRows(upper: usize, lower: usize, cb: usize, cr: usize, table: usize, row: i32, count: i32): void {
+export function gradeRows(
+  upper: usize,
+  lower: usize,
+  cb: usize,
+  cr: usize,
+  table: usize,
+  row: i32,
+  count: i32,
+): void {
   const lumaDither = i32x4(1 << 11, 5 << 11, 7 << 11, 3 << 11);
   let chromaDither = i32x4.splat(row & 1 ? 7 << 11 : 1 << 11);
   for (let x = 0; x < count; x++, upper += 2, lower += 2) {
@@ -55,13 +71,21 @@ export function gradeRows(upper: usize, lower: usize, cb: usize, cr: usize, tabl
     const b = <u32>load<u8>(upper, 1);
     const c = <u32>load<u8>(lower);
     const d = <u32>load<u8>(lower, 1);
-    const lumas = totals(lookUp(column, weights, a), lookUp(column, weights, b), lookUp(column, weights, c), lookUp(column, weights, d));
+    const lumas = totals(
+      lookUp(column, weights, a),
+      lookUp(column, weights, b),
+      lookUp(column, weights, c),
+      lookUp(column, weights, d),
+    );
     const mean = (a + b + c + d + 2) >> 2;
     const blues = lookUp(column + CHANNEL_BYTES, weights, mean);
     const reds = lookUp(column + 2 * CHANNEL_BYTES, weights, mean);
     const halves = i32x4.add(i32x4.shuffle(blues, reds, 0, 4, 1, 5), i32x4.shuffle(blues, reds, 2, 6, 3, 7));
     const chromas = i32x4.add(halves, i64x2.shuffle(halves, halves, 1, 1));
-    const bytes = toBytes(i32x4.shr_s(i32x4.add(lumas, lumaDither), 14), i32x4.shr_s(i32x4.add(chromas, chromaDither), 14));
+    const bytes = toBytes(
+      i32x4.shr_s(i32x4.add(lumas, lumaDither), 14),
+      i32x4.shr_s(i32x4.add(chromas, chromaDither), 14),
+    );
     v128.store16_lane(upper, bytes, 0);
     v128.store16_lane(lower, bytes, 1);
     v128.store8_lane(cb + x, bytes, 4);

@@ -66,7 +66,10 @@ export function warpRow(
   for (let index = 0; index < count; index += 4) {
     const across = inPhases(xs, width);
     const down = inPhases(ys, height);
-    const rows = i32x4.add(i32x4.mul(i32x4.shr_u(down, PHASE_BITS), i32x4.splat(stride)), i32x4.splat(<i32>source));
+    const rows = i32x4.add(
+      i32x4.mul(i32x4.shr_u(down, PHASE_BITS), i32x4.splat(stride)),
+      i32x4.splat(<i32>source),
+    );
     const blocks = i32x4.add(rows, i32x4.shr_u(across, PHASE_BITS));
     const phases = v128.or(i32x4.shl(v128.and(down, phaseMask), PHASE_BITS), v128.and(across, phaseMask));
     const weights = i32x4.add(i32x4.shl(phases, 5), i32x4.splat(<i32>WEIGHTS));

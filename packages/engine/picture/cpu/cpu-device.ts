@@ -36,7 +36,18 @@ export function createCpuDevice(heap: Heap): Device {
     const store = heap.allocate(count * (4 + 2 * taps), 1);
     const [starts, weights] = [store.address, store.address + 4 * count];
     const { step, offset, width } = axis;
-    kernels.planTaps(starts, weights, count, taps, length, step, offset, FILTERS.indexOf(filter), width, reach);
+    kernels.planTaps(
+      starts,
+      weights,
+      count,
+      taps,
+      length,
+      step,
+      offset,
+      FILTERS.indexOf(filter),
+      width,
+      reach,
+    );
     return { store, starts, weights, taps };
   }
 
@@ -62,16 +73,26 @@ export function createCpuDevice(heap: Heap): Device {
     },
 
     fill(target, level) {
-      eachRow(target, (row) => heap.bytes().fill(Math.round(level), at(target, row), at(target, row) + target.width));
+      eachRow(target, (row) =>
+        heap.bytes().fill(Math.round(level), at(target, row), at(target, row) + target.width),
+      );
     },
 
     copy(target, source) {
-      eachRow(target, (row) => heap.bytes().copyWithin(at(target, row), at(source, row), at(source, row) + target.width));
+      eachRow(target, (row) =>
+        heap.bytes().copyWithin(at(target, row), at(source, row), at(source, row) + target.width),
+      );
     },
 
     transpose(target, source) {
       for (let row = 0; row < target.height; row += 16) {
-        kernels.transposeColumns(at(target, row), strideOf(target), at(source, 0) + row, strideOf(source), target.width);
+        kernels.transposeColumns(
+          at(target, row),
+          strideOf(target),
+          at(source, 0) + row,
+          strideOf(source),
+          target.width,
+        );
       }
     },
 
@@ -90,7 +111,15 @@ export function createCpuDevice(heap: Heap): Device {
         const weights = rows.weights + 2 * row * rows.taps;
         kernels.filterRows(words.address + 2 * first, samples, strideOf(source), weights, rowTaps, count);
         const ditherRow = filter === "spline" ? row : -1;
-        kernels.filterColumns(at(target, row), words.address, columns.starts, columns.weights, columns.taps, target.width, ditherRow);
+        kernels.filterColumns(
+          at(target, row),
+          words.address,
+          columns.starts,
+          columns.weights,
+          columns.taps,
+          target.width,
+          ditherRow,
+        );
       });
       [columns.store, rows.store, words].forEach(heap.free);
     },
@@ -99,14 +128,36 @@ export function createCpuDevice(heap: Heap): Device {
       const { width, height } = source;
       eachRow(target, (row) => {
         const [x, y] = mapPoint(map, [0, row]);
-        kernels.warpRow(at(target, row), target.width, at(source, 0), strideOf(source), width, height, x, y, map[0], map[1]);
+        kernels.warpRow(
+          at(target, row),
+          target.width,
+          at(source, 0),
+          strideOf(source),
+          width,
+          height,
+          x,
+          y,
+          map[0],
+          map[1],
+        );
       });
     },
 
     shape(target, { halfWidth, halfHeight, corner, edgeWidth }, map) {
       eachRow(target, (row) => {
         const [x, y] = mapPoint(map, [0, row]);
-        kernels.shapeRow(at(target, row), target.width, x, y, map[0], map[1], halfWidth, halfHeight, corner, edgeWidth);
+        kernels.shapeRow(
+          at(target, row),
+          target.width,
+          x,
+          y,
+          map[0],
+          map[1],
+          halfWidth,
+          halfHeight,
+          corner,
+          edgeWidth,
+        );
       });
     },
 
@@ -126,7 +177,15 @@ export function createCpuDevice(heap: Heap): Device {
 
     over(target, source, { alpha, coverage, opacity, zero }) {
       eachRow(target, (row) =>
-        kernels.overRow(at(target, row), at(source, row), at(alpha, row), at(coverage, row), opacity, zero, target.width),
+        kernels.overRow(
+          at(target, row),
+          at(source, row),
+          at(alpha, row),
+          at(coverage, row),
+          opacity,
+          zero,
+          target.width,
+        ),
       );
     },
 
@@ -149,20 +208,40 @@ export function createCpuDevice(heap: Heap): Device {
     grade([y, cb, cr], table) {
       const { address } = table as HeapStore;
       eachRow(cb, (row) =>
-        kernels.gradeRows(at(y, 2 * row), at(y, 2 * row + 1), at(cb, row), at(cr, row), address, row, cb.width),
+        kernels.gradeRows(
+          at(y, 2 * row),
+          at(y, 2 * row + 1),
+          at(cb, row),
+          at(cr, row),
+          address,
+          row,
+          cb.width,
+        ),
       );
     },
 
     light([y, cb, cr], { colour, shade, gain }) {
       const planes = [cb, cr, colour?.[0], colour?.[1], colour?.[2], shade];
       eachRow(cb, (row) =>
-        kernels.lightRows(at(y, 2 * row), at(y, 2 * row + 1), ...planes.map((plane) => at(plane, row)), ...gain, row, cb.width),
+        kernels.lightRows(
+          at(y, 2 * row),
+          at(y, 2 * row + 1),
+          ...planes.map((plane) => at(plane, row)),
+          ...gain,
+          row,
+          cb.width,
+        ),
       );
     },
 
     blend(picture, below, mode) {
       eachRow(picture[1], (row) => {
-        const rows = [picture, below].flatMap(([y, cb, cr]) => [at(y, 2 * row), at(y, 2 * row + 1), at(cb, row), at(cr, row)]);
+        const rows = [picture, below].flatMap(([y, cb, cr]) => [
+          at(y, 2 * row),
+          at(y, 2 * row + 1),
+          at(cb, row),
+          at(cr, row),
+        ]);
         kernels.blendRows(...rows, BLEND_MODES.indexOf(mode), picture[1].width);
       });
     },

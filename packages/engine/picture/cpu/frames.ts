@@ -37,7 +37,10 @@ export interface HeapPlane {
 }
 
 /** The pixels per chroma sample, across and down, of the formats that `readYuv` takes. */
-export function chromaStepsOf({ format, colorSpace }: VideoFrame): [across: number, down: number] | undefined {
+export function chromaStepsOf({
+  format,
+  colorSpace,
+}: VideoFrame): [across: number, down: number] | undefined {
   if (colorSpace.matrix === "rgb") return undefined;
   const sampling = format === "NV12" ? "420" : /^I(420|422|444)(P1[02])?$/.exec(format ?? "")?.[1];
   return sampling ? [sampling === "444" ? 1 : 2, sampling === "420" ? 2 : 1] : undefined;
