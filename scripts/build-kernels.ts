@@ -24,9 +24,10 @@ async function compile(folder: string): Promise<Uint8Array> {
   const { main } = await import("assemblyscript/asc");
   const { default: binaryen } = await import("assemblyscript/binaryen");
   let compiled: Uint8Array = new Uint8Array();
-  const options = "-O3 --noAssert --runtime stub --enable simd --use abort= --disableWarning --outFile kernels.wasm".split(
-    " ",
-  );
+  const options =
+    "-O3 --noAssert --runtime stub --enable simd --use abort= --disableWarning --outFile kernels.wasm".split(
+      " ",
+    );
   const { error, stderr } = await main(["index.ts", "--baseDir", folder, ...options], {
     writeFile: (_name, contents) => void (compiled = contents as Uint8Array),
   });

@@ -1,3 +1,28 @@
 import type { Tool } from "../tool";
+import { blendMode } from "./blend-mode";
+import { blurredBackdrop } from "./blurred-backdrop";
+import { crop } from "./crop";
+import { keyframes } from "./keyframes";
+import { lumaKey } from "./luma-key";
+import { panAndZoom } from "./pan-and-zoom";
+import { regionBlur } from "./region-blur";
+import { rotate } from "./rotate";
+import { shapeMask } from "./shape-mask";
+import { splitScreen } from "./split-screen";
+import { transform } from "./transform";
+import { transitions } from "./transitions";
 
-export const compositingTools: Tool[] = [];
+export const compositingTools: Tool[] = [
+  transitions,
+  transform,
+  crop,
+  rotate,
+  keyframes,
+  blendMode,
+  shapeMask,
+  lumaKey,
+  splitScreen,
+  panAndZoom,
+  blurredBackdrop,
+  regionBlur,
+];

@@ -1,11 +1,12 @@
 import type { Size } from "@/packages/timeline/queries";
-import { countLeading, EDGE_TOLERANCE_MS } from "@/packages/timeline/time";
+import { clamp, countLeading, EDGE_TOLERANCE_MS } from "@/packages/timeline/time";
 import type { AnalysisLookup } from "../analysis";
 import { bindTool, type BoundTool } from "../bind";
+import { transitionLayers } from "../compositing/transitions";
 import { captionLayers } from "../graphics/caption-layers";
 import type { PictureContext } from "../tool";
 import { plainLayer, type FramePlan, type Layer } from "./layer";
-import type { PlannedTrack, RenderPlan } from "./render-plan";
+import type { PlannedClip, PlannedTrack, RenderPlan } from "./render-plan";
 
 export type FrameContext = Pick<PictureContext, "document" | "output" | "timelineMs" | "analysis">;
 
@@ -14,25 +15,41 @@ function withEffects(layer: Layer, effects: BoundTool[], context: PictureContext
   return layer;
 }
 
-function trackLayers({ slot, clips }: PlannedTrack, frame: FrameContext): Layer[] {
-  const edgeMs = frame.timelineMs + EDGE_TOLERANCE_MS;
-  const planned = clips[countLeading(clips, ({ startMs }) => startMs <= edgeMs) - 1];
-  if (!slot.startsWith("V") || !planned || edgeMs >= planned.endMs || planned.asset.kind === "audio")
-    return [];
-  const { clip, asset, map } = planned;
-  const localMs = frame.timelineMs - planned.startMs;
-  const sourceMs = map.sourceAt(localMs);
+function clipLayer({ clip, asset, map, effects, startMs }: PlannedClip, frame: FrameContext): Layer {
+  const localMs = frame.timelineMs - startMs;
+  // Where a transition runs out of spare frames, the first or the last is held.
+  const lastMs = asset.kind === "video" && asset.durationMs > 0 ? asset.durationMs : Infinity;
+  const sourceMs = clamp(map.pictureAt(localMs), -EDGE_TOLERANCE_MS, lastMs);
   const layer = plainLayer(clip.id, { kind: "media", asset, sourceMs, blendFrames: false });
-  return [
-    withEffects(layer, planned.effects, {
-      ...frame,
-      localMs,
-      sourceMs,
-      durationMs: map.durationMs,
-      clip,
-      asset,
-    }),
-  ];
+  return withEffects(layer, effects, {
+    ...frame,
+    localMs,
+    sourceMs,
+    durationMs: map.durationMs,
+    clip,
+    asset,
+  });
+}
+
+function trackLayers({ slot, clips }: PlannedTrack, frame: FrameContext): Layer[] {
+  if (!slot.startsWith("V")) return [];
+  const edgeMs = frame.timelineMs + EDGE_TOLERANCE_MS;
+  const index = countLeading(clips, ({ startMs, leadMs }) => startMs - leadMs <= edgeMs) - 1;
+  const planned = clips[index];
+  if (!planned || edgeMs >= planned.endMs + planned.tailMs) return [];
+  const layerOf = (shown: PlannedClip | undefined): Layer | undefined =>
+    shown && shown.asset.kind !== "audio" ? clipLayer(shown, frame) : undefined;
+  const incoming = layerOf(planned);
+  const { transition, leadMs } = planned;
+  if (!incoming) return [];
+  if (!transition || edgeMs >= transition.endMs) return [incoming];
+  return transitionLayers(transition.values, {
+    outgoing: layerOf(leadMs > 0 ? clips[index - 1] : undefined),
+    incoming,
+    progress: clamp((frame.timelineMs - transition.startMs) / (transition.endMs - transition.startMs), 0, 1),
+    isOverlay: slot !== "V1",
+    output: frame.output,
+  });
 }
 
 function graphicLayers(frame: FrameContext): Layer[] {

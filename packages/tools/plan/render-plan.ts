@@ -6,10 +6,11 @@ import {
   type ProjectDocument,
   type Slot,
 } from "@/packages/timeline/schema";
-import type { TimeRange } from "@/packages/timeline/time";
+import { EDGE_TOLERANCE_MS, type TimeRange } from "@/packages/timeline/time";
 import { timeMapOf, type TimeMap } from "@/packages/timeline/time-map";
 import type { AnalysisRequest } from "../analysis";
 import { bindTool, type BoundTool } from "../bind";
+import { transitions, type TransitionValues } from "../compositing/transitions";
 
 export interface PlannedClip extends TimeRange {
   clip: Clip;
@@ -22,6 +23,8 @@ export interface PlannedClip extends TimeRange {
   leadMs: number;
   /** ...and this long after its end. Each crossfade lasts twice as long. */
   tailMs: number;
+  /** The transition that leads into it. Where no clip adjoins, it has no lead and comes in from what lies beneath. */
+  transition?: TimeRange & { values: TransitionValues };
 }
 
 export interface PlannedTrack {
@@ -36,6 +39,25 @@ export interface RenderPlan {
   durationMs: number;
   /** V1 first. */
   tracks: PlannedTrack[];
+}
+
+/** A transition takes at most half of either clip, so that two never meet. */
+function planTransition(planned: PlannedClip, previous: PlannedClip | undefined): void {
+  const effect = planned.effects.find(({ tool }) => tool.key === transitions.key);
+  if (!effect) return;
+  const values = effect.stored as TransitionValues;
+  const { startMs, map } = planned;
+  if (!previous || startMs - previous.endMs > 2 * EDGE_TOLERANCE_MS) {
+    planned.transition = {
+      values,
+      startMs,
+      endMs: startMs + Math.min(values.durationMs, map.durationMs / 2),
+    };
+    return;
+  }
+  const halfMs = Math.min(values.durationMs, map.durationMs, previous.map.durationMs) / 2;
+  planned.leadMs = previous.tailMs = halfMs;
+  planned.transition = { values, startMs: startMs - halfMs, endMs: startMs + halfMs };
 }
 
 export function compilePlan(document: ProjectDocument): RenderPlan {
@@ -62,6 +84,7 @@ export function compilePlan(document: ProjectDocument): RenderPlan {
           tailMs: 0,
         };
       });
+      clips.forEach((planned, index) => planTransition(planned, clips[index - 1]));
       return { slot, clips };
     });
   return { document, durationMs: projectDurationMs(document), tracks };

@@ -21,7 +21,7 @@ export function splitPairs(pairs: usize, cr: usize, count: i32): void {
 
 /** 16-bit samples to bytes, in place. */
 export function narrowSamples(row: usize, count: i32, extraBits: i32): void {
-  const half = i16x8.splat(<i16>(1 << (extraBits - 1)));
+  const half = i16x8.splat(i16(i32(1) << (extraBits - 1)));
   for (let x = 0; x < count; x += 8) {
     storeEight(row + x, i16x8.shr_u(i16x8.add(v128.load(row + (x << 1)), half), extraBits));
   }
@@ -60,7 +60,7 @@ function betweenRows(near: usize, far: usize): v128 {
 
 /** `factor` times values in 128ths, in 32nds. */
 function scaled(values: v128, factor: f32): v128 {
-  return i16x8.q15mulr_sat_s(values, i16x8.splat(<i16>(factor * 8192)));
+  return i16x8.q15mulr_sat_s(values, i16x8.splat(i16(factor * 8192)));
 }
 
 /** Sixteen bytes from the even and the odd pixels' luma and colour offsets, all in 32nds. */
@@ -83,14 +83,7 @@ function midway(first: v128, second: v128): v128 {
 }
 
 /** `chromaStep` is from a nearer row of chroma to the farther one. Writes up to 63 bytes past the end. */
-export function planesToRgba(
-  rgba: usize,
-  y: usize,
-  cb: usize,
-  cr: usize,
-  chromaStep: isize,
-  count: i32,
-): void {
+export function planesToRgba(rgba: usize, y: usize, cb: usize, cr: usize, chromaStep: i32, count: i32): void {
   const last = (count - 1) >> 1;
   for (let row = 0; row < 2; row++) {
     store<u8>(cb + row * chromaStep + last + 1, load<u8>(cb + row * chromaStep + last));

@@ -25,8 +25,8 @@ export function overRow(
   zeroLevel: i32,
   count: i32,
 ): void {
-  const zero = i16x8.splat(<i16>zeroLevel);
-  const overall = i16x8.splat(<i16>(opacity * 32767));
+  const zero = i16x8.splat(i16(zeroLevel));
+  const overall = i16x8.splat(i16(opacity * 32767));
   const end = v128.load64_zero(target + count);
   for (let x = 0; x < count; x += 8) {
     const below = loadAbove(target + x, zero);
@@ -39,7 +39,7 @@ export function overRow(
 }
 
 export function multiplyRow(target: usize, shares: usize, zeroLevel: i32, count: i32): void {
-  const zero = i16x8.splat(<i16>zeroLevel);
+  const zero = i16x8.splat(i16(zeroLevel));
   for (let x = 0; x < count; x += 8) {
     storeEight(
       target + x,
@@ -73,8 +73,8 @@ export function addToSum(
   weight: f32,
   count: i32,
 ): void {
-  const factor = i16x8.splat(<i16>nearest(weight * 4096));
-  if (halvings == 0) {
+  const factor = i16x8.splat(i16(nearest(weight * 4096)));
+  if (halvings === 0) {
     for (let x = 0; x < count; x += 8)
       addWeighted(sum + (x << 1), i16x8.shl(v128.load8x8_u(row + x), 7), factor);
   } else if (halvings > 0) {
@@ -97,7 +97,7 @@ export function addToSum(
 
 /** Writes the sum plus `bias`, and clears it for the next row. */
 export function storeSum(target: usize, sum: usize, bias: f32, count: i32): void {
-  const start = i16x8.splat(<i16>(<i32>nearest(bias * 16) + 8));
+  const start = i16x8.splat(i16(i32(nearest(bias * 16)) + 8));
   for (let x = 0; x < count; x += 8) {
     storeEight(target + x, i16x8.shr_s(i16x8.add(v128.load(sum + (x << 1)), start), 4));
     v128.store(sum + (x << 1), i16x8.splat(0));
@@ -122,7 +122,7 @@ export function noiseRow(target: usize, row: i32, seed: u32, count: i32): void {
 /** Adds `gain` (up to 4) times the noise in mid grey, and a third of that in black and white, as on film. */
 export function grainRow(luma: usize, noise: usize, gain: f32, count: i32): void {
   const middle = i16x8.splat(128);
-  const strength = i16x8.splat(<i16>(gain * 8191));
+  const strength = i16x8.splat(i16(gain * 8191));
   for (let x = 0; x < count; x += 8) {
     const level = v128.load8x8_u(luma + x);
     const fromGrey = i16x8.shl(i16x8.sub(level, middle), 8);

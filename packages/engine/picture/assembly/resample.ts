@@ -26,9 +26,9 @@ export function catmullRom(distance: f32): f32 {
 
 function weightAt(filter: i32, offset: f32, width: f32): f32 {
   const distance = abs(offset) / width;
-  if (filter == CUBIC) return catmullRom(distance);
-  if (filter == GAUSSIAN) return distance < 3 ? Mathf.exp(-0.5 * distance * distance) : 0;
-  if (filter == SPLINE) {
+  if (filter === CUBIC) return catmullRom(distance);
+  if (filter === GAUSSIAN) return distance < 3 ? Mathf.exp(-0.5 * distance * distance) : 0;
+  if (filter === SPLINE) {
     const outer = max<f32>(0, 2 - distance);
     const inner = max<f32>(0, 1 - distance);
     return outer * outer * outer - 4 * inner * inner * inner;
@@ -55,17 +55,17 @@ export function planTaps(
   memory.fill(weights, 0, (count * taps) << 1);
   for (let index = 0; index < count; index++) {
     const centre = step * index + offset;
-    const first = <i32>floor(centre - reach) + 1;
+    const first = i32(floor(centre - reach)) + 1;
     const start = max(0, min(first, sourceLength - taps));
     store<i32>(starts + (index << 2), start);
-    const lead = <f32>(first - centre);
+    const lead = f32(first - centre);
     let total: f32 = 0;
-    for (let tap = 0; tap < taps; tap++) total += weightAt(filter, lead + <f32>tap, width);
+    for (let tap = 0; tap < taps; tap++) total += weightAt(filter, lead + f32(tap), width);
     let running: f32 = 0;
     let given = 0;
     for (let tap = 0; tap < taps; tap++) {
-      running += weightAt(filter, lead + <f32>tap, width);
-      const due = <i32>nearest((running / total) * (1 << WEIGHT_BITS));
+      running += weightAt(filter, lead + f32(tap), width);
+      const due = i32(nearest((running / total) * f32(1 << WEIGHT_BITS)));
       const slot = weights + ((index * taps + max(0, min(first + tap, sourceLength - 1)) - start) << 1);
       store<i16>(slot, load<i16>(slot) + due - given);
       given = due;
@@ -157,8 +157,8 @@ export function filterColumns(
 ): void {
   const shift = WEIGHT_BITS + SPARE_BITS;
   const offsets = ditherRow < 0 ? f32x4.splat(0) : dither(ditherRow);
-  const half = rounded(times(plus(offsets, 0.5), <f32>(1 << shift)));
-  if (taps == 4) {
+  const half = rounded(times(plus(offsets, 0.5), f32(1 << shift)));
+  if (taps === 4) {
     for (let x = 0; x < count; x += 8, starts += 32, weights += 64) {
       const first = i32x4.shr_s(i32x4.add(fourOfFourTaps(words, starts, weights), half), shift);
       const second = i32x4.shr_s(i32x4.add(fourOfFourTaps(words, starts + 16, weights + 32), half), shift);

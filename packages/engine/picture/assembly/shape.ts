@@ -35,9 +35,9 @@ export function shapeRow(
   corner: f32,
   edgeWidth: f32,
 ): void {
-  const clear = f32x4.splat(abs(edgeWidth) / 2 + <f32>SPAN * 0.5 * sqrt(stepX * stepX + stepY * stepY));
+  const clear = f32x4.splat(abs(edgeWidth) / 2 + f32(SPAN) * 0.5 * sqrt(stepX * stepX + stepY * stepY));
   for (let start = 0; start < count; start += SPAN) {
-    const probes = plus(f32x4(0, 5, 10, 15), <f32>start);
+    const probes = plus(f32x4(0, 5, 10, 15), f32(start));
     const far = distanceOutside(
       plus(times(probes, stepX), x),
       plus(times(probes, stepY), y),
@@ -50,7 +50,7 @@ export function shapeRow(
       continue;
     }
     for (let index = start; index < start + SPAN; index += 4) {
-      const steps = plus(f32x4(0, 1, 2, 3), <f32>index);
+      const steps = plus(f32x4(0, 1, 2, 3), f32(index));
       const near = distanceOutside(
         plus(times(steps, stepX), x),
         plus(times(steps, stepY), y),

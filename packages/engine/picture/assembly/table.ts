@@ -63,14 +63,14 @@ export function gradeRows(
   const lumaDither = i32x4(1 << 11, 5 << 11, 7 << 11, 3 << 11);
   let chromaDither = i32x4.splat(row & 1 ? 7 << 11 : 1 << 11);
   for (let x = 0; x < count; x++, upper += 2, lower += 2) {
-    const blue = <u32>load<u8>(cb + x);
-    const red = <u32>load<u8>(cr + x);
+    const blue = u32(load<u8>(cb + x));
+    const red = u32(load<u8>(cr + x));
     const column = table + (((red & 248) << 2) + (blue >> 3)) * COLUMN_BYTES;
     const weights = WEIGHTS + ((red & 7) << 9) + ((blue & 7) << 6);
-    const a = <u32>load<u8>(upper);
-    const b = <u32>load<u8>(upper, 1);
-    const c = <u32>load<u8>(lower);
-    const d = <u32>load<u8>(lower, 1);
+    const a = u32(load<u8>(upper));
+    const b = u32(load<u8>(upper, 1));
+    const c = u32(load<u8>(lower));
+    const d = u32(load<u8>(lower, 1));
     const lumas = totals(
       lookUp(column, weights, a),
       lookUp(column, weights, b),
