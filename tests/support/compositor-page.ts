@@ -66,7 +66,9 @@ async function composed(request: Request, keySuffix = ""): Promise<VideoFrame> {
     const { id, kind } = layer.source.asset;
     const picture = pictures.get(id);
     const next = layer.source.blendFrames ? { ...pictures.get("next")!, share: 0.25 } : undefined;
-    return picture ? [[layer, { ...picture, next, key: picture.key + (kind === "video" ? keySuffix : "") }]] : [];
+    return picture
+      ? [[layer, { ...picture, next, key: picture.key + (kind === "video" ? keySuffix : "") }]]
+      : [];
   });
   return compositors.get(choice)!.compose(plan, new Map(given), 0);
 }

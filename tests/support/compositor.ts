@@ -21,7 +21,10 @@ export interface PictureForm {
 }
 
 /** The first frame of an FFmpeg filter graph, in a decoder's form. */
-export function rawFrame(graph: string, { format = "I420", matrix = "bt709", fullRange = false }: PictureForm = {}) {
+export function rawFrame(
+  graph: string,
+  { format = "I420", matrix = "bt709", fullRange = false }: PictureForm = {},
+) {
   const convert = `scale=out_color_matrix=${matrix}:out_range=${fullRange ? "pc" : "tv"}:out_h_chr_pos=0:flags=bicubic+accurate_rnd+full_chroma_int`;
   const graphInForm = `${graph},${format === "RGBA" ? "" : `${convert},`}format=${PIXEL_FORMATS[format]}`;
   return ffmpeg("-filter_complex", graphInForm, "-frames:v", "1", "-f", "rawvideo", "-");
@@ -41,7 +44,8 @@ export async function startCompositor() {
     /** `shown` is the asset's size where that is not the frame's own. */
     async addPicture(id: string, bytes: Uint8Array, size: Size, form: PictureForm = {}, shown = size) {
       const { format = "I420", matrix = "bt709", fullRange = false, rotationDegrees = 0 } = form;
-      const colorSpace = format === "RGBA" ? undefined : { matrix, fullRange, primaries: "bt709", transfer: "bt709" };
+      const colorSpace =
+        format === "RGBA" ? undefined : { matrix, fullRange, primaries: "bt709", transfer: "bt709" };
       const init = { format, colorSpace, codedWidth: size.widthPx, codedHeight: size.heightPx, timestamp: 0 };
       await call("addPicture", id, Buffer.from(bytes).toString("base64"), init, rotationDegrees);
       const kind = format === "RGBA" ? "image" : "video";
