@@ -26,9 +26,12 @@ function gainsAt({ clips }: Run, sample: number): Gains {
   const last = clips[clips.length - 1].planned;
   let gain = crossfade(timeMs - first.startMs, first.leadMs) * crossfade(last.endMs - timeMs, last.tailMs);
   let position = 0;
-  for (const step of fader) {
-    if (step.kind === "level") gain *= step.gainAt(timeMs - planned.startMs);
-    else position += step.position;
+  const clipMs = timeMs - planned.startMs;
+  for (const stepsAt of fader) {
+    for (const step of stepsAt(clipMs)) {
+      if (step.kind === "level") gain *= step.gainAt(clipMs);
+      if (step.kind === "pan") position += step.position;
+    }
   }
   // The far channel moves across, so nothing that is only on that side is lost.
   const angle = (Math.min(1, Math.abs(position)) * Math.PI) / 2;

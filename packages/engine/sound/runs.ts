@@ -3,7 +3,7 @@ import { directionOf, legsOf, reversed, type Leg, type Span } from "@/packages/t
 import { NORMAL_SPEED, speedClockOf, type SpeedClock } from "@/packages/timeline/time-map-speed";
 import type { AnalysisLookup } from "@/packages/tools/analysis";
 import type { PlannedClip, PlannedTrack } from "@/packages/tools/plan/render-plan";
-import type { FaderStep, ProcessorStep } from "@/packages/tools/plan/sound-step";
+import type { ProcessorStep, SoundStep } from "@/packages/tools/plan/sound-step";
 import { sampleAt } from "./samples";
 
 /** Far less than a sample, and more than the rounding of a cut's times. */
@@ -17,7 +17,8 @@ export interface Timing {
 
 export interface RunClip {
   planned: PlannedClip;
-  fader: FaderStep[];
+  /** The steps of each effect that has any, by clip time. */
+  fader: ((clipMs: number) => SoundStep[])[];
 }
 
 /**
@@ -40,16 +41,20 @@ function runOfClip(planned: PlannedClip, analysis: AnalysisLookup): Run {
   const context = { clip, asset, durationMs: map.durationMs, analysis };
   const timing = { tape: false, semitones: 0, keepFormants: false };
   const processors: ProcessorStep[] = [];
-  const fader: FaderStep[] = [];
-  for (const step of effects.flatMap(
-    ({ tool, valuesAt }) => tool.sound?.(valuesAt(clip.inMs), context) ?? [],
-  )) {
-    if (step.kind === "level" || step.kind === "pan") fader.push(step);
-    else if (step.kind === "tape") timing.tape = true;
-    else if (step.kind === "pitch") {
-      timing.semitones += step.semitones;
-      timing.keepFormants ||= step.keepFormants;
-    } else processors.push(step);
+  const fader: RunClip["fader"] = [];
+  for (const { tool, stored, valuesAt } of effects) {
+    const stepsAt = (clipMs: number): SoundStep[] =>
+      tool.sound?.(valuesAt(map.sourceAt(clipMs)), context) ?? [];
+    const steps = stepsAt(0);
+    if (tool.sound && valuesAt(0) !== stored) fader.push(stepsAt);
+    else if (steps.some(({ kind }) => kind === "level" || kind === "pan")) fader.push(() => steps);
+    for (const step of steps) {
+      if (step.kind === "tape") timing.tape = true;
+      else if (step.kind === "pitch") {
+        timing.semitones += step.semitones;
+        timing.keepFormants ||= step.keepFormants;
+      } else if (step.kind !== "level" && step.kind !== "pan") processors.push(step);
+    }
   }
   const legs = map.legs.map((leg) => ({
     ...leg,

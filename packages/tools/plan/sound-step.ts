@@ -34,10 +34,13 @@ export type ProcessorStep =
   | { kind: "echo"; delayMs: number; feedback: number; wet: number };
 
 /** Speed and pitch come before the processors. */
-export type TimingStep = { kind: "tape" } | { kind: "pitch"; semitones: number; keepFormants: boolean };
+type TimingStep = { kind: "tape" } | { kind: "pitch"; semitones: number; keepFormants: boolean };
 
-/** Level and pan come after them, like a desk's fader. `position` runs from -1, left, to 1. */
-export type FaderStep = { kind: "level"; gainAt(clipMs: number): number } | { kind: "pan"; position: number };
+/**
+ * Level and pan come after them, like a desk's fader, and only they can be animated.
+ * `position` runs from -1, left, to 1.
+ */
+type FaderStep = { kind: "level"; gainAt(clipMs: number): number } | { kind: "pan"; position: number };
 
 export type SoundStep = TimingStep | ProcessorStep | FaderStep;
 

@@ -1,3 +1,26 @@
 import type { Tool } from "../tool";
+import { compressor, limiter, noiseGate } from "./dynamics";
+import { eq } from "./eq";
+import { fade } from "./fade";
+import { humRemoval } from "./hum-removal";
+import { loudness, pan, volume, volumeCurve } from "./level";
+import { pitch } from "./pitch";
+import { echo, reverb } from "./space";
+import { voiceoverRecording } from "./voiceover-recording";
 
-export const soundTools: Tool[] = [];
+export const soundTools: Tool[] = [
+  volume,
+  fade,
+  eq,
+  pitch,
+  voiceoverRecording,
+  volumeCurve,
+  loudness,
+  compressor,
+  limiter,
+  noiseGate,
+  humRemoval,
+  reverb,
+  echo,
+  pan,
+];

@@ -1,0 +1,21 @@
+import type { MediaAsset } from "@/packages/timeline/schema";
+import type { TimeRange } from "@/packages/timeline/time";
+import { defineAnalysis } from "../analysis";
+
+/** Integrated loudness by ITU-R BS.1770; null for silence. */
+export const loudnessAnalysis = defineAnalysis<null, { lufs: number | null }>("loudness");
+
+export interface Beats {
+  /** In source time. Empty where there is no steady pulse. */
+  beatsMs: number[];
+  /** `strength` runs from 0 to 1. */
+  onsets: { atMs: number; strength: number }[];
+}
+
+export const beatsAnalysis = defineAnalysis<null, Beats>("beats");
+
+/** What to add to a source time to find the same moment in the other recording; null where they do not match. */
+export const soundOffsetAnalysis = defineAnalysis<
+  { asset: MediaAsset; range: TimeRange },
+  { offsetMs: number | null }
+>("soundOffset");

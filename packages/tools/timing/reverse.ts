@@ -1,0 +1,13 @@
+import { defineTool } from "../tool";
+
+/** The clip's time map does the work. */
+export const reverse = defineTool({
+  key: "reverse",
+  tier: "pro",
+  group: "editing",
+  icon: "fast-rewind",
+  appliesTo: ["video", "sound"],
+  use: "effect",
+  startsOn: true,
+  params: {},
+});

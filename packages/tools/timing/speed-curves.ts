@@ -1,0 +1,101 @@
+import { MAX_SPEED, MIN_SPEED } from "@/packages/timeline/limits";
+import type { Clip, SpeedKeyframe } from "@/packages/timeline/schema";
+import { clamp } from "@/packages/timeline/time";
+import { speedClockOf } from "@/packages/timeline/time-map-speed";
+
+/** Each point is a fraction of the clip's source and the speed there. */
+export const SPEED_PRESETS = {
+  slowMoment: [
+    [0.25, 1],
+    [0.4, 0.25],
+    [0.6, 0.25],
+    [0.75, 1],
+  ],
+  bullet: [
+    [0.3, 4],
+    [0.45, 0.2],
+    [0.55, 0.2],
+    [0.7, 4],
+  ],
+  montage: [
+    [0.1, 1],
+    [0.4, 6],
+    [0.62, 0.35],
+    [0.85, 1],
+  ],
+  jumpCut: [
+    [0.25, 0.7],
+    [0.5, 8],
+    [0.75, 0.7],
+  ],
+  flashIn: [
+    [0.25, 5],
+    [0.6, 1],
+  ],
+  flashOut: [
+    [0.4, 1],
+    [0.75, 5],
+  ],
+  slowDown: [
+    [0.3, 1],
+    [0.9, 0.2],
+  ],
+} as const satisfies Record<string, readonly (readonly [number, number])[]>;
+export type SpeedPreset = keyof typeof SPEED_PRESETS;
+
+/** Two keyframes are never closer, so they cannot be doubled or change places. */
+const MIN_GAP_MS = 1;
+
+type Range = Pick<Clip, "inMs" | "outMs">;
+
+export function presetKeyframes(preset: SpeedPreset, { inMs, outMs }: Range): SpeedKeyframe[] {
+  return SPEED_PRESETS[preset].map(([at, speed]) => ({
+    atMs: inMs + at * (outMs - inMs),
+    speed,
+    ease: "inOut",
+  }));
+}
+
+/** In hundredths, and in range. */
+function tidySpeed(speed: number): number {
+  return clamp(Math.round(speed * 100) / 100, MIN_SPEED, MAX_SPEED);
+}
+
+export function steadyKeyframes(speed: number, { inMs }: Range): SpeedKeyframe[] {
+  return tidySpeed(speed) === 1 ? [] : [{ atMs: inMs, speed: tidySpeed(speed) }];
+}
+
+/** Adds a keyframe, on the curve unless a speed is given, in place of any that is already there. */
+export function withSpeedKeyframe(
+  keyframes: readonly SpeedKeyframe[],
+  sourceMs: number,
+  speed?: number,
+): SpeedKeyframe[] {
+  const atMs = Math.round(sourceMs);
+  const before = keyframes.filter((keyframe) => keyframe.atMs <= atMs - MIN_GAP_MS);
+  const after = keyframes.filter((keyframe) => keyframe.atMs >= atMs + MIN_GAP_MS);
+  const ease = before[before.length - 1]?.ease ?? "inOut";
+  return [
+    ...before,
+    { atMs, speed: tidySpeed(speed ?? speedClockOf(keyframes).speedAt(atMs)), ease },
+    ...after,
+  ];
+}
+
+/** A keyframe stays inside the clip, between its neighbours and in the range of speeds. */
+export function withSpeedKeyframeChanged(
+  keyframes: readonly SpeedKeyframe[],
+  index: number,
+  changes: Partial<SpeedKeyframe>,
+  { inMs, outMs }: Range,
+): SpeedKeyframe[] {
+  const changed = { ...keyframes[index], ...changes };
+  changed.speed = tidySpeed(changed.speed);
+  if (changes.atMs !== undefined) {
+    const earliestMs = Math.max(inMs, (keyframes[index - 1]?.atMs ?? -Infinity) + MIN_GAP_MS);
+    const latestMs = Math.min(outMs, (keyframes[index + 1]?.atMs ?? Infinity) - MIN_GAP_MS);
+    changed.atMs =
+      earliestMs > latestMs ? keyframes[index].atMs : clamp(Math.round(changes.atMs), earliestMs, latestMs);
+  }
+  return keyframes.map((keyframe, at) => (at === index ? changed : keyframe));
+}
