@@ -8,6 +8,7 @@ import { fileOf } from "../storage";
 import { DecoderPool } from "./decoder-pool";
 import { Lane } from "./lane";
 import { decodeStill } from "./still";
+import { openVideoFile, type VideoFile } from "./video-file";
 
 const DEVICE_GB = (globalThis.navigator as { deviceMemory?: number } | undefined)?.deviceMemory ?? 4;
 /** For frames kept for going backwards or round a loop, over all layers. */
@@ -56,6 +57,15 @@ export function readFailure(thrown: unknown, { name }: MediaAsset, sourceMs: num
   if ((thrown as Error | undefined)?.name === "AbortError") return thrown;
   const code = thrown instanceof EditorError ? thrown.code : "decodeFailed";
   return new EditorError(code, { name, seconds: Math.max(0, Math.round(sourceMs / 100) / 10) });
+}
+
+/** For reading the index. The caller closes it. */
+export async function openAssetVideo(host: EngineHost, asset: MediaAsset): Promise<VideoFile> {
+  try {
+    return await openVideoFile(host, fileOf(asset));
+  } catch (error) {
+    throw readFailure(error, asset, 0);
+  }
 }
 
 function markLatest<Key, Value>(entries: Map<Key, Value>, key: Key, value: Value): Value {

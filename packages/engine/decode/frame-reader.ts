@@ -1,10 +1,7 @@
 import type { MediaAsset } from "@/packages/timeline/schema";
-import type { TimeRange } from "@/packages/timeline/time";
-import { EDGE_TOLERANCE_MS } from "@/packages/timeline/time";
+import { EDGE_TOLERANCE_MS, type TimeRange } from "@/packages/timeline/time";
 import type { EngineHost } from "../host";
-import { fileOf } from "../storage";
-import { closePicture, Footage, readFailure, type DecodedPicture, type ReadOptions } from "./footage";
-import { openVideoFile } from "./video-file";
+import { closePicture, Footage, openAssetVideo, type DecodedPicture, type ReadOptions } from "./footage";
 
 /** One asset's pictures, video or still. Each stays open until the next is asked for, and the reader closes it. */
 export interface FrameReader {
@@ -37,9 +34,7 @@ export async function* framesIn(
   { startMs, endMs }: TimeRange,
   signal?: AbortSignal,
 ): AsyncGenerator<DecodedPicture, void> {
-  const video = await openVideoFile(host, fileOf(asset)).catch((error: unknown) => {
-    throw readFailure(error, asset, startMs);
-  });
+  const video = await openAssetVideo(host, asset);
   const reader = openFrameReader(host, asset);
   const lastMs = Math.min(endMs, asset.durationMs || endMs) - 2 * EDGE_TOLERANCE_MS;
   try {

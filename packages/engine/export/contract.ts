@@ -20,11 +20,17 @@ export interface ExportedFile {
   durationMs: number;
 }
 
+export interface ExportEstimate {
+  /** Bitrate times duration over 8. */
+  sizeBytes: number;
+  /** Room that the export needs as well, until it ends. */
+  scratchBytes: number;
+}
+
 export interface ExportTasks {
   /** Those that this device can encode for the project's shape. */
   supportedResolutions(input: { document: ProjectDocument; fps: FrameRate }): Resolution[];
-  /** Bitrate times duration over 8. */
-  estimateExport(input: { document: ProjectDocument; settings: ExportSettings }): { sizeBytes: number };
+  estimateExport(input: { document: ProjectDocument; settings: ExportSettings }): ExportEstimate;
   exportVideo(input: { document: ProjectDocument; settings: ExportSettings }): ExportedFile;
   /** JPEG data URLs of one timeline frame of each document: covers, and the live thumbnails of presets. */
   snapshots(input: { documents: ProjectDocument[]; timelineMs: number; shortSidePx: number }): string[];

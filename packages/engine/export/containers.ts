@@ -1,0 +1,138 @@
+import { EncodedVideoPacketSource, Mp4OutputFormat, Output, WavOutputFormat, type OutputFormat } from "mediabunny";
+import type { RenderPlan } from "@/packages/tools/plan/render-plan";
+import type { Engine } from "../context";
+import { newFile, type StoredFile } from "../files";
+import type { EngineHost } from "../host";
+import { SAMPLE_RATE_HZ } from "../sound/contract";
+import { targetFor, writeFile } from "../storage";
+import { subtask, type Task } from "../task";
+import { encodeFailure } from "./encoder";
+import { lastLogLine } from "./ffmpeg-log";
+import { SOUND_BITS_PER_SECOND } from "./format";
+import { SoundTrack, type SoundCodec } from "./sound-track";
+import { writeVideoTrack, type VideoTrackJob } from "./video-track";
+
+export const PCM_BYTES_PER_SECOND = SAMPLE_RATE_HZ * 4;
+const AAC_FRAME_SAMPLES = 1024;
+/** The packets that an AAC encoder adds at its start and end. */
+const SPARE_PACKETS = 4;
+/** The share of a phone's export that FFmpeg's last step takes, roughly. */
+const FINISHING_SHARE = 0.05;
+
+export interface Content {
+  plan: RenderPlan;
+  durationS: number;
+  /** Without it, the file holds only sound. */
+  video?: VideoTrackJob;
+}
+
+/** Streams into a file that appears only when it is whole. It says nothing of when or where it was made. */
+export function writeContainer(
+  host: EngineHost,
+  file: StoredFile,
+  format: OutputFormat,
+  fill: (output: Output) => Promise<void>,
+): Promise<void> {
+  return writeFile(host, file, async (writer) => {
+    const output = new Output({ format, target: targetFor(writer) });
+    output.setMetadataTags({ creationTime: null });
+    try {
+      await fill(output);
+      await output.finalize();
+    } catch (error) {
+      await output.cancel().catch(() => {});
+      throw error;
+    }
+  });
+}
+
+/** The two outputs may be one. */
+async function writeTracks(
+  engine: Engine,
+  { plan, durationS, video }: Content,
+  outputs: { video: Output; sound: Output },
+  codec: SoundCodec,
+  task: Task,
+): Promise<void> {
+  const sound = await SoundTrack.open(engine, plan, codec, durationS);
+  try {
+    const pictures = new EncodedVideoPacketSource("avc");
+    if (video) {
+      const { fps, rotationDegrees } = video.format;
+      outputs.video.addVideoTrack(pictures, { frameRate: fps, rotation: rotationDegrees, maximumPacketCount: video.frameCount });
+    }
+    const maximumPacketCount = Math.ceil((durationS * SAMPLE_RATE_HZ) / AAC_FRAME_SAMPLES) + SPARE_PACKETS;
+    outputs.sound.addAudioTrack(sound.source, { maximumPacketCount });
+    for (const output of new Set(Object.values(outputs))) await output.start();
+
+    if (video) {
+      void sound.reach(0);
+      await writeVideoTrack(
+        engine.host,
+        video,
+        async (packet, decoderConfig) => {
+          // The muxer holds the picture in memory until it has the sound that goes with it.
+          await sound.reach(packet.timestamp);
+          await pictures.add(packet, { decoderConfig });
+        },
+        task,
+      );
+    } else {
+      for (let timeS = 0; timeS < durationS; timeS++) {
+        task.signal.throwIfAborted();
+        await sound.reach(timeS);
+        task.report({ fraction: timeS / durationS });
+      }
+    }
+    await sound.reach(durationS);
+  } finally {
+    await sound.close();
+  }
+}
+
+function wavFormat(durationS: number): OutputFormat {
+  return new WavOutputFormat({ large: durationS * PCM_BYTES_PER_SECOND >= 2 ** 31 });
+}
+
+export function writeWav(engine: Engine, file: StoredFile, content: Omit<Content, "video">, task: Task): Promise<void> {
+  return writeContainer(engine.host, file, wavFormat(content.durationS), (output) =>
+    writeTracks(engine, content, { video: output, sound: output }, "pcm-s16", task),
+  );
+}
+
+/** A phone's web view has no AAC encoder, so FFmpeg makes the file from the encoded picture and the samples. */
+async function writeMp4ByFfmpeg(engine: Engine, file: StoredFile, content: Content, task: Task): Promise<void> {
+  const { host } = engine;
+  const { durationS, video } = content;
+  const parts = { sound: newFile("scratch", "wav"), ...(video && { video: newFile("scratch", "mp4") }) };
+  const rendering = subtask(task, 0, video ? 1 - FINISHING_SHARE : 0.5);
+  try {
+    const videoFile = parts.video;
+    if (!videoFile) await writeWav(engine, parts.sound, content, rendering);
+    else {
+      await writeContainer(host, parts.sound, wavFormat(durationS), (sound) =>
+        writeContainer(host, videoFile, new Mp4OutputFormat({ fastStart: false }), (pictures) =>
+          writeTracks(engine, content, { video: pictures, sound }, "pcm-s16", rendering),
+        ),
+      );
+    }
+    const args = [
+      ...(video ? ["-i", "{video}", "-i", "{sound}", "-map", "0:v", "-map", "1:a", "-c:v", "copy"] : ["-i", "{sound}"]),
+      ...["-c:a", "aac", "-aac_coder", "fast", "-b:a", String(SOUND_BITS_PER_SECOND), "-map_metadata", "-1"],
+      ...["-fflags", "+bitexact", "-movflags", "+faststart", "-f", "mp4", "{movie}"],
+    ];
+    const job = { args, inputs: parts, outputs: { movie: file }, durationMs: durationS * 1000 };
+    const { succeeded, log } = await host.ffmpeg(job, subtask(task, video ? 1 - FINISHING_SHARE : 0.5, 1));
+    if (!succeeded) throw encodeFailure(lastLogLine(log));
+  } finally {
+    for (const part of Object.values(parts)) await host.remove(part);
+  }
+}
+
+/** H.264 and AAC, with the index at the front. */
+export function writeMp4(engine: Engine, file: StoredFile, content: Content, task: Task): Promise<void> {
+  if (engine.host.ffmpegBuild === "native") return writeMp4ByFfmpeg(engine, file, content, task);
+  return writeContainer(engine.host, file, new Mp4OutputFormat({ fastStart: "reserve" }), (output) =>
+    writeTracks(engine, content, { video: output, sound: output }, "aac", task),
+  );
+}

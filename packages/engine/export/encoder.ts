@@ -1,0 +1,25 @@
+import type { EncodedPacket } from "mediabunny";
+import { EditorError } from "@/packages/timeline/errors";
+import type { Size } from "@/packages/timeline/queries";
+import type { AvcRecord } from "./h264/stream-joiner";
+
+export interface EncoderSettings extends Size {
+  fps: number;
+  bitsPerSecond: number;
+}
+
+/** Gets each packet in decoding order, with the parameters of its stream. The encoder waits for it. */
+export type PacketListener = (packet: EncodedPacket, record: AvcRecord) => Promise<void>;
+
+/** One call at a time. */
+export interface H264Encoder {
+  /** Takes BT.709 limited-range planes, and closes the frame. Resolves when there is room for the next. */
+  encode(frame: VideoFrame, keyFrame: boolean): Promise<void>;
+  /** Delivers every packet. The next frame must be a key frame. */
+  flush(): Promise<void>;
+  close(): Promise<void>;
+}
+
+export function encodeFailure(cause: unknown): EditorError {
+  return new EditorError("encodeFailed", { cause: cause instanceof Error ? cause.message : String(cause) });
+}

@@ -1,0 +1,122 @@
+import { joined } from "./bits";
+import {
+  idOf,
+  rewritePps,
+  rewriteSlice,
+  rewriteSps,
+  sampleOf,
+  typeOf,
+  UNIT,
+  unitsOf,
+  type IdMap,
+} from "./units";
+
+const SPS_IDS = 31;
+const MAX_PPS_ID = 255;
+const HIGH_PROFILE = 100;
+/** A High profile record ends by saying 4:2:0, 8 bits and no extensions. */
+const HIGH_PROFILE_TAIL = [0xfd, 0xf8, 0xf8, 0];
+
+/** The content of an `avcC` box. */
+export interface AvcRecord {
+  lengthBytes: number;
+  spsList: Uint8Array[];
+  ppsList: Uint8Array[];
+}
+
+/** Makes one of a stream's samples fit the joined track. */
+export type SampleAdapter = (sample: Uint8Array) => Uint8Array;
+
+export function readRecord(description: AllowSharedBufferSource): AvcRecord {
+  const bytes = ArrayBuffer.isView(description)
+    ? new Uint8Array(description.buffer, description.byteOffset, description.byteLength)
+    : new Uint8Array(description);
+  let offset = 5;
+  const readList = (countMask: number): Uint8Array[] =>
+    Array.from({ length: bytes[offset++] & countMask }, () => {
+      const length = bytes[offset++] * 256 + bytes[offset++];
+      return bytes.subarray(offset, (offset += length));
+    });
+  return { lengthBytes: (bytes[4] & 3) + 1, spsList: readList(31), ppsList: readList(255) };
+}
+
+/** Only after an IDR frame does a stream owe nothing to what came before. */
+export function isIdr(sample: Uint8Array, { lengthBytes }: AvcRecord): boolean {
+  return unitsOf(sample, lengthBytes).some((unit) => typeOf(unit) === UNIT.idrSlice);
+}
+
+/**
+ * Puts stretches of several H.264 streams in one track, by giving each stream's parameter sets ids of their own.
+ * The first stream keeps its ids, so its slices stay as they are.
+ */
+export class StreamJoiner {
+  private readonly spsList: Uint8Array[] = [];
+  private readonly ppsList: Uint8Array[] = [];
+  private readonly adapters = new Map<string, SampleAdapter>();
+
+  /** The adapter of a stream that was added, or of one with the same parameters. */
+  adapterFor(record: AvcRecord): SampleAdapter | undefined {
+    return this.adapters.get(signatureOf(record));
+  }
+
+  /** Undefined where no ids are left for it. */
+  add(record: AvcRecord): SampleAdapter | undefined {
+    const known = this.adapterFor(record);
+    if (known) return known;
+    const isFirst = this.adapters.size === 0;
+    const spsId = isFirst ? Number : this.freeSpsIds(record);
+    const ppsId = isFirst ? Number : this.freePpsIds(record);
+    if (!spsId || !ppsId) return undefined;
+
+    // Messages (SEI) are left out: they hold encoder settings, times and, from some cameras, the location.
+    const adaptUnit = (unit: Uint8Array): Uint8Array[] => {
+      const type = typeOf(unit);
+      if (type === UNIT.slice || type === UNIT.idrSlice) return [isFirst ? unit : rewriteSlice(unit, ppsId)];
+      if (type === UNIT.sps) return [rewriteSps(unit, spsId)];
+      return type === UNIT.pps ? [rewritePps(unit, ppsId, spsId)] : [];
+    };
+    this.spsList.push(...record.spsList.flatMap(adaptUnit));
+    this.ppsList.push(...record.ppsList.flatMap(adaptUnit));
+    const adapter: SampleAdapter = (sample) => sampleOf(unitsOf(sample, record.lengthBytes).flatMap(adaptUnit));
+    this.adapters.set(signatureOf(record), adapter);
+    return adapter;
+  }
+
+  /** For the track, whose profile and level must cover every stream's. */
+  describe(): { codec: string; description: Uint8Array } {
+    const highest = (byte: number): number => Math.max(...this.spsList.map((sps) => sps[byte]));
+    const head = [highest(1), this.spsList.reduce((shared, sps) => shared & sps[2], 0xff), highest(3)];
+    const listed = (sets: Uint8Array[]): ArrayLike<number>[] =>
+      sets.flatMap((set) => [[set.length >> 8, set.length], set]);
+    return {
+      codec: `avc1.${head.map((byte) => byte.toString(16).padStart(2, "0")).join("")}`,
+      description: joined([
+        [1, ...head, 0xff, 0xe0 | this.spsList.length],
+        ...listed(this.spsList),
+        [this.ppsList.length],
+        ...listed(this.ppsList),
+        head[0] >= HIGH_PROFILE ? HIGH_PROFILE_TAIL : [],
+      ]),
+    };
+  }
+
+  private freeSpsIds({ spsList }: AvcRecord): IdMap | undefined {
+    const used = this.spsList.map(idOf);
+    const free = Array.from({ length: SPS_IDS }, (_, id) => id).filter((id) => !used.includes(id));
+    const own = spsList.map(idOf);
+    return free.length < own.length ? undefined : (id) => free[Math.max(0, own.indexOf(id))];
+  }
+
+  /** Each id becomes one of the sixteen whose Exp-Golomb code is exactly one byte longer. */
+  private freePpsIds({ ppsList }: AvcRecord): IdMap | undefined {
+    const used = this.ppsList.map(idOf);
+    return Array.from({ length: 16 }, (_, choice): IdMap => (id) => 16 * (id + 1) - 1 + choice).find((map) =>
+      ppsList.every((pps) => map(idOf(pps)) <= MAX_PPS_ID && !used.includes(map(idOf(pps)))),
+    );
+  }
+}
+
+/** Streams that differ only in their colour tags are the same once tagged. */
+function signatureOf({ lengthBytes, spsList, ppsList }: AvcRecord): string {
+  return [lengthBytes, ...spsList.map((sps) => rewriteSps(sps, Number)), ...ppsList].join(" ");
+}

@@ -1,0 +1,117 @@
+import { BitReader, bitsOf, bytesOf, escaped, golomb, joined, unescaped, type Bits } from "./bits";
+
+export const UNIT = { slice: 1, idrSlice: 5, sps: 7, pps: 8 } as const;
+export type IdMap = (id: number) => number;
+
+/** Profiles whose SPS names a chroma format and bit depths. */
+const EXTENDED_PROFILES = [44, 83, 86, 100, 110, 118, 122, 128, 134, 135, 138, 139, 244];
+const SPS_ID_BIT = 32;
+const PPS_ID_BIT = 8;
+/** Enough for a slice's first three fields at their longest. */
+const SLICE_HEAD_BYTES = 12;
+/** The flag that they are given, then BT.709's code for primaries, transfer and matrix. */
+const BT709_COLOURS = `1${"00000001".repeat(3)}`;
+const UNSPECIFIED_FORMAT = "101";
+
+export function typeOf(unit: Uint8Array): number {
+  return unit[0] & 31;
+}
+
+/** The NAL units of an MP4 sample. */
+export function unitsOf(sample: Uint8Array, lengthBytes: number): Uint8Array[] {
+  const units: Uint8Array[] = [];
+  for (let offset = 0; offset + lengthBytes < sample.length; ) {
+    const length = sample.subarray(offset, (offset += lengthBytes)).reduce((sum, byte) => sum * 256 + byte, 0);
+    units.push(sample.subarray(offset, (offset += length)));
+  }
+  return units;
+}
+
+export function sampleOf(units: Uint8Array[]): Uint8Array {
+  const prefix = ({ length }: Uint8Array): number[] => [length >>> 24, length >>> 16, length >>> 8, length];
+  return joined(units.flatMap((unit) => [prefix(unit), unit]));
+}
+
+/** A parameter set's bits up to its stop bit, which leaves out the padding that a rewrite must make anew. */
+function readerOf(set: Uint8Array, position: number): BitReader {
+  return new BitReader(bitsOf(unescaped(set)).replace(/0*$/, ""), position);
+}
+
+export function idOf(set: Uint8Array): number {
+  return readerOf(set, typeOf(set) === UNIT.sps ? SPS_ID_BIT : PPS_ID_BIT).golomb();
+}
+
+function skipScalingList(reader: BitReader, size: number): void {
+  for (let index = 0, scale = 8; index < size && scale !== 0; index++) {
+    scale = (scale + reader.signedGolomb() + 256) % 256;
+  }
+}
+
+/** From after the SPS's id to its `vui_parameters_present_flag`, by section 7.3.2.1.1 of H.264. */
+function skipToUsabilityInformation(reader: BitReader, profile: number): void {
+  if (EXTENDED_PROFILES.includes(profile)) {
+    const fullChroma = reader.golomb() === 3;
+    if (fullChroma) reader.read(1);
+    reader.skipGolombs(2);
+    reader.read(1);
+    const listCount = reader.read(1) * (fullChroma ? 12 : 8);
+    for (let list = 0; list < listCount; list++) if (reader.read(1)) skipScalingList(reader, list < 6 ? 16 : 64);
+  }
+  reader.golomb();
+  const orderCountType = reader.golomb();
+  if (orderCountType === 0) reader.golomb();
+  if (orderCountType === 1) {
+    reader.read(1);
+    reader.skipGolombs(2);
+    reader.skipGolombs(reader.golomb());
+  }
+  reader.golomb();
+  reader.read(1);
+  reader.skipGolombs(2);
+  const framesOnly = reader.read(1);
+  reader.read(framesOnly ? 1 : 2);
+  if (reader.read(1)) reader.skipGolombs(4);
+}
+
+/** The rest of an SPS from its `vui_parameters_present_flag`, saying BT.709. */
+function taggedUsabilityInformation(reader: BitReader): Bits {
+  const { bits, position: start } = reader;
+  if (!reader.read(1)) return `1001${UNSPECIFIED_FORMAT}0${BT709_COLOURS}0000001`;
+  const EXTENDED_ASPECT = 255;
+  if (reader.read(1) && reader.read(8) === EXTENDED_ASPECT) reader.read(32);
+  if (reader.read(1)) reader.read(1);
+  const before = bits.slice(start, reader.position);
+  let fullRange = 0;
+  if (reader.read(1)) {
+    reader.read(3);
+    fullRange = reader.read(1);
+    if (reader.read(1)) reader.read(24);
+  }
+  return `${before}1${UNSPECIFIED_FORMAT}${fullRange}${BT709_COLOURS}${bits.slice(reader.position)}`;
+}
+
+/** Under another id, and tagged BT.709, since not every encoder or camera says what it was given. */
+export function rewriteSps(sps: Uint8Array, spsId: IdMap): Uint8Array {
+  const reader = readerOf(sps, SPS_ID_BIT);
+  const head = reader.bits.slice(0, SPS_ID_BIT) + golomb(spsId(reader.golomb()));
+  const afterId = reader.position;
+  skipToUsabilityInformation(reader, sps[1]);
+  const middle = reader.bits.slice(afterId, reader.position);
+  return escaped(bytesOf(head + middle + taggedUsabilityInformation(reader)));
+}
+
+export function rewritePps(pps: Uint8Array, ppsId: IdMap, spsId: IdMap): Uint8Array {
+  const reader = readerOf(pps, PPS_ID_BIT);
+  const ids = golomb(ppsId(reader.golomb())) + golomb(spsId(reader.golomb()));
+  return escaped(bytesOf(reader.bits.slice(0, PPS_ID_BIT) + ids + reader.bits.slice(reader.position)));
+}
+
+/** The new id's code must be a whole number of bytes longer, because what follows it is aligned to bytes. */
+export function rewriteSlice(slice: Uint8Array, ppsId: IdMap): Uint8Array {
+  const bytes = unescaped(slice);
+  const reader = new BitReader(bitsOf(bytes.subarray(0, SLICE_HEAD_BYTES)), 8);
+  reader.skipGolombs(2);
+  const before = reader.bits.slice(0, reader.position);
+  const head = before + golomb(ppsId(reader.golomb())) + reader.bits.slice(reader.position);
+  return escaped(joined([bytesOf(head), bytes.subarray(SLICE_HEAD_BYTES)]));
+}

@@ -1,0 +1,76 @@
+import type { FramePlan } from "@/packages/tools/plan/layer";
+import { layersToDecode, type MediaLayer } from "@/packages/tools/plan/visibility";
+import { closePicture, Footage, type PictureRequest, type ReadOptions } from "../decode/footage";
+import type { EngineHost } from "../host";
+import type { Compositor, CompositorChoice } from "../picture/compositor";
+import { createCompositor } from "../picture/create-compositor";
+
+export interface RenderOptions extends ReadOptions {
+  timestampUs?: number;
+  /** Decides what is read for a layer, or with undefined leaves it out. */
+  requestFor?(layer: MediaLayer): PictureRequest | undefined;
+}
+
+export interface RenderedFrame {
+  /** The caller's to close. */
+  frame: VideoFrame;
+  /** False where a near frame was allowed, and some layer shows one. */
+  exact: boolean;
+}
+
+export function plainRequest({ id, source: { asset, sourceMs, blendFrames } }: MediaLayer): PictureRequest {
+  return { readerId: id, asset, sourceMs, blendFrames };
+}
+
+/** Turns a frame's plan into its pixels, for the export and the preview alike. One frame at a time. */
+export class Renderer {
+  readonly footage: Footage;
+
+  private constructor(
+    host: EngineHost,
+    readonly compositor: Compositor,
+  ) {
+    this.footage = new Footage(host);
+  }
+
+  static async open(host: EngineHost, choice: CompositorChoice): Promise<Renderer> {
+    return new Renderer(host, await createCompositor(choice));
+  }
+
+  async render(plan: FramePlan, options: RenderOptions = {}): Promise<RenderedFrame> {
+    const { timestampUs = 0, requestFor = plainRequest } = options;
+    const wanted = layersToDecode(plan).flatMap((layer) => {
+      const request = requestFor(layer);
+      return request ? [{ layer, request }] : [];
+    });
+    const pictures = await this.footage.read(
+      wanted.map(({ request }) => request),
+      options,
+    );
+    try {
+      const byLayer = new Map(wanted.map(({ layer }, index) => [layer, pictures[index]]));
+      const frame = await this.compositor.compose(plan, byLayer, timestampUs);
+      return { frame, exact: pictures.every((picture) => picture.exact) };
+    } finally {
+      pictures.forEach(closePicture);
+    }
+  }
+
+  close(): void {
+    this.footage.close();
+    this.compositor.dispose();
+  }
+}
+
+export async function withRenderer<Result>(
+  host: EngineHost,
+  choice: CompositorChoice,
+  work: (renderer: Renderer) => Promise<Result>,
+): Promise<Result> {
+  const renderer = await Renderer.open(host, choice);
+  try {
+    return await work(renderer);
+  } finally {
+    renderer.close();
+  }
+}

@@ -1,0 +1,179 @@
+import { EncodedPacket, type Rotation } from "mediabunny";
+import { assetSchema } from "@/packages/timeline/schema";
+import { frameToMs } from "@/packages/timeline/time";
+import { plainLayer } from "@/packages/tools/plan/layer";
+import { BT709 } from "../decode/colour-space";
+import { DecoderPool } from "../decode/decoder-pool";
+import { readFailure } from "../decode/footage";
+import type { EngineHost } from "../host";
+import type { CompositorChoice } from "../picture/compositor";
+import { fileOf } from "../storage";
+import type { Task } from "../task";
+import { copiedFrameCount, type CopyRun, type FrameSequence } from "./copy-runs";
+import { encodeFailure, type H264Encoder, type PacketListener } from "./encoder";
+import { createFfmpegEncoder } from "./ffmpeg-encoder";
+import { isIdr, StreamJoiner, type AvcRecord, type SampleAdapter } from "./h264/stream-joiner";
+import { Renderer } from "./renderer";
+import { createWebCodecsEncoder, encoderConfigFor } from "./webcodecs-encoder";
+
+const KEY_FRAME_INTERVAL_S = 2;
+/** Copying a frame takes about this share of the time of encoding one. */
+const COPY_EFFORT = 0.03;
+
+export interface VideoTrackJob extends FrameSequence {
+  runs: CopyRun[];
+  compositor: CompositorChoice;
+}
+
+/** Takes the track's packets in decoding order. */
+export type TrackSink = (packet: EncodedPacket, config: VideoDecoderConfig) => Promise<void>;
+
+/** Copies the job's runs and encodes every frame between them. */
+export async function writeVideoTrack(
+  host: EngineHost,
+  job: VideoTrackJob,
+  sink: TrackSink,
+  task: Task,
+): Promise<void> {
+  const writer = new VideoTrackWriter(host, job, sink, task);
+  try {
+    await writer.write();
+  } finally {
+    await writer.close();
+  }
+}
+
+class VideoTrackWriter {
+  private readonly files: DecoderPool;
+  private joiner = new StreamJoiner();
+  private config?: VideoDecoderConfig;
+  private encoder?: H264Encoder;
+  private renderer?: Renderer;
+  private encoded?: { record: AvcRecord; adapt: SampleAdapter };
+  private effortLeft = 0;
+  private totalEffort = 0;
+
+  constructor(
+    private readonly host: EngineHost,
+    private readonly job: VideoTrackJob,
+    private readonly sink: TrackSink,
+    private readonly task: Task,
+  ) {
+    this.files = new DecoderPool(host);
+  }
+
+  async write(): Promise<void> {
+    const runs = await this.joinableRuns();
+    this.totalEffort = this.effortLeft = this.job.frameCount - (1 - COPY_EFFORT) * copiedFrameCount(runs);
+    let frame = 0;
+    for (const run of runs) {
+      await this.encode(frame, run.firstFrame);
+      await this.copy(run);
+      frame = run.firstFrame + run.frameNumbers.length;
+    }
+    await this.encode(frame, this.job.frameCount);
+  }
+
+  async close(): Promise<void> {
+    this.files.close();
+    this.renderer?.close();
+    await this.encoder?.close();
+  }
+
+  /** The track lists every stream's parameters before its first packet, so the encoder's are found out first. */
+  private async joinableRuns(): Promise<CopyRun[]> {
+    const { runs, frameCount } = this.job;
+    if (runs.length === 0) return runs;
+    this.joiner.add(runs[0].record);
+    const allFromOne = copiedFrameCount(runs) === frameCount && runs.every((run) => this.joiner.adapterFor(run.record));
+    if (allFromOne || this.joiner.add(await this.encoderRecord())) return runs.filter((run) => this.joiner.add(run.record));
+    this.joiner = new StreamJoiner();
+    return [];
+  }
+
+  private async openEncoder(onPacket: PacketListener): Promise<H264Encoder> {
+    const config = await encoderConfigFor(this.job.format);
+    return config
+      ? createWebCodecsEncoder(config, onPacket, this.task.signal)
+      : createFfmpegEncoder(this.host, this.job.format, onPacket, this.task.signal);
+  }
+
+  private async encoderRecord(): Promise<AvcRecord> {
+    const records: AvcRecord[] = [];
+    const trial = await this.openEncoder(async (_, record) => void records.push(record));
+    try {
+      const { widthPx, heightPx } = this.job.format;
+      const init = { format: "I420", codedWidth: widthPx, codedHeight: heightPx, timestamp: 0, colorSpace: BT709 } as const;
+      await trial.encode(new VideoFrame(new Uint8Array(1.5 * widthPx * heightPx), init), true);
+      await trial.flush();
+      return records[0];
+    } finally {
+      await trial.close();
+    }
+  }
+
+  private async encode(firstFrame: number, endFrame: number): Promise<void> {
+    if (firstFrame === endFrame) return;
+    const { fps } = this.job.format;
+    const encoder = (this.encoder ??= await this.openEncoder((packet, record) => this.onEncoded(packet, record)));
+    const keyFrameInterval = Math.ceil(KEY_FRAME_INTERVAL_S * fps);
+    for (let frame = firstFrame; frame < endFrame; frame++) {
+      this.task.signal.throwIfAborted();
+      await encoder.encode(await this.render(frame), (frame - firstFrame) % keyFrameInterval === 0);
+    }
+    await encoder.flush();
+  }
+
+  private onEncoded({ data, type, timestamp }: EncodedPacket, record: AvcRecord): Promise<void> {
+    if (this.encoded?.record !== record) {
+      const adapt = this.config ? this.joiner.adapterFor(record) : this.joiner.add(record);
+      if (!adapt) throw encodeFailure("the encoder changed its settings halfway");
+      this.encoded = { record, adapt };
+    }
+    return this.emit(this.encoded.adapt(data), type, Math.round(timestamp * this.job.format.fps), 1);
+  }
+
+  /** As encoded: a source that lies on its side is matched by frames that do too. */
+  private async render(frameNumber: number): Promise<VideoFrame> {
+    const { format, planAt, compositor } = this.job;
+    const renderer = (this.renderer ??= await Renderer.open(this.host, compositor));
+    const timelineMs = frameToMs(frameNumber, format.fps);
+    const timestampUs = Math.round(timelineMs * 1000);
+    const { frame } = await renderer.render(planAt(timelineMs), { timestampUs, signal: this.task.signal });
+    if (format.rotationDegrees === 0) return frame;
+    const { widthPx, heightPx } = format;
+    const asset = assetSchema.parse({ id: "upright", width: widthPx, height: heightPx });
+    const layer = plainLayer(asset.id, { kind: "media", asset, sourceMs: 0, blendFrames: false });
+    const picture = { key: `upright ${frameNumber}`, frame, rotationDegrees: (360 - format.rotationDegrees) as Rotation };
+    return renderer.compositor
+      .compose({ widthPx, heightPx, timelineMs, layers: [layer] }, new Map([[layer, picture]]), timestampUs)
+      .finally(() => frame.close());
+  }
+
+  private async copy({ asset, record, startS, frameNumbers }: CopyRun): Promise<void> {
+    const adapt = this.joiner.adapterFor(record)!;
+    const { packets } = await this.files.open(fileOf(asset));
+    this.files.releaseIdle(0);
+    const reading = packets.packets((await packets.getPacket(startS))!);
+    try {
+      for (const frameNumber of frameNumbers) {
+        this.task.signal.throwIfAborted();
+        const { value: packet } = await reading.next();
+        if (!packet) throw readFailure(undefined, asset, startS * 1000);
+        // Only an IDR frame is sure to be a place where every player can start.
+        const type = packet.type === "key" && isIdr(packet.data, record) ? "key" : "delta";
+        await this.emit(adapt(packet.data), type, frameNumber, COPY_EFFORT);
+      }
+    } finally {
+      await reading.return();
+    }
+  }
+
+  private async emit(data: Uint8Array, type: EncodedPacket["type"], frameNumber: number, effort: number): Promise<void> {
+    const { widthPx, heightPx, fps } = this.job.format;
+    this.config ??= { ...this.joiner.describe(), codedWidth: widthPx, codedHeight: heightPx, colorSpace: BT709 };
+    await this.sink(new EncodedPacket(data, type, frameNumber / fps, 1 / fps), this.config);
+    this.effortLeft -= effort;
+    this.task.report({ fraction: 1 - this.effortLeft / this.totalEffort });
+  }
+}

@@ -1,0 +1,110 @@
+import { EncodedPacket } from "mediabunny";
+import { patiently } from "../decode/patience";
+import { encodeFailure, type EncoderSettings, type H264Encoder, type PacketListener } from "./encoder";
+import { readRecord, type AvcRecord } from "./h264/stream-joiner";
+
+/** Enough to keep the encoder busy while a frame is composed or a chunk is written. */
+const QUEUED_FRAMES = 4;
+/** High, Main and Constrained Baseline, best first. */
+const PROFILES = ["6400", "4d00", "42e0"];
+/** From table A-1 of H.264. */
+const LEVELS = [
+  { id: 31, blocksPerSecond: 108_000, blocks: 3600, bitsPerSecond: 14e6 },
+  { id: 32, blocksPerSecond: 216_000, blocks: 5120, bitsPerSecond: 20e6 },
+  { id: 40, blocksPerSecond: 245_760, blocks: 8192, bitsPerSecond: 20e6 },
+  { id: 42, blocksPerSecond: 522_240, blocks: 8704, bitsPerSecond: 50e6 },
+  { id: 50, blocksPerSecond: 589_824, blocks: 22_080, bitsPerSecond: 135e6 },
+  { id: 51, blocksPerSecond: 983_040, blocks: 36_864, bitsPerSecond: 240e6 },
+  { id: 52, blocksPerSecond: 2_073_600, blocks: 36_864, bitsPerSecond: 240e6 },
+  { id: 62, blocksPerSecond: Infinity, blocks: Infinity, bitsPerSecond: Infinity },
+];
+
+/** The best form in which this device encodes such video, if it does. */
+export async function encoderConfigFor(settings: EncoderSettings): Promise<VideoEncoderConfig | undefined> {
+  if (typeof VideoEncoder === "undefined") return undefined;
+  const { widthPx, heightPx, fps, bitsPerSecond } = settings;
+  const blocks = Math.ceil(widthPx / 16) * Math.ceil(heightPx / 16);
+  const level = LEVELS.find(
+    (limit) =>
+      blocks <= limit.blocks && blocks * fps <= limit.blocksPerSecond && bitsPerSecond <= limit.bitsPerSecond,
+  )!;
+  for (const profile of PROFILES) {
+    const config: VideoEncoderConfig = {
+      codec: `avc1.${profile}${level.id.toString(16)}`,
+      width: widthPx,
+      height: heightPx,
+      bitrate: Math.round(bitsPerSecond),
+      framerate: fps,
+      // In the other mode an encoder may drop frames.
+      latencyMode: "quality",
+      avc: { format: "avc" },
+    };
+    // Some web views throw where they should say no.
+    const support = await VideoEncoder.isConfigSupported(config).catch(() => undefined);
+    if (support?.supported) return config;
+  }
+  return undefined;
+}
+
+export function createWebCodecsEncoder(
+  config: VideoEncoderConfig,
+  onPacket: PacketListener,
+  signal: AbortSignal,
+): H264Encoder {
+  const ready: [EncodedPacket, AvcRecord][] = [];
+  let record: AvcRecord;
+  let owedPackets = 0;
+  let failure: unknown;
+  let wake = (): void => {};
+
+  const encoder = new VideoEncoder({
+    output(chunk, metadata) {
+      const description = metadata?.decoderConfig?.description;
+      if (description) record = readRecord(description);
+      ready.push([EncodedPacket.fromEncodedChunk(chunk), record]);
+      owedPackets--;
+      wake();
+    },
+    error(error) {
+      failure = error;
+      wake();
+    },
+  });
+  // Older web views have no such event, and there each packet does the waking.
+  encoder.ondequeue = () => wake();
+  encoder.configure(config);
+
+  async function guarded(step: () => Promise<void>): Promise<void> {
+    try {
+      await step();
+      if (failure) throw failure;
+    } catch (error) {
+      signal.throwIfAborted();
+      throw encodeFailure(failure ?? error);
+    }
+    while (ready.length > 0) await onPacket(...ready.shift()!);
+  }
+
+  return {
+    encode: (frame, keyFrame) =>
+      guarded(async () => {
+        try {
+          encoder.encode(frame, { keyFrame });
+        } finally {
+          frame.close();
+        }
+        owedPackets++;
+        while (encoder.encodeQueueSize >= QUEUED_FRAMES && !failure) {
+          await patiently(new Promise<void>((resolve) => (wake = resolve)), signal);
+        }
+      }),
+    flush: () =>
+      guarded(async () => {
+        await patiently(encoder.flush(), signal);
+        if (owedPackets !== 0) throw new Error("the encoder dropped frames");
+      }),
+    async close() {
+      if (encoder.state !== "closed") encoder.close();
+    },
+  };
+}
