@@ -6,6 +6,8 @@ import { openVideoFile, SAME_FRAME_S, type VideoFile } from "./video-file";
 /** Decoding on through this much footage is never slower than starting a new decoder. */
 export const SHORT_HOP_S = 0.15;
 const SPARE_FILES = 8;
+/** A cut that has not come by then was edited away. */
+const SCOUT_LIFE_MS = 4000;
 
 /** Open files and running decoders, shared by every clip that reads from them. */
 export class DecoderPool {
@@ -14,8 +16,8 @@ export class DecoderPool {
   private readonly cursors = new Set<Cursor>();
   private readonly filesInUse = new Set<StoredFile>();
   private readonly cursorsInUse = new Set<Cursor>();
-  /** Sent ahead to a coming cut, and not yet read from. */
-  private readonly scouts = new Set<Cursor>();
+  /** Sent ahead to a coming cut and not yet read from, with when that was. */
+  private readonly scouts = new Map<Cursor, number>();
   private closed = false;
 
   constructor(private readonly host: EngineHost) {}
@@ -75,7 +77,7 @@ export class DecoderPool {
     if (alreadySent || this.closed || this.scouts.size >= maxScouts) return;
     const cursor = new Cursor(video, keyFrame.timestamp);
     this.cursors.add(cursor);
-    this.scouts.add(cursor);
+    this.scouts.set(cursor, Date.now());
     await cursor.advanceTo(frameS, {}).then(
       (frame) => frame.close(),
       () => this.drop(cursor),
@@ -83,11 +85,12 @@ export class DecoderPool {
   }
 
   recallScouts(): void {
-    this.scouts.forEach((cursor) => this.drop(cursor));
+    this.scouts.forEach((_, cursor) => this.drop(cursor));
   }
 
   /** Closes what has not been used since the last call, but for the latest few. */
   releaseIdle(spareCursors: number): void {
+    this.scouts.forEach((sentAtMs, cursor) => Date.now() - sentAtMs > SCOUT_LIFE_MS && this.drop(cursor));
     const idle = [...this.cursors].filter(
       (cursor) => !this.cursorsInUse.has(cursor) && !this.scouts.has(cursor),
     );

@@ -1,8 +1,10 @@
-import type { FramePlan } from "@/packages/tools/plan/layer";
+import type { Size } from "@/packages/timeline/queries";
+import { assetSchema } from "@/packages/timeline/schema";
+import { plainLayer, type FramePlan } from "@/packages/tools/plan/layer";
 import { layersToDecode, type MediaLayer } from "@/packages/tools/plan/visibility";
 import { closePicture, Footage, type PictureRequest, type ReadOptions } from "../decode/footage";
 import type { EngineHost } from "../host";
-import type { Compositor, CompositorChoice } from "../picture/compositor";
+import type { Compositor, CompositorChoice, SourcePicture } from "../picture/compositor";
 import { createCompositor } from "../picture/create-compositor";
 
 export interface RenderOptions extends ReadOptions {
@@ -20,6 +22,19 @@ export interface RenderedFrame {
 
 export function plainRequest({ id, source: { asset, sourceMs, blendFrames } }: MediaLayer): PictureRequest {
   return { readerId: id, asset, sourceMs, blendFrames };
+}
+
+/** One picture, made upright and stretched to a size. The caller closes the result. */
+export function stretchPicture(
+  compositor: Compositor,
+  picture: SourcePicture,
+  { widthPx, heightPx }: Size,
+  timestampUs: number,
+): Promise<VideoFrame> {
+  const asset = assetSchema.parse({ id: "picture", width: widthPx, height: heightPx });
+  const layer = plainLayer(asset.id, { kind: "media", asset, sourceMs: 0, blendFrames: false });
+  const plan = { widthPx, heightPx, timelineMs: 0, layers: [layer] };
+  return compositor.compose(plan, new Map([[layer, picture]]), timestampUs);
 }
 
 /** Turns a frame's plan into its pixels, for the export and the preview alike. One frame at a time. */

@@ -1,7 +1,5 @@
 import { EncodedPacket, type Rotation } from "mediabunny";
-import { assetSchema } from "@/packages/timeline/schema";
 import { frameToMs } from "@/packages/timeline/time";
-import { plainLayer } from "@/packages/tools/plan/layer";
 import { BT709 } from "../decode/colour-space";
 import { DecoderPool } from "../decode/decoder-pool";
 import { readFailure } from "../decode/footage";
@@ -13,7 +11,7 @@ import { copiedFrameCount, type CopyRun, type FrameSequence } from "./copy-runs"
 import { encodeFailure, type H264Encoder, type PacketListener } from "./encoder";
 import { createFfmpegEncoder } from "./ffmpeg-encoder";
 import { isIdr, StreamJoiner, type AvcRecord, type SampleAdapter } from "./h264/stream-joiner";
-import { Renderer } from "./renderer";
+import { Renderer, stretchPicture } from "./renderer";
 import { createWebCodecsEncoder, encoderConfigFor } from "./webcodecs-encoder";
 
 const KEY_FRAME_INTERVAL_S = 2;
@@ -141,13 +139,8 @@ class VideoTrackWriter {
     const timestampUs = Math.round(timelineMs * 1000);
     const { frame } = await renderer.render(planAt(timelineMs), { timestampUs, signal: this.task.signal });
     if (format.rotationDegrees === 0) return frame;
-    const { widthPx, heightPx } = format;
-    const asset = assetSchema.parse({ id: "upright", width: widthPx, height: heightPx });
-    const layer = plainLayer(asset.id, { kind: "media", asset, sourceMs: 0, blendFrames: false });
     const picture = { key: `upright ${frameNumber}`, frame, rotationDegrees: (360 - format.rotationDegrees) as Rotation };
-    return renderer.compositor
-      .compose({ widthPx, heightPx, timelineMs, layers: [layer] }, new Map([[layer, picture]]), timestampUs)
-      .finally(() => frame.close());
+    return stretchPicture(renderer.compositor, picture, format, timestampUs).finally(() => frame.close());
   }
 
   private async copy({ asset, record, startS, frameNumbers }: CopyRun): Promise<void> {

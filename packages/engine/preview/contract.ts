@@ -31,7 +31,10 @@ export interface PreviewEvents {
   shown: {
     timelineMs: number;
     rate: number;
+    /** False for a frame nearby, shown while the right one is decoded. */
     exact: boolean;
+    /** From the original files at the canvas's full size, so just what an export would hold. */
+    sharp: boolean;
     outlines: LayerOutline[];
     droppedFrames: number;
   };

@@ -1,0 +1,62 @@
+import { fromByteArray } from "base64-js";
+import { frameSize, type Size } from "@/packages/timeline/queries";
+import { clamp, frameAtEdge, frameOnScreen, frameToMs } from "@/packages/timeline/time";
+import { planFrame } from "@/packages/tools/plan/frame-plan";
+import type { FramePlan } from "@/packages/tools/plan/layer";
+import { compilePlan, type RenderPlan } from "@/packages/tools/plan/render-plan";
+import { layersToDecode } from "@/packages/tools/plan/visibility";
+import type { Engine, TaskContext } from "../context";
+import { loadFontsFor } from "../fonts";
+import type { InputOf } from "../peer";
+import { toRgba } from "../picture/rgba";
+import type { ExportTasks } from "./contract";
+import { isOnDevice } from "./readiness";
+import { plainRequest, withRenderer, type Renderer, type RenderOptions } from "./renderer";
+
+const SNAPSHOT_QUALITY = 0.8;
+
+/** The project's frame on screen at a time, or its last one. */
+export function framePlanAt({ analysis }: Engine, plan: RenderPlan, timelineMs: number, size: Size): FramePlan {
+  const { fps } = plan.document.project;
+  const frame = clamp(frameOnScreen(timelineMs, fps), 0, Math.max(0, frameAtEdge(plan.durationMs, fps) - 1));
+  return planFrame(plan, frameToMs(frame, fps), size, analysis.lookup);
+}
+
+export async function imageFileOf(pixels: ImageData, options: ImageEncodeOptions): Promise<Uint8Array> {
+  const canvas = new OffscreenCanvas(pixels.width, pixels.height);
+  canvas.getContext("2d", { alpha: false, willReadFrequently: true })!.putImageData(pixels, 0, 0);
+  return new Uint8Array(await (await canvas.convertToBlob(options)).arrayBuffer());
+}
+
+/** Valid until the next pixels are made, so use them before awaiting anything. */
+export async function pixelsOf(renderer: Renderer, plan: FramePlan, options: RenderOptions): Promise<ImageData> {
+  const { frame } = await renderer.render(plan, options);
+  return toRgba(frame).finally(() => frame.close());
+}
+
+/** Like the preview, it leaves out missing media and does not wait for analysis. */
+export function snapshots(
+  { documents, timelineMs, shortSidePx }: InputOf<ExportTasks["snapshots"]>,
+  context: TaskContext,
+): Promise<string[]> {
+  const { host, signal } = context;
+  return withRenderer(host, "cpu", async (renderer) => {
+    const onDevice = new Map<string, boolean>();
+    const urls: string[] = [];
+    for (const document of documents) {
+      await loadFontsFor(document);
+      const size = frameSize(document.project.aspect, shortSidePx);
+      const plan = framePlanAt(context, compilePlan(document), timelineMs, size);
+      for (const { source } of layersToDecode(plan)) {
+        const { localUri } = source.asset;
+        if (!onDevice.has(localUri)) onDevice.set(localUri, await isOnDevice(host, source.asset));
+      }
+      const requestFor: RenderOptions["requestFor"] = (layer) =>
+        onDevice.get(layer.source.asset.localUri) ? plainRequest(layer) : undefined;
+      const pixels = await pixelsOf(renderer, plan, { signal, requestFor });
+      const jpeg = await imageFileOf(pixels, { type: "image/jpeg", quality: SNAPSHOT_QUALITY });
+      urls.push(`data:image/jpeg;base64,${fromByteArray(jpeg)}`);
+    }
+    return urls;
+  });
+}

@@ -1,0 +1,95 @@
+import { EncodedVideoPacketSource, Mp4OutputFormat } from "mediabunny";
+import type { MediaAsset } from "@/packages/timeline/schema";
+import type { TimeRange } from "@/packages/timeline/time";
+import { BT709 } from "../decode/colour-space";
+import { openAssetVideo } from "../decode/footage";
+import { framesIn } from "../decode/frame-reader";
+import { INDEX_ONLY } from "../decode/video-file";
+import { urgentWork } from "../export/activity";
+import { writeContainer } from "../export/containers";
+import type { EncoderSettings } from "../export/encoder";
+import { bitsPerSecondFor } from "../export/format";
+import { StreamJoiner } from "../export/h264/stream-joiner";
+import { stretchPicture } from "../export/renderer";
+import { createWebCodecsEncoder, encoderConfigFor } from "../export/webcodecs-encoder";
+import type { StoredFile } from "../files";
+import type { EngineHost } from "../host";
+import { createCompositor } from "../picture/create-compositor";
+import type { Task } from "../task";
+
+const PROXY_PIXELS = 960 * 540;
+const KEY_FRAME_INTERVAL = 10;
+/** Larger footage is slow to play at all. */
+const LARGEST_PLAYED_PIXELS = 2048 * 1152;
+/** A seek that decodes more than this, a second of 1080p30 and a little, takes too long without hardware. */
+const LONGEST_SEEK_PIXELS = 1920 * 1080 * 34;
+const GOPS_LOOKED_AT = 6;
+
+function proxySettings({ width, height, fps }: MediaAsset): EncoderSettings {
+  const scale = Math.min(1, Math.sqrt(PROXY_PIXELS / (width * height)));
+  const even = (lengthPx: number): number => 2 * Math.ceil((lengthPx * scale) / 2);
+  const size = { widthPx: even(width), heightPx: even(height) };
+  return { ...size, fps, bitsPerSecond: bitsPerSecondFor(size, fps, "standard") };
+}
+
+/** Whether the footage is slow to seek, and this device can make something better. */
+export async function needsProxy(host: EngineHost, asset: MediaAsset): Promise<boolean> {
+  if (!(await encoderConfigFor(proxySettings(asset)))) return false;
+  const pixels = asset.width * asset.height;
+  if (pixels > LARGEST_PLAYED_PIXELS) return true;
+  const { packets, close } = await openAssetVideo(host, asset);
+  try {
+    let keyFrame = await packets.getFirstKeyPacket(INDEX_ONLY);
+    for (let count = 0; keyFrame && count < GOPS_LOOKED_AT; count++) {
+      const next = await packets.getNextKeyPacket(keyFrame, { verifyKeyPackets: true });
+      const gapS = (next?.timestamp ?? asset.durationMs / 1000) - keyFrame.timestamp;
+      if (gapS * asset.fps * pixels > LONGEST_SEEK_PIXELS) return true;
+      keyFrame = next;
+    }
+    return false;
+  } finally {
+    close();
+  }
+}
+
+/** Every frame of a range, small and upright, at its own time from the range's start. */
+export async function writeProxy(
+  host: EngineHost,
+  asset: MediaAsset,
+  range: TimeRange,
+  file: StoredFile,
+  { signal, report }: Task,
+): Promise<void> {
+  const settings = proxySettings(asset);
+  const config = (await encoderConfigFor(settings))!;
+  const compositor = await createCompositor("auto");
+  const source = new EncodedVideoPacketSource("avc");
+  const joiner = new StreamJoiner();
+  const encoder = createWebCodecsEncoder(
+    config,
+    (packet, record) => {
+      joiner.add(record);
+      const decoderConfig = { ...joiner.describe(), codedWidth: config.width, codedHeight: config.height, colorSpace: BT709 };
+      return source.add(packet.clone({ duration: 1 / settings.fps }), { decoderConfig });
+    },
+    signal,
+  );
+  try {
+    await writeContainer(host, file, new Mp4OutputFormat({ fastStart: false }), async (output) => {
+      output.addVideoTrack(source);
+      await output.start();
+      let count = 0;
+      for await (const picture of framesIn(host, asset, range, signal)) {
+        await urgentWork.idle();
+        const fileMs = Math.max(0, picture.timestampMs - range.startMs);
+        const frame = await stretchPicture(compositor, picture, settings, Math.round(fileMs * 1000));
+        await encoder.encode(frame, count++ % KEY_FRAME_INTERVAL === 0);
+        report({ fraction: fileMs / (range.endMs - range.startMs) });
+      }
+      await encoder.flush();
+    });
+  } finally {
+    await encoder.close();
+    compositor.dispose();
+  }
+}

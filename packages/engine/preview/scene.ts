@@ -1,0 +1,156 @@
+import { aspectRatio, frameSize, usedAssets, type Size } from "@/packages/timeline/queries";
+import type { MediaAsset, ProjectDocument } from "@/packages/timeline/schema";
+import { clamp, frameAtEdge, frameToMs } from "@/packages/timeline/time";
+import { planFrame } from "@/packages/tools/plan/frame-plan";
+import type { FramePlan } from "@/packages/tools/plan/layer";
+import { compilePlan, type RenderPlan } from "@/packages/tools/plan/render-plan";
+import { layersToDecode, type MediaLayer } from "@/packages/tools/plan/visibility";
+import type { Engine } from "../context";
+import type { PictureRequest, ReadOptions } from "../decode/footage";
+import { isOnDevice } from "../export/readiness";
+import { plainRequest, Renderer } from "../export/renderer";
+import { loadFontsFor } from "../fonts";
+import { toRgba } from "../picture/rgba";
+import type { Proxies } from "./proxies";
+import type { Picture } from "./screen";
+
+const SHORT_SIDE_PX = { least: 64, most: 1080 };
+/** A layer that was just read from its own file stays with that file for steps of up to this. */
+const SHARP_STEP_MS = 100;
+
+export interface SceneOptions extends ReadOptions {
+  /** `any`: proxies where there are some. `handy`: unless the original is at hand. */
+  proxies: "any" | "handy" | "none";
+  /** Of the canvas's size. */
+  scale?: number;
+  /** Changes what is drawn. */
+  adapt?(plan: FramePlan): FramePlan;
+}
+
+/** The open project, as pictures. */
+export class Scene {
+  plan: RenderPlan;
+  private readonly renderer: Promise<Renderer>;
+  private readonly onDevice = new Map<string, boolean>();
+  /** By layer, the source time last read from its own file. */
+  private sharpAtMs = new Map<string, number>();
+  private ready: Promise<unknown>;
+  private turn: Promise<unknown> = Promise.resolve();
+  private missingIds?: string;
+
+  constructor(
+    private readonly engine: Engine,
+    document: ProjectDocument,
+    private readonly setup: { proxies: Proxies; canvasSize(): Size; onMissing(assetIds: string[]): void },
+  ) {
+    this.plan = compilePlan(document);
+    this.renderer = Renderer.open(engine.host, "auto");
+    this.ready = this.prepare();
+  }
+
+  get fps(): number {
+    return this.plan.document.project.fps;
+  }
+
+  get frameCount(): number {
+    return frameAtEdge(this.plan.durationMs, this.fps);
+  }
+
+  setDocument(document: ProjectDocument): void {
+    this.plan = compilePlan(document);
+    this.ready = this.prepare();
+  }
+
+  isMissing({ localUri }: MediaAsset): boolean {
+    return this.onDevice.get(localUri) === false;
+  }
+
+  /** For when a file has gone since it was last looked for. */
+  lookForMediaAgain(): void {
+    this.onDevice.clear();
+    this.ready = this.prepare();
+  }
+
+  /** Pictures are made one at a time, in the order asked. */
+  picture(frame: number, options: SceneOptions): Promise<Picture> {
+    const picture = this.turn.then(() => this.draw(frame, options));
+    this.turn = picture.catch(() => {});
+    return picture;
+  }
+
+  /** What playback will read for a frame. */
+  requestsAt(frame: number): PictureRequest[] {
+    return layersToDecode(this.planAt(frame, 1)).flatMap((layer) => this.requestFor(layer, "any") ?? []);
+  }
+
+  async prepareRead(request: PictureRequest): Promise<void> {
+    await (await this.renderer).footage.prepare(request);
+  }
+
+  async cancelPreparedReads(): Promise<void> {
+    (await this.renderer).footage.cancelPrepared();
+  }
+
+  async close(): Promise<void> {
+    await this.turn;
+    (await this.renderer).close();
+  }
+
+  private prepare(): Promise<unknown> {
+    const prepared = Promise.all([loadFontsFor(this.plan.document), this.findMissing(), this.renderer]);
+    // The next picture meets the failure.
+    prepared.catch(() => {});
+    return prepared;
+  }
+
+  private async findMissing(): Promise<void> {
+    const { document } = this.plan;
+    const assets = usedAssets(document);
+    const unknown = assets.filter(({ localUri }) => !this.onDevice.get(localUri));
+    await Promise.all(
+      unknown.map(async (asset) => this.onDevice.set(asset.localUri, await isOnDevice(this.engine.host, asset))),
+    );
+    const assetIds = assets.filter((asset) => this.isMissing(asset)).map(({ id }) => id);
+    if (document !== this.plan.document || assetIds.join() === this.missingIds) return;
+    this.missingIds = assetIds.join();
+    this.setup.onMissing(assetIds);
+  }
+
+  private planAt(frame: number, scale: number): FramePlan {
+    const { aspect } = this.plan.document.project;
+    const { widthPx, heightPx } = this.setup.canvasSize();
+    const ratio = aspectRatio(aspect);
+    const fittedPx = Math.min(widthPx / Math.max(ratio, 1), heightPx * Math.min(ratio, 1), SHORT_SIDE_PX.most);
+    const size = frameSize(aspect, Math.max(SHORT_SIDE_PX.least, fittedPx * scale));
+    const timelineMs = frameToMs(clamp(frame, 0, Math.max(0, this.frameCount - 1)), this.fps);
+    return planFrame(this.plan, timelineMs, size, this.engine.analysis.lookup);
+  }
+
+  private requestFor(layer: MediaLayer, proxies: SceneOptions["proxies"]): PictureRequest | undefined {
+    const request = plainRequest(layer);
+    const { asset, sourceMs } = request;
+    if (this.isMissing(asset)) return undefined;
+    const stepMs = sourceMs - (this.sharpAtMs.get(layer.id) ?? -Infinity);
+    const original = proxies === "none" || (proxies === "handy" && stepMs >= 0 && stepMs <= SHARP_STEP_MS);
+    return original ? request : { ...request, proxy: this.setup.proxies.find(asset, sourceMs) };
+  }
+
+  private async draw(frame: number, options: SceneOptions): Promise<Picture> {
+    const { proxies, scale = 1, adapt = (plan: FramePlan) => plan } = options;
+    await this.ready;
+    options.signal?.throwIfAborted();
+    const plan = adapt(this.planAt(frame, scale));
+    const requests: PictureRequest[] = [];
+    const requestFor = (layer: MediaLayer): PictureRequest | undefined => {
+      const request = this.requestFor(layer, proxies);
+      if (request) requests.push(request);
+      return request;
+    };
+    const { frame: composed, exact } = await (await this.renderer).render(plan, { ...options, requestFor });
+    const { data, width } = await toRgba(composed).finally(() => composed.close());
+    const originals = exact ? requests.filter((request) => !request.proxy) : [];
+    this.sharpAtMs = new Map(originals.map(({ readerId, sourceMs }) => [readerId, sourceMs]));
+    const sharp = originals.length === requests.length && scale === 1;
+    return { plan, pixels: new ImageData(data.slice(), width), exact, sharp };
+  }
+}
