@@ -7,14 +7,19 @@ export const BT709 = {
   fullRange: false,
 } as const satisfies VideoColorSpaceInit;
 
-/** The track's own tags, and for any that it lacks what players assume: BT.601 up to SD sizes, BT.709 above. */
+/** What players take untagged video to be: BT.601 up to SD sizes, BT.709 above. */
+export function assumedMatrix({ width, height }: { width: number; height: number }): "bt709" | "smpte170m" {
+  return height > 576 || width > 1024 ? "bt709" : "smpte170m";
+}
+
+/** The track's own tags, with any that it lacks filled in. */
 export async function colourSpaceOf(track: InputVideoTrack): Promise<Required<VideoColorSpaceInit>> {
   const tags = await track.getColorSpace();
-  const highDefinition = (await track.getCodedHeight()) > 576 || (await track.getCodedWidth()) > 1024;
+  const size = { width: await track.getCodedWidth(), height: await track.getCodedHeight() };
   return {
     primaries: tags.primaries ?? BT709.primaries,
     transfer: tags.transfer ?? BT709.transfer,
-    matrix: tags.matrix ?? (highDefinition ? BT709.matrix : "smpte170m"),
+    matrix: tags.matrix ?? assumedMatrix(size),
     fullRange: tags.fullRange ?? false,
   };
 }

@@ -1,4 +1,10 @@
-import { EncodedVideoPacketSource, Mp4OutputFormat, Output, WavOutputFormat, type OutputFormat } from "mediabunny";
+import {
+  EncodedVideoPacketSource,
+  Mp4OutputFormat,
+  Output,
+  WavOutputFormat,
+  type OutputFormat,
+} from "mediabunny";
 import type { RenderPlan } from "@/packages/tools/plan/render-plan";
 import type { Engine } from "../context";
 import { newFile, type StoredFile } from "../files";
@@ -59,7 +65,11 @@ async function writeTracks(
     const pictures = new EncodedVideoPacketSource("avc");
     if (video) {
       const { fps, rotationDegrees } = video.format;
-      outputs.video.addVideoTrack(pictures, { frameRate: fps, rotation: rotationDegrees, maximumPacketCount: video.frameCount });
+      outputs.video.addVideoTrack(pictures, {
+        frameRate: fps,
+        rotation: rotationDegrees,
+        maximumPacketCount: video.frameCount,
+      });
     }
     const maximumPacketCount = Math.ceil((durationS * SAMPLE_RATE_HZ) / AAC_FRAME_SAMPLES) + SPARE_PACKETS;
     outputs.sound.addAudioTrack(sound.source, { maximumPacketCount });
@@ -94,14 +104,24 @@ function wavFormat(durationS: number): OutputFormat {
   return new WavOutputFormat({ large: durationS * PCM_BYTES_PER_SECOND >= 2 ** 31 });
 }
 
-export function writeWav(engine: Engine, file: StoredFile, content: Omit<Content, "video">, task: Task): Promise<void> {
+export function writeWav(
+  engine: Engine,
+  file: StoredFile,
+  content: Omit<Content, "video">,
+  task: Task,
+): Promise<void> {
   return writeContainer(engine.host, file, wavFormat(content.durationS), (output) =>
     writeTracks(engine, content, { video: output, sound: output }, "pcm-s16", task),
   );
 }
 
 /** A phone's web view has no AAC encoder, so FFmpeg makes the file from the encoded picture and the samples. */
-async function writeMp4ByFfmpeg(engine: Engine, file: StoredFile, content: Content, task: Task): Promise<void> {
+async function writeMp4ByFfmpeg(
+  engine: Engine,
+  file: StoredFile,
+  content: Content,
+  task: Task,
+): Promise<void> {
   const { host } = engine;
   const { durationS, video } = content;
   const parts = { sound: newFile("scratch", "wav"), ...(video && { video: newFile("scratch", "mp4") }) };
@@ -117,7 +137,9 @@ async function writeMp4ByFfmpeg(engine: Engine, file: StoredFile, content: Conte
       );
     }
     const args = [
-      ...(video ? ["-i", "{video}", "-i", "{sound}", "-map", "0:v", "-map", "1:a", "-c:v", "copy"] : ["-i", "{sound}"]),
+      ...(video
+        ? ["-i", "{video}", "-i", "{sound}", "-map", "0:v", "-map", "1:a", "-c:v", "copy"]
+        : ["-i", "{sound}"]),
       ...["-c:a", "aac", "-aac_coder", "fast", "-b:a", String(SOUND_BITS_PER_SECOND), "-map_metadata", "-1"],
       ...["-fflags", "+bitexact", "-movflags", "+faststart", "-f", "mp4", "{movie}"],
     ];

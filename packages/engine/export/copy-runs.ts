@@ -118,7 +118,7 @@ export async function findCopyRuns(
 
   try {
     const runs: CopyRun[] = [];
-    for (let frame = 0; frame < frameCount; ) {
+    for (let frame = 0; frame < frameCount;) {
       const run = await runAt(frame);
       if (run) runs.push(run);
       frame += run?.frameNumbers.length ?? 1;

@@ -6,7 +6,13 @@ import type { Engine, TaskContext } from "../context";
 import { newFile, type StoredFile } from "../files";
 import type { EngineHost } from "../host";
 import { PCM_BYTES_PER_SECOND, writeMp4 } from "./containers";
-import { RESOLUTIONS, type ExportedFile, type ExportEstimate, type ExportSettings, type Resolution } from "./contract";
+import {
+  RESOLUTIONS,
+  type ExportedFile,
+  type ExportEstimate,
+  type ExportSettings,
+  type Resolution,
+} from "./contract";
 import { copiedFrameCount, findCopyRuns } from "./copy-runs";
 import { formatFor, presetFormat, SOUND_BITS_PER_SECOND, turned } from "./format";
 import { measureFor, planOf } from "./readiness";
@@ -35,11 +41,18 @@ async function jobFor(
   return { ...sequence, runs, compositor: settings.compositor };
 }
 
-export async function exportedFile(host: EngineHost, file: StoredFile, durationMs: number): Promise<ExportedFile> {
+export async function exportedFile(
+  host: EngineHost,
+  file: StoredFile,
+  durationMs: number,
+): Promise<ExportedFile> {
   return { file, sizeBytes: (await host.open(file)).sizeBytes, durationMs };
 }
 
-export async function exportVideo({ document, settings }: ExportRequest, context: TaskContext): Promise<ExportedFile> {
+export async function exportVideo(
+  { document, settings }: ExportRequest,
+  context: TaskContext,
+): Promise<ExportedFile> {
   const plan = await planOf(context.host, document);
   const task = await measureFor(context, plan, context);
   const video = await jobFor(context, plan, settings, task.signal);
@@ -49,14 +62,19 @@ export async function exportVideo({ document, settings }: ExportRequest, context
   return exportedFile(context.host, file, durationS * 1000);
 }
 
-export async function estimateExport({ document, settings }: ExportRequest, context: TaskContext): Promise<ExportEstimate> {
+export async function estimateExport(
+  { document, settings }: ExportRequest,
+  context: TaskContext,
+): Promise<ExportEstimate> {
   // Only `source` has to look at the media.
   const plan = settings.quality === "source" ? await planOf(context.host, document) : compilePlan(document);
   const { format, frameCount, runs } = await jobFor(context, plan, settings, context.signal);
   const durationS = plan.durationMs / 1000;
   const copiedShare = copiedFrameCount(runs) / frameCount;
-  const videoBitsPerSecond = copiedShare * (format.copiedBitsPerSecond ?? 0) + (1 - copiedShare) * format.bitsPerSecond;
-  const scratchBytesPerSecond = context.host.ffmpegBuild === "native" ? videoBitsPerSecond / 8 + PCM_BYTES_PER_SECOND : 0;
+  const videoBitsPerSecond =
+    copiedShare * (format.copiedBitsPerSecond ?? 0) + (1 - copiedShare) * format.bitsPerSecond;
+  const scratchBytesPerSecond =
+    context.host.ffmpegBuild === "native" ? videoBitsPerSecond / 8 + PCM_BYTES_PER_SECOND : 0;
   return {
     sizeBytes: Math.round(((videoBitsPerSecond + SOUND_BITS_PER_SECOND) * durationS) / 8),
     scratchBytes: Math.round(scratchBytesPerSecond * durationS),

@@ -63,7 +63,11 @@ export function createFfmpegEncoder(
       await batch.writer.commit();
       for (let cause = "this device has no H.264 encoder"; ; encoders.shift()) {
         if (encoders.length === 0) throw encodeFailure(cause);
-        const job = { args: argumentsFor(encoders[0], batch), inputs: { frames: batch.file }, outputs: { video } };
+        const job = {
+          args: argumentsFor(encoders[0], batch),
+          inputs: { frames: batch.file },
+          outputs: { video },
+        };
         const { succeeded, log } = await host.ffmpeg(job, { signal, report() {} });
         if (succeeded && (await deliver(video, batch))) return;
         cause = succeeded ? "the encoder dropped frames" : lastLogLine(log);

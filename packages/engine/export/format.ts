@@ -11,7 +11,12 @@ import type { EncoderSettings } from "./encoder";
 export const SHORT_SIDE_PX: Record<Resolution, number> = { "720p": 720, "1080p": 1080, "4k": 2160 };
 export const SOUND_BITS_PER_SECOND = 192_000;
 
-const BITS_PER_SECOND_AT_1080P30: Record<Quality, number> = { small: 5e6, standard: 8e6, high: 16e6, source: 16e6 };
+const BITS_PER_SECOND_AT_1080P30: Record<Quality, number> = {
+  small: 5e6,
+  standard: 8e6,
+  high: 16e6,
+  source: 16e6,
+};
 /** Frames that are closer together differ less, so twice the rate needs half as many bits again. */
 const FRAME_RATE_EXPONENT = Math.log2(1.5);
 /** Re-encoded edges get more than the source had, so that they do not stand out from the copied parts. */
@@ -43,7 +48,11 @@ export function presetFormat(
 }
 
 /** With no video to take after, `source` is the chosen size and rate at the highest quality. */
-export async function formatFor(host: EngineHost, plan: RenderPlan, settings: ExportSettings): Promise<VideoFormat> {
+export async function formatFor(
+  host: EngineHost,
+  plan: RenderPlan,
+  settings: ExportSettings,
+): Promise<VideoFormat> {
   const asset = plan.tracks
     .flatMap(({ slot, clips }) => (slot.startsWith("V") ? clips : []))
     .find((planned) => planned.asset.kind === "video")?.asset;
@@ -54,7 +63,8 @@ export async function formatFor(host: EngineHost, plan: RenderPlan, settings: Ex
     const even = (lengthPx: number): number => 2 * Math.ceil(lengthPx / 2);
     const size = turned({ widthPx: even(asset.width), heightPx: even(asset.height) }, rotationDegrees);
     const { bestGuessFrameRate } = await track.computeFrameRateMetrics();
-    const fps = bestGuessFrameRate > 0 && Number.isFinite(bestGuessFrameRate) ? bestGuessFrameRate : settings.fps;
+    const fps =
+      bestGuessFrameRate > 0 && Number.isFinite(bestGuessFrameRate) ? bestGuessFrameRate : settings.fps;
     const { sizeBytes } = await host.open(fileOf(asset));
     const copiedBitsPerSecond = (sizeBytes * 8000) / asset.durationMs;
     const usual = bitsPerSecondFor(size, fps, "standard");

@@ -16,7 +16,12 @@ import { plainRequest, withRenderer, type Renderer, type RenderOptions } from ".
 const SNAPSHOT_QUALITY = 0.8;
 
 /** The project's frame on screen at a time, or its last one. */
-export function framePlanAt({ analysis }: Engine, plan: RenderPlan, timelineMs: number, size: Size): FramePlan {
+export function framePlanAt(
+  { analysis }: Engine,
+  plan: RenderPlan,
+  timelineMs: number,
+  size: Size,
+): FramePlan {
   const { fps } = plan.document.project;
   const frame = clamp(frameOnScreen(timelineMs, fps), 0, Math.max(0, frameAtEdge(plan.durationMs, fps) - 1));
   return planFrame(plan, frameToMs(frame, fps), size, analysis.lookup);
@@ -29,7 +34,11 @@ export async function imageFileOf(pixels: ImageData, options: ImageEncodeOptions
 }
 
 /** Valid until the next pixels are made, so use them before awaiting anything. */
-export async function pixelsOf(renderer: Renderer, plan: FramePlan, options: RenderOptions): Promise<ImageData> {
+export async function pixelsOf(
+  renderer: Renderer,
+  plan: FramePlan,
+  options: RenderOptions,
+): Promise<ImageData> {
   const { frame } = await renderer.render(plan, options);
   return toRgba(frame).finally(() => frame.close());
 }

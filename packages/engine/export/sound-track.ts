@@ -25,13 +25,20 @@ export class SoundTrack {
     this.mixer = createMixer(engine, plan);
     // AAC comes in whole frames. A shorter last one makes the sound end with the picture.
     const onEncodedPacket = (packet: EncodedPacket): unknown =>
-      Object.assign(packet, { duration: Math.max(0, Math.min(packet.duration, durationS - packet.timestamp)) });
+      Object.assign(packet, {
+        duration: Math.max(0, Math.min(packet.duration, durationS - packet.timestamp)),
+      });
     this.source = new AudioSampleSource(
       codec === "aac" ? { codec, bitrate: SOUND_BITS_PER_SECOND, onEncodedPacket } : { codec },
     );
   }
 
-  static async open(engine: Engine, plan: RenderPlan, codec: SoundCodec, durationS: number): Promise<SoundTrack> {
+  static async open(
+    engine: Engine,
+    plan: RenderPlan,
+    codec: SoundCodec,
+    durationS: number,
+  ): Promise<SoundTrack> {
     // Systems' own AAC encoders start late by amounts that they do not report. This one says how much.
     if (codec === "aac") (await import("@mediabunny/aac-encoder")).registerAacEncoder();
     return new SoundTrack(engine, plan, codec, durationS);
@@ -64,7 +71,13 @@ export class SoundTrack {
     data.set(left);
     data.set(right, count);
     const timestamp = startSample / SAMPLE_RATE_HZ;
-    const sample = new AudioSample({ data, format: "f32-planar", numberOfChannels: 2, sampleRate: SAMPLE_RATE_HZ, timestamp });
+    const sample = new AudioSample({
+      data,
+      format: "f32-planar",
+      numberOfChannels: 2,
+      sampleRate: SAMPLE_RATE_HZ,
+      timestamp,
+    });
     await this.source.add(sample).finally(() => sample.close());
     if (startSample + count === this.sampleCount) this.source.close();
   }

@@ -83,8 +83,10 @@ class VideoTrackWriter {
     const { runs, frameCount } = this.job;
     if (runs.length === 0) return runs;
     this.joiner.add(runs[0].record);
-    const allFromOne = copiedFrameCount(runs) === frameCount && runs.every((run) => this.joiner.adapterFor(run.record));
-    if (allFromOne || this.joiner.add(await this.encoderRecord())) return runs.filter((run) => this.joiner.add(run.record));
+    const allFromOne =
+      copiedFrameCount(runs) === frameCount && runs.every((run) => this.joiner.adapterFor(run.record));
+    if (allFromOne || this.joiner.add(await this.encoderRecord()))
+      return runs.filter((run) => this.joiner.add(run.record));
     this.joiner = new StreamJoiner();
     return [];
   }
@@ -101,7 +103,13 @@ class VideoTrackWriter {
     const trial = await this.openEncoder(async (_, record) => void records.push(record));
     try {
       const { widthPx, heightPx } = this.job.format;
-      const init = { format: "I420", codedWidth: widthPx, codedHeight: heightPx, timestamp: 0, colorSpace: BT709 } as const;
+      const init = {
+        format: "I420",
+        codedWidth: widthPx,
+        codedHeight: heightPx,
+        timestamp: 0,
+        colorSpace: BT709,
+      } as const;
       await trial.encode(new VideoFrame(new Uint8Array(1.5 * widthPx * heightPx), init), true);
       await trial.flush();
       return records[0];
@@ -113,7 +121,9 @@ class VideoTrackWriter {
   private async encode(firstFrame: number, endFrame: number): Promise<void> {
     if (firstFrame === endFrame) return;
     const { fps } = this.job.format;
-    const encoder = (this.encoder ??= await this.openEncoder((packet, record) => this.onEncoded(packet, record)));
+    const encoder = (this.encoder ??= await this.openEncoder((packet, record) =>
+      this.onEncoded(packet, record),
+    ));
     const keyFrameInterval = Math.ceil(KEY_FRAME_INTERVAL_S * fps);
     for (let frame = firstFrame; frame < endFrame; frame++) {
       this.task.signal.throwIfAborted();
@@ -139,7 +149,11 @@ class VideoTrackWriter {
     const timestampUs = Math.round(timelineMs * 1000);
     const { frame } = await renderer.render(planAt(timelineMs), { timestampUs, signal: this.task.signal });
     if (format.rotationDegrees === 0) return frame;
-    const picture = { key: `upright ${frameNumber}`, frame, rotationDegrees: (360 - format.rotationDegrees) as Rotation };
+    const picture = {
+      key: `upright ${frameNumber}`,
+      frame,
+      rotationDegrees: (360 - format.rotationDegrees) as Rotation,
+    };
     return stretchPicture(renderer.compositor, picture, format, timestampUs).finally(() => frame.close());
   }
 
@@ -162,9 +176,19 @@ class VideoTrackWriter {
     }
   }
 
-  private async emit(data: Uint8Array, type: EncodedPacket["type"], frameNumber: number, effort: number): Promise<void> {
+  private async emit(
+    data: Uint8Array,
+    type: EncodedPacket["type"],
+    frameNumber: number,
+    effort: number,
+  ): Promise<void> {
     const { widthPx, heightPx, fps } = this.job.format;
-    this.config ??= { ...this.joiner.describe(), codedWidth: widthPx, codedHeight: heightPx, colorSpace: BT709 };
+    this.config ??= {
+      ...this.joiner.describe(),
+      codedWidth: widthPx,
+      codedHeight: heightPx,
+      colorSpace: BT709,
+    };
     await this.sink(new EncodedPacket(data, type, frameNumber / fps, 1 / fps), this.config);
     this.effortLeft -= effort;
     this.task.report({ fraction: 1 - this.effortLeft / this.totalEffort });

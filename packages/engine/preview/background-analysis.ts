@@ -38,7 +38,7 @@ export class BackgroundAnalysis {
 
   private async work(): Promise<void> {
     this.busy = true;
-    for (let wanted; wanted !== this.wanted; ) {
+    for (let wanted; wanted !== this.wanted;) {
       wanted = this.wanted;
       for (const [key, request] of wanted) {
         if (this.wanted.has(key) && !this.tried.has(key)) await this.measure(key, request);

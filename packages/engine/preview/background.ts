@@ -37,7 +37,9 @@ export class Background {
     this.timer = setTimeout(() => {
       const isHere = ({ asset }: { asset: MediaAsset }): boolean => !this.setup.isMissing(asset);
       this.analysis.want(analysisNeeds(plan).filter(isHere));
-      this.proxies.want(plan.tracks.flatMap(({ slot, clips }) => (slot.startsWith("V") ? clips.filter(isHere) : [])));
+      this.proxies.want(
+        plan.tracks.flatMap(({ slot, clips }) => (slot.startsWith("V") ? clips.filter(isHere) : [])),
+      );
     }, SETTLE_MS);
   }
 

@@ -9,7 +9,12 @@ import type { Scene } from "./scene";
 const OFFSETS_PX = [-2, -1, 0, 1, 2];
 
 /** A layer's colour under a point of the frame, before any effect; null where the layer is not. */
-export async function pickColour(scene: Scene, frame: number, layerId: string, point: Point): Promise<string | null> {
+export async function pickColour(
+  scene: Scene,
+  frame: number,
+  layerId: string,
+  point: Point,
+): Promise<string | null> {
   const bareLayer = (plan: FramePlan): FramePlan => ({
     ...plan,
     layers: plan.layers

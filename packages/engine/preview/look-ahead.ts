@@ -26,11 +26,17 @@ export class LookAhead {
   advance(playingTick: number): void {
     const lastTick = playingTick + LEAD_S * this.scene.fps;
     // Backwards, frames come from stretches that are kept, not from running decoders.
-    for (this.tick = Math.max(this.tick, playingTick); this.tick <= lastTick && this.course.rate > 0; this.tick++) {
+    for (
+      this.tick = Math.max(this.tick, playingTick);
+      this.tick <= lastTick && this.course.rate > 0;
+      this.tick++
+    ) {
       const frame = this.course.frameAt(this.tick);
       if (frame === undefined) return;
       const earlier = this.readings;
-      this.readings = this.scene.requestsAt(frame).map((request) => this.follow(request, earlier, playingTick));
+      this.readings = this.scene
+        .requestsAt(frame)
+        .map((request) => this.follow(request, earlier, playingTick));
     }
   }
 
@@ -44,8 +50,10 @@ export class LookAhead {
     const stepFrom = (reading: Reading): number => request.sourceMs - reading.request.sourceMs;
     const own = sameFile.find((reading) => reading.request.readerId === request.readerId);
     const stepMs = own && stepFrom(own);
-    const keepsPace = own && Math.abs(stepMs! - (own.stepMs ?? stepMs!)) <= HOP_MS && stepMs! * (own.stepMs ?? 0) >= 0;
-    const carriesOn = keepsPace || sameFile.some((reading) => stepFrom(reading) >= 0 && stepFrom(reading) <= HOP_MS);
+    const keepsPace =
+      own && Math.abs(stepMs! - (own.stepMs ?? stepMs!)) <= HOP_MS && stepMs! * (own.stepMs ?? 0) >= 0;
+    const carriesOn =
+      keepsPace || sameFile.some((reading) => stepFrom(reading) >= 0 && stepFrom(reading) <= HOP_MS);
     if (!carriesOn && this.tick > playingTick) void this.scene.prepareRead(request);
     return { request, file, stepMs: carriesOn ? stepMs : undefined };
   }

@@ -33,7 +33,9 @@ export function createPreviewPage({ stage, callWorker, emit }: PreviewPageSetup)
     if (element.parentNode) return;
     stage.append(element);
     const canvas = element.transferControlToOffscreen();
-    callWorker("playerAttach", { canvas, speaker: workerPort }, { transfer: [canvas, workerPort] }).catch(() => {});
+    callWorker("playerAttach", { canvas, speaker: workerPort }, { transfer: [canvas, workerPort] }).catch(
+      () => {},
+    );
   }
 
   return {

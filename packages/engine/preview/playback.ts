@@ -109,7 +109,9 @@ export class Playback {
 
   private async until(elapsedMs: number): Promise<void> {
     while (this.elapsedMs() < elapsedMs && !this.stopper.signal.aborted) {
-      await new Promise((resolve) => setTimeout(resolve, Math.min(this.tickMs, elapsedMs - this.elapsedMs() + 1)));
+      await new Promise((resolve) =>
+        setTimeout(resolve, Math.min(this.tickMs, elapsedMs - this.elapsedMs() + 1)),
+      );
     }
     this.stopper.signal.throwIfAborted();
     this.showDue();

@@ -129,7 +129,10 @@ export class Player {
   private bounds(): Bounds {
     const { fps, frameCount } = this.scene;
     const { loop } = this;
-    return { frameCount, loop: loop && { startFrame: frameAtEdge(loop.startMs, fps), endFrame: frameAtEdge(loop.endMs, fps) } };
+    return {
+      frameCount,
+      loop: loop && { startFrame: frameAtEdge(loop.startMs, fps), endFrame: frameAtEdge(loop.endMs, fps) },
+    };
   }
 
   private start(rate: number): void {
@@ -200,7 +203,8 @@ export class Player {
 
   /** A file that has gone is no failure: a proxy is made again, and media is shown as missing. */
   private recoverOrReport(error: unknown): boolean {
-    const recovers = toEditorError(error).code === "mediaMissing" && Date.now() - this.recoveredAtMs > RECOVERY_MS;
+    const recovers =
+      toEditorError(error).code === "mediaMissing" && Date.now() - this.recoveredAtMs > RECOVERY_MS;
     if (!recovers) this.report(error);
     else {
       this.recoveredAtMs = Date.now();

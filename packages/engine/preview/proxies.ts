@@ -61,7 +61,8 @@ export class Proxies {
       for (let sourceMs = clip.inMs - (clip.inMs % PIECE_MS); sourceMs < clip.outMs; sourceMs += PIECE_MS) {
         const { file, startMs } = pieceAt(asset, sourceMs);
         const middleMs = Math.min(clip.outMs, Math.max(clip.inMs, startMs + PIECE_MS / 2));
-        if (!this.wanted.has(file)) this.wanted.set(file, { asset, startMs, timelineMs: clipStartMs + map.clipTimeAt(middleMs) });
+        if (!this.wanted.has(file))
+          this.wanted.set(file, { asset, startMs, timelineMs: clipStartMs + map.clipTimeAt(middleMs) });
       }
     }
     if (this.making && !this.wanted.has(this.making.file)) this.making.controller.abort();
@@ -103,7 +104,11 @@ export class Proxies {
     const siblings = [...this.wanted].filter(([, piece]) => piece.asset.id === asset.id);
     const readyCount = siblings.filter(([sibling]) => this.ready.has(sibling)).length;
     const report = ({ fraction }: { fraction: number }): void =>
-      this.setup.onProgress({ kind: "proxy", assetId: asset.id, fraction: (readyCount + fraction) / siblings.length });
+      this.setup.onProgress({
+        kind: "proxy",
+        assetId: asset.id,
+        fraction: (readyCount + fraction) / siblings.length,
+      });
     try {
       report({ fraction: 0 });
       await urgentWork.idle();

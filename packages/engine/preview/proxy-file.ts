@@ -69,7 +69,12 @@ export async function writeProxy(
     config,
     (packet, record) => {
       joiner.add(record);
-      const decoderConfig = { ...joiner.describe(), codedWidth: config.width, codedHeight: config.height, colorSpace: BT709 };
+      const decoderConfig = {
+        ...joiner.describe(),
+        codedWidth: config.width,
+        codedHeight: config.height,
+        colorSpace: BT709,
+      };
       return source.add(packet.clone({ duration: 1 / settings.fps }), { decoderConfig });
     },
     signal,

@@ -108,7 +108,9 @@ export class Scene {
     const assets = usedAssets(document);
     const unknown = assets.filter(({ localUri }) => !this.onDevice.get(localUri));
     await Promise.all(
-      unknown.map(async (asset) => this.onDevice.set(asset.localUri, await isOnDevice(this.engine.host, asset))),
+      unknown.map(async (asset) =>
+        this.onDevice.set(asset.localUri, await isOnDevice(this.engine.host, asset)),
+      ),
     );
     const assetIds = assets.filter((asset) => this.isMissing(asset)).map(({ id }) => id);
     if (document !== this.plan.document || assetIds.join() === this.missingIds) return;
@@ -120,7 +122,11 @@ export class Scene {
     const { aspect } = this.plan.document.project;
     const { widthPx, heightPx } = this.setup.canvasSize();
     const ratio = aspectRatio(aspect);
-    const fittedPx = Math.min(widthPx / Math.max(ratio, 1), heightPx * Math.min(ratio, 1), SHORT_SIDE_PX.most);
+    const fittedPx = Math.min(
+      widthPx / Math.max(ratio, 1),
+      heightPx * Math.min(ratio, 1),
+      SHORT_SIDE_PX.most,
+    );
     const size = frameSize(aspect, Math.max(SHORT_SIDE_PX.least, fittedPx * scale));
     const timelineMs = frameToMs(clamp(frame, 0, Math.max(0, this.frameCount - 1)), this.fps);
     return planFrame(this.plan, timelineMs, size, this.engine.analysis.lookup);

@@ -5,7 +5,10 @@ import type { PreviewEvents } from "./contract";
 const SCOPES_LONG_SIDE_PX = 160;
 const SCOPES_INTERVAL_MS = 100;
 
-export type EmitPreview = <Name extends keyof PreviewEvents>(name: Name, payload: PreviewEvents[Name]) => void;
+export type EmitPreview = <Name extends keyof PreviewEvents>(
+  name: Name,
+  payload: PreviewEvents[Name],
+) => void;
 
 export interface Picture {
   plan: FramePlan;
@@ -50,7 +53,8 @@ export class Screen {
     this.context?.putImageData(pixels, 0, 0);
     const outlines = plan.layers.map((layer) => ({ id: layer.id, corners: layerOutline(layer, plan) }));
     this.emit("shown", { ...state, exact, sharp, outlines });
-    if (!this.watchingScopes || (state.rate !== 0 && Date.now() - this.scopesAtMs < SCOPES_INTERVAL_MS)) return;
+    if (!this.watchingScopes || (state.rate !== 0 && Date.now() - this.scopesAtMs < SCOPES_INTERVAL_MS))
+      return;
     this.scopesAtMs = Date.now();
     this.emit("scopes", sampled(pixels));
   }

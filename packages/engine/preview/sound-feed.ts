@@ -129,7 +129,8 @@ export class SoundFeed {
     // Where the device cannot keep up, whole sound matters more than prompt sound.
     if (starved && this.isEditing()) this.editingQueueMs = Math.min(QUEUED_MS, this.editingQueueMs + 20);
     this.report = report;
-    while (this.unheard[0]?.endSample <= report.playedSamples) this.setup.onHeard(this.unheard.shift()!.samples);
+    while (this.unheard[0]?.endSample <= report.playedSamples)
+      this.setup.onHeard(this.unheard.shift()!.samples);
     void this.fill();
   }
 
@@ -153,7 +154,8 @@ export class SoundFeed {
       if (this.stopped) return;
       this.send({ type: "write", atSample, samples });
       this.written = atSample + count;
-      if (rewindTo !== undefined) this.unheard = this.unheard.filter(({ endSample }) => endSample <= atSample);
+      if (rewindTo !== undefined)
+        this.unheard = this.unheard.filter(({ endSample }) => endSample <= atSample);
       this.unheard.push({ endSample: this.written, samples });
     }
   }

@@ -18,7 +18,10 @@ export function createSpeaker(port: MessagePort, onLatency: (latencyMs: number) 
 
   async function connect(audio: AudioContext): Promise<void> {
     await audio.audioWorklet.addModule(`data:text/javascript,${encodeURIComponent(SPEAKER_CODE)}`);
-    const node = new AudioWorkletNode(audio, SPEAKER_PROCESSOR, { numberOfInputs: 0, outputChannelCount: [2] });
+    const node = new AudioWorkletNode(audio, SPEAKER_PROCESSOR, {
+      numberOfInputs: 0,
+      outputChannelCount: [2],
+    });
     node.port.postMessage(port, [port]);
     node.connect(audio.destination);
   }

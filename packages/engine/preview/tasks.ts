@@ -13,7 +13,12 @@ export interface PlayerTasks extends PreviewTasks {
 
 export function createPlayerTasks(engine: Engine): Handlers<PlayerTasks, TaskContext> {
   const screen = new Screen(engine.emit);
-  const outlets: Outlets = { screen, canvasSize: { widthPx: 640, heightPx: 640 }, speakerLatencyMs: 0, watchingMeter: false };
+  const outlets: Outlets = {
+    screen,
+    canvasSize: { widthPx: 640, heightPx: 640 },
+    speakerLatencyMs: 0,
+    watchingMeter: false,
+  };
   let player: Player | undefined;
 
   return {

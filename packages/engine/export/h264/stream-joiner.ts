@@ -77,7 +77,8 @@ export class StreamJoiner {
     };
     this.spsList.push(...record.spsList.flatMap(adaptUnit));
     this.ppsList.push(...record.ppsList.flatMap(adaptUnit));
-    const adapter: SampleAdapter = (sample) => sampleOf(unitsOf(sample, record.lengthBytes).flatMap(adaptUnit));
+    const adapter: SampleAdapter = (sample) =>
+      sampleOf(unitsOf(sample, record.lengthBytes).flatMap(adaptUnit));
     this.adapters.set(signatureOf(record), adapter);
     return adapter;
   }
@@ -110,9 +111,12 @@ export class StreamJoiner {
   /** Each id becomes one of the sixteen whose Exp-Golomb code is exactly one byte longer. */
   private freePpsIds({ ppsList }: AvcRecord): IdMap | undefined {
     const used = this.ppsList.map(idOf);
-    return Array.from({ length: 16 }, (_, choice): IdMap => (id) => 16 * (id + 1) - 1 + choice).find((map) =>
-      ppsList.every((pps) => map(idOf(pps)) <= MAX_PPS_ID && !used.includes(map(idOf(pps)))),
-    );
+    return Array.from(
+      { length: 16 },
+      (_, choice): IdMap =>
+        (id) =>
+          16 * (id + 1) - 1 + choice,
+    ).find((map) => ppsList.every((pps) => map(idOf(pps)) <= MAX_PPS_ID && !used.includes(map(idOf(pps)))));
   }
 }
 

@@ -20,8 +20,10 @@ export function typeOf(unit: Uint8Array): number {
 /** The NAL units of an MP4 sample. */
 export function unitsOf(sample: Uint8Array, lengthBytes: number): Uint8Array[] {
   const units: Uint8Array[] = [];
-  for (let offset = 0; offset + lengthBytes < sample.length; ) {
-    const length = sample.subarray(offset, (offset += lengthBytes)).reduce((sum, byte) => sum * 256 + byte, 0);
+  for (let offset = 0; offset + lengthBytes < sample.length;) {
+    const length = sample
+      .subarray(offset, (offset += lengthBytes))
+      .reduce((sum, byte) => sum * 256 + byte, 0);
     units.push(sample.subarray(offset, (offset += length)));
   }
   return units;
@@ -55,7 +57,8 @@ function skipToUsabilityInformation(reader: BitReader, profile: number): void {
     reader.skipGolombs(2);
     reader.read(1);
     const listCount = reader.read(1) * (fullChroma ? 12 : 8);
-    for (let list = 0; list < listCount; list++) if (reader.read(1)) skipScalingList(reader, list < 6 ? 16 : 64);
+    for (let list = 0; list < listCount; list++)
+      if (reader.read(1)) skipScalingList(reader, list < 6 ? 16 : 64);
   }
   reader.golomb();
   const orderCountType = reader.golomb();
