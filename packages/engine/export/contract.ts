@@ -1,5 +1,6 @@
 import type { FrameRate, ProjectDocument } from "@/packages/timeline/schema";
-import type { StoredFile } from "../files";
+import type { TimeRange } from "@/packages/timeline/time";
+import type { PickedFile, StoredFile } from "../files";
 import type { CompositorChoice } from "../picture/compositor";
 
 export const RESOLUTIONS = ["720p", "1080p", "4k"] as const;
@@ -32,6 +33,12 @@ export interface ExportTasks {
   supportedResolutions(input: { document: ProjectDocument; fps: FrameRate }): Resolution[];
   estimateExport(input: { document: ProjectDocument; settings: ExportSettings }): ExportEstimate;
   exportVideo(input: { document: ProjectDocument; settings: ExportSettings }): ExportedFile;
+  /** Any video that can be imported, as an MP4 of its own size and rate. Suitable H.264 is copied. */
+  convertVideo(input: { file: PickedFile }): ExportedFile;
+  exportStill(input: { document: ProjectDocument; timelineMs: number; resolution: Resolution; format: "jpeg" | "png" }): ExportedFile;
+  exportAudio(input: { document: ProjectDocument; format: "m4a" | "wav" }): ExportedFile;
+  /** It repeats for ever. */
+  exportGif(input: { document: ProjectDocument; range: TimeRange; shortSidePx: number; fps: number }): ExportedFile;
   /** JPEG data URLs of one timeline frame of each document: covers, and the live thumbnails of presets. */
   snapshots(input: { documents: ProjectDocument[]; timelineMs: number; shortSidePx: number }): string[];
 }

@@ -8,10 +8,9 @@ import { layersToDecode } from "@/packages/tools/plan/visibility";
 import type { Engine, TaskContext } from "../context";
 import { loadFontsFor } from "../fonts";
 import type { InputOf } from "../peer";
-import { toRgba } from "../picture/rgba";
 import type { ExportTasks } from "./contract";
 import { isOnDevice } from "./readiness";
-import { plainRequest, withRenderer, type Renderer, type RenderOptions } from "./renderer";
+import { plainRequest, withRenderer, type RenderOptions } from "./renderer";
 
 const SNAPSHOT_QUALITY = 0.8;
 
@@ -33,16 +32,6 @@ export async function imageFileOf(pixels: ImageData, options: ImageEncodeOptions
   return new Uint8Array(await (await canvas.convertToBlob(options)).arrayBuffer());
 }
 
-/** Valid until the next pixels are made, so use them before awaiting anything. */
-export async function pixelsOf(
-  renderer: Renderer,
-  plan: FramePlan,
-  options: RenderOptions,
-): Promise<ImageData> {
-  const { frame } = await renderer.render(plan, options);
-  return toRgba(frame).finally(() => frame.close());
-}
-
 /** Like the preview, it leaves out missing media and does not wait for analysis. */
 export function snapshots(
   { documents, timelineMs, shortSidePx }: InputOf<ExportTasks["snapshots"]>,
@@ -62,7 +51,7 @@ export function snapshots(
       }
       const requestFor: RenderOptions["requestFor"] = (layer) =>
         onDevice.get(layer.source.asset.localUri) ? plainRequest(layer) : undefined;
-      const pixels = await pixelsOf(renderer, plan, { signal, requestFor });
+      const { pixels } = await renderer.pixels(plan, { signal, requestFor });
       const jpeg = await imageFileOf(pixels, { type: "image/jpeg", quality: SNAPSHOT_QUALITY });
       urls.push(`data:image/jpeg;base64,${fromByteArray(jpeg)}`);
     }

@@ -6,6 +6,7 @@ import { closePicture, Footage, type PictureRequest, type ReadOptions } from "..
 import type { EngineHost } from "../host";
 import type { Compositor, CompositorChoice, SourcePicture } from "../picture/compositor";
 import { createCompositor } from "../picture/create-compositor";
+import { toRgba } from "../picture/rgba";
 
 export interface RenderOptions extends ReadOptions {
   timestampUs?: number;
@@ -68,6 +69,17 @@ export class Renderer {
       return { frame, exact: pictures.every((picture) => picture.exact) };
     } finally {
       pictures.forEach(closePicture);
+    }
+  }
+
+  /** The same, as exact RGB. */
+  async pixels(plan: FramePlan, options?: RenderOptions): Promise<{ pixels: ImageData; exact: boolean }> {
+    const { frame, exact } = await this.render(plan, options);
+    try {
+      const { data, width } = await toRgba(frame);
+      return { pixels: new ImageData(data.slice(), width), exact };
+    } finally {
+      frame.close();
     }
   }
 

@@ -53,7 +53,7 @@ export class Playback {
 
   edited(audible: boolean): void {
     this.editedAtMs = Date.now();
-    this.setup.sound?.setPlan(this.setup.scene.plan, audible);
+    if (audible) this.setup.sound?.edited();
   }
 
   reroute(bounds: Bounds): void {

@@ -6,7 +6,7 @@ import { frameAtEdge, frameOnScreen, frameToMs, type TimeRange } from "@/package
 import type { Point } from "@/packages/tools/plan/layer";
 import type { Engine } from "../context";
 import { urgentWork } from "../export/activity";
-import type { Stereo } from "../sound/contract";
+import type { Mixer, Stereo } from "../sound/contract";
 import { createMeter } from "../sound/meter";
 import { createMixer } from "../sound/mixer";
 import { isAudible } from "./audible";
@@ -39,7 +39,10 @@ export class Player {
   private readonly scene: Scene;
   private readonly background: Background;
   private readonly paused: PausedView;
+  /** One for all runs of playback, so that its files stay open. */
+  private readonly mixer: Mixer;
   private playback?: Playback;
+  private sound?: SoundFeed;
   private playheadMs = 0;
   private loop: TimeRange | null = null;
   private droppedFrames = 0;
@@ -55,13 +58,20 @@ export class Player {
       playheadMs: () => this.playheadMs,
       isMissing: (asset) => this.scene.isMissing(asset),
       onJobs: (jobs) => this.emit("background", { jobs }),
-      onMeasured: () => this.refresh(true),
+      onMeasured: () => {
+        // The mixer looks for analysis only in a plan that is new to it.
+        this.scene.setDocument(this.scene.plan.document);
+        this.refresh(true);
+      },
       onFailure: (error) => this.report(error),
     });
     this.scene = new Scene(engine, document, {
       proxies: this.background.proxies,
       canvasSize: () => outlets.canvasSize,
       onMissing: (assetIds) => this.emit("missing", { assetIds }),
+    });
+    this.mixer = createMixer(engine, this.scene.plan, {
+      onUnreadable: (asset, error) => this.scene.isMissing(asset) || this.recoverOrReport(error),
     });
     this.paused = new PausedView({
       scene: this.scene,
@@ -78,13 +88,14 @@ export class Player {
     const { fps, frameCount } = this.scene;
     this.scene.setDocument(applyChanges(document, changes));
     this.background.follow(this.scene.plan);
-    if (this.scene.fps !== fps) return this.seek(this.playheadMs);
-    if (this.scene.frameCount !== frameCount) this.playback?.reroute(this.bounds());
+    if (this.scene.fps !== fps) this.seek(this.playheadMs);
+    else if (this.scene.frameCount !== frameCount) this.playback?.reroute(this.bounds());
     this.refresh(this.playback && isAudible(document, changes));
   }
 
   /** Shows, and if it says so plays, what has changed. */
   refresh(audible = false): void {
+    this.mixer.setPlan(this.scene.plan);
     if (this.playback) this.playback.edited(audible);
     else if (!this.closed) this.paused.show(this.playheadFrame(), this.playheadMs);
   }
@@ -115,6 +126,8 @@ export class Player {
     this.paused.hide();
     this.background.close();
     this.outlets.screen.clear();
+    await this.sound?.stop();
+    this.mixer.close();
     await this.scene.close();
   }
 
@@ -143,10 +156,12 @@ export class Player {
     this.droppedFrames = 0;
     const { scene, outlets } = this;
     const course = new Course(Math.min(this.playheadFrame(), scene.frameCount - 1), rate, this.bounds());
+    const sound = this.soundFor(course);
+    this.sound = sound ?? this.sound;
     const playback: Playback = new Playback({
       scene,
       course,
-      sound: this.soundFor(course),
+      sound,
       onPicture: (picture, frame, droppedFrames) => {
         this.playheadMs = frameToMs(frame, scene.fps);
         this.droppedFrames = droppedFrames;
@@ -187,9 +202,8 @@ export class Player {
     };
     return new SoundFeed({
       port: outlets.speaker,
-      mixer: createMixer(this.engine, scene.plan, {
-        onUnreadable: (asset, error) => scene.isMissing(asset) || this.recoverOrReport(error),
-      }),
+      mixer: this.mixer,
+      mixerFree: this.sound?.stop(),
       course,
       fps: scene.fps,
       latencyMs: () => outlets.speakerLatencyMs,

@@ -10,7 +10,6 @@ import type { PictureRequest, ReadOptions } from "../decode/footage";
 import { isOnDevice } from "../export/readiness";
 import { plainRequest, Renderer } from "../export/renderer";
 import { loadFontsFor } from "../fonts";
-import { toRgba } from "../picture/rgba";
 import type { Proxies } from "./proxies";
 import type { Picture } from "./screen";
 
@@ -152,11 +151,10 @@ export class Scene {
       if (request) requests.push(request);
       return request;
     };
-    const { frame: composed, exact } = await (await this.renderer).render(plan, { ...options, requestFor });
-    const { data, width } = await toRgba(composed).finally(() => composed.close());
+    const { pixels, exact } = await (await this.renderer).pixels(plan, { ...options, requestFor });
     const originals = exact ? requests.filter((request) => !request.proxy) : [];
     this.sharpAtMs = new Map(originals.map(({ readerId, sourceMs }) => [readerId, sourceMs]));
     const sharp = originals.length === requests.length && scale === 1;
-    return { plan, pixels: new ImageData(data.slice(), width), exact, sharp };
+    return { plan, pixels, exact, sharp };
   }
 }

@@ -1,4 +1,3 @@
-import type { RenderPlan } from "@/packages/tools/plan/render-plan";
 import { SAMPLE_RATE_HZ, type Mixer, type Stereo } from "../sound/contract";
 import type { Course } from "./course";
 import type { SpeakerReport, ToSpeaker } from "./speaker-processor";
@@ -21,8 +20,9 @@ const JUMP_MS = 40;
 
 export interface SoundFeedSetup {
   port: MessagePort;
-  /** The feed closes it. */
   mixer: Mixer;
+  /** Resolves when the run before has let go of the mixer. */
+  mixerFree?: Promise<void>;
   course: Course;
   fps: number;
   latencyMs(): number;
@@ -81,10 +81,8 @@ export class SoundFeed {
     return Math.max(0, sinceOriginMs - WAKE_LIMIT_MS);
   }
 
-  setPlan(plan: RenderPlan, audible: boolean): void {
-    if (this.stopped) return;
-    this.setup.mixer.setPlan(plan);
-    if (!audible) return;
+  /** For when the mixer has a plan that sounds different. */
+  edited(): void {
     // The first edit replaces the long queue. The mixer glides through the rest, with little queued.
     if (!this.isEditing()) this.replaceFrom(this.played() + (QUEUED_WHILE_EDITING_MS - 8) * SAMPLES_PER_MS);
     this.editedAtMs = Date.now();
@@ -99,12 +97,11 @@ export class SoundFeed {
     if (course.positionAt(lastTick) !== before) this.replaceFrom(tick * this.tickSamples - STEP_SAMPLES);
   }
 
+  /** Resolves when it has let go of the mixer. */
   async stop(): Promise<void> {
-    if (this.stopped) return;
+    if (!this.stopped) this.send({ type: "stop" });
     this.stopped = true;
-    this.send({ type: "stop" });
     await this.filling;
-    this.setup.mixer.close();
   }
 
   private isEditing(): boolean {
@@ -141,6 +138,7 @@ export class SoundFeed {
   }
 
   private async writeWanted(): Promise<void> {
+    await this.setup.mixerFree;
     while (!this.stopped) {
       const queuedMs = !this.report ? QUEUED_MS / 2 : this.isEditing() ? this.editingQueueMs : QUEUED_MS;
       const { rewindTo } = this;

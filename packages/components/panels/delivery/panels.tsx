@@ -1,0 +1,122 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+import { useFormat, useTranslation } from "@/packages/i18n";
+import { engine } from "@/packages/platform/engine";
+import { saveToFiles, saveToGallery } from "@/packages/platform/gallery";
+import { picker } from "@/packages/platform/picker";
+import { reportError } from "@/packages/store/notices";
+import { useAppDispatch } from "@/packages/store/store";
+import { projectDurationMs } from "@/packages/timeline/queries";
+import type { audioExport, gifExport, stillExport } from "@/packages/tools/delivery";
+import type { Params } from "@/packages/tools/params";
+import { GeneratedControls } from "../../controls";
+import { playhead, useLoopRange } from "../../preview";
+import { Button, Text, type IconName } from "../../ui";
+import type { PanelProps } from "../panel";
+import { deliver, type Delivery } from "./deliver";
+
+function lowerCase<Word extends string>(word: Word): Lowercase<Word> {
+  return word.toLowerCase() as Lowercase<Word>;
+}
+
+interface FormProps {
+  hint: string;
+  button: string;
+  icon: IconName;
+  onPress(): void;
+  children?: ReactNode;
+}
+
+function Form({ hint, button, icon, onPress, children }: FormProps): ReactElement {
+  return (
+    <View className="gap-3">
+      {children}
+      <Text variant="small" tone="muted">
+        {hint}
+      </Text>
+      <Button label={button} icon={icon} onPress={onPress} />
+    </View>
+  );
+}
+
+/** A tool's own controls, and the button that saves what they describe under the project's name. */
+function SaveForm<Specs extends Params>(
+  props: { panel: PanelProps<Specs>; hint?: string } & Pick<Delivery, "make" | "save">,
+): ReactElement {
+  const { panel, make, save } = props;
+  const { tool, document } = panel;
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const label = t(`tools.${tool.key}.name`);
+  return (
+    <Form
+      hint={props.hint ?? t(`tools.${tool.key}.about`)}
+      button={t("common.save")}
+      icon="save-alt"
+      onPress={() => void dispatch(deliver({ tool, label, title: document.project.name, make, save }))}
+    >
+      <GeneratedControls {...panel} />
+    </Form>
+  );
+}
+
+export function ExportPanel({ document, close }: PanelProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  function openExport(): void {
+    close();
+    navigation.navigate("Export", { projectId: document.project.id });
+  }
+  return <Form hint={t("tools.export.about")} button={t("delivery.chooseSettings")} icon="tune" onPress={openExport} />;
+}
+
+export function TranscodePanel({ tool }: PanelProps): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  async function convertChosen(): Promise<void> {
+    const chosen = await picker.pickFiles(["video"], true);
+    for (const file of chosen) {
+      const make: Delivery["make"] = (task) => engine.call("convertVideo", { file }, task);
+      const title = file.name.replace(/\.[^.]*$/, "");
+      if (!(await dispatch(deliver({ tool, label: file.name, title, make, save: saveToGallery })))) break;
+    }
+    chosen.forEach((file) => picker.release(file));
+  }
+  return (
+    <Form
+      hint={t("tools.transcode.about")}
+      button={t("delivery.chooseVideos")}
+      icon="folder-open"
+      onPress={() => void convertChosen().catch((error: unknown) => dispatch(reportError(error)))}
+    />
+  );
+}
+
+export function StillPanel(panel: PanelProps<typeof stillExport.params>): ReactElement {
+  const { document, values } = panel;
+  const settings = { document, resolution: lowerCase(values.size), format: lowerCase(values.format) };
+  const make: Delivery["make"] = (task) => engine.call("exportStill", { ...settings, timelineMs: playhead.get() }, task);
+  return <SaveForm panel={panel} make={make} save={saveToGallery} />;
+}
+
+export function AudioPanel(panel: PanelProps<typeof audioExport.params>): ReactElement {
+  const settings = { document: panel.document, format: lowerCase(panel.values.format) };
+  return <SaveForm panel={panel} make={(task) => engine.call("exportAudio", settings, task)} save={saveToFiles} />;
+}
+
+export function GifPanel(panel: PanelProps<typeof gifExport.params>): ReactElement {
+  const { document, values } = panel;
+  const { t } = useTranslation();
+  const { duration } = useFormat();
+  const range = useLoopRange() ?? { startMs: 0, endMs: projectDurationMs(document) };
+  const settings = { document, range, shortSidePx: parseInt(values.size, 10), fps: values.fps };
+  return (
+    <SaveForm
+      panel={panel}
+      hint={t("delivery.gifRange", { start: duration(range.startMs), end: duration(range.endMs) })}
+      make={(task) => engine.call("exportGif", settings, task)}
+      save={saveToGallery}
+    />
+  );
+}
