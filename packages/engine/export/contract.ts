@@ -35,10 +35,20 @@ export interface ExportTasks {
   exportVideo(input: { document: ProjectDocument; settings: ExportSettings }): ExportedFile;
   /** Any video that can be imported, as an MP4 of its own size and rate. Suitable H.264 is copied. */
   convertVideo(input: { file: PickedFile }): ExportedFile;
-  exportStill(input: { document: ProjectDocument; timelineMs: number; resolution: Resolution; format: "jpeg" | "png" }): ExportedFile;
+  exportStill(input: {
+    document: ProjectDocument;
+    timelineMs: number;
+    resolution: Resolution;
+    format: "jpeg" | "png";
+  }): ExportedFile;
   exportAudio(input: { document: ProjectDocument; format: "m4a" | "wav" }): ExportedFile;
   /** It repeats for ever. */
-  exportGif(input: { document: ProjectDocument; range: TimeRange; shortSidePx: number; fps: number }): ExportedFile;
+  exportGif(input: {
+    document: ProjectDocument;
+    range: TimeRange;
+    shortSidePx: number;
+    fps: number;
+  }): ExportedFile;
   /** JPEG data URLs of one timeline frame of each document: covers, and the live thumbnails of presets. */
   snapshots(input: { documents: ProjectDocument[]; timelineMs: number; shortSidePx: number }): string[];
 }

@@ -25,7 +25,12 @@ export async function exportStill(
   const { host, signal } = context;
   const plan = await planOf(host, document);
   await measureFor(context, plan, context);
-  const frame = framePlanAt(context, plan, timelineMs, frameSize(document.project.aspect, SHORT_SIDE_PX[resolution]));
+  const frame = framePlanAt(
+    context,
+    plan,
+    timelineMs,
+    frameSize(document.project.aspect, SHORT_SIDE_PX[resolution]),
+  );
   const { pixels } = await withRenderer(host, "auto", (renderer) => renderer.pixels(frame, { signal }));
   const bytes = await imageFileOf(pixels, { type: `image/${format}`, quality: JPEG_QUALITY });
   signal.throwIfAborted();
@@ -39,10 +44,16 @@ export async function exportAudio(
   context: TaskContext,
 ): Promise<ExportedFile> {
   const plan = await planOf(context.host, document);
-  if (!plan.tracks.some(({ clips }) => clips.some((clip) => clip.audible))) throw new EditorError("noSoundToExport");
+  if (!plan.tracks.some(({ clips }) => clips.some((clip) => clip.audible)))
+    throw new EditorError("noSoundToExport");
   const task = await measureFor(context, plan, context);
   const file = newFile("exports", format);
-  await (format === "wav" ? writeWav : writeMp4)(context, file, { plan, durationS: plan.durationMs / 1000 }, task);
+  await (format === "wav" ? writeWav : writeMp4)(
+    context,
+    file,
+    { plan, durationS: plan.durationMs / 1000 },
+    task,
+  );
   return exportedFile(context.host, file, plan.durationMs);
 }
 
@@ -52,7 +63,10 @@ export async function convertVideo(
   context: TaskContext,
 ): Promise<ExportedFile> {
   const { host } = context;
-  const asset = await importMedia({ host, ...subtask(context, 0, 0.5), original: file, inPlace: true }, "asset");
+  const asset = await importMedia(
+    { host, ...subtask(context, 0, 0.5), original: file, inPlace: true },
+    "asset",
+  );
   try {
     if (asset.kind !== "video") throw new EditorError("notAVideo", { name: file.name });
     const document = parseDocument({

@@ -51,7 +51,9 @@ export class Screen {
       canvas.height = pixels.height;
     }
     this.context?.putImageData(pixels, 0, 0);
-    const outlines = plan.layers.filter(({ id }) => id).map((layer) => ({ id: layer.id, corners: layerOutline(layer, plan) }));
+    const outlines = plan.layers
+      .filter(({ id }) => id)
+      .map((layer) => ({ id: layer.id, corners: layerOutline(layer, plan) }));
     this.emit("shown", { ...state, exact, sharp, outlines });
     if (!this.watchingScopes || (state.rate !== 0 && Date.now() - this.scopesAtMs < SCOPES_INTERVAL_MS))
       return;

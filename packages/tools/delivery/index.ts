@@ -3,9 +3,21 @@ import { defineTool, type Tool } from "../tool";
 
 const DELIVERY = { group: "delivery", appliesTo: ["project"], use: "panel" } as const;
 
-export const videoExport = defineTool({ ...DELIVERY, key: "export", tier: "free", icon: "ios-share", params: {} });
+export const videoExport = defineTool({
+  ...DELIVERY,
+  key: "export",
+  tier: "free",
+  icon: "ios-share",
+  params: {},
+});
 
-export const transcode = defineTool({ ...DELIVERY, key: "transcode", tier: "free", icon: "transform", params: {} });
+export const transcode = defineTool({
+  ...DELIVERY,
+  key: "transcode",
+  tier: "free",
+  icon: "transform",
+  params: {},
+});
 
 export const stillExport = defineTool({
   ...DELIVERY,

@@ -68,7 +68,14 @@ export function ExportPanel({ document, close }: PanelProps): ReactElement {
     close();
     navigation.navigate("Export", { projectId: document.project.id });
   }
-  return <Form hint={t("tools.export.about")} button={t("delivery.chooseSettings")} icon="tune" onPress={openExport} />;
+  return (
+    <Form
+      hint={t("tools.export.about")}
+      button={t("delivery.chooseSettings")}
+      icon="tune"
+      onPress={openExport}
+    />
+  );
 }
 
 export function TranscodePanel({ tool }: PanelProps): ReactElement {
@@ -96,13 +103,16 @@ export function TranscodePanel({ tool }: PanelProps): ReactElement {
 export function StillPanel(panel: PanelProps<typeof stillExport.params>): ReactElement {
   const { document, values } = panel;
   const settings = { document, resolution: lowerCase(values.size), format: lowerCase(values.format) };
-  const make: Delivery["make"] = (task) => engine.call("exportStill", { ...settings, timelineMs: playhead.get() }, task);
+  const make: Delivery["make"] = (task) =>
+    engine.call("exportStill", { ...settings, timelineMs: playhead.get() }, task);
   return <SaveForm panel={panel} make={make} save={saveToGallery} />;
 }
 
 export function AudioPanel(panel: PanelProps<typeof audioExport.params>): ReactElement {
   const settings = { document: panel.document, format: lowerCase(panel.values.format) };
-  return <SaveForm panel={panel} make={(task) => engine.call("exportAudio", settings, task)} save={saveToFiles} />;
+  return (
+    <SaveForm panel={panel} make={(task) => engine.call("exportAudio", settings, task)} save={saveToFiles} />
+  );
 }
 
 export function GifPanel(panel: PanelProps<typeof gifExport.params>): ReactElement {
