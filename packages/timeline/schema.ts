@@ -27,6 +27,8 @@ export const projectSchema = z.object({
   fps: z.literal(FRAME_RATES).default(30),
   /** Timeline time of the frame that stands for the project. */
   coverMs: timeMs.default(0),
+  /** The social format whose safe areas and limits apply. */
+  socialPreset: z.string().max(32).optional(),
   /** Silences the clips of the video tracks, leaving the audio tracks. */
   originalSoundMuted: z.boolean().default(false),
 });

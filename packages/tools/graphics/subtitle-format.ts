@@ -77,8 +77,7 @@ export function readSubtitles(text: string): Word[] {
     .sort((a, b) => a.startMs - b.startMs)
     .flatMap((cue) => wordsOfCue(cue.lines.join("\n"), cue));
   if (words.length === 0) throw new EditorError("subtitleEmpty");
-  if (words.length > LIMITS.captionWords)
-    throw new EditorError("subtitleTooLong", { words: LIMITS.captionWords });
+  if (words.length > LIMITS.captionWords) throw new EditorError("subtitleTooLong");
   return words;
 }
 
