@@ -23,8 +23,8 @@ export function defineAnalyser<Options, Result>(
 }
 
 /**
- * For samples over time. No stretch of a source is measured twice, and a result may reach past the range that
- * was asked for. Where two pieces overlap, the earlier piece's samples are kept.
+ * For samples over time. No stretch of a source is measured twice. Where two pieces overlap, the earlier
+ * piece's samples are kept.
  */
 export function defineSeriesAnalyser<Options, Result extends Sample[]>(
   kind: AnalysisKind<Options, Result>,

@@ -1,14 +1,15 @@
 import type { TimeRange } from "@/packages/timeline/time";
 import type { AnalysisLookup, AnalysisRequest } from "@/packages/tools/analysis";
+import { samplesIn } from "@/packages/tools/smart/footage";
 import type { EngineHost } from "../host";
 import { subtask, type Task } from "../task";
-import type { Analyser } from "./analyser";
+import type { Analyser, Sample } from "./analyser";
 import { savedResults } from "./saved-results";
 import { shareJob, type SharedJob } from "./shared-job";
 import { overlapMs, rangeAt, withSpan, type Span } from "./spans";
 
 export interface AnalysisStore {
-  /** What is in memory now. Cheap enough for every frame, and the same object while nothing is added. */
+  /** What is in memory now, cheaply enough for every frame. A time series may reach past the range asked for. */
   lookup: AnalysisLookup;
   /** From memory, from the cache, or by measuring. `lookup` finds it for at least as long as the task lives. */
   ensure<Result>(request: AnalysisRequest<unknown, Result>, task: Task): Promise<Result>;
@@ -134,7 +135,10 @@ export function createAnalysisStore(
         overlapMs(range, request.range) / (request.range.endMs - request.range.startMs || 1);
       for (;;) {
         const span = servingSpan(entry, request);
-        if (span) return span.result as never;
+        if (span)
+          return (
+            entry.savedRanges ? samplesIn(span.result as Sample[], request.range) : span.result
+          ) as never;
         task.signal.throwIfAborted();
         const { range, job } = (entry.running ??= start(entry, request));
         const done = entry.spans.reduce((sum, known) => sum + shareOf(known), 0);

@@ -7,6 +7,7 @@ import { hueOf } from "./hue";
 export const colourIsolate = defineColourTool({
   key: "colourIsolate",
   icon: "colorize",
+  startsOn: true,
   params: {
     colour: colourParam("#e02020"),
     range: numberParam({ min: 10, max: 120, initial: 25, unit: "degrees" }),

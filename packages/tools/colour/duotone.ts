@@ -6,6 +6,7 @@ import { lumaOf, rgbOfHex } from "../plan/rgb";
 export const duotone = defineColourTool({
   key: "duotone",
   icon: "invert-colors",
+  startsOn: true,
   params: { shadows: colourParam("#1b1464"), highlights: colourParam("#ffc38a"), amount: percentParam(100) },
   grade(values) {
     const [shadows, highlights] = [values.shadows, values.highlights].map(rgbOfHex);

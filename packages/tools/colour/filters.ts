@@ -95,6 +95,7 @@ export const filters = defineColourTool({
   key: "filters",
   tier: "free",
   icon: "filter-vintage",
+  startsOn: true,
   // The filter is chosen from the presets' thumbnails, so it needs no control of its own.
   params: { filter: dataParam(z.enum(FILTER_NAMES), "vivid"), strength: percentParam(100) },
   presets: Object.fromEntries(FILTER_NAMES.map((filter) => [filter, { filter }])),

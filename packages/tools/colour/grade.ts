@@ -46,7 +46,10 @@ export function grading<Settings extends object>(
   };
 }
 
-type ColourTool<Specs extends Params> = Pick<Tool<Specs>, "key" | "icon" | "params" | "presets" | "refuse"> &
+type ColourTool<Specs extends Params> = Pick<
+  Tool<Specs>,
+  "key" | "icon" | "params" | "presets" | "refuse" | "startsOn"
+> &
   Partial<Pick<Tool, "tier">> & { grade(values: Values<Specs>): Grade | undefined };
 
 /** A tool that is nothing but a grade. */

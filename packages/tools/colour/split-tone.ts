@@ -13,6 +13,7 @@ function tintOfHex(hex: string): Rgb {
 export const splitTone = defineColourTool({
   key: "splitTone",
   icon: "tonality",
+  startsOn: true,
   params: {
     amount: percentParam(50),
     shadows: colourParam("#1478c8"),

@@ -8,7 +8,7 @@ import { placementOf } from "../plan/placement";
 
 // What several looks share. Amounts are 0 to 1, and at 0 each gives no pass, so the frame is not touched at all.
 
-export const LOOK = { ...PICTURE_EFFECT, group: "looks" } as const;
+export const LOOK = { ...PICTURE_EFFECT, group: "looks", startsOn: true } as const;
 
 export const seedParam = numberParam({ min: 1, max: 99, initial: 1, advanced: true });
 

@@ -38,7 +38,10 @@ export function sampleIndexAt(samples: readonly { atMs: number }[], sourceMs: nu
 }
 
 /** The samples that a range shows. */
-export function samplesIn(samples: readonly FootageSample[], { startMs, endMs }: TimeRange): FootageSample[] {
+export function samplesIn<Sample extends { atMs: number }>(
+  samples: readonly Sample[],
+  { startMs, endMs }: TimeRange,
+): Sample[] {
   const first = sampleIndexAt(samples, startMs);
   const end = countLeading(samples, ({ atMs }) => atMs < endMs - EDGE_TOLERANCE_MS);
   return samples.slice(first, Math.max(first + 1, end));

@@ -8,6 +8,9 @@ import type { FootageSample } from "./footage";
 import { nudgeMap } from "./nudge";
 import { steadyAt, steadyFrames, type SteadySettings } from "./steady-path";
 
+/** A shot that needs less moves by a fraction of a pixel, and resampling it would only soften it. */
+const LEAST_ZOOM = 1.0005;
+
 const steadyPathOf = clipPaths(
   "stabilise",
   (samples: FootageSample[], shown: TimeRange, settings: SteadySettings & { aspect: number }) =>
@@ -19,6 +22,7 @@ export const stabilise = defineTool({
   tier: "free",
   group: "smart",
   icon: "video-stable",
+  startsOn: true,
   appliesTo: ["video"],
   use: "effect",
   params: {
@@ -34,6 +38,6 @@ export const stabilise = defineTool({
     if (!frames) return;
     const { correction, zoom } = steadyAt(frames, source.sourceMs, source.blendFrames);
     // The shake was measured on the untouched source, so it comes out before any other move.
-    if (zoom > 1) layer.geometry.steady = chain(nudgeMap(correction, zoom), layer.geometry.steady);
+    if (zoom > LEAST_ZOOM) layer.geometry.steady = chain(nudgeMap(correction, zoom), layer.geometry.steady);
   },
 });

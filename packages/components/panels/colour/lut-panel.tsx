@@ -1,0 +1,41 @@
+import { useState, type ReactElement } from "react";
+import { View } from "react-native";
+import { describeError, useTranslation } from "@/packages/i18n";
+import { files, readBytes } from "@/packages/platform/files";
+import { picker } from "@/packages/platform/picker";
+import { EditorError } from "@/packages/timeline/errors";
+import { MAX_CUBE_FILE_BYTES, parseCube } from "@/packages/tools/colour/cube-file";
+import type { lutImport } from "@/packages/tools/colour/lut-import";
+import { GeneratedControls } from "../../controls";
+import { Button, Notice, Text } from "../../ui";
+import type { PanelProps } from "../panel";
+
+export function LutPanel(props: PanelProps<typeof lutImport.params>): ReactElement {
+  const { t } = useTranslation();
+  const [failure, setFailure] = useState<unknown>();
+  const { lut } = props.values;
+  const choose = async (): Promise<void> => {
+    try {
+      const [file] = await picker.pickFiles(["any"], false);
+      if (!file) return;
+      if ((await files.open(file)).sizeBytes > MAX_CUBE_FILE_BYTES) throw new EditorError("lutTooLarge");
+      const table = parseCube(new TextDecoder().decode(await readBytes(file)));
+      picker.release(file);
+      props.change({ lut: { name: file.name.slice(0, 255), ...table } });
+      props.commit();
+      setFailure(undefined);
+    } catch (error) {
+      setFailure(error);
+    }
+  };
+  return (
+    <View className="gap-2">
+      <Text variant="small" tone={lut ? "text" : "muted"} numberOfLines={2}>
+        {lut ? lut.name : t("tools.lutImport.about")}
+      </Text>
+      <Button variant="secondary" icon="folder-open" label={t("lut.choose")} onPress={choose} />
+      {failure !== undefined && <Notice tone="error" message={describeError(t, failure)} />}
+      {lut && <GeneratedControls {...props} />}
+    </View>
+  );
+}
