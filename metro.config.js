@@ -14,7 +14,7 @@ config.resolver.blockList = [
 
 // Paper would bring a second icon font of 1.3 MB.
 config.resolver.resolveRequest = (context, name, platform) =>
-  context.resolveRequest(context, name.replace(/^(@expo\/vector-icons\/Material)Community/, "$1"), platform);
+  context.resolveRequest(context, name.replace(/(vector-icons\/Material)Community/, "$1"), platform);
 
 module.exports = withNativeWind(config, {
   input: path.join(root, "app/global.css"),

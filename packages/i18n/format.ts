@@ -3,6 +3,7 @@ export interface Format {
   /** Of a fraction from 0 to 1. */
   percent(fraction: number): string;
   bytes(sizeBytes: number): string;
+  money(amount: number, currency: string): string;
   date(epochMs: number): string;
   /** As on a clock: 0:07, 1:02:03. */
   duration(durationMs: number): string;
@@ -32,6 +33,7 @@ export function createFormat(locale: string): Format {
       const maximumFractionDigits = value < 100 ? 1 : 0;
       return numberWith(value, { style: "unit", unit: BYTE_UNITS[power - 1], maximumFractionDigits });
     },
+    money: (amount, currency) => numberWith(amount, { style: "currency", currency }),
     date: (epochMs) => dates.format(epochMs),
     duration(durationMs) {
       const seconds = Math.round(durationMs / 1000);

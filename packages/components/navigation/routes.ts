@@ -1,17 +1,20 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { CloudRoutes } from "../cloud/routes";
 
 export interface TabRoutes {
   Projects: undefined;
+  Moderation: undefined;
   Settings: undefined;
 }
 
-export interface RootRoutes {
+export interface RootRoutes extends CloudRoutes {
   Tabs: NavigatorScreenParams<ParamsOf<TabRoutes>> | undefined;
-  /** With a project, the files are added to it. */
-  Import: { projectId?: string } | undefined;
+  /** With a project, the files are added to it, at the end or near a time. */
+  Import: { projectId?: string; nearMs?: number } | undefined;
   Editor: { projectId: string };
-  Export: { projectId: string };
+  /** An export that has already finished is shown only with `showResult`. */
+  Export: { projectId: string; showResult?: boolean };
   Publish: { projectId: string };
   Paywall: undefined;
   Billing: undefined;

@@ -11,3 +11,4 @@ export { Text, type TextProps } from "./text";
 export { TextField, type TextFieldProps } from "./text-field";
 export { ThemeScope, useColours, useIsWide, useScheme, type Colours, type Scheme, type Tone } from "./theme";
 export { Touchable } from "./touchable";
+export { useAction } from "./use-action";

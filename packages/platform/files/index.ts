@@ -3,6 +3,7 @@ import { files } from "./files";
 
 export { files };
 export { fileNameFor } from "./file-name";
+export type { ByteReader } from "@/packages/engine/host";
 export type { Append } from "./types";
 
 /** For small files only, such as subtitles and colour tables. */

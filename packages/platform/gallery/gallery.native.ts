@@ -11,3 +11,5 @@ export async function saveToGallery(file: StoredFile, _name: string): Promise<vo
   if (!granted) throw new EditorError("gallerySaveRefused");
   await Asset.create(phoneFile(file).uri);
 }
+
+export const SAVES_AS_DOWNLOAD: boolean = false;

@@ -13,3 +13,5 @@ export async function saveToFiles(file: StoredFile, name: string): Promise<void>
 
 /** For videos and pictures. Throws `gallerySaveRefused` without permission. */
 export const saveToGallery = saveToFiles;
+
+export const SAVES_AS_DOWNLOAD: boolean = true;

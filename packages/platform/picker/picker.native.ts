@@ -39,5 +39,6 @@ export const picker: Picker = {
   release({ handle }) {
     if ((handle as string).startsWith(Paths.cache.uri)) removeIfThere(new File(handle as string));
   },
+  takesDrops: false,
   onDrop: () => () => {},
 };

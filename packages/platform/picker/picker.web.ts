@@ -41,6 +41,7 @@ export const picker: Picker = {
   isGalleryRefused,
   openSettings: async () => false,
   release: () => {},
+  takesDrops: matchMedia("(pointer: fine)").matches,
   onDrop({ hover, drop }) {
     const controller = new AbortController();
     const listen = (name: "dragover" | "dragleave" | "drop", act: (event: DragEvent) => void): void =>

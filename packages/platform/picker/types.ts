@@ -12,6 +12,7 @@ export interface Picker {
   openSettings(): Promise<boolean>;
   /** Lets go of the copy that the system made for the app. The user's original is never touched. */
   release(file: PickedFile): void;
+  takesDrops: boolean;
   /** Files dragged onto the app. Returns the function that stops listening. */
   onDrop(listener: { hover(over: boolean): void; drop(files: PickedFile[]): void }): () => void;
 }

@@ -1,2 +1,2 @@
-export { cancelExport, checkSpace, saveExport, startExport, type SpaceCheck } from "./run-export";
+export { cancelExport, checkSpace, defaultSettings, saveExport, shareExport, startExport, type SpaceCheck } from "./run-export";
 export { exportDismissed, type ExportJob } from "./slice";

@@ -3,15 +3,20 @@ import { engine, type ExportSettings, type Progress } from "@/packages/platform/
 import { fileNameFor, files } from "@/packages/platform/files";
 import { saveToGallery } from "@/packages/platform/gallery";
 import { haptics } from "@/packages/platform/haptics";
+import { shareFile } from "@/packages/platform/share";
 import { EditorError } from "@/packages/timeline/errors";
 import type { ProjectDocument } from "@/packages/timeline/schema";
 import { removeOldExports } from "../library/tidy";
-import { toFailure } from "../notices";
+import { reportError, toFailure } from "../notices";
 import type { AppThunk } from "../store";
 import { exportChanged, exportDismissed, exportStarted } from "./slice";
 import { createTimeLeft } from "./time-left";
 
 const SPACE_MARGIN = 1.2;
+
+export function defaultSettings({ project }: ProjectDocument): ExportSettings {
+  return { resolution: "1080p", fps: project.fps, quality: "standard", compositor: "auto" };
+}
 
 export interface SpaceCheck {
   sizeBytes: number;
@@ -43,6 +48,13 @@ export function saveExport(): AppThunk<Promise<void>> {
   };
 }
 
+export function shareExport(caption?: string): AppThunk<Promise<void>> {
+  return (dispatch, getState) => {
+    const { result, name } = getState().exporting.job!;
+    return shareFile(result!.file, fileNameFor(name, "mp4"), caption).catch((error: unknown) => dispatch(reportError(error)));
+  };
+}
+
 export function startExport(document: ProjectDocument, settings: ExportSettings): AppThunk<Promise<void>> {
   return async (dispatch) => {
     if (running) return;
@@ -51,11 +63,11 @@ export function startExport(document: ProjectDocument, settings: ExportSettings)
     const timeLeft = createTimeLeft();
     const report = (progress: Progress): void =>
       void dispatch(exportChanged({ progress, remainingMs: timeLeft(progress.fraction, Date.now()) }));
-    dispatch(exportStarted({ projectId, name, aspect }));
+    dispatch(exportStarted({ projectId, name, aspect, settings }));
     try {
       await removeOldExports();
       const { neededBytes, freeBytes } = await checkSpace(document, settings);
-      if (freeBytes < neededBytes) throw new EditorError("noRoomToExport", { neededBytes, freeBytes });
+      if (freeBytes < neededBytes) throw new EditorError("noRoomToExport");
       const result = await whileAwake(() =>
         engine.call("exportVideo", { document, settings }, { signal, report }),
       );

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
-import type { ExportedFile, Progress } from "@/packages/platform/engine";
+import type { ExportedFile, ExportSettings, Progress } from "@/packages/platform/engine";
 import type { Aspect } from "@/packages/timeline/schema";
 import type { Failure } from "../notices";
 
@@ -7,6 +7,7 @@ export interface ExportJob {
   projectId: string;
   name: string;
   aspect: Aspect;
+  settings: ExportSettings;
   status: "running" | "done" | "failed";
   progress: Progress;
   /** Unknown until the pace has settled. */
@@ -20,7 +21,7 @@ const slice = createSlice({
   name: "exporting",
   initialState: { job: null as ExportJob | null },
   reducers: {
-    exportStarted(state, { payload }: PayloadAction<Pick<ExportJob, "projectId" | "name" | "aspect">>) {
+    exportStarted(state, { payload }: PayloadAction<Pick<ExportJob, "projectId" | "name" | "aspect" | "settings">>) {
       state.job = { ...payload, status: "running", progress: { fraction: 0 } };
     },
     exportChanged(state, { payload }: PayloadAction<Partial<ExportJob>>) {

@@ -12,7 +12,7 @@ import { removeMedia } from "../library/media";
 import { editProject, storeProject } from "../library/session";
 import { reportError } from "../notices";
 import type { AppThunk } from "../store";
-import { runJob } from "./queue";
+import { runJobOn } from "./queue";
 
 /** Relinking a shorter file by more than this would leave clips past its end. */
 const RELINK_SLACK_MS = 100;
@@ -23,7 +23,7 @@ function importAnd(
   assetId: string,
   place?: (asset: MediaAsset) => Promise<void>,
 ): AppThunk<Promise<MediaAsset | undefined>> {
-  return runJob(file, async (task) => {
+  return runJobOn(file, async (task) => {
     const asset = await engine.call("importMedia", { file, assetId }, task);
     try {
       if (task.signal.aborted) throw new EditorError("cancelled");

@@ -5,7 +5,7 @@ import { newId } from "@/packages/platform/ids";
 import { picker } from "@/packages/platform/picker";
 import { toFailure } from "../notices";
 import type { AppThunk } from "../store";
-import { jobChanged, jobRemoved, jobsQueued } from "./slice";
+import { jobChanged, jobRemoved, jobsQueued, type ImportJob } from "./slice";
 
 /** One file at a time, but a slow conversion lets the next file past it. */
 const MAX_RUNNING = 2;
@@ -41,16 +41,16 @@ export function cancelImport(id?: string): void {
   }
 }
 
-/** Runs work on a picked file in its turn, shown as a job. Undefined where it failed or was cancelled. */
+/** Runs work in its turn, shown as a job. Undefined where it failed or was cancelled. */
 export function runJob<Result>(
-  file: PickedFile,
+  subject: Pick<ImportJob, "name" | "direction">,
   work: (task: JobTask) => Promise<Result>,
 ): AppThunk<Promise<Result | undefined>> {
   return async (dispatch) => {
     const id = newId();
     const controller = new AbortController();
     const { signal } = controller;
-    dispatch(jobsQueued([{ id, name: file.name }]));
+    dispatch(jobsQueued([{ id, ...subject }]));
     await new Promise<void>((start) => {
       entries.set(id, { controller, state: "waiting", start });
       startWhatFits();
@@ -75,7 +75,13 @@ export function runJob<Result>(
     } finally {
       entries.delete(id);
       startWhatFits();
-      picker.release(file);
     }
   };
+}
+
+export function runJobOn<Result>(
+  file: PickedFile,
+  work: (task: JobTask) => Promise<Result>,
+): AppThunk<Promise<Result | undefined>> {
+  return (dispatch) => dispatch(runJob({ name: file.name, direction: "in" }, work)).finally(() => picker.release(file));
 }

@@ -5,12 +5,14 @@ import type { Failure } from "../notices";
 export interface ImportJob {
   id: string;
   name: string;
+  /** `out` packs a project, or all of the user's data, into a file. */
+  direction: "in" | "out";
   status: "waiting" | "running" | "done" | "failed";
   progress: Progress;
   failure?: Failure;
 }
 
-const isActive = ({ status }: ImportJob): boolean => status === "waiting" || status === "running";
+export const isActive = ({ status }: ImportJob): boolean => status === "waiting" || status === "running";
 
 /** Finished files count towards "2 of 5" only until the last one ends. Failures stay until dismissed. */
 function settled(jobs: ImportJob[]): ImportJob[] {
@@ -21,7 +23,7 @@ const slice = createSlice({
   name: "imports",
   initialState: [] as ImportJob[],
   reducers: {
-    jobsQueued: (jobs, { payload }: PayloadAction<Pick<ImportJob, "id" | "name">[]>) => [
+    jobsQueued: (jobs, { payload }: PayloadAction<Pick<ImportJob, "id" | "name" | "direction">[]>) => [
       ...jobs,
       ...payload.map((job): ImportJob => ({ ...job, status: "waiting", progress: { fraction: 0 } })),
     ],
@@ -35,4 +37,3 @@ const slice = createSlice({
 
 export const importsReducer = slice.reducer;
 export const { jobsQueued, jobChanged, jobRemoved, failuresDismissed } = slice.actions;
-export { isActive };

@@ -2,6 +2,7 @@ import { engine } from "@/packages/platform/engine";
 import { records } from "@/packages/platform/records";
 import { toEditorError } from "@/packages/timeline/errors";
 import { projectDurationMs } from "@/packages/timeline/queries";
+import type { ProjectDocument } from "@/packages/timeline/schema";
 import type { AppThunk } from "../store";
 import { readProject } from "./session";
 
@@ -21,23 +22,23 @@ export async function readCover(id: string): Promise<Cover | undefined> {
     .catch(() => undefined);
 }
 
+/** The cover frame as a JPEG data URL; null for an empty project. */
+export async function snapshotOf(document: ProjectDocument, shortSidePx: number, signal: AbortSignal): Promise<string | null> {
+  const lastMs = projectDurationMs(document) - 1000 / document.project.fps;
+  if (lastMs < 0) return null;
+  const timelineMs = Math.min(document.project.coverMs, lastMs);
+  return (await engine.call("snapshots", { documents: [document], timelineMs, shortSidePx }, { signal }))[0];
+}
+
 let lastDrawn: Promise<unknown> = Promise.resolve();
 
 /** Covers are drawn one at a time, and not at all for a card that has gone from view. */
 export function drawCover(id: string, signal: AbortSignal): AppThunk<Promise<Cover | undefined>> {
   return (dispatch, getState) => {
-    async function draw(): Promise<string | null> {
-      const document = await dispatch(readProject(id));
-      const lastMs = projectDurationMs(document) - 1000 / document.project.fps;
-      if (lastMs < 0) return null;
-      const timelineMs = Math.min(document.project.coverMs, lastMs);
-      const input = { documents: [document], timelineMs, shortSidePx: COVER_SHORT_SIDE_PX };
-      return (await engine.call("snapshots", input, { signal }))[0];
-    }
     const drawn = lastDrawn.then(async () => {
       const summary = getState().library.projects[id];
       if (signal.aborted || !summary) return undefined;
-      const uri = await draw().catch((error: unknown) =>
+      const uri = await dispatch(readProject(id)).then((document) => snapshotOf(document, COVER_SHORT_SIDE_PX, signal)).catch((error: unknown) =>
         // These will not pass by themselves, so the answer is kept.
         ["mediaMissing", "invalidProject"].includes(toEditorError(error).code) ? null : undefined,
       );

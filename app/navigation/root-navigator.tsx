@@ -1,0 +1,110 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type LinkingOptions,
+} from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { createURL } from "expo-linking";
+import { lazy, Suspense, useEffect, type ReactElement } from "react";
+import { CloudDialogs } from "@/packages/components/cloud";
+import { DropTarget } from "@/packages/components/import/drop-target";
+import type { ParamsOf, RootRoutes } from "@/packages/components/navigation/routes";
+import { Spinner, useColours, useScheme } from "@/packages/components/ui";
+import { FailureBoundary } from "@/packages/components/ui/failure-boundary";
+import { useIsRightToLeft, useTranslation } from "@/packages/i18n";
+import { startAppListening } from "@/packages/store/listeners";
+import { openPaywall } from "@/packages/store/notices";
+import { deviceWiped } from "@/packages/store/privacy";
+import { CLOUD_PATHS, CLOUD_SCREENS } from "../screens/cloud";
+import { ImportScreen } from "../screens/import";
+import { EditorRoute } from "./editor-route";
+import { TabNavigator } from "./tab-navigator";
+
+type Routes = ParamsOf<RootRoutes>;
+
+const Stack = createNativeStackNavigator<Routes>();
+
+const ExportScreen = lazy(() => import("../screens/export"));
+const PublishScreen = lazy(() => import("../screens/publish"));
+const PaywallScreen = lazy(() => import("../screens/paywall"));
+const BillingScreen = lazy(() => import("../screens/billing"));
+const YourDataScreen = lazy(() => import("../screens/your-data"));
+
+/** None of these may be one of the backend's routes, which share the address. */
+const linking: LinkingOptions<Routes> = {
+  prefixes: [createURL("/")],
+  config: {
+    initialRouteName: "Tabs",
+    screens: {
+      Tabs: { screens: { Projects: "", Settings: "settings", Moderation: "reported" } },
+      Import: "import",
+      Editor: "edit/:projectId",
+      Export: "export/:projectId",
+      Publish: "publish/:projectId",
+      Paywall: "pro",
+      Billing: "billing",
+      YourData: "your-data",
+      ...CLOUD_PATHS,
+    },
+  },
+};
+
+function screenLayout({ children }: { children: ReactElement }): ReactElement {
+  return (
+    <FailureBoundary>
+      <Suspense fallback={<Spinner />}>{children}</Suspense>
+    </FailureBoundary>
+  );
+}
+
+export function RootNavigator(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigationContainerRef<Routes>();
+  const { primary, background, text, border } = useColours();
+  const base = useScheme() === "dark" ? DarkTheme : DefaultTheme;
+  const theme = { ...base, colors: { ...base.colors, primary, background, card: background, text, border } };
+
+  useEffect(
+    () => startAppListening({ actionCreator: openPaywall, effect: () => navigation.navigate("Paywall") }),
+    [navigation],
+  );
+  // Screens hold what was typed and shown, so a wipe starts them all afresh.
+  useEffect(
+    () =>
+      startAppListening({
+        actionCreator: deviceWiped,
+        effect: () => navigation.resetRoot({ index: 0, routes: [{ name: "Tabs" }] }),
+      }),
+    [navigation],
+  );
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={theme}
+      linking={linking}
+      direction={useIsRightToLeft() ? "rtl" : "ltr"}
+      // No project's name goes in the title, since the browser's history would keep it past a wipe.
+      documentTitle={{ formatter: () => t("app.name") }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={screenLayout}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Import" component={ImportScreen} />
+        {/* A swipe from the edge would fight the timeline. */}
+        <Stack.Screen name="Editor" component={EditorRoute} options={{ gestureEnabled: false }} />
+        <Stack.Screen name="Export" component={ExportScreen} />
+        <Stack.Screen name="Publish" component={PublishScreen} />
+        <Stack.Screen name="Paywall" component={PaywallScreen} options={{ animation: "slide_from_bottom" }} />
+        <Stack.Screen name="Billing" component={BillingScreen} />
+        <Stack.Screen name="YourData" component={YourDataScreen} />
+        {CLOUD_SCREENS.map(({ name, component }) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Navigator>
+      <DropTarget navigation={navigation} />
+      <CloudDialogs />
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,68 @@
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useCallback, useMemo, type ReactElement } from "react";
+import type { ListedProject } from "@/packages/components/home/project-card";
+import { ProjectList } from "@/packages/components/home/project-list";
+import { Button, EmptyState, Screen } from "@/packages/components/ui";
+import { useTranslation } from "@/packages/i18n";
+import { downloadCloudProject, selectCloudOnlyProjects } from "@/packages/store/cloud";
+import { reportError } from "@/packages/store/notices";
+import { useAppDispatch, useAppSelector } from "@/packages/store/store";
+
+function useListedProjects(): ListedProject[] {
+  const isFocused = useIsFocused();
+  // Under the editor, the list would otherwise be sorted and drawn again after every edit.
+  const local = useAppSelector(
+    (state) => state.library.projects,
+    (before, now) => !isFocused || before === now,
+  );
+  const cloudOnly = useAppSelector(selectCloudOnlyProjects);
+  return useMemo(
+    () => [
+      ...Object.values(local),
+      ...cloudOnly.map((project) => ({ ...project, updatedAtMs: Date.parse(project.updatedAt), cloudOnly: true })),
+    ],
+    [local, cloudOnly],
+  );
+}
+
+export function HomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const projects = useListedProjects();
+  const goToImport = (): void => navigation.navigate("Import");
+
+  const open = useCallback(
+    async ({ id, cloudOnly }: ListedProject) => {
+      try {
+        if (cloudOnly) await dispatch(downloadCloudProject(id));
+        navigation.navigate("Editor", { projectId: id });
+      } catch (error) {
+        dispatch(reportError(error));
+      }
+    },
+    [dispatch, navigation],
+  );
+
+  const importButton = (variant: "primary" | "ghost"): ReactElement => (
+    <Button variant={variant} icon="download" label={t("import.title")} onPress={goToImport} />
+  );
+  return (
+    <Screen title={t("home.title")} scroll={false} actions={projects.length > 0 && importButton("ghost")}>
+      {projects.length > 0 ? (
+        <ProjectList projects={projects} onOpen={open} />
+      ) : (
+        <EmptyState icon="video-library" title={t("home.empty")} message={t("home.promise")}>
+          {importButton("primary")}
+        </EmptyState>
+      )}
+      <Button
+        icon="add"
+        label={t("home.newProject")}
+        onPress={goToImport}
+        className="absolute bottom-5 end-5"
+        style={{ minHeight: 56, borderRadius: 28, paddingHorizontal: 20, boxShadow: "0 4px 12px #0F172A40" }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,73 @@
+import { useEffect, useState, type ReactElement } from "react";
+import { View } from "react-native";
+import { PlanPicker } from "@/packages/components/billing/plan-picker";
+import { SandboxNotice } from "@/packages/components/billing/sandbox-notice";
+import type { ScreenProps } from "@/packages/components/navigation/routes";
+import { Button, Icon, Notice, Screen, Spinner, Text, useAction, type IconName } from "@/packages/components/ui";
+import { describeError, useTranslation } from "@/packages/i18n";
+import { haptics } from "@/packages/platform/haptics";
+import { selectTier, type Plan, type PlanOffer } from "@/packages/store/billing";
+import { billingService, restorePurchases } from "@/packages/store/billing/actions";
+import { reportError, toast } from "@/packages/store/notices";
+import { useAppDispatch, useAppStore } from "@/packages/store/store";
+
+const BENEFITS: Record<string, IconName> = { tools: "palette", tracks: "layers", ai: "auto-awesome" };
+
+export default function PaywallScreen({ navigation }: ScreenProps<"Paywall">): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const store = useAppStore();
+  const { busy, error, run } = useAction();
+  const [offers, setOffers] = useState<PlanOffer[]>();
+  const [plan, setPlan] = useState<Plan>("yearly");
+
+  useEffect(() => {
+    dispatch(billingService())
+      .getPlans()
+      .then(setOffers, (failure: unknown) => dispatch(reportError(failure)));
+  }, [dispatch]);
+
+  function leaveIfPro(): void {
+    if (selectTier(store.getState()) === "pro" && navigation.isFocused()) navigation.goBack();
+  }
+
+  async function buy(): Promise<void> {
+    await dispatch(billingService()).purchase(plan);
+    haptics.success();
+    dispatch(toast("billing.welcome"));
+    leaveIfPro();
+  }
+
+  const footer = (
+    <>
+      {error !== undefined && <Notice tone="error" message={describeError(t, error)} />}
+      <Button label={t("billing.buy")} loading={busy === "buy"} disabled={!offers || !!busy} onPress={() => run("buy", buy)} />
+      <Button
+        variant="ghost"
+        label={t("billing.restore")}
+        loading={busy === "restore"}
+        disabled={!!busy}
+        onPress={() => run("restore", () => dispatch(restorePurchases()).then(leaveIfPro))}
+      />
+    </>
+  );
+  return (
+    <Screen title={t("billing.upgrade")} footer={footer}>
+      <View className="gap-3">
+        {Object.entries(BENEFITS).map(([key, icon]) => (
+          <View key={key} className="flex-row items-center gap-3">
+            <View className={`h-10 w-10 items-center justify-center rounded-full ${key === "ai" ? "bg-aiSoft" : "bg-raised"}`}>
+              <Icon name={icon} size={20} tone={key === "ai" ? "ai" : "text"} />
+            </View>
+            <Text className="flex-1">{t(`billing.benefits.${key}`)}</Text>
+          </View>
+        ))}
+      </View>
+      {offers ? <PlanPicker offers={offers} chosen={plan} onChoose={setPlan} /> : <Spinner />}
+      <Text variant="small" tone="muted">
+        {t("billing.terms")}
+      </Text>
+      <SandboxNotice />
+    </Screen>
+  );
+}

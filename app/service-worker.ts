@@ -1,0 +1,64 @@
+/** Each of the site's addresses with a digest of its content, filled in by the build. */
+declare const SITE_FILES: Record<string, string>;
+
+/** The parts of a service worker that the DOM's types leave out. */
+interface WorkerEvent extends Event {
+  request: Request;
+  notification: Notification;
+  waitUntil(work: Promise<unknown>): void;
+  respondWith(response: Promise<Response>): void;
+}
+declare const self: {
+  addEventListener(name: string, listener: (event: WorkerEvent) => void): void;
+  clients: { claim(): Promise<void>; matchAll(): Promise<{ focus(): Promise<unknown> }[]> };
+};
+
+/** Holds the app's own files and nothing else: no reply of the backend is ever stored. */
+const CACHE = "app";
+const PAGE = "/index.html";
+
+/** With its digest in the key, a file that an update leaves alone is not fetched again. */
+const keyOf = (path: string): string => new URL(`${path}?${SITE_FILES[path]}`, location.href).href;
+
+async function storeSite(): Promise<void> {
+  const cache = await caches.open(CACHE);
+  await Promise.all(
+    Object.keys(SITE_FILES).map(async (path) => {
+      if (await cache.match(keyOf(path))) return;
+      // Some hosts redirect /index.html, and a redirected reply cannot answer a navigation.
+      const response = await fetch(path === PAGE ? "/" : path, { cache: "no-cache" });
+      if (!response.ok) throw new Error(`${path}: ${response.status}`);
+      await cache.put(keyOf(path), response);
+    }),
+  );
+}
+
+async function dropOtherVersions(): Promise<void> {
+  const cache = await caches.open(CACHE);
+  const current = new Set(Object.keys(SITE_FILES).map(keyOf));
+  for (const request of await cache.keys()) if (!current.has(request.url)) await cache.delete(request);
+}
+
+async function stored(path: string, request: Request): Promise<Response> {
+  return (await caches.match(keyOf(path), { ignoreVary: true })) ?? fetch(request);
+}
+
+// An update waits until every tab has closed, so a running app never meets a newer engine.
+self.addEventListener("install", (event) => event.waitUntil(storeSite()));
+self.addEventListener("activate", (event) => event.waitUntil(dropOtherVersions().then(() => self.clients.claim())));
+
+self.addEventListener("fetch", (event) => {
+  const { request } = event;
+  const { origin, pathname } = new URL(request.url);
+  if (origin !== location.origin || request.method !== "GET") return;
+  if (pathname in SITE_FILES) event.respondWith(stored(pathname, request));
+  // Signing in is the one place where the browser goes to a page of the backend.
+  else if (request.mode === "navigate" && !pathname.startsWith("/auth/")) event.respondWith(stored(PAGE, request));
+});
+
+self.addEventListener("notificationclick", (event) => {
+  event.notification.close();
+  event.waitUntil(self.clients.matchAll().then(([tab]) => tab?.focus()));
+});
+
+export {};

@@ -1,0 +1,91 @@
+import { setStringAsync } from "expo-clipboard";
+import { useMemo, useState, type ReactElement } from "react";
+import { View } from "react-native";
+import { describeError, useTranslation } from "@/packages/i18n";
+import { cancelExport, defaultSettings, shareExport, startExport } from "@/packages/store/exporting";
+import { toast } from "@/packages/store/notices";
+import { useAppDispatch, useAppSelector } from "@/packages/store/store";
+import type { Aspect } from "@/packages/timeline/schema";
+import { Button, ChoiceChips, Notice, Screen, Text, TextField } from "../ui";
+import { ExportProgress } from "./export-progress";
+import { Poster } from "./picture-frame";
+
+/** Names of services, the same in every language. */
+const SUITS: Record<Aspect, string> = {
+  "9:16": "Reels, TikTok, Shorts",
+  "16:9": "YouTube",
+  "4:5": "Instagram",
+  "1:1": "Facebook, X",
+};
+const CAPTIONS = ["title", "new", "behindTheScenes", "question"] as const;
+
+export function PublishForm(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const edited = useAppSelector((state) => state.editor.document!);
+  const { id, name } = edited.project;
+  const job = useAppSelector(({ exporting }) => exporting.job);
+  const ownJob = job?.projectId === id ? job : undefined;
+  const [aspect, setAspect] = useState(ownJob?.aspect ?? edited.project.aspect);
+  const [caption, setCaption] = useState(name);
+  // The project keeps its own shape.
+  const document = useMemo(() => ({ ...edited, project: { ...edited.project, aspect } }), [edited, aspect]);
+  const captionOf = (preset: (typeof CAPTIONS)[number]): string =>
+    preset === "title" ? name : t(`publish.captions.${preset}.text`, { name });
+
+  function share(): void {
+    // Most apps drop text that comes beside a video.
+    if (caption.trim()) {
+      setStringAsync(caption).then((copied) => copied && dispatch(toast("publish.captionCopied")), () => {});
+    }
+    void dispatch(shareExport(caption));
+  }
+
+  function exportInShape(): void {
+    const { quality, ...settings } = ownJob?.settings ?? defaultSettings(document);
+    // Source quality would keep the footage's own shape.
+    void dispatch(startExport(document, { ...settings, quality: quality === "source" ? "high" : quality }));
+  }
+
+  const isRunning = job?.status === "running";
+  const footer = isRunning ? (
+    <Button variant="secondary" label={t("common.cancel")} onPress={cancelExport} />
+  ) : ownJob?.status === "done" && ownJob.aspect === aspect ? (
+    <Button icon="share" label={t("common.share")} onPress={share} />
+  ) : (
+    <Button icon="ios-share" label={t("publish.exportAs", { aspect })} onPress={exportInShape} />
+  );
+
+  return (
+    <Screen title={t("publish.title")} footer={footer}>
+      <Poster document={document} />
+      {ownJob?.failure && <Notice tone="error" message={describeError(t, ownJob.failure)} />}
+      {isRunning ? (
+        <ExportProgress job={job} />
+      ) : (
+        <View className="gap-1">
+          <ChoiceChips
+            label={t("publish.shape")}
+            options={Object.entries(SUITS).map(([value, suits]) => ({ value: value as Aspect, label: `${value} · ${suits}` }))}
+            value={aspect}
+            onChange={setAspect}
+          />
+          {aspect !== edited.project.aspect && (
+            <Text variant="small" tone="muted">
+              {t("publish.fitted")}
+            </Text>
+          )}
+        </View>
+      )}
+      <View className="gap-2">
+        <ChoiceChips
+          label={t("publish.presets")}
+          options={CAPTIONS.map((preset) => ({ value: captionOf(preset), label: t(`publish.captions.${preset}.name`) }))}
+          value={caption}
+          onChange={setCaption}
+        />
+        <TextField hideLabel multiline label={t("publish.caption")} value={caption} onChangeText={setCaption} />
+      </View>
+    </Screen>
+  );
+}
