@@ -39,7 +39,9 @@ function ThemedApp({ started }: Pick<AppProps, "started">): ReactElement | null 
       <Direction>
         <PaperProvider theme={paperThemes[scheme]}>
           <StatusBar style={scheme === "dark" ? "light" : "dark"} />
-          <FailureBoundary>{"error" in outcome ? <Failed error={outcome.error} /> : <RootNavigator />}</FailureBoundary>
+          <FailureBoundary>
+            {"error" in outcome ? <Failed error={outcome.error} /> : <RootNavigator />}
+          </FailureBoundary>
           <EngineView />
           <ToastHost />
         </PaperProvider>

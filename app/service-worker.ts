@@ -45,7 +45,9 @@ async function stored(path: string, request: Request): Promise<Response> {
 
 // An update waits until every tab has closed, so a running app never meets a newer engine.
 self.addEventListener("install", (event) => event.waitUntil(storeSite()));
-self.addEventListener("activate", (event) => event.waitUntil(dropOtherVersions().then(() => self.clients.claim())));
+self.addEventListener("activate", (event) =>
+  event.waitUntil(dropOtherVersions().then(() => self.clients.claim())),
+);
 
 self.addEventListener("fetch", (event) => {
   const { request } = event;
@@ -53,7 +55,8 @@ self.addEventListener("fetch", (event) => {
   if (origin !== location.origin || request.method !== "GET") return;
   if (pathname in SITE_FILES) event.respondWith(stored(pathname, request));
   // Signing in is the one place where the browser goes to a page of the backend.
-  else if (request.mode === "navigate" && !pathname.startsWith("/auth/")) event.respondWith(stored(PAGE, request));
+  else if (request.mode === "navigate" && !pathname.startsWith("/auth/"))
+    event.respondWith(stored(PAGE, request));
 });
 
 self.addEventListener("notificationclick", (event) => {

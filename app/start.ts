@@ -8,7 +8,9 @@ import type { AppStore } from "@/packages/store/store";
 
 export async function startApp(store: AppStore): Promise<void> {
   const applyLanguage = (): Promise<void> =>
-    setLanguage(store.getState().settings.language).catch((error: unknown) => store.dispatch(reportError(error)));
+    setLanguage(store.getState().settings.language).catch((error: unknown) =>
+      store.dispatch(reportError(error)),
+    );
 
   keepAppOffline();
   await startStore(store).finally(applyLanguage);

@@ -12,7 +12,11 @@ function exportWithExpo(): void {
   const { status, stdout, stderr } = spawnSync(
     process.execPath,
     [cli, "export", "--platform", "web", "--output-dir", relative(PACKAGE_ROOT, WEB_ROOT)],
-    { cwd: PACKAGE_ROOT, encoding: "utf8", env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" } },
+    {
+      cwd: PACKAGE_ROOT,
+      encoding: "utf8",
+      env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+    },
   );
   if (status !== 0) throw new Error(`expo export failed.\n${stdout}${stderr}`);
 }

@@ -40,7 +40,11 @@ export function TabNavigator(): ReactElement {
       screenOptions={{ headerShown: false, tabBarPosition }}
       screenLayout={withWorkBar}
     >
-      <Tabs.Screen name="Projects" component={HomeScreen} options={{ title: t("home.title"), tabBarIcon: iconOf("video-library") }} />
+      <Tabs.Screen
+        name="Projects"
+        component={HomeScreen}
+        options={{ title: t("home.title"), tabBarIcon: iconOf("video-library") }}
+      />
       {isModerator && (
         <Tabs.Screen
           name="Moderation"
@@ -48,7 +52,11 @@ export function TabNavigator(): ReactElement {
           options={{ title: t("app.moderation"), tabBarIcon: iconOf("gavel") }}
         />
       )}
-      <Tabs.Screen name="Settings" component={SettingsScreen} options={{ title: t("settings.title"), tabBarIcon: iconOf("settings") }} />
+      <Tabs.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={{ title: t("settings.title"), tabBarIcon: iconOf("settings") }}
+      />
     </Tabs.Navigator>
   );
 }

@@ -1,7 +1,18 @@
 import { useState, type ReactElement } from "react";
 import { SandboxNotice } from "@/packages/components/billing/sandbox-notice";
 import type { ScreenProps } from "@/packages/components/navigation/routes";
-import { Badge, Card, ConfirmDialog, ListRow, Notice, Screen, Section, Spinner, Text, useAction } from "@/packages/components/ui";
+import {
+  Badge,
+  Card,
+  ConfirmDialog,
+  ListRow,
+  Notice,
+  Screen,
+  Section,
+  Spinner,
+  Text,
+  useAction,
+} from "@/packages/components/ui";
 import { describeError, useFormat, useTranslation } from "@/packages/i18n";
 import { selectEntitlement, selectTier } from "@/packages/store/billing";
 import { billingService, restorePurchases } from "@/packages/store/billing/actions";
@@ -16,7 +27,13 @@ export default function BillingScreen({ navigation }: ScreenProps<"Billing">): R
   const { busy, error, run } = useAction();
   const [confirming, setConfirming] = useState(false);
   const date = isPro && expiresAt !== null ? format.date(Date.parse(expiresAt)) : undefined;
-  const status = !isPro ? "billing.freeForEver" : !date ? "billing.forLife" : cancelled ? "billing.ends" : "billing.renews";
+  const status = !isPro
+    ? "billing.freeForEver"
+    : !date
+      ? "billing.forLife"
+      : cancelled
+        ? "billing.ends"
+        : "billing.renews";
 
   return (
     <Screen title={t("billing.title")}>
@@ -28,13 +45,28 @@ export default function BillingScreen({ navigation }: ScreenProps<"Billing">): R
       {error !== undefined && <Notice tone="error" message={describeError(t, error)} />}
       <Section>
         {(!isPro || date) && (
-          <ListRow icon="workspace-premium" title={t(isPro ? "billing.changePlan" : "billing.upgrade")} onPress={() => navigation.navigate("Paywall")} />
+          <ListRow
+            icon="workspace-premium"
+            title={t(isPro ? "billing.changePlan" : "billing.upgrade")}
+            onPress={() => navigation.navigate("Paywall")}
+          />
         )}
-        <ListRow icon="restore" title={t("billing.restore")} disabled={!!busy} onPress={() => run("restore", () => dispatch(restorePurchases()))}>
+        <ListRow
+          icon="restore"
+          title={t("billing.restore")}
+          disabled={!!busy}
+          onPress={() => run("restore", () => dispatch(restorePurchases()))}
+        >
           {null}
         </ListRow>
         {date && !cancelled && (
-          <ListRow destructive icon="block" title={t("billing.cancel")} disabled={!!busy} onPress={() => setConfirming(true)}>
+          <ListRow
+            destructive
+            icon="block"
+            title={t("billing.cancel")}
+            disabled={!!busy}
+            onPress={() => setConfirming(true)}
+          >
             {null}
           </ListRow>
         )}

@@ -32,7 +32,10 @@ function ExportSteps({ showResult }: { showResult?: boolean }): ReactElement {
   if (job?.status === "done") return <ExportResult job={job} />;
   if (job?.status !== "running") return <ExportForm document={document} failed={job} />;
   return (
-    <Screen title={t("export.title")} footer={<Button variant="secondary" label={t("common.cancel")} onPress={cancelExport} />}>
+    <Screen
+      title={t("export.title")}
+      footer={<Button variant="secondary" label={t("common.cancel")} onPress={cancelExport} />}
+    >
       <Poster document={document} />
       <ExportProgress job={job} />
     </Screen>

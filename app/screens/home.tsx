@@ -19,7 +19,11 @@ function useListedProjects(): ListedProject[] {
   return useMemo(
     () => [
       ...Object.values(local),
-      ...cloudOnly.map((project) => ({ ...project, updatedAtMs: Date.parse(project.updatedAt), cloudOnly: true })),
+      ...cloudOnly.map((project) => ({
+        ...project,
+        updatedAtMs: Date.parse(project.updatedAt),
+        cloudOnly: true,
+      })),
     ],
     [local, cloudOnly],
   );

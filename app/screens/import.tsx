@@ -44,7 +44,11 @@ export function ImportScreen({ route }: ScreenProps<"Import">): ReactElement {
           title={t(route.params?.projectId ? "import.addMedia" : "import.prompt")}
           message={t(picker.takesDrops ? "import.formatsOrDrop" : "import.formats")}
         >
-          <Button icon="folder-open" label={t("import.chooseFiles")} onPress={() => importPicked(picker.pickFiles([], true))} />
+          <Button
+            icon="folder-open"
+            label={t("import.chooseFiles")}
+            onPress={() => importPicked(picker.pickFiles([], true))}
+          />
           <Button
             variant="secondary"
             icon="photo-library"

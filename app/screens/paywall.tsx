@@ -3,7 +3,16 @@ import { View } from "react-native";
 import { PlanPicker } from "@/packages/components/billing/plan-picker";
 import { SandboxNotice } from "@/packages/components/billing/sandbox-notice";
 import type { ScreenProps } from "@/packages/components/navigation/routes";
-import { Button, Icon, Notice, Screen, Spinner, Text, useAction, type IconName } from "@/packages/components/ui";
+import {
+  Button,
+  Icon,
+  Notice,
+  Screen,
+  Spinner,
+  Text,
+  useAction,
+  type IconName,
+} from "@/packages/components/ui";
 import { describeError, useTranslation } from "@/packages/i18n";
 import { haptics } from "@/packages/platform/haptics";
 import { selectTier, type Plan, type PlanOffer } from "@/packages/store/billing";
@@ -41,7 +50,12 @@ export default function PaywallScreen({ navigation }: ScreenProps<"Paywall">): R
   const footer = (
     <>
       {error !== undefined && <Notice tone="error" message={describeError(t, error)} />}
-      <Button label={t("billing.buy")} loading={busy === "buy"} disabled={!offers || !!busy} onPress={() => run("buy", buy)} />
+      <Button
+        label={t("billing.buy")}
+        loading={busy === "buy"}
+        disabled={!offers || !!busy}
+        onPress={() => run("buy", buy)}
+      />
       <Button
         variant="ghost"
         label={t("billing.restore")}
@@ -56,7 +70,9 @@ export default function PaywallScreen({ navigation }: ScreenProps<"Paywall">): R
       <View className="gap-3">
         {Object.entries(BENEFITS).map(([key, icon]) => (
           <View key={key} className="flex-row items-center gap-3">
-            <View className={`h-10 w-10 items-center justify-center rounded-full ${key === "ai" ? "bg-aiSoft" : "bg-raised"}`}>
+            <View
+              className={`h-10 w-10 items-center justify-center rounded-full ${key === "ai" ? "bg-aiSoft" : "bg-raised"}`}
+            >
               <Icon name={icon} size={20} tone={key === "ai" ? "ai" : "text"} />
             </View>
             <Text className="flex-1">{t(`billing.benefits.${key}`)}</Text>

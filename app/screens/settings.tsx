@@ -22,7 +22,13 @@ export function SettingsScreen(): ReactElement {
     <Screen title={t("settings.title")}>
       <Section>
         <AccountRow />
-        {!isPro && <ListRow icon="workspace-premium" title={t("billing.upgrade")} onPress={() => navigation.navigate("Paywall")} />}
+        {!isPro && (
+          <ListRow
+            icon="workspace-premium"
+            title={t("billing.upgrade")}
+            onPress={() => navigation.navigate("Paywall")}
+          />
+        )}
         <ListRow
           icon="receipt-long"
           title={t("billing.title")}
@@ -43,8 +49,17 @@ export function SettingsScreen(): ReactElement {
         </View>
       </Section>
       <Section title={t("settings.privacy")}>
-        <ListRow icon="folder-shared" title={t("privacy.title")} onPress={() => navigation.navigate("YourData")} />
-        <ListRow destructive icon="delete-forever" title={t("privacy.delete")} onPress={() => setConfirming(true)}>
+        <ListRow
+          icon="folder-shared"
+          title={t("privacy.title")}
+          onPress={() => navigation.navigate("YourData")}
+        />
+        <ListRow
+          destructive
+          icon="delete-forever"
+          title={t("privacy.delete")}
+          onPress={() => setConfirming(true)}
+        >
           {null}
         </ListRow>
       </Section>

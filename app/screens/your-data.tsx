@@ -4,12 +4,26 @@ import { CloudDataSummary } from "@/packages/components/cloud";
 import { ImportJobs } from "@/packages/components/import/import-jobs";
 import type { ScreenProps } from "@/packages/components/navigation/routes";
 import { DeleteDialog } from "@/packages/components/privacy/delete-dialog";
-import { Button, ListRow, Notice, Screen, Section, Text, useAction, type IconName } from "@/packages/components/ui";
+import {
+  Button,
+  ListRow,
+  Notice,
+  Screen,
+  Section,
+  Text,
+  useAction,
+  type IconName,
+} from "@/packages/components/ui";
 import { describeError, useFormat, useTranslation } from "@/packages/i18n";
 import { selectUser } from "@/packages/store/cloud";
 import { reportError } from "@/packages/store/notices";
 import { DATA_KINDS, type DataKind } from "@/packages/store/privacy/device-stores";
-import { clearCaches, downloadMyData, measureHoldings, type Holdings } from "@/packages/store/privacy/holdings";
+import {
+  clearCaches,
+  downloadMyData,
+  measureHoldings,
+  type Holdings,
+} from "@/packages/store/privacy/holdings";
 import { useAppDispatch, useAppSelector } from "@/packages/store/store";
 
 const ICONS: Record<DataKind, IconName> = {
@@ -76,9 +90,18 @@ export default function YourDataScreen({ navigation }: ScreenProps<"YourData">):
         <Text variant="small">{t(isSignedIn ? "privacy.removesWithAccount" : "privacy.removes")}</Text>
         <Text variant="small">{t("privacy.leaves")}</Text>
         <Notice message={t("privacy.subscription")}>
-          <Button variant="secondary" label={t("billing.title")} onPress={() => navigation.navigate("Billing")} />
+          <Button
+            variant="secondary"
+            label={t("billing.title")}
+            onPress={() => navigation.navigate("Billing")}
+          />
         </Notice>
-        <Button variant="destructive" icon="delete-forever" label={t("privacy.delete")} onPress={() => setConfirming(true)} />
+        <Button
+          variant="destructive"
+          icon="delete-forever"
+          label={t("privacy.delete")}
+          onPress={() => setConfirming(true)}
+        />
       </View>
       <DeleteDialog visible={confirming} onClose={() => setConfirming(false)} />
     </Screen>

@@ -31,7 +31,10 @@ export function PlanPicker({ offers, chosen, onChoose }: PlanPickerProps): React
               isChosen ? "border-primary bg-primarySoft" : "border-transparent bg-surface",
             )}
           >
-            <Icon name={isChosen ? "radio-button-checked" : "radio-button-unchecked"} tone={isChosen ? "primary" : "muted"} />
+            <Icon
+              name={isChosen ? "radio-button-checked" : "radio-button-unchecked"}
+              tone={isChosen ? "primary" : "muted"}
+            />
             <View className="flex-1">
               <Text className="font-semibold">{t(`billing.plans.${plan}`)}</Text>
               <Text variant="small" tone="muted">

@@ -21,8 +21,12 @@ export function ExportForm({ document, failed }: ExportFormProps): ReactElement 
   const { t } = useTranslation();
   const format = useFormat();
   const dispatch = useAppDispatch();
-  const otherExport = useAppSelector(({ exporting: { job } }) => (job?.status === "running" ? job.name : null));
-  const isImporting = useAppSelector(({ imports }) => imports.some((job) => job.direction === "in" && isActive(job)));
+  const otherExport = useAppSelector(({ exporting: { job } }) =>
+    job?.status === "running" ? job.name : null,
+  );
+  const isImporting = useAppSelector(({ imports }) =>
+    imports.some((job) => job.direction === "in" && isActive(job)),
+  );
   const [settings, setSettings] = useState(failed?.settings ?? defaultSettings(document));
   const change = (changed: Partial<ExportSettings>): void => setSettings({ ...settings, ...changed });
   const { resolutions, space, error, check } = useExportPlan(document, settings);
@@ -45,7 +49,10 @@ export function ExportForm({ document, failed }: ExportFormProps): ReactElement 
       {lacksRoom && (
         <Notice
           tone="error"
-          message={t("export.noRoom", { needed: format.bytes(space.neededBytes), free: format.bytes(space.freeBytes) })}
+          message={t("export.noRoom", {
+            needed: format.bytes(space.neededBytes),
+            free: format.bytes(space.freeBytes),
+          })}
         >
           <Button variant="secondary" label={t("export.checkAgain")} onPress={check} />
         </Notice>
@@ -72,7 +79,10 @@ export function ExportForm({ document, failed }: ExportFormProps): ReactElement 
         />
         <ChoiceChips
           label={t("export.frameRate")}
-          options={FRAME_RATES.map((value) => ({ value, label: t("export.fps", { fps: format.number(value) }) }))}
+          options={FRAME_RATES.map((value) => ({
+            value,
+            label: t("export.fps", { fps: format.number(value) }),
+          }))}
           value={keepsSource ? undefined : settings.fps}
           disabled={keepsSource}
           onChange={(fps) => change({ fps })}

@@ -15,7 +15,9 @@ import { PictureFrame } from "./picture-frame";
 
 function Player({ uri }: { uri: string }): ReactElement {
   const player = useVideoPlayer(uri);
-  return <VideoView player={player} playsInline contentFit="contain" style={{ width: "100%", height: "100%" }} />;
+  return (
+    <VideoView player={player} playsInline contentFit="contain" style={{ width: "100%", height: "100%" }} />
+  );
 }
 
 function Playback({ file }: { file: StoredFile }): ReactElement {
@@ -30,7 +32,11 @@ function Playback({ file }: { file: StoredFile }): ReactElement {
     );
     return () => void found.then(({ release }) => release()).catch(() => {});
   }, [dispatch, file]);
-  return <PictureFrame share={0.42}>{isFocused && address?.file === file && <Player uri={address.uri} />}</PictureFrame>;
+  return (
+    <PictureFrame share={0.42}>
+      {isFocused && address?.file === file && <Player uri={address.uri} />}
+    </PictureFrame>
+  );
 }
 
 export function ExportResult({ job }: { job: ExportJob }): ReactElement {
@@ -43,12 +49,33 @@ export function ExportResult({ job }: { job: ExportJob }): ReactElement {
 
   const footer = (
     <View className="flex-row gap-2">
-      <Button variant="secondary" icon="share" className="flex-1" label={t("common.share")} onPress={() => void dispatch(shareExport())} />
-      <Button icon="send" className="flex-1" label={t("publish.title")} onPress={() => navigation.navigate("Publish", { projectId })} />
+      <Button
+        variant="secondary"
+        icon="share"
+        className="flex-1"
+        label={t("common.share")}
+        onPress={() => void dispatch(shareExport())}
+      />
+      <Button
+        icon="send"
+        className="flex-1"
+        label={t("publish.title")}
+        onPress={() => navigation.navigate("Publish", { projectId })}
+      />
     </View>
   );
   return (
-    <Screen title={t("export.title")} footer={footer} actions={<Button variant="ghost" label={t("common.done")} onPress={() => navigation.dispatch(StackActions.popTo("Editor", { projectId }))} />}>
+    <Screen
+      title={t("export.title")}
+      footer={footer}
+      actions={
+        <Button
+          variant="ghost"
+          label={t("common.done")}
+          onPress={() => navigation.dispatch(StackActions.popTo("Editor", { projectId }))}
+        />
+      }
+    >
       <Playback file={file} />
       {failure?.code === "gallerySaveRefused" ? (
         <PermissionNotice message={describeError(t, failure)} />
@@ -62,8 +89,18 @@ export function ExportResult({ job }: { job: ExportJob }): ReactElement {
         />
       )}
       <View className="flex-row flex-wrap justify-center gap-2">
-        <Button variant="ghost" icon="save-alt" label={t("export.saveAgain")} onPress={() => void dispatch(saveExport())} />
-        <Button variant="ghost" icon="tune" label={t("export.again")} onPress={() => dispatch(exportDismissed())} />
+        <Button
+          variant="ghost"
+          icon="save-alt"
+          label={t("export.saveAgain")}
+          onPress={() => void dispatch(saveExport())}
+        />
+        <Button
+          variant="ghost"
+          icon="tune"
+          label={t("export.again")}
+          onPress={() => dispatch(exportDismissed())}
+        />
       </View>
     </Screen>
   );

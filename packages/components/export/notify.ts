@@ -13,7 +13,11 @@ async function notify(job: ExportJob | null): Promise<void> {
   if (!job) return notifications.clear();
   const { status, name, progress, failure } = job;
   const ongoing = status === "running";
-  const body = ongoing ? formatFor(i18n.language).percent(progress.fraction) : failure ? describeError(i18n.t, failure) : "";
+  const body = ongoing
+    ? formatFor(i18n.language).percent(progress.fraction)
+    : failure
+      ? describeError(i18n.t, failure)
+      : "";
   const title = status === "failed" ? name : i18n.t(ongoing ? "export.running" : "export.finished", { name });
   await notifications.show({ title, body, ongoing });
 }
@@ -24,7 +28,10 @@ export function notifyAboutExports(): void {
   startAppListening({
     predicate: (_action, now, before) => milestoneOf(now.exporting.job) !== milestoneOf(before.exporting.job),
     effect(_action, { getState, getOriginalState }) {
-      if (getState().exporting.job?.status === "running" && getOriginalState().exporting.job?.status !== "running") {
+      if (
+        getState().exporting.job?.status === "running" &&
+        getOriginalState().exporting.job?.status !== "running"
+      ) {
         notifications.prepare(i18n.t("export.title")).catch(() => {});
       }
       // In order, and never a reason for the export to fail.

@@ -36,7 +36,10 @@ export function PublishForm(): ReactElement {
   function share(): void {
     // Most apps drop text that comes beside a video.
     if (caption.trim()) {
-      setStringAsync(caption).then((copied) => copied && dispatch(toast("publish.captionCopied")), () => {});
+      setStringAsync(caption).then(
+        (copied) => copied && dispatch(toast("publish.captionCopied")),
+        () => {},
+      );
     }
     void dispatch(shareExport(caption));
   }
@@ -66,7 +69,10 @@ export function PublishForm(): ReactElement {
         <View className="gap-1">
           <ChoiceChips
             label={t("publish.shape")}
-            options={Object.entries(SUITS).map(([value, suits]) => ({ value: value as Aspect, label: `${value} · ${suits}` }))}
+            options={Object.entries(SUITS).map(([value, suits]) => ({
+              value: value as Aspect,
+              label: `${value} · ${suits}`,
+            }))}
             value={aspect}
             onChange={setAspect}
           />
@@ -80,11 +86,20 @@ export function PublishForm(): ReactElement {
       <View className="gap-2">
         <ChoiceChips
           label={t("publish.presets")}
-          options={CAPTIONS.map((preset) => ({ value: captionOf(preset), label: t(`publish.captions.${preset}.name`) }))}
+          options={CAPTIONS.map((preset) => ({
+            value: captionOf(preset),
+            label: t(`publish.captions.${preset}.name`),
+          }))}
           value={caption}
           onChange={setCaption}
         />
-        <TextField hideLabel multiline label={t("publish.caption")} value={caption} onChangeText={setCaption} />
+        <TextField
+          hideLabel
+          multiline
+          label={t("publish.caption")}
+          value={caption}
+          onChangeText={setCaption}
+        />
       </View>
     </Screen>
   );

@@ -11,13 +11,19 @@ export interface ExportPlan {
 }
 
 /** What these settings would cost. `check` asks again, for after the user has made room. */
-export function useExportPlan(document: ProjectDocument, settings: ExportSettings): ExportPlan & { check(): void } {
+export function useExportPlan(
+  document: ProjectDocument,
+  settings: ExportSettings,
+): ExportPlan & { check(): void } {
   const [plan, setPlan] = useState<ExportPlan>({});
   const [checks, setChecks] = useState(0);
 
   useEffect(() => {
     let isCurrent = true;
-    Promise.all([engine.call("supportedResolutions", { document, fps: settings.fps }), checkSpace(document, settings)])
+    Promise.all([
+      engine.call("supportedResolutions", { document, fps: settings.fps }),
+      checkSpace(document, settings),
+    ])
       .then(
         ([resolutions, space]) => ({ resolutions, space }),
         (error: unknown) => ({ error }),

@@ -5,7 +5,10 @@ export type ProjectOrder = (typeof PROJECT_ORDERS)[number];
 
 /** Without case or accents, so that "cafe" finds "Café". */
 function plain(text: string): string {
-  return text.normalize("NFKD").replace(/[\u0300-\u036f]/g, "").toLowerCase();
+  return text
+    .normalize("NFKD")
+    .replace(/[\u0300-\u036f]/g, "")
+    .toLowerCase();
 }
 
 /** Those whose name holds every word of the search. */

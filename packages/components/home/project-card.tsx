@@ -17,7 +17,11 @@ interface ProjectCardProps {
   onMore(project: ListedProject): void;
 }
 
-export const ProjectCard = memo(function ProjectCard({ project, onOpen, onMore }: ProjectCardProps): ReactElement {
+export const ProjectCard = memo(function ProjectCard({
+  project,
+  onOpen,
+  onMore,
+}: ProjectCardProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const isWide = useIsWide();
@@ -40,7 +44,11 @@ export const ProjectCard = memo(function ProjectCard({ project, onOpen, onMore }
             <Icon name={cloudOnly ? "cloud-queue" : "movie"} size={28} tone="muted" />
           )}
           <View className="absolute bottom-1 end-1 rounded bg-black/75 px-1.5">
-            <Text variant="caption" className="py-0.5" style={{ color: "white", fontVariant: ["tabular-nums"] }}>
+            <Text
+              variant="caption"
+              className="py-0.5"
+              style={{ color: "white", fontVariant: ["tabular-nums"] }}
+            >
               {format.duration(durationMs)}
             </Text>
           </View>
@@ -52,12 +60,24 @@ export const ProjectCard = memo(function ProjectCard({ project, onOpen, onMore }
           <Text variant="caption" tone="muted" numberOfLines={1}>
             {format.date(updatedAtMs)} · {aspect}
           </Text>
-          {cloudOnly ? <Badge tone="primary" icon="cloud-queue" label={t("home.inCloud")} /> : <SyncBadge projectId={id} />}
+          {cloudOnly ? (
+            <Badge tone="primary" icon="cloud-queue" label={t("home.inCloud")} />
+          ) : (
+            <SyncBadge projectId={id} />
+          )}
         </View>
       </Touchable>
       {!cloudOnly && (
-        <View pointerEvents="box-none" className={`absolute bottom-0 end-0 justify-center ${isWide ? "h-24" : "top-0"}`}>
-          <IconButton icon="more-vert" tone="muted" label={t("home.optionsFor", { name })} onPress={() => onMore(project)} />
+        <View
+          pointerEvents="box-none"
+          className={`absolute bottom-0 end-0 justify-center ${isWide ? "h-24" : "top-0"}`}
+        >
+          <IconButton
+            icon="more-vert"
+            tone="muted"
+            label={t("home.optionsFor", { name })}
+            onPress={() => onMore(project)}
+          />
         </View>
       )}
     </View>

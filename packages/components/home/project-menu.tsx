@@ -1,7 +1,12 @@
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { useTranslation } from "@/packages/i18n";
-import { deleteProject, duplicateProject, renameProject, type ProjectSummary } from "@/packages/store/library";
+import {
+  deleteProject,
+  duplicateProject,
+  renameProject,
+  type ProjectSummary,
+} from "@/packages/store/library";
 import { reportError } from "@/packages/store/notices";
 import { saveProjectFile } from "@/packages/store/project-file";
 import { useAppDispatch, type AppThunk } from "@/packages/store/store";
@@ -16,7 +21,13 @@ interface MenuItem {
   onPress(): void;
 }
 
-export function ProjectMenu({ project, onClose }: { project: ProjectSummary; onClose(): void }): ReactElement {
+export function ProjectMenu({
+  project,
+  onClose,
+}: {
+  project: ProjectSummary;
+  onClose(): void;
+}): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { id, name } = project;
@@ -33,7 +44,14 @@ export function ProjectMenu({ project, onClose }: { project: ProjectSummary; onC
       onClose();
     };
     return (
-      <ConfirmDialog visible title={t("common.rename")} confirmLabel={t("common.save")} confirmDisabled={isEmpty} onConfirm={rename} onCancel={onClose}>
+      <ConfirmDialog
+        visible
+        title={t("common.rename")}
+        confirmLabel={t("common.save")}
+        confirmDisabled={isEmpty}
+        onConfirm={rename}
+        onCancel={onClose}
+      >
         <TextField
           autoFocus
           selectTextOnFocus
@@ -57,7 +75,12 @@ export function ProjectMenu({ project, onClose }: { project: ProjectSummary; onC
     },
     { key: "file", label: t("home.saveAsFile"), icon: "save-alt", onPress: () => run(saveProjectFile(id)) },
     ...cloudItems,
-    { key: "delete", label: t("common.delete"), icon: "delete-outline", onPress: () => run(deleteProject(id)) },
+    {
+      key: "delete",
+      label: t("common.delete"),
+      icon: "delete-outline",
+      onPress: () => run(deleteProject(id)),
+    },
   ];
   return (
     <Dialog visible title={name} onClose={onClose}>

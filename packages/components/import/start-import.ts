@@ -21,7 +21,9 @@ export function startImport(
   }
   return async (dispatch) => {
     const areProjects = await Promise.all(files.map(isProjectFile));
-    const [projects, media] = [true, false].map((wanted) => files.filter((_, index) => areProjects[index] === wanted));
+    const [projects, media] = [true, false].map((wanted) =>
+      files.filter((_, index) => areProjects[index] === wanted),
+    );
     await Promise.all([
       dispatch(importFiles({ ...target, files: media, onReady })),
       ...projects.map((file) => dispatch(importProjectFile(file, target?.projectId ? undefined : onReady))),

@@ -9,7 +9,13 @@ import { EmptyState, Screen, Spinner } from "../ui";
 const holders = new Map<string, number>();
 
 /** Opens a project, and shows its children only while it is the open one. */
-export function ProjectGate({ projectId, children }: { projectId: string; children: ReactNode }): ReactElement {
+export function ProjectGate({
+  projectId,
+  children,
+}: {
+  projectId: string;
+  children: ReactNode;
+}): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
@@ -27,14 +33,19 @@ export function ProjectGate({ projectId, children }: { projectId: string; childr
   }, [dispatch, projectId]);
 
   useEffect(() => {
-    if (isFocused) dispatch(openProject(projectId)).catch((error: unknown) => setFailed({ projectId, error }));
+    if (isFocused)
+      dispatch(openProject(projectId)).catch((error: unknown) => setFailed({ projectId, error }));
   }, [dispatch, isFocused, projectId]);
 
   if (isOpen) return <>{children}</>;
   if (failed?.projectId !== projectId) return <Spinner />;
   return (
     <Screen title={t("app.name")}>
-      <EmptyState icon="broken-image" title={t("project.cannotOpen")} message={describeError(t, failed.error)} />
+      <EmptyState
+        icon="broken-image"
+        title={t("project.cannotOpen")}
+        message={describeError(t, failed.error)}
+      />
     </Screen>
   );
 }

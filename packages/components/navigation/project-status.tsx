@@ -9,13 +9,21 @@ import { Button, Icon, Text } from "../ui";
 import { WorkBar } from "./work-bar";
 
 /** Slim bars above the editor: running work, and another tab that holds the project. */
-export function ProjectStatus({ projectId, children }: { projectId: string; children: ReactNode }): ReactElement {
+export function ProjectStatus({
+  projectId,
+  children,
+}: {
+  projectId: string;
+  children: ReactNode;
+}): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
   const openElsewhere = useAppSelector((state) => state.library.openElsewhere);
   const takeOver = (): void =>
-    void dispatch(openProject(projectId, { steal: true })).catch((error: unknown) => dispatch(reportError(error)));
+    void dispatch(openProject(projectId, { steal: true })).catch((error: unknown) =>
+      dispatch(reportError(error)),
+    );
   return (
     <View className="flex-1" style={{ paddingTop: insets.top }}>
       {openElsewhere && (

@@ -44,7 +44,11 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
 
   if (!isWide) {
     return (
-      <View role="tablist" className="flex-row border-t border-border bg-background" style={{ paddingBottom: insets.bottom }}>
+      <View
+        role="tablist"
+        className="flex-row border-t border-border bg-background"
+        style={{ paddingBottom: insets.bottom }}
+      >
         {tabs}
       </View>
     );

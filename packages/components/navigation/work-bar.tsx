@@ -26,7 +26,11 @@ function Bar({ icon, label, failed, fraction, onPress, onClose }: BarProps): Rea
   const isRunning = fraction !== undefined;
   return (
     <View className={clsx("flex-row items-center ps-4", failed ? "bg-errorSoft" : "bg-surface")}>
-      <Touchable aria-label={label} onPress={onPress} className="min-h-11 flex-1 flex-row items-center gap-2 py-1">
+      <Touchable
+        aria-label={label}
+        onPress={onPress}
+        className="min-h-11 flex-1 flex-row items-center gap-2 py-1"
+      >
         <Icon name={icon} size={18} tone={failed ? "error" : "primary"} />
         <Text variant="small" numberOfLines={failed ? 3 : 1} className="flex-1">
           {label}
@@ -42,7 +46,13 @@ function Bar({ icon, label, failed, fraction, onPress, onClose }: BarProps): Rea
           {format.percent(fraction)}
         </Text>
       )}
-      <IconButton icon="close" size={18} tone="muted" label={t(isRunning ? "common.cancel" : "common.dismiss")} onPress={onClose} />
+      <IconButton
+        icon="close"
+        size={18}
+        tone="muted"
+        label={t(isRunning ? "common.cancel" : "common.dismiss")}
+        onPress={onClose}
+      />
     </View>
   );
 }
@@ -75,7 +85,10 @@ function ImportBars(): ReactElement | null {
         <Bar
           failed
           icon="error-outline"
-          label={`${failures.map(({ name }) => name).join(", ").slice(0, 60)}: ${describeError(t, failures[0].failure)}`}
+          label={`${failures
+            .map(({ name }) => name)
+            .join(", ")
+            .slice(0, 60)}: ${describeError(t, failures[0].failure)}`}
           onPress={() => setShowsList(true)}
           onClose={() => dispatch(failuresDismissed())}
         />
@@ -99,7 +112,9 @@ function ExportBar(): ReactElement | null {
     <Bar
       icon={failure ? "error-outline" : isRunning ? "ios-share" : "check-circle-outline"}
       failed={!!failure}
-      label={failure ? describeError(t, failure) : t(isRunning ? "export.running" : "export.finished", { name })}
+      label={
+        failure ? describeError(t, failure) : t(isRunning ? "export.running" : "export.finished", { name })
+      }
       fraction={isRunning ? progress.fraction : undefined}
       onPress={() => navigation.navigate("Export", { projectId, showResult: true })}
       onClose={isRunning ? cancelExport : () => dispatch(exportDismissed())}

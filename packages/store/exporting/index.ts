@@ -1,2 +1,10 @@
-export { cancelExport, checkSpace, defaultSettings, saveExport, shareExport, startExport, type SpaceCheck } from "./run-export";
+export {
+  cancelExport,
+  checkSpace,
+  defaultSettings,
+  saveExport,
+  shareExport,
+  startExport,
+  type SpaceCheck,
+} from "./run-export";
 export { exportDismissed, type ExportJob } from "./slice";

@@ -51,7 +51,9 @@ export function saveExport(): AppThunk<Promise<void>> {
 export function shareExport(caption?: string): AppThunk<Promise<void>> {
   return (dispatch, getState) => {
     const { result, name } = getState().exporting.job!;
-    return shareFile(result!.file, fileNameFor(name, "mp4"), caption).catch((error: unknown) => dispatch(reportError(error)));
+    return shareFile(result!.file, fileNameFor(name, "mp4"), caption).catch((error: unknown) =>
+      dispatch(reportError(error)),
+    );
   };
 }
 

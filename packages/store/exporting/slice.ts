@@ -21,7 +21,10 @@ const slice = createSlice({
   name: "exporting",
   initialState: { job: null as ExportJob | null },
   reducers: {
-    exportStarted(state, { payload }: PayloadAction<Pick<ExportJob, "projectId" | "name" | "aspect" | "settings">>) {
+    exportStarted(
+      state,
+      { payload }: PayloadAction<Pick<ExportJob, "projectId" | "name" | "aspect" | "settings">>,
+    ) {
       state.job = { ...payload, status: "running", progress: { fraction: 0 } };
     },
     exportChanged(state, { payload }: PayloadAction<Partial<ExportJob>>) {

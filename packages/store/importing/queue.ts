@@ -83,5 +83,6 @@ export function runJobOn<Result>(
   file: PickedFile,
   work: (task: JobTask) => Promise<Result>,
 ): AppThunk<Promise<Result | undefined>> {
-  return (dispatch) => dispatch(runJob({ name: file.name, direction: "in" }, work)).finally(() => picker.release(file));
+  return (dispatch) =>
+    dispatch(runJob({ name: file.name, direction: "in" }, work)).finally(() => picker.release(file));
 }

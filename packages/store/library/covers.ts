@@ -23,7 +23,11 @@ export async function readCover(id: string): Promise<Cover | undefined> {
 }
 
 /** The cover frame as a JPEG data URL; null for an empty project. */
-export async function snapshotOf(document: ProjectDocument, shortSidePx: number, signal: AbortSignal): Promise<string | null> {
+export async function snapshotOf(
+  document: ProjectDocument,
+  shortSidePx: number,
+  signal: AbortSignal,
+): Promise<string | null> {
   const lastMs = projectDurationMs(document) - 1000 / document.project.fps;
   if (lastMs < 0) return null;
   const timelineMs = Math.min(document.project.coverMs, lastMs);
@@ -38,10 +42,12 @@ export function drawCover(id: string, signal: AbortSignal): AppThunk<Promise<Cov
     const drawn = lastDrawn.then(async () => {
       const summary = getState().library.projects[id];
       if (signal.aborted || !summary) return undefined;
-      const uri = await dispatch(readProject(id)).then((document) => snapshotOf(document, COVER_SHORT_SIDE_PX, signal)).catch((error: unknown) =>
-        // These will not pass by themselves, so the answer is kept.
-        ["mediaMissing", "invalidProject"].includes(toEditorError(error).code) ? null : undefined,
-      );
+      const uri = await dispatch(readProject(id))
+        .then((document) => snapshotOf(document, COVER_SHORT_SIDE_PX, signal))
+        .catch((error: unknown) =>
+          // These will not pass by themselves, so the answer is kept.
+          ["mediaMissing", "invalidProject"].includes(toEditorError(error).code) ? null : undefined,
+        );
       if (uri === undefined || !getState().library.projects[id]) return undefined;
       const cover = { uri, updatedAtMs: summary.updatedAtMs };
       await records.write([{ table: "covers", key: id, text: JSON.stringify(cover) }]).catch(() => {});

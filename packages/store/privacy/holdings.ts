@@ -40,7 +40,9 @@ export function clearCaches(): AppThunk<Promise<void>> {
     await engine.stop();
     dispatch(exportDismissed());
     // One by one, since another tab may be using some of them.
-    await Promise.allSettled([...(await files.list("cache")), ...(await files.list("exports"))].map(files.remove));
+    await Promise.allSettled(
+      [...(await files.list("cache")), ...(await files.list("exports"))].map(files.remove),
+    );
     await files.eraseSystemCaches();
     await records.write((await records.keys("covers")).map((key) => ({ table: "covers", key, text: null })));
   };
@@ -52,7 +54,10 @@ export function downloadMyData(title: string): AppThunk<Promise<void>> {
     await dispatch(flushSaves());
     await removeOldExports();
     const { settings, billing } = getState();
-    const asJson = (name: string, value: unknown): ArchiveEntry => ({ name, text: JSON.stringify(value, null, 2) });
+    const asJson = (name: string, value: unknown): ArchiveEntry => ({
+      name,
+      text: JSON.stringify(value, null, 2),
+    });
     const withoutBookkeeping = { ...settings, _persist: undefined };
     const entries = [asJson("settings.json", { ...withoutBookkeeping, entitlement: billing.entitlement })];
     // Without the cloud, the user still gets what the device holds, and is told what is missing.
@@ -65,6 +70,8 @@ export function downloadMyData(title: string): AppThunk<Promise<void>> {
       const stored = (await files.list(folder)).filter((file) => !file.endsWith(".tar"));
       entries.push(...stored.map((file) => ({ name: file, file })));
     }
-    await dispatch(runJob({ name: title, direction: "out" }, (task) => saveArchive("my-data.tar", entries, task)));
+    await dispatch(
+      runJob({ name: title, direction: "out" }, (task) => saveArchive("my-data.tar", entries, task)),
+    );
   };
 }

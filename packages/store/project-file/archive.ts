@@ -40,9 +40,16 @@ function progressOver(totalBytes: number, { report }: JobTask): (lengthBytes: nu
 const sinkFor = (append: Append): WritableStream<Uint8Array> => new WritableStream({ write: append });
 
 /** A tar file, which any system can unpack. It is streamed, so memory does not grow with the media. */
-export async function writeArchive(target: StoredFile, entries: readonly ArchiveEntry[], task: JobTask): Promise<void> {
+export async function writeArchive(
+  target: StoredFile,
+  entries: readonly ArchiveEntry[],
+  task: JobTask,
+): Promise<void> {
   const readers = await Promise.all(entries.map(openEntry));
-  const onRead = progressOver(readers.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0), task);
+  const onRead = progressOver(
+    readers.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0),
+    task,
+  );
   const { readable, controller } = createTarPacker();
   async function pack(): Promise<void> {
     for (const [index, reader] of readers.entries()) {
@@ -53,7 +60,10 @@ export async function writeArchive(target: StoredFile, entries: readonly Archive
   }
   await files.write(target, async (append) => {
     // A failure on either side ends the stream with that error.
-    await Promise.all([readable.pipeTo(sinkFor(append)), pack().catch((error: unknown) => controller.error(error))]);
+    await Promise.all([
+      readable.pipeTo(sinkFor(append)),
+      pack().catch((error: unknown) => controller.error(error)),
+    ]);
   });
 }
 

@@ -22,11 +22,16 @@ export function saveProjectFile(id: string): AppThunk<Promise<void>> {
   return async (dispatch) => {
     const document = await dispatch(readProject(id));
     const { packProject } = await import("./pack");
-    await dispatch(runJob({ name: document.project.name, direction: "out" }, (task) => packProject(document, task)));
+    await dispatch(
+      runJob({ name: document.project.name, direction: "out" }, (task) => packProject(document, task)),
+    );
   };
 }
 
-export function importProjectFile(file: PickedFile, onReady?: (projectId: string) => void): AppThunk<Promise<void>> {
+export function importProjectFile(
+  file: PickedFile,
+  onReady?: (projectId: string) => void,
+): AppThunk<Promise<void>> {
   return async (dispatch) => {
     const { unpackProject } = await import("./unpack");
     const projectId = await dispatch(runJobOn(file, (task) => dispatch(unpackProject(file, task))));

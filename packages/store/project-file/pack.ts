@@ -8,7 +8,11 @@ import { removeOldExports } from "../library/tidy";
 import { writeArchive, type ArchiveEntry } from "./archive";
 import { DOCUMENT_ENTRY, PROJECT_FILE_EXTENSION } from "./layout";
 
-export async function saveArchive(name: string, entries: readonly ArchiveEntry[], task: JobTask): Promise<void> {
+export async function saveArchive(
+  name: string,
+  entries: readonly ArchiveEntry[],
+  task: JobTask,
+): Promise<void> {
   const archive: StoredFile = `exports/${newId()}.tar`;
   await writeArchive(archive, entries, task);
   await saveToFiles(archive, name);

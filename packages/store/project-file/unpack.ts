@@ -31,14 +31,18 @@ export function unpackProject(source: PickedFile, task: JobTask): AppThunk<Promi
     try {
       await readArchive(source, task, async (entry) => {
         if (!document) return void (document = await readDocumentEntry(entry));
-        if (stored.has(entry.name) || !document.assets.some(({ localUri }) => localUri === entry.name)) return;
+        if (stored.has(entry.name) || !document.assets.some(({ localUri }) => localUri === entry.name))
+          return;
         const file: StoredFile = `media/${newId()}${/\.\w{1,8}$/.exec(entry.name)?.[0] ?? ""}`;
         stored.set(entry.name, file);
         await files.write(file, entry.copyTo);
       });
       if (!document) throw new Error("it is empty");
       const project = { ...document.project, id: newId() };
-      const assets = document.assets.map((asset) => ({ ...asset, localUri: stored.get(asset.localUri) ?? "" }));
+      const assets = document.assets.map((asset) => ({
+        ...asset,
+        localUri: stored.get(asset.localUri) ?? "",
+      }));
       await dispatch(storeProject({ ...document, project, assets }));
       return project.id;
     } catch (thrown) {
