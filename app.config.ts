@@ -1,17 +1,49 @@
-import type { ExpoConfig } from "expo/config";
+import { readdirSync } from "node:fs";
+import { join } from "node:path";
+import type { ConfigContext, ExpoConfig } from "expo/config";
 import { version } from "./package.json";
+import { palettes } from "./theme.config";
 
 const APP_ID = "app.browservideoeditor";
+const photosPermission = "Import videos and photos to edit. They stay on this device.";
+const microphonePermission = "Record a voiceover for your video.";
 
-const config: ExpoConfig = {
-  name: "Video Editor",
-  slug: "browser-video-editor",
-  scheme: "videoeditor",
-  version,
-  userInterfaceStyle: "automatic",
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
-  android: { package: APP_ID },
-  web: { bundler: "metro", output: "single" },
-};
-
-export default config;
+export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
+  const locales = readdirSync(join(projectRoot, "packages/i18n/locales")).map((name) => name.replace(".json", ""));
+  return {
+    name: "Video Editor",
+    slug: "browser-video-editor",
+    scheme: "videoeditor",
+    version,
+    icon: "./assets/icon.png",
+    userInterfaceStyle: "automatic",
+    ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+    android: {
+      package: APP_ID,
+      adaptiveIcon: {
+        foregroundImage: "./assets/icon-mark.png",
+        monochromeImage: "./assets/icon-mark.png",
+        backgroundColor: palettes.light.primary,
+      },
+      // A backup would upload footage, and keep it past a deletion.
+      allowBackup: false,
+      blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
+    },
+    web: { bundler: "metro", output: "single" },
+    plugins: [
+      ["expo-audio", { microphonePermission, enableBackgroundPlayback: false }],
+      ["expo-image-picker", { photosPermission, microphonePermission, cameraPermission: false }],
+      // The app turns right to left by itself, with no restart, so the system must not turn it as well.
+      ["expo-localization", { supportedLocales: locales, supportsRTL: false }],
+      [
+        "expo-media-library",
+        // From Android 13 the system's picker needs no permission, and saving needs none either.
+        { photosPermission, savePhotosPermission: "Save the videos that you export.", granularPermissions: [] },
+      ],
+      ["expo-notifications", { icon: "./assets/icon-mark.png", color: palettes.light.primary }],
+      ["expo-secure-store", { faceIDPermission: false }],
+      "expo-video",
+      "expo-web-browser",
+    ],
+  };
+}

@@ -2,7 +2,6 @@ import "./global.css";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useState, type ReactElement } from "react";
 import { useColorScheme } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { PaperProvider } from "react-native-paper";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider } from "react-redux";
@@ -11,6 +10,7 @@ import { Failed, FailureBoundary } from "@/packages/components/ui/failure-bounda
 import { paperThemes } from "@/packages/components/ui/theme";
 import { ToastHost } from "@/packages/components/ui/toast-host";
 import { EngineView } from "@/packages/platform/engine";
+import { GestureRoot } from "@/packages/platform/gestures";
 import { useAppSelector, type AppStore } from "@/packages/store/store";
 import { RootNavigator } from "./navigation/root-navigator";
 
@@ -52,12 +52,12 @@ function ThemedApp({ started }: Pick<AppProps, "started">): ReactElement | null 
 
 export function App({ store, started }: AppProps): ReactElement {
   return (
-    <GestureHandlerRootView style={{ flex: 1 }}>
+    <GestureRoot style={{ flex: 1 }}>
       <SafeAreaProvider>
         <Provider store={store}>
           <ThemedApp started={started} />
         </Provider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

@@ -8,6 +8,7 @@ import { useAppDispatch, useAppSelector } from "@/packages/store/store";
 import { projectDurationMs } from "@/packages/timeline/queries";
 import { FRAME_RATES, type ProjectDocument } from "@/packages/timeline/schema";
 import { Button, ChoiceChips, ListRow, Notice, Screen, Section, Text } from "../ui";
+import { LengthNotice } from "./length-notice";
 import { Poster } from "./picture-frame";
 import { useExportPlan } from "./use-export-plan";
 
@@ -69,6 +70,7 @@ export function ExportForm({ document, failed }: ExportFormProps): ReactElement 
   return (
     <Screen title={t("export.title")} footer={footer}>
       <Poster document={document} />
+      <LengthNotice document={document} />
       <View className="gap-2">
         <ChoiceChips
           label={t("export.resolution")}

@@ -5,18 +5,13 @@ import { describeError, useTranslation } from "@/packages/i18n";
 import { cancelExport, defaultSettings, shareExport, startExport } from "@/packages/store/exporting";
 import { toast } from "@/packages/store/notices";
 import { useAppDispatch, useAppSelector } from "@/packages/store/store";
-import type { Aspect } from "@/packages/timeline/schema";
+import { SOCIAL_FORMATS, type SocialFormatName } from "@/packages/tools/smart/social-formats";
 import { Button, ChoiceChips, Notice, Screen, Text, TextField } from "../ui";
 import { ExportProgress } from "./export-progress";
+import { LengthNotice } from "./length-notice";
 import { Poster } from "./picture-frame";
 
-/** Names of services, the same in every language. */
-const SUITS: Record<Aspect, string> = {
-  "9:16": "Reels, TikTok, Shorts",
-  "16:9": "YouTube",
-  "4:5": "Instagram",
-  "1:1": "Facebook, X",
-};
+const DESTINATIONS = Object.keys(SOCIAL_FORMATS) as SocialFormatName[];
 const CAPTIONS = ["title", "new", "behindTheScenes", "question"] as const;
 
 export function PublishForm(): ReactElement {
@@ -26,10 +21,14 @@ export function PublishForm(): ReactElement {
   const { id, name } = edited.project;
   const job = useAppSelector(({ exporting }) => exporting.job);
   const ownJob = job?.projectId === id ? job : undefined;
-  const [aspect, setAspect] = useState(ownJob?.aspect ?? edited.project.aspect);
+  const [socialPreset, setSocialPreset] = useState(() => {
+    const suited = DESTINATIONS.filter((key) => SOCIAL_FORMATS[key].aspect === (ownJob ?? edited.project).aspect);
+    return suited.find((key) => key === edited.project.socialPreset) ?? suited[0];
+  });
+  const { aspect } = SOCIAL_FORMATS[socialPreset];
   const [caption, setCaption] = useState(name);
   // The project keeps its own shape.
-  const document = useMemo(() => ({ ...edited, project: { ...edited.project, aspect } }), [edited, aspect]);
+  const document = useMemo(() => ({ ...edited, project: { ...edited.project, aspect, socialPreset } }), [edited, aspect, socialPreset]);
   const captionOf = (preset: (typeof CAPTIONS)[number]): string =>
     preset === "title" ? name : t(`publish.captions.${preset}.text`, { name });
 
@@ -63,18 +62,19 @@ export function PublishForm(): ReactElement {
     <Screen title={t("publish.title")} footer={footer}>
       <Poster document={document} />
       {ownJob?.failure && <Notice tone="error" message={describeError(t, ownJob.failure)} />}
+      <LengthNotice document={document} />
       {isRunning ? (
         <ExportProgress job={job} />
       ) : (
         <View className="gap-1">
           <ChoiceChips
             label={t("publish.shape")}
-            options={Object.entries(SUITS).map(([value, suits]) => ({
-              value: value as Aspect,
-              label: `${value} · ${suits}`,
+            options={DESTINATIONS.map((value) => ({
+              value,
+              label: `${t(`tools.socialPresets.params.format.${value}`)} · ${SOCIAL_FORMATS[value].aspect}`,
             }))}
-            value={aspect}
-            onChange={setAspect}
+            value={socialPreset}
+            onChange={setSocialPreset}
           />
           {aspect !== edited.project.aspect && (
             <Text variant="small" tone="muted">

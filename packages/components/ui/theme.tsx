@@ -1,7 +1,7 @@
 import { vars } from "nativewind";
 import type { ReactElement, ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
-import { MD3DarkTheme, MD3LightTheme, ThemeProvider, useTheme, type MD3Theme } from "react-native-paper";
+import { DefaultTheme, ThemeProvider, useTheme, type MD3Theme } from "react-native-paper";
 import { palettes } from "@/theme.config";
 
 export type Scheme = keyof typeof palettes;
@@ -12,12 +12,14 @@ export type Tone = Tint | "text" | "muted" | "onPrimary";
 
 const WIDE_FROM_PT = 768;
 
-function paperTheme(base: MD3Theme, colours: Colours): MD3Theme {
+function paperTheme(scheme: Scheme): MD3Theme {
+  const colours = palettes[scheme];
   return {
-    ...base,
+    ...DefaultTheme,
+    dark: scheme === "dark",
     roundness: 2,
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       primary: colours.primary,
       onPrimary: colours.onPrimary,
       primaryContainer: colours.primarySoft,
@@ -46,8 +48,8 @@ function colourVariables(colours: Colours): ReturnType<typeof vars> {
 }
 
 export const paperThemes: Record<Scheme, MD3Theme> = {
-  light: paperTheme(MD3LightTheme, palettes.light),
-  dark: paperTheme(MD3DarkTheme, palettes.dark),
+  light: paperTheme("light"),
+  dark: paperTheme("dark"),
 };
 const variables = { light: colourVariables(palettes.light), dark: colourVariables(palettes.dark) };
 

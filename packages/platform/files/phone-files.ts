@@ -19,14 +19,10 @@ export function toFileError(thrown: unknown): EditorError {
   return isFull ? new EditorError("diskFull") : toEditorError(thrown);
 }
 
-/** Other apps show a file's own name, so they get a copy under the user's. It goes with the next one. */
-export async function namedCopy(file: StoredFile, name: string): Promise<File> {
+/** Where a file goes to be handed to another app under the user's name for it. It is emptied each time. */
+export function outgoingFolder(): Directory {
   const folder = new Directory(Paths.cache, "outgoing");
   removeIfThere(folder);
   folder.create({ intermediates: true });
-  const copy = new File(folder, name);
-  await phoneFile(file)
-    .copy(copy)
-    .catch((error: unknown) => Promise.reject(toFileError(error)));
-  return copy;
+  return folder;
 }

@@ -25,8 +25,8 @@ export interface SpaceCheck {
 }
 
 export async function checkSpace(document: ProjectDocument, settings: ExportSettings): Promise<SpaceCheck> {
-  const { sizeBytes } = await engine.call("estimateExport", { document, settings });
-  const neededBytes = Math.ceil(sizeBytes * SPACE_MARGIN);
+  const { sizeBytes, scratchBytes } = await engine.call("estimateExport", { document, settings });
+  const neededBytes = Math.ceil(sizeBytes * SPACE_MARGIN) + scratchBytes;
   return { sizeBytes, neededBytes, freeBytes: await files.freeBytes(neededBytes) };
 }
 
