@@ -9,7 +9,9 @@ const photosPermission = "Import videos and photos to edit. They stay on this de
 const microphonePermission = "Record a voiceover for your video.";
 
 export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
-  const locales = readdirSync(join(projectRoot, "packages/i18n/locales")).map((name) => name.replace(".json", ""));
+  const locales = readdirSync(join(projectRoot, "packages/i18n/locales")).map((name) =>
+    name.replace(".json", ""),
+  );
   return {
     name: "Video Editor",
     slug: "browser-video-editor",
@@ -38,7 +40,11 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
       [
         "expo-media-library",
         // From Android 13 the system's picker needs no permission, and saving needs none either.
-        { photosPermission, savePhotosPermission: "Save the videos that you export.", granularPermissions: [] },
+        {
+          photosPermission,
+          savePhotosPermission: "Save the videos that you export.",
+          granularPermissions: [],
+        },
       ],
       ["expo-notifications", { icon: "./assets/icon-mark.png", color: palettes.light.primary }],
       ["expo-secure-store", { faceIDPermission: false }],

@@ -91,7 +91,9 @@ export default function YourDataScreen({ navigation }: ScreenProps<"YourData">):
         <Text variant="small">{t("privacy.leaves")}</Text>
         <Notice message={t("privacy.subscription")}>
           <Button
-            variant="ghost" icon="receipt-long" label={t("billing.title")}
+            variant="ghost"
+            icon="receipt-long"
+            label={t("billing.title")}
             onPress={() => navigation.navigate("Billing")}
           />
         </Notice>

@@ -12,5 +12,7 @@ export function LengthNotice({ document }: { document: ProjectDocument }): React
   const longestMs = socialFormatOf(document.project)?.longestMs ?? Infinity;
   if (projectDurationMs(document) <= longestMs) return null;
   const network = t(`tools.socialPresets.params.format.${document.project.socialPreset}`);
-  return <Notice tone="warning" message={t("publish.tooLong", { network, longest: format.duration(longestMs) })} />;
+  return (
+    <Notice tone="warning" message={t("publish.tooLong", { network, longest: format.duration(longestMs) })} />
+  );
 }

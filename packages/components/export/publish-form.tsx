@@ -22,13 +22,18 @@ export function PublishForm(): ReactElement {
   const job = useAppSelector(({ exporting }) => exporting.job);
   const ownJob = job?.projectId === id ? job : undefined;
   const [socialPreset, setSocialPreset] = useState(() => {
-    const suited = DESTINATIONS.filter((key) => SOCIAL_FORMATS[key].aspect === (ownJob ?? edited.project).aspect);
+    const suited = DESTINATIONS.filter(
+      (key) => SOCIAL_FORMATS[key].aspect === (ownJob ?? edited.project).aspect,
+    );
     return suited.find((key) => key === edited.project.socialPreset) ?? suited[0];
   });
   const { aspect } = SOCIAL_FORMATS[socialPreset];
   const [caption, setCaption] = useState(name);
   // The project keeps its own shape.
-  const document = useMemo(() => ({ ...edited, project: { ...edited.project, aspect, socialPreset } }), [edited, aspect, socialPreset]);
+  const document = useMemo(
+    () => ({ ...edited, project: { ...edited.project, aspect, socialPreset } }),
+    [edited, aspect, socialPreset],
+  );
   const captionOf = (preset: (typeof CAPTIONS)[number]): string =>
     preset === "title" ? name : t(`publish.captions.${preset}.text`, { name });
 
