@@ -1,3 +1,5 @@
+import { createWorkspace, type Kernels } from "./kernels";
+
 export interface Spectrum {
   real: Float32Array;
   imaginary: Float32Array;
@@ -7,33 +9,39 @@ export function emptySpectrum(size: number): Spectrum {
   return { real: new Float32Array(size), imaginary: new Float32Array(size) };
 }
 
-/** A Stockham radix-4 transform of one power-of-two size. */
+/** Keeps the arrays from falling on the same lines of the processor's cache. */
+const PADDING = 80;
+
+/** A radix-4 transform of one size: a power of two, 16 or more. */
 export class Fft {
   /** A periodic Hann window. */
   readonly window: Float32Array;
-  private readonly cosines: Float64Array;
-  private readonly sines: Float64Array;
+  private readonly kernels: Kernels;
+  private readonly twiddles: Spectrum;
+  private readonly work: Spectrum;
   private readonly spare: Spectrum;
+  private readonly gapBytes: number;
 
   constructor(readonly size: number) {
-    this.cosines = Float64Array.from({ length: size }, (_, i) => Math.cos((2 * Math.PI * i) / size));
-    this.sines = Float64Array.from({ length: size }, (_, i) => -Math.sin((2 * Math.PI * i) / size));
-    this.window = Float32Array.from(this.cosines, (cosine) => 0.5 - 0.5 * cosine);
-    this.spare = emptySpectrum(size);
+    const { kernels, take } = createWorkspace(7 * (size + PADDING));
+    const part = (): Float32Array => take(size + PADDING).subarray(0, size);
+    [this.twiddles, this.work, this.spare] = [0, 1, 2].map(() => ({ real: part(), imaginary: part() }));
+    this.window = part();
+    this.kernels = kernels;
+    this.gapBytes = 4 * (size + PADDING);
+    const quarter = size / 4;
+    for (let i = 0; i < size; i++) {
+      const angle = (-2 * Math.PI * (i % quarter) * (1 + Math.floor(i / quarter))) / size;
+      this.twiddles.real[i] = Math.cos(angle);
+      this.twiddles.imaginary[i] = Math.sin(angle);
+      this.window[i] = 0.5 - 0.5 * Math.cos((2 * Math.PI * i) / size);
+    }
   }
 
   /** In place. */
   forward(data: Spectrum): void {
-    let from = data;
-    let to = this.spare;
-    let stride = 1;
-    for (; stride * 4 < this.size; stride *= 4) {
-      this.fourWay(from, to, stride);
-      [from, to] = [to, from];
-    }
-    // The last pass reads and writes the same places, so it can land in `data` from either buffer.
-    if (stride * 4 === this.size) this.fourWay(from, data, stride);
-    else twoWay(from, data, stride);
+    this.load(data.real, data.imaginary, 0);
+    this.transformInto(data);
   }
 
   /** In place, and `size` times too large. */
@@ -41,15 +49,11 @@ export class Fft {
     this.forward({ real: imaginary, imaginary: real });
   }
 
-  /** Transforms both channels at once from `offset`, windowed: the left as the real part, the right as the imaginary. */
+  /** Transforms both channels at once, windowed: the left as the real part and the right as the imaginary. */
   analyse(left: Float32Array, right: Float32Array, offset: number, into: Spectrum): void {
-    const { window, size } = this;
-    const { real, imaginary } = into;
-    for (let i = 0; i < size; i++) {
-      real[i] = left[offset + i] * window[i];
-      imaginary[i] = right[offset + i] * window[i];
-    }
-    this.forward(into);
+    this.load(left, right, offset);
+    this.kernels.windowed(this.work.real.byteOffset, this.gapBytes, this.window.byteOffset, 4 * this.size);
+    this.transformInto(into);
   }
 
   /** The power of both channels together in each bin up to half the size, from a spectrum that `analyse` made. */
@@ -62,59 +66,22 @@ export class Fft {
     }
   }
 
-  private fourWay(from: Spectrum, to: Spectrum, stride: number): void {
-    const { real: inRe, imaginary: inIm } = from;
-    const { real: outRe, imaginary: outIm } = to;
-    const { cosines, sines } = this;
-    const quarter = this.size >> 2;
-    for (let group = 0; group < quarter; group += stride) {
-      const cos1 = cosines[group];
-      const sin1 = sines[group];
-      const cos2 = cosines[2 * group];
-      const sin2 = sines[2 * group];
-      const cos3 = cosines[3 * group];
-      const sin3 = sines[3 * group];
-      for (let a = group, out = 4 * group; a < group + stride; a++, out++) {
-        const b = a + quarter;
-        const c = b + quarter;
-        const d = c + quarter;
-        const evenSumRe = inRe[a] + inRe[c];
-        const evenSumIm = inIm[a] + inIm[c];
-        const evenGapRe = inRe[a] - inRe[c];
-        const evenGapIm = inIm[a] - inIm[c];
-        const oddSumRe = inRe[b] + inRe[d];
-        const oddSumIm = inIm[b] + inIm[d];
-        const oddGapRe = inRe[b] - inRe[d];
-        const oddGapIm = inIm[b] - inIm[d];
-        outRe[out] = evenSumRe + oddSumRe;
-        outIm[out] = evenSumIm + oddSumIm;
-        let re = evenGapRe + oddGapIm;
-        let im = evenGapIm - oddGapRe;
-        outRe[out + stride] = re * cos1 - im * sin1;
-        outIm[out + stride] = re * sin1 + im * cos1;
-        re = evenSumRe - oddSumRe;
-        im = evenSumIm - oddSumIm;
-        outRe[out + 2 * stride] = re * cos2 - im * sin2;
-        outIm[out + 2 * stride] = re * sin2 + im * cos2;
-        re = evenGapRe - oddGapIm;
-        im = evenGapIm + oddGapRe;
-        outRe[out + 3 * stride] = re * cos3 - im * sin3;
-        outIm[out + 3 * stride] = re * sin3 + im * cos3;
-      }
-    }
+  private load(real: Float32Array, imaginary: Float32Array, offset: number): void {
+    this.work.real.set(real.subarray(offset, offset + this.size));
+    this.work.imaginary.set(imaginary.subarray(offset, offset + this.size));
   }
-}
 
-function twoWay(from: Spectrum, to: Spectrum, half: number): void {
-  for (const part of ["real", "imaginary"] as const) {
-    const input = from[part];
-    const output = to[part];
-    for (let i = 0; i < half; i++) {
-      const first = input[i];
-      const second = input[i + half];
-      output[i] = first + second;
-      output[i + half] = first - second;
+  private transformInto(result: Spectrum): void {
+    const { kernels, size, gapBytes, twiddles } = this;
+    let [from, to] = [this.work, this.spare];
+    for (let stride = 1; stride < size; stride *= 4) {
+      const [input, output] = [from.real.byteOffset, to.real.byteOffset];
+      if (4 * stride <= size) kernels.fourWayPass(input, output, gapBytes, twiddles.real.byteOffset, 4 * size, 4 * stride);
+      else for (const part of [0, gapBytes]) kernels.twoWayPass(input + part, output + part, 4 * size);
+      [from, to] = [to, from];
     }
+    result.real.set(from.real);
+    result.imaginary.set(from.imaginary);
   }
 }
 

@@ -19,21 +19,24 @@ function shownDb(gain: number): number {
 }
 
 export function createMeter(): Meter {
-  const fft = fftOf(SIZE);
   const history = silence(SIZE);
   const spectrum = emptySpectrum(SIZE);
   const power = new Float32Array(SIZE / 2 + 1);
   const binAt = (band: number): number =>
     Math.round((20 * 1000 ** (band / (BANDS - 1)) * SIZE) / SAMPLE_RATE_HZ);
   let peaks = [0, 0];
+  let hasSound = false;
   return {
     push(block) {
       remember(history, block);
+      hasSound ||= peakOf(history[0]) + peakOf(history[1]) > 0;
       peaks = peaks.map((peak, channel) => Math.max(peak, peakOf(block[channel])));
     },
     read() {
-      fft.analyse(history[0], history[1], 0, spectrum);
-      fft.power(spectrum, power);
+      if (hasSound) {
+        fftOf(SIZE).analyse(history[0], history[1], 0, spectrum);
+        fftOf(SIZE).power(spectrum, power);
+      }
       const spectrumDb = Array.from({ length: BANDS }, (_, band) => {
         const strongest = peakOf(power.subarray(binAt(band - 0.5), binAt(band + 0.5) + 1));
         return shownDb(Math.sqrt(strongest / 2) / (SIZE / 4));

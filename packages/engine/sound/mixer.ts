@@ -4,6 +4,7 @@ import { countLeading } from "@/packages/timeline/time";
 import type { RenderPlan } from "@/packages/tools/plan/render-plan";
 import type { Engine } from "../context";
 import { SAMPLE_RATE_HZ, type Mixer, type ReadSamples, type SoundSource, type Stereo } from "./contract";
+import { loadKernels } from "./kernels";
 import { clipGuard, LOOKAHEAD_SAMPLES } from "./processors/limiter";
 import { Recent } from "./recent";
 import { runsOf, type Run } from "./runs";
@@ -122,6 +123,7 @@ export function createMixer(
 
   return {
     async read(startSample, sampleCount, joined = false) {
+      await loadKernels();
       const follows = startSample === position;
       position = undefined;
       let carriesOn = follows;

@@ -1,14 +1,17 @@
 import type { Stereo } from "./contract";
+import { createWorkspace, type Kernels } from "./kernels";
+import { copyInto, partOf } from "./samples";
 
 const ZERO_CROSSINGS = 20;
 const KAISER_BETA = 8.6;
 /** Of the lower Nyquist frequency. */
 const CUTOFF = 0.97;
 const PHASES = 128;
-/** Steps this close in pitch share a kernel. */
-const KERNELS_PER_OCTAVE = 24;
+/** Steps this close in pitch share a filter. */
+const FILTERS_PER_OCTAVE = 24;
+const BATCH_SAMPLES = 4096;
 
-interface Kernel {
+interface Filter {
   reach: number;
   phases: number;
   /** One row of `2 * reach` taps for each phase, and one more. */
@@ -21,8 +24,9 @@ function bessel(x: number): number {
   return sum;
 }
 
-function designKernel(width: number): Kernel {
-  const reach = Math.ceil(ZERO_CROSSINGS * width);
+function designFilter(width: number): Filter {
+  // Even, so that a row is a whole number of SIMD lanes.
+  const reach = 2 * Math.ceil((ZERO_CROSSINGS * width) / 2);
   const phases = Math.ceil(PHASES / width);
   const taps = new Float32Array((phases + 1) * 2 * reach);
   const scale = CUTOFF / width / bessel(KAISER_BETA);
@@ -37,40 +41,43 @@ function designKernel(width: number): Kernel {
   return { reach, phases, taps };
 }
 
-const kernels: Kernel[] = [];
+const filters: Filter[] = [];
 
-function kernelFor(step: number): Kernel {
-  const index = Math.max(0, Math.round(Math.log2(step) * KERNELS_PER_OCTAVE));
-  return (kernels[index] ??= designKernel(2 ** (index / KERNELS_PER_OCTAVE)));
+function filterFor(step: number): Filter {
+  const index = Math.max(0, Math.round(Math.log2(step) * FILTERS_PER_OCTAVE));
+  return (filters[index] ??= designFilter(2 ** (index / FILTERS_PER_OCTAVE)));
 }
 
 /** How many input samples either side of a position `resample` may read. */
 export function resampleReach(step: number): number {
-  return Math.ceil(ZERO_CROSSINGS * Math.max(1, step) * 1.02) + 2;
+  return Math.ceil(ZERO_CROSSINGS * Math.max(1, step) * 1.02) + 4;
+}
+
+/** More than the largest filter needs. */
+const PART_FLOATS = 8192;
+
+let resampler: { kernels: Kernels; input: Stereo; output: Stereo; taps: Float32Array; filter?: Filter } | undefined;
+
+function createResampler(): NonNullable<typeof resampler> {
+  const { kernels, take } = createWorkspace(5 * PART_FLOATS);
+  const pair = (): Stereo => [take(PART_FLOATS), take(PART_FLOATS)];
+  return { kernels, input: pair(), output: pair(), taps: take(PART_FLOATS) };
 }
 
 /** Fills `output` with the input at `position`, `position + step` and so on, through a windowed sinc. */
 export function resample(input: Stereo, output: Stereo, position: number, step: number): void {
-  const { reach, phases, taps } = kernelFor(step);
-  const [inLeft, inRight] = input;
-  const [outLeft, outRight] = output;
-  const tapCount = 2 * reach;
-  for (let i = 0; i < outLeft.length; i++) {
-    const at = position + i * step;
-    const whole = Math.floor(at);
-    const phase = (at - whole) * phases;
-    const blend = phase - (phase | 0);
-    const row = (phase | 0) * tapCount;
-    const first = (whole - reach + 1) | 0;
-    let left = 0;
-    let right = 0;
-    for (let tap = 0; tap < tapCount; tap++) {
-      const near = taps[row + tap];
-      const weight = near + blend * (taps[row + tapCount + tap] - near);
-      left += weight * inLeft[first + tap];
-      right += weight * inRight[first + tap];
-    }
-    outLeft[i] = left;
-    outRight[i] = right;
+  resampler ??= createResampler();
+  const filter = filterFor(step);
+  if (resampler.filter !== filter) resampler.taps.set(filter.taps);
+  resampler.filter = filter;
+  const { reach, phases } = filter;
+  const batchSamples = Math.min(BATCH_SAMPLES, Math.floor((PART_FLOATS - 2 * reach - 2) / step));
+  for (let done = 0; done < output[0].length; done += batchSamples) {
+    const count = Math.min(batchSamples, output[0].length - done);
+    const from = position + done * step;
+    const first = Math.floor(from) - reach + 1;
+    copyInto(resampler.input, partOf(input, first, first + Math.ceil(count * step) + 2 * reach + 1), 0);
+    resampler.kernels.resample(resampler.input[0].byteOffset, resampler.output[0].byteOffset, 4 * PART_FLOATS, count, from - Math.floor(from), step, resampler.taps.byteOffset, 8 * reach, phases);
+    copyInto(output, partOf(resampler.output, 0, count), done);
   }
 }

@@ -4,6 +4,7 @@ import { SAMPLE_RATE_HZ, type SoundSource, type Stereo } from "./contract";
 import { openFfmpegDecoder } from "./decode/ffmpeg";
 import { SEAM_SAMPLES } from "./decode/pieces";
 import { openWebCodecsDecoder } from "./decode/web-codecs";
+import { loadKernels } from "./kernels";
 import { Recent } from "./recent";
 import { addInto, copyInto, fade, partOf, sampleAt, silence } from "./samples";
 
@@ -15,6 +16,7 @@ const READ_AHEAD_SAMPLES = SAMPLE_RATE_HZ;
 
 /** Each piece is decoded afresh, so a sample is the same whatever was read before it. */
 export async function openSoundSource(host: EngineHost, asset: MediaAsset): Promise<SoundSource> {
+  await loadKernels();
   const decoder = await (host.ffmpegBuild === "native" ? openFfmpegDecoder : openWebCodecsDecoder)(
     host,
     asset,

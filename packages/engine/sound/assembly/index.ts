@@ -1,0 +1,6 @@
+export { fourWayPass, twoWayPass, windowed } from "./fft";
+export { resample } from "./resample";
+
+export function heapStart(): usize {
+  return __heap_base;
+}
