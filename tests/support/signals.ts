@@ -5,25 +5,36 @@ export type Signal = (timeS: number) => number;
 
 export const TRIAD_HZ = [261.63, 329.63, 392];
 
-export const tone = (frequencyHz: number, size = 0.5): Signal => (timeS) => size * Math.sin(2 * Math.PI * frequencyHz * timeS);
+export const tone =
+  (frequencyHz: number, size = 0.5): Signal =>
+  (timeS) =>
+    size * Math.sin(2 * Math.PI * frequencyHz * timeS);
 
-export const mixOf = (...signals: Signal[]): Signal => (timeS) => signals.reduce((sum, signal) => sum + signal(timeS), 0);
+export const mixOf =
+  (...signals: Signal[]): Signal =>
+  (timeS) =>
+    signals.reduce((sum, signal) => sum + signal(timeS), 0);
 
-export const chord = (frequenciesHz = TRIAD_HZ, size = 0.2) => mixOf(...frequenciesHz.map((each) => tone(each, size)));
+export const chord = (frequenciesHz = TRIAD_HZ, size = 0.2) =>
+  mixOf(...frequenciesHz.map((each) => tone(each, size)));
 
 /** The signal for `lengthS` from each multiple of `everyS` but 0, and silence between. */
-export const bursts = (signal: Signal, everyS: number, lengthS: number): Signal => (timeS) => {
-  const sinceS = (timeS + 1e-9) % everyS;
-  return timeS + 1e-9 >= everyS && sinceS < lengthS ? signal(sinceS) : 0;
-};
+export const bursts =
+  (signal: Signal, everyS: number, lengthS: number): Signal =>
+  (timeS) => {
+    const sinceS = (timeS + 1e-9) % everyS;
+    return timeS + 1e-9 >= everyS && sinceS < lengthS ? signal(sinceS) : 0;
+  };
 
 /** White, and the same at the same time. */
-export const noise = (size: number, seed = 0): Signal => (timeS) => {
-  let bits = Math.imul(Math.round(timeS * RATE) + Math.imul(seed, 0x9e3779b9), 0x85ebca6b);
-  bits = Math.imul(bits ^ (bits >>> 15), 0xc2b2ae35);
-  bits = Math.imul(bits ^ (bits >>> 13), 0x27d4eb2f);
-  return (size * (bits ^ (bits >>> 16))) / 2 ** 31;
-};
+export const noise =
+  (size: number, seed = 0): Signal =>
+  (timeS) => {
+    let bits = Math.imul(Math.round(timeS * RATE) + Math.imul(seed, 0x9e3779b9), 0x85ebca6b);
+    bits = Math.imul(bits ^ (bits >>> 15), 0xc2b2ae35);
+    bits = Math.imul(bits ^ (bits >>> 13), 0x27d4eb2f);
+    return (size * (bits ^ (bits >>> 16))) / 2 ** 31;
+  };
 
 export const sampled = (signal: Signal, durationS: number) =>
   new Float32Array(Math.round(durationS * RATE)).map((_, index) => signal(index / RATE));
@@ -33,9 +44,11 @@ export const between = (samples: Float32Array, fromS: number, toS: number) =>
 
 export const decibels = (ratio: number) => 20 * Math.log10(ratio);
 
-export const peak = (samples: Float32Array) => samples.reduce((highest, each) => Math.max(highest, Math.abs(each)), 0);
+export const peak = (samples: Float32Array) =>
+  samples.reduce((highest, each) => Math.max(highest, Math.abs(each)), 0);
 
-export const rms = (samples: Float32Array) => Math.sqrt(samples.reduce((sum, each) => sum + each * each, 0) / samples.length);
+export const rms = (samples: Float32Array) =>
+  Math.sqrt(samples.reduce((sum, each) => sum + each * each, 0) / samples.length);
 
 export const difference = (a: Float32Array, b: Float32Array) => a.map((each, index) => each - b[index]);
 

@@ -26,7 +26,11 @@ export const readerOf = (sound: Sound) => async (startSample: number, sampleCoun
   return block;
 };
 
-export const effect = (type: string, params: Record<string, unknown> = {}) => ({ type, params, enabled: true });
+export const effect = (type: string, params: Record<string, unknown> = {}) => ({
+  type,
+  params,
+  enabled: true,
+});
 
 /** Clips name their sound and slot (V1 by default), and run to its end unless they have an `outMs`. */
 export function soundProject(clips: SoundSketch[]): ProjectDocument {
@@ -37,7 +41,12 @@ export function soundProject(clips: SoundSketch[]): ProjectDocument {
   return parseDocument({
     formatVersion: 1,
     project: { id: "project" },
-    assets: used.map((sound) => ({ id: idOf(sound), localUri: idOf(sound), hasAudio: true, durationMs: durationOf(sound) })),
+    assets: used.map((sound) => ({
+      id: idOf(sound),
+      localUri: idOf(sound),
+      hasAudio: true,
+      durationMs: durationOf(sound),
+    })),
     tracks: [...new Set(clips.map(({ slot = "V1" }) => slot))].map((slot) => ({ id: slot, slot })),
     clips: clips.map(({ sound, slot = "V1", ...clip }, index) => ({
       id: `clip${index}`,
@@ -62,7 +71,10 @@ export function joined(blocks: Stereo[]): Stereo {
   return whole;
 }
 
-export async function mixDown(project: ProjectDocument | SoundSketch[], blockSamples = 4096): Promise<Stereo> {
+export async function mixDown(
+  project: ProjectDocument | SoundSketch[],
+  blockSamples = 4096,
+): Promise<Stereo> {
   const document = Array.isArray(project) ? soundProject(project) : project;
   const mixer = mixerOf(document);
   const endSample = sampleAt(compilePlan(document).durationMs);
@@ -73,4 +85,5 @@ export async function mixDown(project: ProjectDocument | SoundSketch[], blockSam
 }
 
 /** The left channel of one sound with these effects. */
-export const heardWith = async (sound: Sound, ...effects: object[]) => (await mixDown([{ sound, effects }]))[0];
+export const heardWith = async (sound: Sound, ...effects: object[]) =>
+  (await mixDown([{ sound, effects }]))[0];

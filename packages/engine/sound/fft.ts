@@ -76,7 +76,8 @@ export class Fft {
     let [from, to] = [this.work, this.spare];
     for (let stride = 1; stride < size; stride *= 4) {
       const [input, output] = [from.real.byteOffset, to.real.byteOffset];
-      if (4 * stride <= size) kernels.fourWayPass(input, output, gapBytes, twiddles.real.byteOffset, 4 * size, 4 * stride);
+      if (4 * stride <= size)
+        kernels.fourWayPass(input, output, gapBytes, twiddles.real.byteOffset, 4 * size, 4 * stride);
       else for (const part of [0, gapBytes]) kernels.twoWayPass(input + part, output + part, 4 * size);
       [from, to] = [to, from];
     }

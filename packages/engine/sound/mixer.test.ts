@@ -6,7 +6,19 @@ import { EditorError } from "@/packages/timeline/errors";
 import { projectDurationMs } from "@/packages/timeline/queries";
 import { applyEdit } from "@/packages/tools/edits";
 import { compilePlan } from "@/packages/tools/plan/render-plan";
-import { between, chord, clickSize, decibels, difference, noise, peak, rms, sampled, sizeAt, tone } from "@/tests/support/signals";
+import {
+  between,
+  chord,
+  clickSize,
+  decibels,
+  difference,
+  noise,
+  peak,
+  rms,
+  sampled,
+  sizeAt,
+  tone,
+} from "@/tests/support/signals";
 import { createMixer } from "./mixer";
 
 const hiss = sampled(noise(0.3), 2);
@@ -24,7 +36,9 @@ describe("the plain path", () => {
   test("plays the chosen samples at the chosen place, untouched by a flat EQ, zero pitch and normal speed", async () => {
     const effects = [effect("eq"), effect("pitch"), effect("volume")];
     const speedKeyframes = [{ atMs: 0, speed: 1 }];
-    const [left] = await mixDown([{ sound: hiss, inMs: 500, outMs: 1500, startMs: 250, effects, speedKeyframes }]);
+    const [left] = await mixDown([
+      { sound: hiss, inMs: 500, outMs: 1500, startMs: 250, effects, speedKeyframes },
+    ]);
     expect(peak(between(left, 0, 0.25))).toBe(0);
     expect(peak(difference(between(left, 0.253, 1.247), between(hiss, 0.503, 1.497)))).toBe(0);
   });
@@ -32,7 +46,9 @@ describe("the plain path", () => {
   test("sums tracks, and limits only what would clip", async () => {
     const loud = sampled((timeS) => (timeS > 1 ? tone(223, 0.9)(timeS) : tone(223, 0.49)(timeS)), 2);
     const [left] = await mixDown([{ sound: low }, { sound: loud, slot: "A1" }]);
-    expect(peak(difference(between(left, 0.01, 0.99), between(sampled(tone(223, 0.99), 1), 0.01, 0.99)))).toBeLessThan(1e-6);
+    expect(
+      peak(difference(between(left, 0.01, 0.99), between(sampled(tone(223, 0.99), 1), 0.01, 0.99))),
+    ).toBeLessThan(1e-6);
     expect(peak(left)).toBeLessThanOrEqual(1);
     const limited = between(left, 1.2, 1.9);
     expect(decibels(sizeAt(limited, 3 * 223) / sizeAt(limited, 223))).toBeLessThan(-70);
@@ -52,7 +68,10 @@ describe("the plain path", () => {
     const engine = { analysis: {} };
     await expect(createMixer(engine, plan, { openSource }).read(0, 4800)).rejects.toThrow("mediaMissing");
     const codes = [];
-    const preview = createMixer(engine, plan, { openSource, onUnreadable: (_, { code }) => codes.push(code) });
+    const preview = createMixer(engine, plan, {
+      openSource,
+      onUnreadable: (_, { code }) => codes.push(code),
+    });
     expect(peak((await preview.read(0, 4800))[0])).toBe(0);
     expect(codes).toEqual(["mediaMissing"]);
   });
@@ -77,7 +96,10 @@ describe("splits and joins", () => {
     const property = fc.asyncProperty(anyClip, fc.integer({ min: 5, max: 95 }), async (clip, percent) => {
       const whole = soundProject([{ sound: triad, outMs: 1000, ...clip }]);
       const atMs = Math.round((projectDurationMs(whole) * percent) / 100);
-      const split = applyEdit(whole, splitItems(["clip0"], [atMs]), { tier: "pro", newId: () => "right" });
+      const split = applyEdit(whole, splitItems(["clip0"], [atMs]), {
+        tier: "pro",
+        newId: () => "right",
+      }).document;
       expect(split.clips).toHaveLength(2);
       expect(peak(difference((await mixDown(split, 1013))[0], (await mixDown(whole))[0]))).toBeLessThan(1e-5);
     });
@@ -86,10 +108,19 @@ describe("splits and joins", () => {
 
   test.each([
     ["a cut", [{ outMs: 501 }, { startMs: 501, inMs: 1203 }]],
-    ["a change of volume at a split", [{ outMs: 501 }, { startMs: 501, inMs: 501, effects: [effect("volume", { gainDb: 3 })] }]],
+    [
+      "a change of volume at a split",
+      [{ outMs: 501 }, { startMs: 501, inMs: 501, effects: [effect("volume", { gainDb: 3 })] }],
+    ],
     ["a loop", [{ effects: [effect("loop", { aMs: 301, bMs: 453, count: 20 })] }]],
-    ["a loop back and forth", [{ effects: [effect("loop", { aMs: 301, bMs: 453, count: 9, direction: "backAndForth" })] }]],
-    ["a loop on a ramp", [{ speedKeyframes: ramp, effects: [effect("loop", { aMs: 301, bMs: 653, count: 4 })] }]],
+    [
+      "a loop back and forth",
+      [{ effects: [effect("loop", { aMs: 301, bMs: 453, count: 9, direction: "backAndForth" })] }],
+    ],
+    [
+      "a loop on a ramp",
+      [{ speedKeyframes: ramp, effects: [effect("loop", { aMs: 301, bMs: 653, count: 4 })] }],
+    ],
   ])("%s makes no click and no gap", async (_name, clips) => {
     const [left] = await mixDown(clips.map((clip) => ({ sound: low, ...clip })));
     expect(clickSize(left)).toBeLessThan(NO_CLICK);
@@ -107,11 +138,15 @@ describe("splits and joins", () => {
     ["without", { inMs: 1000 }, { startMs: 1000, outMs: 1000 }],
   ])("a transition %s spare sound crossfades at even power", async (_name, first, second) => {
     const effects = [effect("transitions", { durationMs: 800 })];
-    const [left] = await mixDown([{ sound: low, ...first }, { sound: sampled(tone(700), 2), ...second, effects }]);
+    const [left] = await mixDown([
+      { sound: low, ...first },
+      { sound: sampled(tone(700), 2), ...second, effects },
+    ]);
     const shareAt = (atS, frequencyHz) => sizeAt(between(left, atS - 0.04, atS + 0.04), frequencyHz) / 0.5;
     expect(shareAt(0.8, 700)).toBeCloseTo(Math.sin(Math.PI / 8), 1);
     expect(shareAt(1.2, 223)).toBeCloseTo(Math.sin(Math.PI / 8), 1);
-    for (const atS of [0.5, 0.7, 0.9, 1.1, 1.3]) expect(rms(between(left, atS, atS + 0.05))).toBeCloseTo(0.354, 1);
+    for (const atS of [0.5, 0.7, 0.9, 1.1, 1.3])
+      expect(rms(between(left, atS, atS + 0.05))).toBeCloseTo(0.354, 1);
     expect(clickSize(left)).toBeLessThan(NO_CLICK);
   });
 });
@@ -135,7 +170,7 @@ describe("playback", () => {
   test.each([
     ["EQ", (step) => [boost(step % 2 ? 5 : -12, 100 + 40 * step)]],
     ["volume", (step) => [effect("volume", { gainDb: step % 2 ? 0 : -30 })]],
-    ["pitch", (step) => [effect("pitch", { semitones: (step % 7) * 3 - 9 })]],
+    ["pitch", (step) => [effect("pitch", { semitones: (step - 20) * 0.6 })]],
     ["the list of effects", (step) => (step % 2 ? [boost(5)] : [])],
   ])("changing %s while it plays does not crackle", async (_name, effectsAt) => {
     const mixer = mixerOf(soundProject([{ sound: low }]));

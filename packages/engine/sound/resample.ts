@@ -56,7 +56,8 @@ export function resampleReach(step: number): number {
 /** More than the largest filter needs. */
 const PART_FLOATS = 8192;
 
-let resampler: { kernels: Kernels; input: Stereo; output: Stereo; taps: Float32Array; filter?: Filter } | undefined;
+let resampler:
+  { kernels: Kernels; input: Stereo; output: Stereo; taps: Float32Array; filter?: Filter } | undefined;
 
 function createResampler(): NonNullable<typeof resampler> {
   const { kernels, take } = createWorkspace(5 * PART_FLOATS);
@@ -77,7 +78,17 @@ export function resample(input: Stereo, output: Stereo, position: number, step: 
     const from = position + done * step;
     const first = Math.floor(from) - reach + 1;
     copyInto(resampler.input, partOf(input, first, first + Math.ceil(count * step) + 2 * reach + 1), 0);
-    resampler.kernels.resample(resampler.input[0].byteOffset, resampler.output[0].byteOffset, 4 * PART_FLOATS, count, from - Math.floor(from), step, resampler.taps.byteOffset, 8 * reach, phases);
+    resampler.kernels.resample(
+      resampler.input[0].byteOffset,
+      resampler.output[0].byteOffset,
+      4 * PART_FLOATS,
+      count,
+      from - Math.floor(from),
+      step,
+      resampler.taps.byteOffset,
+      8 * reach,
+      phases,
+    );
     copyInto(output, partOf(resampler.output, 0, count), done);
   }
 }

@@ -41,7 +41,14 @@ function imaginaryOf(re: v128, im: v128, cos: v128, sin: v128): v128 {
 }
 
 /** One Stockham pass. `twiddles` is a complex array whose first three quarters hold the three powers. */
-export function fourWayPass(from: usize, to: usize, gap: usize, twiddles: usize, length: usize, stride: usize): void {
+export function fourWayPass(
+  from: usize,
+  to: usize,
+  gap: usize,
+  twiddles: usize,
+  length: usize,
+  stride: usize,
+): void {
   const quarter = length >> 2;
   const isFirstPass = stride == 4;
   const step = isFirstPass ? usize(16) : stride;
@@ -72,8 +79,22 @@ export function fourWayPass(from: usize, to: usize, gap: usize, twiddles: usize,
       const re3 = f32x4.sub(evenGapRe, oddGapIm);
       const im3 = f32x4.add(evenGapIm, oddGapRe);
       const out = to + 4 * group + at;
-      storeOutputs(out, stride, f32x4.add(evenSumRe, oddSumRe), realOf(re1, im1, cos1, sin1), realOf(re2, im2, cos2, sin2), realOf(re3, im3, cos3, sin3));
-      storeOutputs(out + gap, stride, f32x4.add(evenSumIm, oddSumIm), imaginaryOf(re1, im1, cos1, sin1), imaginaryOf(re2, im2, cos2, sin2), imaginaryOf(re3, im3, cos3, sin3));
+      storeOutputs(
+        out,
+        stride,
+        f32x4.add(evenSumRe, oddSumRe),
+        realOf(re1, im1, cos1, sin1),
+        realOf(re2, im2, cos2, sin2),
+        realOf(re3, im3, cos3, sin3),
+      );
+      storeOutputs(
+        out + gap,
+        stride,
+        f32x4.add(evenSumIm, oddSumIm),
+        imaginaryOf(re1, im1, cos1, sin1),
+        imaginaryOf(re2, im2, cos2, sin2),
+        imaginaryOf(re3, im3, cos3, sin3),
+      );
     }
   }
 }

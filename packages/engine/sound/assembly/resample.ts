@@ -7,7 +7,17 @@ function sumOfLanes(lanes: v128): f32 {
  * Output sample i is the taps times the input from `position + i * step` on. `taps` has a row for each of `phases`
  * fractions of a sample, and one more. Each right channel lies `gap` bytes after its left.
  */
-export function resample(input: usize, output: usize, gap: usize, count: usize, position: f64, step: f64, taps: usize, rowBytes: usize, phases: f64): void {
+export function resample(
+  input: usize,
+  output: usize,
+  gap: usize,
+  count: usize,
+  position: f64,
+  step: f64,
+  taps: usize,
+  rowBytes: usize,
+  phases: f64,
+): void {
   for (let i: usize = 0; i < count; i++) {
     const place = position + f64(i) * step;
     const whole = floor(place);

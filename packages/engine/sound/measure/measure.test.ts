@@ -15,7 +15,9 @@ const excerptOf = (sound, startMs = 0) => ({
   range: { startMs, endMs: (Array.isArray(sound) ? sound[0] : sound).length / 48 },
 });
 /** Noise that comes and goes with no pattern, like talk. */
-const chatter = (seed) => (timeS) => noise(0.4, seed)(timeS) * Math.max(0, noise(1, seed + 1)(Math.floor(timeS * 9 + 2 * Math.sin(timeS * seed))));
+const chatter = (seed) => (timeS) =>
+  noise(0.4, seed)(timeS) *
+  Math.max(0, noise(1, seed + 1)(Math.floor(timeS * 9 + 2 * Math.sin(timeS * seed))));
 
 beforeAll(loadKernels);
 
@@ -28,12 +30,17 @@ test("loudness agrees with FFmpeg's ebur128, gates and all", async () => {
 
 test.each([84, 127, 150])("the beats of a drum at %i a minute are found over a chord", async (perMinute) => {
   const periodMs = 60_000 / perMinute;
-  const drum = bursts((timeS) => mixOf(noise(0.2), tone(70))(timeS) * Math.exp(-30 * timeS), periodMs / 1000, 0.2);
+  const drum = bursts(
+    (timeS) => mixOf(noise(0.2), tone(70))(timeS) * Math.exp(-30 * timeS),
+    periodMs / 1000,
+    0.2,
+  );
   const { beatsMs, onsets } = await findBeats(excerptOf(sampled(mixOf(drum, chord()), 9), 1050), task);
   const beatCount = Math.floor(8990 / periodMs) - Math.floor(1050 / periodMs);
   for (const timesMs of [beatsMs, onsets.map(({ atMs }) => atMs)]) {
     expect(Math.abs(timesMs.length - beatCount)).toBeLessThanOrEqual(1);
-    for (const atMs of timesMs) expect(Math.abs(atMs - Math.round(atMs / periodMs) * periodMs)).toBeLessThan(20);
+    for (const atMs of timesMs)
+      expect(Math.abs(atMs - Math.round(atMs / periodMs) * periodMs)).toBeLessThan(20);
   }
 });
 
@@ -43,7 +50,10 @@ test("steady noise has no beats", async () => {
 
 test("two recordings of one sound are matched to the sample, and two of different sounds are not", async () => {
   const near = excerptOf(sampled(chatter(3), 12), 500);
-  const far = sampled(mixOf((timeS) => -0.2 * chatter(3)(timeS + 3.2175), noise(0.02, 9)), 6);
+  const far = sampled(
+    mixOf((timeS) => -0.2 * chatter(3)(timeS + 3.2175), noise(0.02, 9)),
+    6,
+  );
   expect(await findOffset(excerptOf(far, 1000), near, task)).toBeCloseTo(3217.5, 1);
   expect(await findOffset(excerptOf(sampled(chatter(5), 6)), near, task)).toBeNull();
 });

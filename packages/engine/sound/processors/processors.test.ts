@@ -3,10 +3,23 @@ import fc from "fast-check";
 import { expect, test } from "vitest";
 import { designFilter, responseDb } from "@/packages/tools/sound/filter-design";
 import { cookbookDb } from "@/tests/support/cookbook";
-import { between, bursts, chord, decibels, mixOf, noise, peak, rms, sampled, sizeAt, tone } from "@/tests/support/signals";
+import {
+  between,
+  bursts,
+  chord,
+  decibels,
+  mixOf,
+  noise,
+  peak,
+  rms,
+  sampled,
+  sizeAt,
+  tone,
+} from "@/tests/support/signals";
 
 const levelDb = (samples, fromS, toS) => decibels(peak(between(samples, fromS, toS)));
-const stepped = (firstSize, secondSize) => sampled((timeS) => tone(440, timeS < 1 ? firstSize : secondSize)(timeS), 2);
+const stepped = (firstSize, secondSize) =>
+  sampled((timeS) => tone(440, timeS < 1 ? firstSize : secondSize)(timeS), 2);
 
 test("the EQ, and the curve that its panel draws, are the cookbook's", async () => {
   const frequency = fc.integer({ min: 0, max: 100 }).map((step) => Math.round(20 * 1000 ** (step / 100)));
@@ -26,7 +39,10 @@ test("the EQ, and the curve that its panel draws, are the cookbook's", async () 
 });
 
 test("a bypassed band does nothing", async () => {
-  const left = await heardWith(stepped(0.1, 0.1), effect("eq", { bands: [{ frequency: 440, gainDb: 12, bypass: true }] }));
+  const left = await heardWith(
+    stepped(0.1, 0.1),
+    effect("eq", { bands: [{ frequency: 440, gainDb: 12, bypass: true }] }),
+  );
   expect(levelDb(left, 0.5, 1)).toBeCloseTo(-20, 3);
 });
 
@@ -41,11 +57,15 @@ test("volume, its curve and fades set the level", async () => {
   const curved = await heardWith(sound, effect("volumeCurve", { gainDb: { keyframes } }));
   expect([0.2, 1, 1.8].map((atS) => Math.round(levelDb(curved, atS, atS + 0.003)))).toEqual([-20, -30, -40]);
   const faded = await heardWith(sound, effect("fade", { inMs: 1000, outMs: 500 }));
-  expect([0.5, 1.2, 1.875].map((atS) => Math.round(levelDb(faded, atS, atS + 0.003)))).toEqual([-26, -20, -32]);
+  expect([0.5, 1.2, 1.875].map((atS) => Math.round(levelDb(faded, atS, atS + 0.003)))).toEqual([
+    -26, -20, -32,
+  ]);
 });
 
 test.each([-100, -40, 100])("panning to %i moves the sound and keeps its power", async (position) => {
-  const [left, right] = (await mixDown([{ sound: stepped(0.1, 0.1), effects: [effect("pan", { position })] }])).map(peak);
+  const [left, right] = (
+    await mixDown([{ sound: stepped(0.1, 0.1), effects: [effect("pan", { position })] }])
+  ).map(peak);
   expect(Math.hypot(left, right)).toBeCloseTo(Math.hypot(0.1, 0.1), 3);
   expect(Math.atan2(right, left) / (Math.PI / 4) - 1).toBeCloseTo(position / 100, 2);
 });
@@ -64,14 +84,21 @@ test("the limiter holds its ceiling from the first peak, with no delay", async (
 });
 
 test("the gate silences noise, and keeps the start of what follows", async () => {
-  const left = await heardWith(sampled(mixOf(noise(0.003), bursts(tone(1000), 1, 0.2)), 2), effect("noiseGate"));
+  const left = await heardWith(
+    sampled(mixOf(noise(0.003), bursts(tone(1000), 1, 0.2)), 2),
+    effect("noiseGate"),
+  );
   expect(levelDb(left, 1.6, 1.9)).toBeLessThan(-100);
   expect(levelDb(left, 1, 1.001)).toBeCloseTo(-6, 0);
 });
 
 test.each([50, 60])("hum at %i Hz goes, and the music stays", async (mainsHz) => {
   const hum = [1, 2, 3, 5].map((harmonic) => harmonic * (mainsHz + 0.02));
-  const left = between(await heardWith(sampled(mixOf(chord(hum, 0.1), tone(220, 0.1)), 2), effect("humRemoval")), 1, 1.9);
+  const left = between(
+    await heardWith(sampled(mixOf(chord(hum, 0.1), tone(220, 0.1)), 2), effect("humRemoval")),
+    1,
+    1.9,
+  );
   for (const frequencyHz of hum) expect(decibels(sizeAt(left, frequencyHz) / 0.1)).toBeLessThan(-22);
   expect(decibels(sizeAt(left, 220) / 0.1)).toBeGreaterThan(-0.2);
 });

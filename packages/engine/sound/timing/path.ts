@@ -14,6 +14,8 @@ export interface Path {
   /** The place on the path that a timeline sample plays. Both may be fractions. */
   positionAt(timelineSample: number): number;
   timelineSampleAt(position: number): number;
+  /** Where it jumps or turns. */
+  joins: readonly number[];
 }
 
 export function pathOf({ legs, clock }: Run, source: ReadSamples): Path {
@@ -29,6 +31,7 @@ export function pathOf({ legs, clock }: Run, source: ReadSamples): Path {
   }
 
   return {
+    joins: edges.slice(1, -1),
     async read(start, count) {
       const end = start + count;
       const block = silence(count);

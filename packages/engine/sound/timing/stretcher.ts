@@ -1,5 +1,7 @@
+import { clamp, countLeading } from "@/packages/timeline/time";
 import type { Stereo } from "../contract";
 import { copyInto, partOf, silence } from "../samples";
+import { JOIN_SAMPLES } from "../splice";
 import { Envelope, ENVELOPE_REACH } from "./envelope";
 import type { Path } from "./path";
 import { SlidingBuffer } from "./sliding-buffer";
@@ -94,12 +96,21 @@ export class Stretcher {
     const attacks = envelope.attacksBetween(...this.spanOf(size));
     const [nearest] = attacks.sort((a, b) => Math.abs(a - position) - Math.abs(b - position));
     const frame = { size, hop, centre: Math.round(position), holdsAttack: false };
-    if (nearest === undefined) return frame;
+    if (nearest === undefined) return { ...frame, centre: this.clearOfJoins(frame) };
     const sinceAttack = middle - Math.round(path.timelineSampleAt(nearest));
     if (Math.abs(sinceAttack) < size / 2)
       return { ...frame, centre: nearest + sinceAttack, holdsAttack: true };
     if (Math.abs(position - nearest) < size / 2) frame.centre = nearest + (Math.sign(sinceAttack) * size) / 2;
     return frame;
+  }
+
+  /** While no frame straddles a loop's join, the vocoder carries each note's phase smoothly across it. */
+  private clearOfJoins({ centre, size, hop }: Frame): number {
+    const { joins } = this.path;
+    const passed = countLeading(joins, (join) => join <= centre);
+    const earliest = (joins[passed - 1] ?? -Infinity) + JOIN_SAMPLES + hop + size / 2;
+    const latest = (joins[passed] ?? Infinity) - size / 2;
+    return earliest <= latest ? clamp(centre, earliest, latest) : centre;
   }
 
   private addFrame(): void {

@@ -35,7 +35,7 @@ function shifted(path: Path, firstTiming: Timing, firstSample: number): TimedSou
   let nextSample = firstSample;
   const stretchedAt = (sample: number): number => anchor.stretched + (sample - anchor.sample) * ratio;
   const course = {
-    read: path.read,
+    ...path,
     positionAt: (stretched: number) =>
       path.positionAt(anchor.sample + (stretched - anchor.stretched) / ratio),
     timelineSampleAt: (position: number) => stretchedAt(path.timelineSampleAt(position)),
@@ -62,7 +62,12 @@ export function openTimedSound(run: Run, source: ReadSamples, firstSample: numbe
   const own = pathOf(run, source);
   const unmoved = (sample: number): number => sample;
   const path: Path = tape
-    ? { read: varispeed(() => own.read, own.positionAt), positionAt: unmoved, timelineSampleAt: unmoved }
+    ? {
+        read: varispeed(() => own.read, own.positionAt),
+        positionAt: unmoved,
+        timelineSampleAt: unmoved,
+        joins: [],
+      }
     : own;
   if (shift) return shifted(path, run.timing, firstSample);
   if (!stretch) return { read: path.read };

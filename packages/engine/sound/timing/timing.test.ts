@@ -1,7 +1,23 @@
 import { effect, heardWith, mixDown } from "@/tests/support/sound-desk";
 import { describe, expect, test } from "vitest";
 import { beepTimesMs } from "@/tests/support/judge";
-import { between, bursts, centreS, chord, decibels, difference, mixOf, noise, peak, rms, sampled, sizeAt, tone, toneNear, TRIAD_HZ } from "@/tests/support/signals";
+import {
+  between,
+  bursts,
+  centreS,
+  chord,
+  decibels,
+  difference,
+  mixOf,
+  noise,
+  peak,
+  rms,
+  sampled,
+  sizeAt,
+  tone,
+  toneNear,
+  TRIAD_HZ,
+} from "@/tests/support/signals";
 
 const steady = (speed) => [{ atMs: 0, speed }];
 const shiftedBy = (semitones, keepFormants = false) => effect("pitch", { semitones, keepFormants });
@@ -16,13 +32,17 @@ function expectNotes(samples, frequenciesHz, ratio = 1) {
 
 describe("speed", () => {
   test.each([0.1, 0.5, 3, 16])("a chord at %f times keeps its notes", async (speed) => {
-    const [left] = await mixDown([{ sound: sampled(chord(), 1.5 * speed + 0.2), speedKeyframes: steady(speed) }]);
+    const [left] = await mixDown([
+      { sound: sampled(chord(), 1.5 * speed + 0.2), speedKeyframes: steady(speed) },
+    ]);
     expectNotes(between(left, 0.5, 1.25), TRIAD_HZ);
   });
 
   test.each([0.1, 0.7, 16])("tape at %f times takes the pitch with it", async (speed) => {
     const effects = [effect("speed", { keepPitch: false })];
-    const [left] = await mixDown([{ sound: sampled(tone(1000, 0.2), speed), speedKeyframes: steady(speed), effects }]);
+    const [left] = await mixDown([
+      { sound: sampled(tone(1000, 0.2), speed), speedKeyframes: steady(speed), effects },
+    ]);
     expectNotes(between(left, 0.1, 0.9), [1000], speed);
   });
 
@@ -32,23 +52,28 @@ describe("speed", () => {
     expect(decibels(peak(between(left, 0.1, 0.4)))).toBeLessThan(-80);
   });
 
-  test.each([true, false])("beeps start and end with a ramp's integral (pitch kept: %s)", async (keepPitch) => {
-    const speedKeyframes = [
-      { atMs: 0, speed: 0.2 },
-      { atMs: 4000, speed: 4.2 },
-    ];
-    const timeOf = (sourceS) => Math.log((0.2 + sourceS) / 0.2);
-    const sound = sampled(bursts(tone(1000), 0.5, 0.06), 4);
-    const [left] = await mixDown([{ sound, speedKeyframes, effects: [effect("speed", { keepPitch })] }]);
-    const startsMs = beepTimesMs(left, 0.05);
-    expect(startsMs).toHaveLength(7);
-    startsMs.forEach((startMs, index) => {
-      const sourceS = (index + 1) / 2;
-      expect(Math.abs(startMs - 1000 * timeOf(sourceS))).toBeLessThan(1);
-      const fromS = timeOf(sourceS - 0.1);
-      expect(Math.abs(fromS + centreS(between(left, fromS, timeOf(sourceS + 0.3))) - timeOf(sourceS + 0.03))).toBeLessThan(0.004);
-    });
-  });
+  test.each([true, false])(
+    "beeps start and end with a ramp's integral (pitch kept: %s)",
+    async (keepPitch) => {
+      const speedKeyframes = [
+        { atMs: 0, speed: 0.2 },
+        { atMs: 4000, speed: 4.2 },
+      ];
+      const timeOf = (sourceS) => Math.log((0.2 + sourceS) / 0.2);
+      const sound = sampled(bursts(tone(1000), 0.5, 0.06), 4);
+      const [left] = await mixDown([{ sound, speedKeyframes, effects: [effect("speed", { keepPitch })] }]);
+      const startsMs = beepTimesMs(left, 0.05);
+      expect(startsMs).toHaveLength(7);
+      startsMs.forEach((startMs, index) => {
+        const sourceS = (index + 1) / 2;
+        expect(Math.abs(startMs - 1000 * timeOf(sourceS))).toBeLessThan(1);
+        const fromS = timeOf(sourceS - 0.1);
+        expect(
+          Math.abs(fromS + centreS(between(left, fromS, timeOf(sourceS + 0.3))) - timeOf(sourceS + 0.03)),
+        ).toBeLessThan(0.004);
+      });
+    },
+  );
 
   test("reverse gives the same samples, last first", async () => {
     const sound = sampled(noise(0.3), 1);
@@ -58,11 +83,14 @@ describe("speed", () => {
 });
 
 describe("pitch", () => {
-  test.each([-12, -4.5, 0.07, 7, 12])("a triad moves by %f semitones, at the same length", async (semitones) => {
-    const left = await heardWith(sampled(chord(), 1.5), shiftedBy(semitones));
-    expect(left).toHaveLength(72_000);
-    expectNotes(between(left, 0.25, 1.25), TRIAD_HZ, 2 ** (semitones / 12));
-  });
+  test.each([-12, -4.5, 0.07, 7, 12])(
+    "a triad moves by %f semitones, at the same length",
+    async (semitones) => {
+      const left = await heardWith(sampled(chord(), 1.5), shiftedBy(semitones));
+      expect(left).toHaveLength(72_000);
+      expectNotes(between(left, 0.25, 1.25), TRIAD_HZ, 2 ** (semitones / 12));
+    },
+  );
 
   test.each([
     [-12, 1],
@@ -71,16 +99,31 @@ describe("pitch", () => {
     [0, 0.25],
     [-3, 2],
   ])("a click over a chord stays sharp and in place (%i semitones, %f times)", async (semitones, speed) => {
-    const sound = sampled(mixOf(chord(), bursts(() => 0.3, 0.5, 1e-4)), 0.9);
+    const sound = sampled(
+      mixOf(
+        chord(),
+        bursts(() => 0.3, 0.5, 1e-4),
+      ),
+      0.9,
+    );
     const [left] = await mixDown([{ sound, speedKeyframes: steady(speed), effects: [shiftedBy(semitones)] }]);
-    const treble = difference(difference(left.subarray(2), left.subarray(1)), difference(left.subarray(1), left));
-    const energyWithin = (reachS) => reachS * rms(between(treble, 0.5 / speed - reachS, 0.5 / speed + reachS)) ** 2;
+    const treble = difference(
+      difference(left.subarray(2), left.subarray(1)),
+      difference(left.subarray(1), left),
+    );
+    const energyWithin = (reachS) =>
+      reachS * rms(between(treble, 0.5 / speed - reachS, 0.5 / speed + reachS)) ** 2;
     expect(energyWithin(0.001) / energyWithin(0.08)).toBeGreaterThan(0.8);
   });
 
   test("each note keeps its place between the speakers", async () => {
-    const sound = [sampled(mixOf(tone(300, 0.3), tone(900, 0.2)), 1), sampled(mixOf(tone(500, 0.3), tone(900, -0.2)), 1)];
-    const [left, right] = (await mixDown([{ sound, effects: [shiftedBy(12)] }])).map((each) => between(each, 0.2, 0.8));
+    const sound = [
+      sampled(mixOf(tone(300, 0.3), tone(900, 0.2)), 1),
+      sampled(mixOf(tone(500, 0.3), tone(900, -0.2)), 1),
+    ];
+    const [left, right] = (await mixDown([{ sound, effects: [shiftedBy(12)] }])).map((each) =>
+      between(each, 0.2, 0.8),
+    );
     expect(sizeAt(left, 600)).toBeCloseTo(0.3, 2);
     expect(sizeAt(right, 600) + sizeAt(left, 1000)).toBeLessThan(0.001);
     expect(sizeAt(difference(left, right), 1800)).toBeCloseTo(0.4, 2);
@@ -90,12 +133,19 @@ describe("pitch", () => {
     [120, 7],
     [220, -7],
   ])("a vowel at %i Hz keeps its formants through %i semitones", async (pitchHz, semitones) => {
-    const vowel = (hz) => 0.004 + 0.08 / (1 + ((hz - 700) / 250) ** 2) + 0.04 / (1 + ((hz - 2200) / 300) ** 2);
-    const harmonicsOf = (hz, topHz) => Array.from({ length: Math.floor(topHz / hz) }, (_, index) => hz * (index + 1));
-    const sound = sampled(mixOf(...harmonicsOf(pitchHz, 6000).map((hz) => (timeS) => tone(hz, vowel(hz))(timeS + hz * 1e-6))), 0.7);
+    const vowel = (hz) =>
+      0.004 + 0.08 / (1 + ((hz - 700) / 250) ** 2) + 0.04 / (1 + ((hz - 2200) / 300) ** 2);
+    const harmonicsOf = (hz, topHz) =>
+      Array.from({ length: Math.floor(topHz / hz) }, (_, index) => hz * (index + 1));
+    const sound = sampled(
+      mixOf(...harmonicsOf(pitchHz, 6000).map((hz) => (timeS) => tone(hz, vowel(hz))(timeS + hz * 1e-6))),
+      0.7,
+    );
     const spreadDb = async (keepFormants) => {
       const left = between(await heardWith(sound, shiftedBy(semitones, keepFormants)), 0.2, 0.5);
-      const errors = harmonicsOf(pitchHz * 2 ** (semitones / 12), 3500).map((hz) => decibels(sizeAt(left, hz) / vowel(hz)));
+      const errors = harmonicsOf(pitchHz * 2 ** (semitones / 12), 3500).map((hz) =>
+        decibels(sizeAt(left, hz) / vowel(hz)),
+      );
       return Math.max(...errors) - Math.min(...errors);
     };
     expect(await spreadDb(true)).toBeLessThan(4);
