@@ -14,7 +14,7 @@ import { decimalsOf, fractionOf, stepped, valueAt, type SliderScale } from "./sl
 export interface SliderProps extends SliderScale {
   label: string;
   value: number;
-  unit?: Unit;
+  unit?: Unit | "s";
   /** Where the fill starts, and where a drag catches. Zero, if the range has values on both sides of it. */
   origin?: number;
   /** Paints the track, for a hue or a temperature. */

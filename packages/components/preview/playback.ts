@@ -20,14 +20,14 @@ export function tellPreview(...[name, input]: Parameters<EngineClient["call"]>):
   });
 }
 
-export function lastFrameMs(): number {
-  const { durationMs, fps } = extent.get();
+function lastFrameMs(durationMs = extent.get().durationMs): number {
+  const { fps } = extent.get();
   return Math.round(frameToMs(Math.max(0, frameAtEdge(durationMs, fps) - 1), fps));
 }
 
 /** Shows a frame and leaves the playhead where it is, as a trim handle does. */
-export function showFrame(timelineMs: number): void {
-  tellPreview("previewSeek", { timelineMs: clamp(timelineMs, 0, lastFrameMs()) });
+export function showFrame(timelineMs: number, durationMs?: number): void {
+  tellPreview("previewSeek", { timelineMs: clamp(timelineMs, 0, lastFrameMs(durationMs)) });
 }
 
 /** To the nearest frame. The very end is allowed, and shows the last frame. */
@@ -43,6 +43,7 @@ export function play(rate = 1): void {
   if (extent.get().durationMs === 0) return;
   if (rate > 0 && playhead.get() >= lastFrameMs()) seekTo(0);
   if (rate < 0 && playhead.get() <= 0) return;
+  engineIsPlaying &&= playRate.get() !== 0;
   playRate.set(rate);
   tellPreview("previewPlay", { rate });
 }

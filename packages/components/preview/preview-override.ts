@@ -6,14 +6,16 @@ export type PreviewOverride = (document: ProjectDocument) => ProjectDocument;
 
 export const previewOverrides = createSignal<readonly PreviewOverride[]>([]);
 
+/** Returns the function that takes it away again. */
+export function addPreviewOverride(override: PreviewOverride): () => void {
+  previewOverrides.set([...previewOverrides.get(), override]);
+  return () => previewOverrides.set(previewOverrides.get().filter((other) => other !== override));
+}
+
 /**
  * While set, the preview shows this variant of the project, which is never saved: without an effect for a
  * comparison, or uncropped while cropping. Keep the function stable with `useMemo` or `useCallback`.
  */
 export function usePreviewOverride(override: PreviewOverride | null): void {
-  useEffect(() => {
-    if (!override) return;
-    previewOverrides.set([...previewOverrides.get(), override]);
-    return () => previewOverrides.set(previewOverrides.get().filter((other) => other !== override));
-  }, [override]);
+  useEffect(() => (override ? addPreviewOverride(override) : undefined), [override]);
 }

@@ -1,3 +1,41 @@
-import type { Tool } from "../tool";
+import { canSplitAt, findItems, splitItems } from "@/packages/timeline/edits";
+import { EditorError } from "@/packages/timeline/errors";
+import { defineTool, type Tool } from "../tool";
 
-export const editingTools: Tool[] = [];
+const ANY_CLIP = ["video", "image", "sound"] as const;
+const ANY_ITEM = [...ANY_CLIP, "graphic"] as const;
+
+/** Their panels call the timeline's own edits, so they have no parameters to store. */
+const PANEL = { group: "editing", use: "panel", params: {} } as const;
+const HANDLING = { ...PANEL, tier: "free", uncatalogued: true } as const;
+
+const split = defineTool({
+  key: "split",
+  tier: "free",
+  group: "editing",
+  icon: "content-cut",
+  appliesTo: ANY_ITEM,
+  use: "action",
+  params: {},
+  action:
+    (_values, { selectedIds, playheadMs }) =>
+    (document, context) => {
+      if (!findItems(document, selectedIds).some((item) => canSplitAt(item, playheadMs))) {
+        throw new EditorError("nothingToCut");
+      }
+      return splitItems(selectedIds, [playheadMs])(document, context);
+    },
+});
+
+export const editingTools: Tool[] = [
+  { ...PANEL, key: "trim", tier: "free", icon: "straighten", appliesTo: ANY_ITEM },
+  split,
+  { ...HANDLING, key: "effects", icon: "auto-fix-high", appliesTo: ANY_ITEM },
+  { ...PANEL, key: "slip", tier: "pro", icon: "sync-alt", appliesTo: ["video", "sound"] },
+  { ...PANEL, key: "slide", tier: "pro", icon: "swipe", appliesTo: ANY_CLIP },
+  { ...PANEL, key: "roll", tier: "pro", icon: "compare-arrows", appliesTo: ANY_CLIP },
+  { ...PANEL, key: "pasteEffects", tier: "pro", icon: "format-paint", appliesTo: ANY_ITEM },
+  { ...HANDLING, key: "reorder", group: "tracks", icon: "reorder", appliesTo: ["project"] },
+  { ...HANDLING, key: "media", group: "tracks", icon: "perm-media", appliesTo: ["project"] },
+  { ...HANDLING, key: "projectFormat", group: "tracks", icon: "aspect-ratio", appliesTo: ["project"] },
+];

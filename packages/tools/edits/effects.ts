@@ -22,14 +22,15 @@ import { toolFits } from "./subjects";
 type Params = Effect["params"];
 type Entry = Pick<Effect, "type" | "params">;
 
-function usableTool(type: string, context: EditContext): Tool {
+export function usableTool(type: string, context: EditContext): Tool {
   const tool = findTool(type);
   if (!tool) throw new EditorError("invalidValue", { cause: type });
   requireTier(tool.tier, context);
   return tool;
 }
 
-function merged<Kind extends Entry>(entry: Kind, changes: Params, context: EditContext, atMs?: number): Kind {
+/** Checked against the tool and the tier. */
+export function withParams<Kind extends Entry>(entry: Kind, changes: Params, context: EditContext, atMs?: number): Kind {
   const tool = usableTool(entry.type, context);
   const params = { ...entry.params };
   for (const [name, value] of Object.entries(changes)) {
@@ -61,12 +62,12 @@ export function setEffect(id: string, type: string, params: Params, atMs?: numbe
   return (document, context) => {
     const item = getItem(document, id);
     if (entryOf(item, type) === item) {
-      return updateGraphic(id, (graphic) => merged(graphic, params, context, atMs))(document, context);
+      return updateGraphic(id, (graphic) => withParams(graphic, params, context, atMs))(document, context);
     }
     if (!toolFits(usableTool(type, context), document, item)) throw new EditorError("toolDoesNotFit");
     return updateEffects(id, (effects) => {
       const existing = effects.find((effect) => effect.type === type);
-      const effect = merged({ type, params: existing?.params ?? {}, enabled: true }, params, context, atMs);
+      const effect = withParams({ type, params: existing?.params ?? {}, enabled: true }, params, context, atMs);
       return existing ? effects.map((other) => (other === existing ? effect : other)) : [...effects, effect];
     })(document, context);
   };
@@ -102,27 +103,6 @@ export function moveEffect(id: string, fromIndex: number, toIndex: number): Edit
   });
 }
 
-/** Gives one item's effect to every other clip that it fits, leaving locked tracks alone. */
-export function applyEffectToAll(id: string, type: string): Edit {
-  return (document, context) => {
-    const tool = usableTool(type, context);
-    const effect = getItem(document, id).effects.find((candidate) => candidate.type === type);
-    if (effect) merged(effect, effect.params, context);
-    const slots = new Map(document.tracks.filter(({ locked }) => !locked).map((track) => [track.id, track.slot]));
-    const source = getItem(document, id);
-    // The music is not one of "all clips" when a video clip's sound is set, nor the other way round.
-    const family = (item: Item): string | undefined => (isClip(item) ? slots.get(item.trackId)?.[0] : "graphic");
-    const items = [...document.clips, ...document.graphics]
-      .filter((item) => item !== source && family(item) === family(source) && toolFits(tool, document, item))
-      .filter((item) => entryOf(item, type) !== effect)
-      .map((item) => {
-        const effects = item.effects.flatMap((other) => (other.type === type ? (effect ?? []) : other));
-        return { ...item, effects: effect && !effects.includes(effect) ? [...effects, effect] : effects };
-      });
-    return withItems(document, items);
-  };
-}
-
 export function addGraphic(
   type: string,
   startMs: number,
@@ -131,6 +111,6 @@ export function addGraphic(
 ): Edit {
   return (document, context) => {
     const graphic = { id: context.newId(), type, startMs, durationMs, params: {}, effects: [] };
-    return withItems(document, [merged(graphic, params, context)]);
+    return withItems(document, [withParams(graphic, params, context)]);
   };
 }

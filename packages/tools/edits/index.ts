@@ -2,4 +2,5 @@
 export * from "./apply-edit";
 export * from "./effects";
 export * from "./keyframes";
+export * from "./share-effects";
 export * from "./subjects";

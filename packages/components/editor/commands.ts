@@ -1,0 +1,140 @@
+import { modeToggled, panelOpened, redo, runEdit, selectActiveItem, selectDocument, selected, undo } from "@/packages/store/editor";
+import type { AppThunk, RootState } from "@/packages/store/store";
+import { duplicateItems, isClip, MUSIC_SLOTS, OVERLAY_SLOTS, toggleMarker, updateProject } from "@/packages/timeline/edits";
+import { findTool } from "@/packages/tools/catalogue";
+import { nudgeLoopPoint, setLoopPoint, setLoopRange } from "../preview/loop-points";
+import { pictureQuestion } from "../preview/on-picture";
+import { extent, pause, play, playhead, playRate, seekTo, stepFrames, togglePlay } from "../preview/playback";
+import { zoomBy, zoomToFit } from "../timeline/viewport";
+import type { IconName } from "../ui";
+import { addMainMedia, addMediaTo, replaceActiveClip } from "./add-media";
+import { fullScreen, openDialog } from "./editor-view";
+import { addGraphicOf } from "./open-tool";
+import * as actions from "./timeline-actions";
+
+/** One thing that a button, a menu and a key can all do. Its words are `commands.<name>`. */
+export interface Command {
+  icon?: IconName;
+  /** The first is the one that is shown. */
+  keys?: string[];
+  /** Goes on while its key is held. */
+  repeats?: boolean;
+  enabled?(state: RootState): boolean;
+  isOn?(state: RootState): boolean;
+  run: AppThunk;
+}
+
+const FASTEST_SHUTTLE = 8;
+const ZOOM_STEP = 1.5;
+
+const writable = (state: RootState): boolean => !state.editor.readOnly;
+const hasSelection = (state: RootState): boolean => state.editor.selectedIds.length > 0;
+const canChangeSelection = (state: RootState): boolean => writable(state) && hasSelection(state);
+
+function shuttle(direction: 1 | -1): AppThunk {
+  return () => play(direction * Math.min(FASTEST_SHUTTLE, Math.max(0.5, direction * playRate.get()) * 2));
+}
+
+function mode(name: "magnetic" | "snapping" | "selectingSeveral"): Pick<Command, "isOn" | "run"> {
+  return { isOn: (state) => state.editor[name], run: (dispatch) => void dispatch(modeToggled(name)) };
+}
+
+const escape: AppThunk = (dispatch, getState) => {
+  const question = pictureQuestion.get();
+  if (question) question.answer(null);
+  else if (fullScreen.get()) fullScreen.set(false);
+  else dispatch(getState().editor.openPanel ? panelOpened(null) : selected([]));
+};
+
+const playback = {
+  playPause: { keys: ["Space"], run: togglePlay },
+  playBackwards: { keys: ["j"], run: shuttle(-1) },
+  pause: { keys: ["k"], run: pause },
+  playForwards: { keys: ["l"], run: shuttle(1) },
+  previousFrame: { icon: "chevron-left", keys: ["ArrowLeft"], repeats: true, run: () => stepFrames(-1) },
+  nextFrame: { icon: "chevron-right", keys: ["ArrowRight"], repeats: true, run: () => stepFrames(1) },
+  previousSecond: { keys: ["Shift+ArrowLeft"], repeats: true, run: () => stepFrames(-extent.get().fps) },
+  nextSecond: { keys: ["Shift+ArrowRight"], repeats: true, run: () => stepFrames(extent.get().fps) },
+  previousCut: { icon: "skip-previous", keys: ["ArrowUp"], repeats: true, run: actions.goToCut(-1) },
+  nextCut: { icon: "skip-next", keys: ["ArrowDown"], repeats: true, run: actions.goToCut(1) },
+  goToStart: { icon: "first-page", keys: ["Home"], run: () => seekTo(0) },
+  goToEnd: { icon: "last-page", keys: ["End"], run: () => seekTo(extent.get().durationMs + 1000) },
+  fullScreen: { icon: "fullscreen", keys: ["f"], run: () => fullScreen.set(!fullScreen.get()) },
+} satisfies Record<string, Command>;
+
+const loop = {
+  setA: { keys: ["a", "i"], run: () => setLoopPoint("a", playhead.get()) },
+  setB: { keys: ["b", "o"], run: () => setLoopPoint("b", playhead.get()) },
+  aEarlier: { icon: "chevron-left", keys: ["["], repeats: true, run: () => nudgeLoopPoint("a", -1) },
+  aLater: { icon: "chevron-right", keys: ["]"], repeats: true, run: () => nudgeLoopPoint("a", 1) },
+  bEarlier: { icon: "chevron-left", keys: ["{"], repeats: true, run: () => nudgeLoopPoint("b", -1) },
+  bLater: { icon: "chevron-right", keys: ["}"], repeats: true, run: () => nudgeLoopPoint("b", 1) },
+  clearLoop: { icon: "close", keys: ["x"], run: () => setLoopRange(null) },
+} satisfies Record<string, Command>;
+
+const editing = {
+  undo: { icon: "undo", keys: ["Mod+z"], repeats: true, enabled: (state) => writable(state) && state.editor.history.past.length > 0, run: undo() },
+  redo: { icon: "redo", keys: ["Mod+Shift+z", "Mod+y"], repeats: true, enabled: (state) => writable(state) && state.editor.history.future.length > 0, run: redo() },
+  split: { icon: "content-cut", keys: ["s", "Mod+b"], enabled: writable, run: actions.splitAtPlayhead },
+  trimStart: { icon: "start", keys: ["q"], enabled: writable, run: actions.trimToPlayhead("start") },
+  trimEnd: { icon: "keyboard-tab", keys: ["w"], enabled: writable, run: actions.trimToPlayhead("end") },
+  delete: { icon: "delete-outline", keys: ["Delete", "Backspace"], enabled: canChangeSelection, run: actions.deleteSelection() },
+  rippleDelete: { icon: "delete-sweep", keys: ["Shift+Delete", "Shift+Backspace"], enabled: canChangeSelection, run: actions.deleteSelection(true) },
+  plainDelete: { icon: "space-bar", keys: ["Alt+Delete", "Alt+Backspace"], enabled: canChangeSelection, run: actions.deleteSelection(false) },
+  duplicate: {
+    icon: "control-point-duplicate",
+    keys: ["Mod+d"],
+    enabled: canChangeSelection,
+    run: (dispatch, getState) => void dispatch(runEdit(duplicateItems(getState().editor.selectedIds), { selectAdded: true })),
+  },
+  copy: { icon: "content-copy", keys: ["Mod+c"], enabled: hasSelection, run: actions.copySelection },
+  cut: {
+    keys: ["Mod+x"],
+    enabled: canChangeSelection,
+    run: (dispatch) => [actions.copySelection, actions.deleteSelection()].forEach((step) => dispatch(step)),
+  },
+  paste: { icon: "content-paste", keys: ["Mod+v"], enabled: (state) => writable(state) && !!state.editor.clipboard, run: actions.pasteAtPlayhead },
+  nudgeEarlier: { icon: "west", keys: [","], repeats: true, enabled: canChangeSelection, run: actions.nudgeSelection(-1) },
+  nudgeLater: { icon: "east", keys: ["."], repeats: true, enabled: canChangeSelection, run: actions.nudgeSelection(1) },
+  trackUp: { icon: "north", keys: ["Alt+ArrowUp"], enabled: canChangeSelection, run: actions.moveToNextTrack(1) },
+  trackDown: { icon: "south", keys: ["Alt+ArrowDown"], enabled: canChangeSelection, run: actions.moveToNextTrack(-1) },
+  marker: { icon: "bookmark-border", keys: ["m"], enabled: writable, run: (dispatch) => void dispatch(runEdit(toggleMarker(playhead.get()))) },
+  closeGaps: { icon: "format-indent-decrease", enabled: writable, run: actions.closeGapsOnTrack },
+  replace: {
+    icon: "swap-horiz",
+    enabled(state) {
+      const item = selectActiveItem(state);
+      return writable(state) && !!item && isClip(item);
+    },
+    run: replaceActiveClip(),
+  },
+  muteOriginal: {
+    icon: "volume-off",
+    enabled: writable,
+    isOn: (state) => selectDocument(state).project.originalSoundMuted,
+    run(dispatch, getState) {
+      dispatch(runEdit(updateProject({ originalSoundMuted: !selectDocument(getState()).project.originalSoundMuted })));
+    },
+  },
+  addMedia: { icon: "add-photo-alternate", enabled: writable, run: addMainMedia() },
+  addOverlay: { icon: "picture-in-picture-alt", enabled: writable, run: addMediaTo(OVERLAY_SLOTS) },
+  addMusic: { icon: "library-music", enabled: writable, run: addMediaTo(MUSIC_SLOTS) },
+  addText: { icon: "title", keys: ["t"], enabled: writable, run: (dispatch) => dispatch(addGraphicOf(findTool("text")!)) },
+} satisfies Record<string, Command>;
+
+const view = {
+  selectAll: { icon: "select-all", keys: ["Mod+a"], run: actions.selectAll },
+  selectSeveral: { icon: "library-add-check", ...mode("selectingSeveral") },
+  escape: { keys: ["Escape"], run: escape },
+  magnetic: { icon: "join-inner", keys: ["p"], ...mode("magnetic") },
+  snapping: { icon: "align-horizontal-center", keys: ["n"], ...mode("snapping") },
+  zoomIn: { icon: "zoom-in", keys: ["+", "="], repeats: true, run: () => zoomBy(ZOOM_STEP) },
+  zoomOut: { icon: "zoom-out", keys: ["-"], repeats: true, run: () => zoomBy(1 / ZOOM_STEP) },
+  zoomToFit: { icon: "fit-screen", keys: ["Shift+z"], run: zoomToFit },
+  shortcuts: { icon: "keyboard", keys: ["?"], run: () => openDialog.set("shortcuts") },
+} satisfies Record<string, Command>;
+
+export const COMMAND_GROUPS: Record<string, Record<string, Command>> = { playback, editing, loop, view };
+
+export type CommandName = keyof (typeof playback & typeof loop & typeof editing & typeof view);
+export const COMMANDS: Record<CommandName, Command> = { ...playback, ...loop, ...editing, ...view };

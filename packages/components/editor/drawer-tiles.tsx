@@ -1,0 +1,79 @@
+import type { TFunction } from "i18next";
+import type { ReactElement } from "react";
+import { useTranslation } from "@/packages/i18n";
+import { selectActiveItem } from "@/packages/store/editor";
+import { useAppDispatch, useAppSelector } from "@/packages/store/store";
+import { ALL_TOOLS, findTool } from "@/packages/tools/catalogue";
+import { entryOf } from "@/packages/tools/edits";
+import { TOOL_GROUPS, type Tool } from "@/packages/tools/tool";
+import type { IconName } from "../ui";
+import type { CommandName } from "./commands";
+import { isLocked, openTool } from "./open-tool";
+import { Tile, type TileProps } from "./tile";
+import { useCommand } from "./use-command";
+
+/** A further drawer, such as one of AI features, is a tab here and a case in `DrawerTiles`. */
+export const DRAWER_TABS = ["add", ...TOOL_GROUPS] as const;
+export type DrawerTab = (typeof DRAWER_TABS)[number];
+
+export const TAB_ICONS: Record<DrawerTab, IconName> = {
+  add: "add-circle-outline",
+  editing: "content-cut",
+  sound: "graphic-eq",
+  colour: "palette",
+  looks: "auto-awesome",
+  compositing: "layers",
+  graphics: "title",
+  smart: "bolt",
+  tracks: "view-agenda",
+  delivery: "ios-share",
+};
+
+const ADDING: CommandName[] = ["addMedia", "addOverlay", "addMusic", "addText"];
+
+type Layout = Pick<TileProps, "columns"> & { onOpened?(): void };
+
+export function ToolTile({ tool, columns, onOpened }: Layout & { tool: Tool }): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const locked = useAppSelector((state) => isLocked(tool, state));
+  const open = useAppSelector((state) => state.editor.openPanel === tool.key);
+  const inUse = useAppSelector((state) => {
+    const item = selectActiveItem(state);
+    return !!item && !!entryOf(item, tool.key);
+  });
+  const label = t(`tools.${tool.key}.name`);
+  const onPress = (): void => {
+    onOpened?.();
+    dispatch(openTool(tool, label));
+  };
+  return <Tile icon={tool.icon as IconName} selected={open || undefined} {...{ label, locked, inUse, columns, onPress }} />;
+}
+
+function CommandTile({ name, columns }: Layout & { name: CommandName }): ReactElement {
+  return <Tile {...useCommand(name)} columns={columns} />;
+}
+
+export function DrawerTiles({ tab, columns }: Layout & { tab: DrawerTab }): ReactElement[] {
+  const graphicType = useAppSelector((state) => {
+    const item = selectActiveItem(state);
+    return item && "type" in item ? item.type : undefined;
+  });
+  if (tab === "add") return ADDING.map((name) => <CommandTile key={name} name={name} columns={columns} />);
+  const inGroup = ALL_TOOLS.filter(({ group }) => group === tab);
+  // A selected graphic's own tool leads the editing tab, and what is free comes before what may be locked.
+  const own = tab === "editing" && graphicType ? findTool(graphicType) : undefined;
+  const tools = [...(own ? [own] : []), ...["free", "pro"].flatMap((wanted) => inGroup.filter(({ tier }) => tier === wanted))];
+  return tools.map((tool) => <ToolTile key={tool.key} tool={tool} columns={columns} />);
+}
+
+const folded = (text: string): string => text.normalize("NFD").replace(/[\u0300-\u036f]/g, "").toLowerCase();
+
+/** Those whose name matches come before those whose description does. */
+export function searchTools(t: TFunction, query: string): Tool[] {
+  const words = folded(query).split(/\s+/).filter(Boolean);
+  const matching = (textOf: (key: string) => string): Tool[] =>
+    ALL_TOOLS.filter(({ key }) => words.every((word) => folded(textOf(key)).includes(word)));
+  const byName = matching((key) => t(`tools.${key}.name`));
+  return [...new Set([...byName, ...matching((key) => `${key} ${t(`tools.${key}.name`)} ${t(`tools.${key}.about`)}`)])];
+}

@@ -1,0 +1,92 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { useTranslation } from "@/packages/i18n";
+import { desktop } from "@/packages/platform/desktop";
+import { useSignal } from "../preview/signal";
+import { Dialog, Text } from "../ui";
+import { COMMAND_GROUPS, type CommandName } from "./commands";
+import { openDialog } from "./editor-view";
+import { Tile } from "./tile";
+import { useCommand } from "./use-command";
+
+const MORE: CommandName[] = [
+  "copy",
+  "paste",
+  "replace",
+  "rippleDelete",
+  "plainDelete",
+  "closeGaps",
+  "selectSeveral",
+  "selectAll",
+  "muteOriginal",
+  "magnetic",
+  "snapping",
+  "zoomToFit",
+  "zoomOut",
+  "zoomIn",
+  "goToStart",
+  "trackUp",
+  "trackDown",
+];
+const KEY_SIGNS: Record<string, string> = { ArrowLeft: "←", ArrowRight: "→", ArrowUp: "↑", ArrowDown: "↓", Escape: "Esc" };
+
+const close = (): void => openDialog.set(null);
+
+function MoreTile({ name }: { name: CommandName }): ReactElement {
+  const command = useCommand(name);
+  const onPress = (): void => {
+    close();
+    command.onPress();
+  };
+  return <Tile {...command} columns={3} onPress={onPress} />;
+}
+
+function Chord({ chord }: { chord: string }): ReactElement[] {
+  return chord.split(/\+(?!$)/).map((key) => (
+    <Text key={key} variant="caption" className="min-w-6 rounded bg-raised px-1.5 py-1 text-center font-semibold">
+      {key === "Mod" ? desktop.modifierName : (KEY_SIGNS[key] ?? (key.length === 1 ? key.toUpperCase() : key))}
+    </Text>
+  ));
+}
+
+function Shortcuts(): ReactElement[] {
+  const { t } = useTranslation();
+  return Object.entries(COMMAND_GROUPS).map(([group, commands]) => (
+    <View key={group} tabIndex={0} className="gap-1">
+      <Text variant="label" tone="muted">
+        {t(`commandGroups.${group}`)}
+      </Text>
+      {Object.entries(commands).map(
+        ([name, { keys }]) =>
+          keys && (
+            <View key={name} className="flex-row items-center gap-1">
+              <Text variant="small" className="flex-1">
+                {t(`commands.${name}`)}
+              </Text>
+              <Chord chord={keys[0]} />
+            </View>
+          ),
+      )}
+    </View>
+  ));
+}
+
+export function EditorDialogs(): ReactElement {
+  const { t } = useTranslation();
+  const dialog = useSignal(openDialog);
+  return (
+    <>
+      <Dialog visible={dialog === "commands"} title={t("editor.moreActions")} onClose={close}>
+        <View className="flex-row flex-wrap">
+          {MORE.map((name) => (
+            <MoreTile key={name} name={name} />
+          ))}
+          {desktop.modifierName && <MoreTile name="shortcuts" />}
+        </View>
+      </Dialog>
+      <Dialog visible={dialog === "shortcuts"} title={t("commands.shortcuts")} onClose={close}>
+        <Shortcuts />
+      </Dialog>
+    </>
+  );
+}

@@ -1,0 +1,101 @@
+import { useIsFocused } from "@react-navigation/native";
+import { clsx } from "clsx";
+import { useEffect, type ReactElement } from "react";
+import { BackHandler, KeyboardAvoidingView, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { desktop } from "@/packages/platform/desktop";
+import { panelOpened, selectActiveItem } from "@/packages/store/editor";
+import { useAppDispatch, useAppSelector } from "@/packages/store/store";
+import { itemRange } from "@/packages/timeline/edits";
+import { clamp } from "@/packages/timeline/time";
+import { Inspector, OpenPanel } from "../panels/open-panel";
+import { forgetPreview } from "../preview/drive-preview";
+import { Preview } from "../preview/preview";
+import { useSignal } from "../preview/signal";
+import { Timeline } from "../timeline/timeline";
+import { resetView } from "../timeline/viewport";
+import { useIsWide } from "../ui";
+import { COMMANDS } from "./commands";
+import { BottomDrawer, SideDrawer } from "./drawer";
+import { EditorDialogs } from "./editor-dialogs";
+import { fullScreen, openDialog } from "./editor-view";
+import { PanelSheet } from "./panel-sheet";
+import { TimelineToolbar } from "./timeline-toolbar";
+import { TopBar } from "./top-bar";
+import { SlimTransport, Transport } from "./transport";
+import { useShortcuts } from "./use-shortcuts";
+
+/** From here there is room for the drawer and a panel beside the picture. */
+const THREE_COLUMNS_PT = 1120;
+
+const leaveFullScreen = (): void => fullScreen.set(false);
+
+function PanelTransport(): ReactElement {
+  const item = useAppSelector(selectActiveItem);
+  return <SlimTransport marked={item && itemRange(item)} />;
+}
+
+/** The picture keeps its place in the tree in every layout, so that playback carries on through a change. */
+export function Editor(): ReactElement {
+  const dispatch = useAppDispatch();
+  const insets = useSafeAreaInsets();
+  const window = useWindowDimensions();
+  const wide = useIsWide();
+  const focused = useIsFocused();
+  const filling = useSignal(fullScreen);
+  const hasPanel = useAppSelector((state) => state.editor.openPanel !== null);
+  const closePanel = (): void => void dispatch(panelOpened(null));
+  const roomy = window.width >= THREE_COLUMNS_PT;
+  const hasSheet = hasPanel && !wide;
+  const lowerHeight = wide ? clamp(window.height * 0.36, 170, 420) : clamp(window.height * 0.45, 290, 400);
+
+  useShortcuts();
+  useEffect(() => (filling ? desktop.enterFullScreen(leaveFullScreen) : undefined), [filling]);
+  useEffect(() => {
+    if (!focused || !(hasPanel || filling) || desktop.modifierName) return;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      dispatch(COMMANDS.escape.run);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [dispatch, focused, hasPanel, filling]);
+  useEffect(
+    () => () => {
+      leaveFullScreen();
+      openDialog.set(null);
+      forgetPreview();
+      resetView();
+    },
+    [],
+  );
+
+  return (
+    <View className="flex-1 bg-background" style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}>
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        {!filling && <TopBar wide={wide} />}
+        <View className="min-h-0 flex-1 flex-row">
+          {wide && !filling && <SideDrawer folded={hasPanel && !roomy} onUnfold={closePanel} />}
+          <View className="min-w-0 flex-1">
+            <Preview fullScreen={filling} />
+            {filling ? <SlimTransport onLeave={leaveFullScreen} /> : hasSheet ? <PanelTransport /> : <Transport wide={wide} />}
+          </View>
+          {wide && !filling && (hasPanel || roomy) && <View className="w-[352px] bg-surface">{hasPanel ? <OpenPanel /> : <Inspector />}</View>}
+        </View>
+        <View className={clsx("min-h-0 shrink overflow-hidden", filling && "hidden")} style={{ height: lowerHeight, maxHeight: "60%" }}>
+          <View className={clsx("min-h-0 flex-1", hasSheet && "web:invisible")} aria-hidden={hasSheet}>
+            <TimelineToolbar />
+            <Timeline />
+            {!wide && <BottomDrawer />}
+          </View>
+          {hasSheet && (
+            <PanelSheet onClose={closePanel}>
+              <OpenPanel />
+            </PanelSheet>
+          )}
+        </View>
+        <View className={clsx(!wide && !filling && "bg-surface")} style={{ height: insets.bottom }} />
+      </KeyboardAvoidingView>
+      <EditorDialogs />
+    </View>
+  );
+}

@@ -1,0 +1,56 @@
+import { clsx } from "clsx";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { useTranslation } from "@/packages/i18n";
+import { haptics } from "@/packages/platform/haptics";
+import { Icon, Text, Touchable, type IconName } from "../ui";
+
+export interface TileProps {
+  icon: IconName;
+  label: string;
+  onPress(): void;
+  disabled?: boolean;
+  /** Switched on, or its panel is open. */
+  selected?: boolean;
+  locked?: boolean;
+  /** The selected clip has this tool's effect. */
+  inUse?: boolean;
+  /** In a grid. In a row, a tile is as wide as its label. */
+  columns?: 2 | 3;
+}
+
+export function Tile({ icon, label, onPress, disabled, selected, locked, inUse, columns }: TileProps): ReactElement {
+  const { t } = useTranslation();
+  const tone = selected || inUse ? "primary" : "text";
+  return (
+    <Touchable
+      aria-label={locked ? `${label}, ${t("common.pro")}` : label}
+      {...{ "aria-pressed": selected }}
+      accessibilityState={{ selected }}
+      disabled={disabled}
+      onPress={() => {
+        haptics.tap();
+        onPress();
+      }}
+      className={clsx(
+        "min-h-14 items-center gap-1 rounded-lg py-2",
+        columns ? "px-0.5" : "min-w-16 px-2.5",
+        selected ? "bg-primarySoft" : "web:hover:bg-raised",
+      )}
+      style={columns && { width: `${100 / columns}%` }}
+    >
+      <View>
+        <Icon name={icon} size={24} tone={tone} />
+        {locked && (
+          <View className="absolute -end-3 -top-1">
+            <Icon name="lock" size={12} tone="warning" />
+          </View>
+        )}
+        {inUse && !locked && <View className="absolute -end-2 -top-0.5 h-1.5 w-1.5 rounded-full bg-primary" />}
+      </View>
+      <Text variant="caption" tone={tone} numberOfLines={columns ? 3 : 1} className="max-w-full text-center">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}

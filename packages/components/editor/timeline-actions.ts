@@ -1,0 +1,122 @@
+import { copied, runEdit, selectActiveItem, selectDocument, selected } from "@/packages/store/editor";
+import { toast } from "@/packages/store/notices";
+import type { AppThunk, RootState } from "@/packages/store/store";
+import {
+  canSplitAt,
+  closeGaps,
+  copyItems,
+  findItems,
+  inSequence,
+  isClip,
+  isMainTrack,
+  itemRange,
+  MAIN_SLOT,
+  moveItems,
+  pasteItems,
+  removeItems,
+  splitItems,
+  trimItem,
+  type Edge,
+  type Item,
+} from "@/packages/timeline/edits";
+import { trackInSlot } from "@/packages/timeline/queries";
+import { AUDIO_SLOTS, VIDEO_SLOTS, type Slot } from "@/packages/timeline/schema";
+import { frameToMs } from "@/packages/timeline/time";
+import { pause, playhead, seekTo } from "../preview/playback";
+import { landmarksOf } from "../timeline/snapping";
+import { itemsAt } from "./open-tool";
+
+function selectedItems(state: RootState): Item[] {
+  return findItems(selectDocument(state), state.editor.selectedIds);
+}
+
+export function ripples(state: RootState, item: Item): boolean {
+  return state.editor.magnetic && isClip(item) && isMainTrack(selectDocument(state), item.trackId);
+}
+
+/** What the playhead would cut: the selection where it crosses that, or else the clip under it. */
+function itemsToCut(state: RootState): Item[] {
+  const cuttable = (item: Item): boolean => canSplitAt(item, playhead.get());
+  const chosen = selectedItems(state).filter(cuttable);
+  return chosen.length > 0 ? chosen : itemsAt(selectDocument(state), playhead.get()).slice(0, 1).filter(cuttable);
+}
+
+export const splitAtPlayhead: AppThunk = (dispatch, getState) => {
+  const ids = itemsToCut(getState()).map(({ id }) => id);
+  if (ids.length === 0) dispatch(toast("errors.nothingToCut"));
+  else dispatch(runEdit(splitItems(ids, [playhead.get()]), { selectAdded: getState().editor.selectedIds.length > 0 }));
+};
+
+export function trimToPlayhead(edge: Edge): AppThunk {
+  return (dispatch, getState) => {
+    const [item] = itemsToCut(getState());
+    if (!item) return void dispatch(toast("errors.nothingToCut"));
+    const { startMs, endMs } = itemRange(item);
+    const ripple = ripples(getState(), item);
+    const trimmed = dispatch(runEdit(trimItem(item.id, edge, playhead.get() - (edge === "start" ? startMs : endMs), ripple)));
+    // The frame that was chosen is now at the clip's start.
+    if (trimmed && ripple && edge === "start") seekTo(startMs);
+  };
+}
+
+/** Left out, `ripple` is up to each clip's track. */
+export function deleteSelection(ripple?: boolean): AppThunk {
+  return (dispatch, getState) => {
+    const idsWhere = (closesUp: boolean): string[] =>
+      selectedItems(getState())
+        .filter((item) => (ripple ?? ripples(getState(), item)) === closesUp)
+        .map(({ id }) => id);
+    dispatch(runEdit(inSequence([removeItems(idsWhere(true), true), removeItems(idsWhere(false), false)])));
+  };
+}
+
+export const copySelection: AppThunk = (dispatch, getState) => {
+  dispatch(copied(copyItems(selectDocument(getState()), getState().editor.selectedIds)));
+};
+
+export const pasteAtPlayhead: AppThunk = (dispatch, getState) => {
+  const { clipboard, magnetic } = getState().editor;
+  if (clipboard) dispatch(runEdit(pasteItems(clipboard, playhead.get(), magnetic), { selectAdded: true }));
+};
+
+export const selectAll: AppThunk = (dispatch, getState) => {
+  const { clips, graphics, tracks } = selectDocument(getState());
+  const lockedIds = tracks.filter(({ locked }) => locked).map(({ id }) => id);
+  dispatch(selected([...clips.filter(({ trackId }) => !lockedIds.includes(trackId)), ...graphics].map(({ id }) => id)));
+};
+
+export function nudgeSelection(frames: number): AppThunk {
+  return (dispatch, getState) => {
+    const byMs = frameToMs(frames, selectDocument(getState()).project.fps);
+    dispatch(runEdit(moveItems(getState().editor.selectedIds, { byMs, ripple: false })));
+  };
+}
+
+/** 1 is up the screen, where the higher video tracks and the lower audio tracks are. */
+export function moveToNextTrack(direction: 1 | -1): AppThunk {
+  return (dispatch, getState) => {
+    const item = selectActiveItem(getState());
+    if (!item || !isClip(item)) return;
+    const { slot } = selectDocument(getState()).tracks.find(({ id }) => id === item.trackId)!;
+    const upwards: readonly Slot[] = slot.startsWith("V") ? VIDEO_SLOTS : [...AUDIO_SLOTS].reverse();
+    const toSlot = upwards[upwards.indexOf(slot) + direction];
+    const { selectedIds, magnetic } = getState().editor;
+    if (toSlot) dispatch(runEdit(moveItems(selectedIds, { byMs: 0, toSlot, ripple: magnetic })));
+  };
+}
+
+export const closeGapsOnTrack: AppThunk = (dispatch, getState) => {
+  const item = selectActiveItem(getState());
+  const trackId = item && isClip(item) ? item.trackId : trackInSlot(selectDocument(getState()), MAIN_SLOT)?.id;
+  if (trackId) dispatch(runEdit(closeGaps(trackId)));
+};
+
+export function goToCut(direction: 1 | -1): AppThunk {
+  return (_dispatch, getState) => {
+    const document = selectDocument(getState());
+    const isBeyond = (atMs: number): boolean => (atMs - playhead.get()) * direction > frameToMs(0.6, document.project.fps);
+    const atMs = landmarksOf(document).filter(isBeyond).at(direction > 0 ? 0 : -1);
+    pause();
+    if (atMs !== undefined) seekTo(atMs);
+  };
+}

@@ -1,0 +1,72 @@
+import { useState, type ReactElement } from "react";
+import { ScrollView, View } from "react-native";
+import { useTranslation } from "@/packages/i18n";
+import { desktop } from "@/packages/platform/desktop";
+import { selectActiveItem } from "@/packages/store/editor";
+import { useAppSelector, useAppStore } from "@/packages/store/store";
+import { itemRange } from "@/packages/timeline/edits";
+import { setLoopRange, useLoopRange } from "../preview/loop-points";
+import { extent, playhead } from "../preview/playback";
+import { IconButton, useIsWide } from "../ui";
+import { CommandButton } from "./command-button";
+import type { CommandName } from "./commands";
+import { openDialog } from "./editor-view";
+import { LoopControls } from "./loop-controls";
+
+const CUTTING: CommandName[] = ["split", "trimStart", "trimEnd", "delete", "duplicate", "marker"];
+const VIEWING: CommandName[] = ["magnetic", "snapping", "zoomOut", "zoomIn", "zoomToFit"];
+
+const buttons = (names: CommandName[]): ReactElement[] => names.map((name) => <CommandButton key={name} name={name} />);
+
+export function TimelineToolbar(): ReactElement {
+  const { t } = useTranslation();
+  const store = useAppStore();
+  const wide = useIsWide();
+  const looping = useLoopRange() !== null;
+  const selectingSeveral = useAppSelector((state) => state.editor.selectingSeveral);
+  // A phone has room for the loop's controls or for cutting, and editing goes on while it loops.
+  const [cutting, setCutting] = useState(false);
+  const showsLoop = looping && (wide || !cutting);
+
+  function toggleLoop(): void {
+    const item = selectActiveItem(store.getState());
+    const { durationMs } = extent.get();
+    const rest = { startMs: playhead.get() < durationMs - 500 ? playhead.get() : 0, endMs: durationMs };
+    if (!looping) setLoopRange(item ? itemRange(item) : rest);
+    else if (showsLoop) setLoopRange(null);
+    setCutting(false);
+  }
+
+  const loopButton = <IconButton icon="repeat" label={t("loop.name")} selected={looping} onPress={toggleLoop} />;
+  const moreButton = <IconButton icon="more-horiz" label={t("editor.moreActions")} onPress={() => openDialog.set("commands")} />;
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} className="shrink-0 grow-0" contentContainerClassName="grow items-center justify-between px-1">
+      {wide ? (
+        <>
+          <View className="flex-row">
+            {buttons(CUTTING)}
+            {moreButton}
+          </View>
+          <View className="flex-row">
+            {showsLoop && <LoopControls />}
+            {loopButton}
+            {buttons(VIEWING)}
+            {desktop.modifierName && <CommandButton name="shortcuts" />}
+          </View>
+        </>
+      ) : showsLoop ? (
+        <>
+          <IconButton icon="content-cut" label={t("commandGroups.editing")} onPress={() => setCutting(true)} />
+          <LoopControls />
+          {loopButton}
+        </>
+      ) : (
+        <>
+          {buttons(selectingSeveral ? ["selectSeveral", "split", "delete", "duplicate", "copy"] : CUTTING)}
+          {loopButton}
+          {moreButton}
+        </>
+      )}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,64 @@
+import { useState, type ReactElement } from "react";
+import { View } from "react-native";
+import { useTranslation } from "@/packages/i18n";
+import { runEdit } from "@/packages/store/editor";
+import { useAppDispatch } from "@/packages/store/store";
+import { updateProject } from "@/packages/timeline/edits";
+import { LIMITS } from "@/packages/timeline/limits";
+import { ASPECTS, FRAME_RATES, type Aspect, type Project } from "@/packages/timeline/schema";
+import { OptionTiles } from "../../controls";
+import { playhead } from "../../preview";
+import { timecode } from "../../preview/timecode";
+import { Button, ChoiceChips, ListRow, SwitchRow, TextField, type IconName } from "../../ui";
+import type { PanelProps } from "../panel";
+
+const ASPECT_ICONS: Record<Aspect, IconName> = {
+  "16:9": "crop-16-9",
+  "9:16": "stay-current-portrait",
+  "1:1": "crop-square",
+  "4:5": "crop-portrait",
+};
+
+export function ProjectPanel({ document: { project }, commit }: PanelProps): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const [typed, setTyped] = useState<string | null>(null);
+  const update = (changes: Partial<Project>, gesture?: string): void => void dispatch(runEdit(updateProject(changes), { gesture }));
+  const label = (name: string): string => t(`tools.projectFormat.params.${name}`);
+  return (
+    <View className="gap-2">
+      <OptionTiles
+        label={label("aspect")}
+        options={ASPECTS.map((value) => ({ value, label: value, icon: ASPECT_ICONS[value] }))}
+        value={project.aspect}
+        onChange={(aspect) => update({ aspect })}
+      />
+      <ChoiceChips
+        hideLabel
+        label={label("fps")}
+        options={FRAME_RATES.map((fps) => ({ value: fps, label: t("editor.fps", { fps }) }))}
+        value={project.fps}
+        onChange={(fps) => update({ fps })}
+      />
+      <View>
+        <ListRow title={label("cover")} detail={timecode(project.coverMs, project.fps)}>
+          <Button variant="secondary" className="shrink" label={t("panel.useThisFrame")} onPress={() => update({ coverMs: playhead.get() })} />
+        </ListRow>
+        <SwitchRow label={t("commands.muteOriginal")} value={project.originalSoundMuted} onChange={(originalSoundMuted) => update({ originalSoundMuted })} />
+      </View>
+      <TextField
+        label={label("name")}
+        value={typed ?? project.name}
+        maxLength={LIMITS.nameLength}
+        onChangeText={(name) => {
+          setTyped(name);
+          update({ name }, "name");
+        }}
+        onBlur={() => {
+          setTyped(null);
+          commit();
+        }}
+      />
+    </View>
+  );
+}

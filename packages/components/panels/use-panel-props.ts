@@ -1,0 +1,40 @@
+import { useEffect, useState } from "react";
+import { endGesture, panelOpened, runEdit, selectDocument } from "@/packages/store/editor";
+import { useAppDispatch, useAppSelector } from "@/packages/store/store";
+import { isClip, type Item } from "@/packages/timeline/edits";
+import { assetOf } from "@/packages/timeline/queries";
+import { bindTool } from "@/packages/tools/bind";
+import { entryOf, keyframeTimeAt, setEffect } from "@/packages/tools/edits";
+import { isAnimated, type Values } from "@/packages/tools/params";
+import type { Tool } from "@/packages/tools/tool";
+import { playhead } from "../preview/playback";
+import { useDerived } from "../preview/signal";
+import type { PanelProps } from "./panel";
+
+/** An effect's or graphic's values live in the document, and any other tool's in its panel. */
+export function usePanelProps(tool: Tool, item: Item | undefined): PanelProps {
+  const dispatch = useAppDispatch();
+  const document = useAppSelector(selectDocument);
+  const [unstored, setUnstored] = useState(() => bindTool({ type: tool.key, params: {} }).valuesAt(0));
+  const subject = tool.use === "effect" || tool.use === "graphic" ? item : undefined;
+  const entry = subject && entryOf(subject, tool.key);
+  const animated = !!entry && Object.values(entry.params).some(isAnimated);
+  const atMs = useDerived(playhead, (timelineMs) => (subject && animated ? keyframeTimeAt(subject, timelineMs) : 0));
+  const clip = item && isClip(item) ? item : undefined;
+  useEffect(() => () => void dispatch(endGesture()), [dispatch]);
+  return {
+    tool,
+    document,
+    clip,
+    asset: clip && assetOf(document, clip),
+    graphic: item && !isClip(item) ? item : undefined,
+    values: entry ? bindTool(entry).valuesAt(atMs) : unstored,
+    change(changes) {
+      if (!subject) return setUnstored((values) => ({ ...values, ...changes }) as Values);
+      const edit = setEffect(subject.id, tool.key, changes, keyframeTimeAt(subject, playhead.get()));
+      dispatch(runEdit(edit, { gesture: `${tool.key} ${subject.id}` }));
+    },
+    commit: () => void dispatch(endGesture()),
+    close: () => void dispatch(panelOpened(null)),
+  };
+}

@@ -1,0 +1,132 @@
+import { engine } from "@/packages/platform/engine";
+import { selectDurationMs } from "@/packages/store/editor";
+import type { AppStore } from "@/packages/store/store";
+import { changesBetween, type Change } from "@/packages/timeline/changes";
+import { EditorError } from "@/packages/timeline/errors";
+import type { ProjectDocument } from "@/packages/timeline/schema";
+import { loopRange, setLoopRange } from "./loop-points";
+import { missingAssetIds } from "./missing-media";
+import { layerOutlines, pictureQuestion } from "./on-picture";
+import { extent, followShown, pause, playhead, playRate, previewFailure, showFrame, tellPreview } from "./playback";
+import { previewOverrides } from "./preview-override";
+import { createSignal } from "./signal";
+import { watchers } from "./use-engine-event";
+import { forgetThumbnails } from "./use-thumbnails";
+import { forgetWaveforms } from "./use-waveform";
+import { runningWork } from "./work";
+
+/** In device pixels. */
+export const canvasSize = createSignal({ widthPx: 0, heightPx: 0 });
+
+const REOPEN_DELAY_MS = 500;
+/** An engine that dies this often without showing a picture is not started again until the user asks. */
+const MOST_REOPENINGS = 3;
+
+/** A change adds an entry at the end of its list, but the order of graphics decides which covers which. */
+function previewChanges(sent: ProjectDocument, next: ProjectDocument): Change[] {
+  const changes = changesBetween(sent, next);
+  const sentIds = sent.graphics.map(({ id }) => id);
+  if (next.graphics.every(({ id }, index) => index >= sentIds.length || id === sentIds[index])) return changes;
+  const readded = next.graphics.flatMap((value): Change[] => [
+    { list: "graphics", id: value.id, value: null },
+    { list: "graphics", id: value.id, value },
+  ]);
+  return [...changes, ...readded];
+}
+
+/** Keeps the engine's preview in step with the open project, until the returned function is called. */
+export function drivePreview(store: AppStore): () => void {
+  let sent: ProjectDocument | null = null;
+  let sentFrom: unknown[] = [];
+  let reopenings = 0;
+  let reopenTimer: ReturnType<typeof setTimeout> | undefined;
+
+  const whileOpen = (send: () => void) => (): void => void (sent && send());
+  const sendSize = whileOpen(() => canvasSize.get().widthPx > 0 && tellPreview("previewResize", canvasSize.get()));
+  const sendLoop = whileOpen(() => tellPreview("previewLoop", { range: loopRange.get() }));
+  const sendWatchers = whileOpen(() =>
+    tellPreview("previewWatch", { meter: watchers.get().meter > 0, scopes: watchers.get().scopes > 0 }),
+  );
+
+  function followExtent(fps: number): void {
+    const durationMs = selectDurationMs(store.getState());
+    const known = extent.get();
+    if (known.durationMs === durationMs && known.fps === fps) return;
+    extent.set({ durationMs, fps });
+    const loop = loopRange.get();
+    if (loop && loop.endMs > durationMs) setLoopRange(loop.startMs < durationMs ? loop : null);
+    if (playhead.get() > durationMs) playhead.set(durationMs);
+    // A playhead at the very end shows the last frame, which is now another.
+    if (playRate.get() === 0 && playhead.get() >= Math.min(known.durationMs, durationMs) - 1000 / fps) showFrame(playhead.get());
+  }
+
+  function sendDocument(): void {
+    const { document } = store.getState().editor;
+    const overrides = previewOverrides.get();
+    if (!document || reopenTimer || (sent && sentFrom[0] === document && sentFrom[1] === overrides)) return;
+    sentFrom = [document, overrides];
+    const previous = sent;
+    sent = overrides.reduce((variant, override) => override(variant), document);
+    const changes = previous && previewChanges(previous, sent);
+    if (!changes) tellPreview("previewOpen", { document: sent });
+    else if (changes.length > 0) tellPreview("previewChange", { changes });
+    followExtent(document.project.fps);
+    if (!previous) [sendSize, sendLoop, sendWatchers, () => showFrame(playhead.get())].forEach((send) => send());
+  }
+
+  function onStopped(): void {
+    sent = null;
+    playRate.set(0);
+    const givesUp = ++reopenings > MOST_REOPENINGS;
+    if (givesUp) previewFailure.set(new EditorError("engineStopped"));
+    clearTimeout(reopenTimer);
+    reopenTimer = setTimeout(() => {
+      if (givesUp) return;
+      reopenTimer = undefined;
+      sendDocument();
+    }, REOPEN_DELAY_MS);
+  }
+
+  const stops = [
+    store.subscribe(sendDocument),
+    previewOverrides.subscribe(sendDocument),
+    canvasSize.subscribe(sendSize),
+    loopRange.subscribe(sendLoop),
+    watchers.subscribe(sendWatchers),
+    engine.on("stopped", onStopped),
+    engine.on("missing", ({ assetIds }) => missingAssetIds.set(assetIds)),
+    engine.on("previewFailed", ({ code, details }) => {
+      pause();
+      previewFailure.set(new EditorError(code, details));
+    }),
+    engine.on("shown", (shown) => {
+      reopenings = 0;
+      followShown(shown);
+      if (shown.exact) previewFailure.set(null);
+      if (JSON.stringify(shown.outlines) !== JSON.stringify(layerOutlines.get())) layerOutlines.set(shown.outlines);
+    }),
+  ];
+  previewFailure.set(null);
+  sendDocument();
+
+  return () => {
+    stops.forEach((stop) => stop());
+    clearTimeout(reopenTimer);
+    if (!sent) return;
+    pause();
+    tellPreview("previewOpen", { document: null });
+  };
+}
+
+/** Nothing of one project is left for the next. */
+export function forgetPreview(): void {
+  runningWork.get()?.cancel();
+  pictureQuestion.get()?.answer(null);
+  playhead.set(0);
+  extent.set({ durationMs: 0, fps: 30 });
+  loopRange.set(null);
+  layerOutlines.set([]);
+  missingAssetIds.set([]);
+  forgetThumbnails();
+  forgetWaveforms();
+}

@@ -1,0 +1,47 @@
+import { useMemo, type ReactElement } from "react";
+import { View } from "react-native";
+import Svg, { Line, Polygon } from "react-native-svg";
+import { useAppSelector, useAppStore } from "@/packages/store/store";
+import { DragArea } from "../controls/drag-area";
+import { Icon, useColours } from "../ui";
+import { createLayerDrags, guides, KNOB_PT, knobOf } from "./layer-drags";
+import { cornersInPoints } from "./layer-geometry";
+import { useLayerOutline, type PictureSize } from "./on-picture";
+import { useIsPlaying } from "./playback";
+import { useSignal } from "./signal";
+
+function Outline({ width, height }: PictureSize): ReactElement | null {
+  const colours = useColours();
+  const outline = useLayerOutline(useAppSelector((state) => state.editor.selectedIds.at(-1)));
+  const { x, y } = useSignal(guides);
+  if (!outline) return null;
+  const corners = cornersInPoints(outline, { width, height });
+  const [knobX, knobY] = knobOf(corners, { width, height });
+  return (
+    <View aria-hidden pointerEvents="none">
+      <Svg width={width} height={height}>
+        <Polygon points={corners.join(" ")} fill="none" stroke={colours.primary} strokeWidth={2} />
+        {x !== undefined && <Line x1={x} x2={x} y2={height} stroke={colours.warning} strokeWidth={1.5} />}
+        {y !== undefined && <Line y1={y} y2={y} x2={width} stroke={colours.warning} strokeWidth={1.5} />}
+      </Svg>
+      <View
+        className="absolute items-center justify-center rounded-full bg-text"
+        style={{ left: knobX - KNOB_PT / 2, top: knobY - KNOB_PT / 2, width: KNOB_PT, height: KNOB_PT }}
+      >
+        <Icon name="zoom-out-map" size={14} tone="onPrimary" />
+      </View>
+    </View>
+  );
+}
+
+/** The Transform panel is the keyboard's way to the same values. */
+export function LayerHandles({ width, height }: PictureSize): ReactElement {
+  const store = useAppStore();
+  const playing = useIsPlaying();
+  const drags = useMemo(() => createLayerDrags(store, { width, height }), [store, width, height]);
+  return (
+    <DragArea testID="picture" className="absolute inset-0" {...drags}>
+      {!playing && <Outline width={width} height={height} />}
+    </DragArea>
+  );
+}

@@ -1,0 +1,7 @@
+import { createSignal, useDerived } from "./signal";
+
+export const missingAssetIds = createSignal<readonly string[]>([]);
+
+export function useIsMissing(assetId: string | undefined): boolean {
+  return useDerived(missingAssetIds, (ids) => assetId !== undefined && ids.includes(assetId));
+}

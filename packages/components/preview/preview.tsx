@@ -1,0 +1,69 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, useState, type ReactElement } from "react";
+import { AppState, PixelRatio, View } from "react-native";
+import { PreviewSurface } from "@/packages/platform/engine";
+import { selectDocument } from "@/packages/store/editor";
+import { useAppSelector, useAppStore } from "@/packages/store/store";
+import { aspectRatio } from "@/packages/timeline/queries";
+import { Direction, ThemeScope } from "../ui";
+import { canvasSize, drivePreview } from "./drive-preview";
+import { LayerHandles } from "./layer-handles";
+import { panelDrawing, pictureQuestion, type PictureSize } from "./on-picture";
+import { PicturePicker } from "./picture-picker";
+import { pause } from "./playback";
+import { BackgroundWork, PreviewStatus } from "./preview-status";
+import { SafeArea } from "./safe-area";
+import { useSignal } from "./signal";
+
+/** Denser than this is not seen in moving pictures, and costs the engine by the pixel. */
+const MOST_PIXEL_RATIO = 2;
+
+function Handles(size: PictureSize): ReactElement {
+  const question = useSignal(pictureQuestion);
+  const drawing = useSignal(panelDrawing);
+  if (question) return <PicturePicker {...size} question={question} />;
+  return drawing ? <>{drawing.draw(size)}</> : <LayerHandles {...size} />;
+}
+
+export function Preview({ fullScreen }: { fullScreen: boolean }): ReactElement {
+  const store = useAppStore();
+  const focused = useIsFocused();
+  const ratio = aspectRatio(useAppSelector((state) => selectDocument(state).project.aspect));
+  const [stage, setStage] = useState({ width: 0, height: 0 });
+  const [attempt, setAttempt] = useState(0);
+  const margin = fullScreen ? 0 : 16;
+  const height = Math.max(0, Math.floor(Math.min(stage.height - margin, (stage.width - margin) / ratio)));
+  const width = Math.round(height * ratio);
+
+  // A screen over the editor, such as Export, gets the decoders to itself.
+  useEffect(() => (focused ? drivePreview(store) : undefined), [store, focused, attempt]);
+  useEffect(() => {
+    const density = Math.min(PixelRatio.get(), MOST_PIXEL_RATIO);
+    canvasSize.set({ widthPx: Math.round(width * density), heightPx: Math.round(height * density) });
+  }, [width, height]);
+  useEffect(() => {
+    const subscription = AppState.addEventListener("change", (state) => state === "background" && pause());
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <>
+      <View className="min-h-0 flex-1 overflow-hidden bg-stage" onLayout={({ nativeEvent }) => setStage(nativeEvent.layout)}>
+        <View className="absolute inset-0 items-center justify-center">
+          <PreviewSurface width={width} height={height} visible={focused}>
+            {!fullScreen && (
+              <ThemeScope scheme="dark" className="web:select-none absolute inset-0">
+                <Direction fixed="ltr">
+                  <SafeArea />
+                  <Handles width={width} height={height} />
+                  <BackgroundWork />
+                </Direction>
+              </ThemeScope>
+            )}
+          </PreviewSurface>
+        </View>
+      </View>
+      <PreviewStatus onRetry={() => setAttempt(attempt + 1)} />
+    </>
+  );
+}

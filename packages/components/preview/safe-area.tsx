@@ -1,0 +1,3 @@
+export function SafeArea(): null {
+  return null;
+}

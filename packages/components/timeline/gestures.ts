@@ -1,0 +1,194 @@
+import { desktop, type Wheel } from "@/packages/platform/desktop";
+import { haptics } from "@/packages/platform/haptics";
+import { panelOpened, selected } from "@/packages/store/editor";
+import type { AppStore } from "@/packages/store/store";
+import { clamp } from "@/packages/timeline/time";
+import type { DragHandlers, DragPoint } from "../controls/drag-area";
+import { loopRange } from "../preview/loop-points";
+import { pause, seekTo } from "../preview/playback";
+import { startLoopDrag, startMove, startScrub, startTrim, type Drag } from "./drags";
+import { hitAt, type Hit } from "./hit-test";
+import { lanesHeight, RULER_PT, type Lane } from "./lanes";
+import { scrollTo, scrollY, setLeftMs, timeAtX, viewport, zoomBy } from "./viewport";
+
+const HOLD_MS = 350;
+/** A flick loses this share of its speed each millisecond, as the system's own lists do. */
+const FRICTION = 0.003;
+const EDGE_PT = 28;
+const EDGE_PT_PER_MS = 0.5;
+const FLICK_PT_PER_S = 250;
+
+export interface TimelineGestures extends DragHandlers {
+  onWheel(wheel: Wheel): void;
+  /** The lanes as they are drawn, and the height that shows them. */
+  setLayout(lanes: readonly Lane[], height: number): void;
+  reveal(lane: Pick<Lane, "top" | "height">): void;
+  stop(): void;
+}
+
+export function selectItem(store: AppStore, id: string, extend: boolean): void {
+  const { selectedIds, selectingSeveral } = store.getState().editor;
+  const others = selectedIds.filter((other) => other !== id);
+  if (!extend && !selectingSeveral) store.dispatch(selected([id]));
+  else store.dispatch(selected(others.length < selectedIds.length ? others : [...others, id]));
+}
+
+export function openTransition(store: AppStore, { item, startMs }: Lane["items"][number]): void {
+  seekTo(startMs);
+  store.dispatch(selected([item.id]));
+  store.dispatch(panelOpened("transitions"));
+}
+
+/** Decides what each press on the timeline means. One surface takes them all, however many clips there are. */
+export function createTimelineGestures(store: AppStore): TimelineGestures {
+  let lanes: readonly Lane[] = [];
+  let height = 0;
+  let hit: Hit = { kind: "empty" };
+  let drag: Drag | undefined;
+  let held = false;
+  let last: DragPoint;
+  let holdTimer: ReturnType<typeof setTimeout> | undefined;
+  let frameRequest: number | undefined;
+
+  const mostScroll = (): number => Math.max(0, lanesHeight(lanes) - (height - RULER_PT));
+  const scrollLanesTo = (y: number): void => scrollY.set(clamp(y, 0, mostScroll()));
+
+  function stopAnimating(): void {
+    if (frameRequest !== undefined) cancelAnimationFrame(frameRequest);
+    frameRequest = undefined;
+  }
+
+  function animate(step: (elapsedMs: number) => boolean): void {
+    stopAnimating();
+    let thenMs = Date.now();
+    const onFrame = (): void => {
+      const elapsedMs = Math.min(50, Date.now() - thenMs);
+      thenMs = Date.now();
+      frameRequest = step(elapsedMs) ? requestAnimationFrame(onFrame) : undefined;
+    };
+    frameRequest = requestAnimationFrame(onFrame);
+  }
+
+  function glide(ptPerSecond: number): void {
+    let speed = ptPerSecond / 1000;
+    animate((elapsedMs) => {
+      const { leftMs, ptPerMs } = viewport.get();
+      scrollTo(leftMs - (speed * elapsedMs) / ptPerMs);
+      speed *= (1 - FRICTION) ** elapsedMs;
+      return Math.abs(speed) > 0.02;
+    });
+  }
+
+  function startPan(): Drag {
+    const [{ leftMs }, fromY] = [viewport.get(), scrollY.get()];
+    let sideways: boolean | undefined;
+    return {
+      move({ dx, dy }) {
+        sideways ??= Math.abs(dx) >= Math.abs(dy);
+        if (sideways) scrollTo(leftMs - dx / viewport.get().ptPerMs);
+        else scrollLanesTo(fromY - dy);
+      },
+      end: ({ velocityX }) => void (sideways && Math.abs(velocityX) > FLICK_PT_PER_S && glide(velocityX)),
+    };
+  }
+
+  function scrollAtEdges(elapsedMs: number): boolean {
+    const { leftMs, ptPerMs, width } = viewport.get();
+    // Only towards the side that the pointer was moved to, since a clip can be picked up at an edge.
+    const depth = last.dx < 0 ? Math.min(0, last.x - EDGE_PT) : Math.max(0, last.x - width + EDGE_PT);
+    const pull = clamp(depth / EDGE_PT, -1, 1);
+    const pullY = hit.kind === "item" ? Number(last.y > height) - Number(last.y < RULER_PT) : 0;
+    if (pull > 0 || (pull < 0 && timeAtX(EDGE_PT) > 0)) setLeftMs(leftMs + (pull * EDGE_PT_PER_MS * elapsedMs) / ptPerMs);
+    scrollLanesTo(scrollY.get() + pullY * 0.2 * elapsedMs);
+    if (pull !== 0 || pullY !== 0) drag?.move(last);
+    return true;
+  }
+
+  function pickUp(point: DragPoint): Drag | undefined {
+    if (hit.kind !== "item" || hit.lane.track?.locked || store.getState().editor.readOnly) return;
+    const { id } = hit.placed.item;
+    if (!store.getState().editor.selectedIds.includes(id)) selectItem(store, id, false);
+    return startMove(store, lanes, hit.lane, hit.placed, point);
+  }
+
+  function dragFor(point: DragPoint): Drag {
+    const playheadMoves = viewport.get().fixedX === null;
+    const direct = playheadMoves && !point.touch;
+    if (hit.kind === "loop") return startLoopDrag(store, hit.point, point);
+    if (hit.kind === "edge" && !store.getState().editor.readOnly) {
+      store.dispatch(selected([hit.placed.item.id]));
+      return startTrim(store, hit.lane, hit.placed, hit.edge, point);
+    }
+    if (direct) return pickUp(point) ?? startScrub();
+    return playheadMoves && hit.kind === "ruler" ? startScrub() : startPan();
+  }
+
+  function endDrag(point: DragPoint): void {
+    const ended = drag;
+    drag = undefined;
+    if (ended?.scrollsAtEdges) stopAnimating();
+    ended?.end(point);
+  }
+
+  return {
+    onPress(point) {
+      // A touch that only stops a glide is not a tap.
+      held = frameRequest !== undefined;
+      stopAnimating();
+      last = point;
+      const scene = { lanes, selectedIds: store.getState().editor.selectedIds, loop: loopRange.get() };
+      hit = hitAt(scene, point.x, point.y, point.touch, viewport.get().ptPerMs);
+      if (!point.touch && viewport.get().fixedX === null) return;
+      holdTimer = setTimeout(() => {
+        drag = pickUp(point);
+        held ||= !!drag;
+        if (drag) haptics.tap();
+      }, HOLD_MS);
+    },
+    onStart(point) {
+      clearTimeout(holdTimer);
+      drag ??= dragFor(point);
+      if (drag.scrollsAtEdges) animate(scrollAtEdges);
+    },
+    onMove: (point) => drag?.move((last = point)),
+    onEnd: endDrag,
+    onRelease() {
+      clearTimeout(holdTimer);
+      endDrag(last);
+    },
+    onTap({ x }) {
+      if (held) return;
+      if (hit.kind === "transition") return openTransition(store, hit.placed);
+      if (hit.kind === "item" || hit.kind === "edge") {
+        haptics.tick();
+        return selectItem(store, hit.placed.item.id, desktop.clickExtendsSelection());
+      }
+      if (hit.kind === "empty") store.dispatch(selected([]));
+      const onCaptions = hit.kind === "empty" && hit.lane?.slot === "CAP";
+      if (hit.kind === "ruler" || onCaptions || (hit.kind === "empty" && viewport.get().fixedX === null)) {
+        pause();
+        seekTo(timeAtX(x));
+      }
+      if (onCaptions) store.dispatch(panelOpened("captions"));
+    },
+    onPinch: ({ scale }) => zoomBy(scale),
+    onWheel({ dx, dy, x, zooms }) {
+      const { leftMs, ptPerMs } = viewport.get();
+      if (zooms) zoomBy(Math.exp(-clamp(dy, -30, 30) / 100), x);
+      else if (Math.abs(dy) > Math.abs(dx) && mostScroll() > 0) scrollLanesTo(scrollY.get() + dy / 2);
+      else scrollTo(leftMs + (Math.abs(dx) > Math.abs(dy) ? dx : dy) / ptPerMs);
+    },
+    setLayout(nextLanes, nextHeight) {
+      [lanes, height] = [nextLanes, nextHeight];
+      scrollLanesTo(scrollY.get());
+    },
+    reveal(lane) {
+      if (!drag) scrollLanesTo(clamp(scrollY.get(), lane.top + lane.height - (height - RULER_PT), lane.top));
+    },
+    stop() {
+      clearTimeout(holdTimer);
+      stopAnimating();
+      endDrag(last);
+    },
+  };
+}

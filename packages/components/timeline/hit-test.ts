@@ -1,0 +1,69 @@
+import type { Edge } from "@/packages/timeline/edits";
+import type { TimeRange } from "@/packages/timeline/time";
+import type { LoopPoint } from "../preview/loop-points";
+import { laneAt, RULER_PT, type Lane, type Placed } from "./lanes";
+import { scrollY, xOfTime } from "./viewport";
+
+export const HANDLE_PT = 16;
+const TRANSITION_REACH_PT = 14;
+/** Narrower clips keep all of their width for being selected. */
+const TRANSITION_NEEDS_PT = 48;
+
+export type Hit =
+  | { kind: "ruler" }
+  | { kind: "loop"; point: LoopPoint }
+  | { kind: "empty"; lane?: Lane }
+  | { kind: "item" | "transition"; lane: Lane; placed: Placed }
+  | { kind: "edge"; lane: Lane; placed: Placed; edge: Edge };
+
+export interface Scene {
+  lanes: readonly Lane[];
+  selectedIds: readonly string[];
+  loop: TimeRange | null;
+}
+
+/** Whether the cut before a clip has the button that opens its transition. */
+export function hasTransitionButton(lane: Lane, index: number, selectedIds: readonly string[], ptPerMs: number): boolean {
+  const [before, after] = [lane.items[index - 1], lane.items[index]];
+  if (!before || !lane.slot?.startsWith("V") || after.startMs - before.endMs > 2) return false;
+  return [before, after].every(
+    ({ item, startMs, endMs }) =>
+      !selectedIds.includes(item.id) && (endMs - startMs) * ptPerMs >= TRANSITION_NEEDS_PT,
+  );
+}
+
+/** Handles lie outside their clip and reach a little into it, but never past its middle third. */
+function edgeAt({ startMs, endMs }: TimeRange, x: number, outside: number, inside: number): Edge | undefined {
+  const [left, right] = [xOfTime(startMs), xOfTime(endMs)];
+  const reach = Math.min(inside, (right - left) / 3);
+  if (x >= left - outside && x <= left + reach) return "start";
+  if (x <= right + outside && x >= right - reach) return "end";
+}
+
+export function hitAt({ lanes, selectedIds, loop }: Scene, x: number, y: number, touch: boolean, ptPerMs: number): Hit {
+  const [outside, inside] = touch ? [32, 12] : [HANDLE_PT, 6];
+  if (y < RULER_PT) {
+    const edge = loop && edgeAt(loop, x, outside, inside);
+    return edge ? { kind: "loop", point: edge === "start" ? "a" : "b" } : { kind: "ruler" };
+  }
+  const laneY = y - RULER_PT + scrollY.get();
+  const lane = laneAt(lanes, laneY);
+  if (!lane) return { kind: "empty" };
+  const trims = !lane.track?.locked;
+
+  const only = selectedIds.length === 1 ? lane.items.find(({ item }) => item.id === selectedIds[0]) : undefined;
+  const handle = trims && only && edgeAt(only, x, outside, inside);
+  if (only && handle) return { kind: "edge", lane, placed: only, edge: handle };
+
+  const nearMiddle = Math.abs(laneY - lane.top - lane.height / 2) < (touch ? 22 : 12);
+  const cut = lane.items.findIndex(({ startMs }) => Math.abs(xOfTime(startMs) - x) < TRANSITION_REACH_PT);
+  if (nearMiddle && cut > 0 && hasTransitionButton(lane, cut, selectedIds, ptPerMs)) {
+    return { kind: "transition", lane, placed: lane.items[cut] };
+  }
+
+  const under = lane.items.filter(({ startMs, endMs }) => x >= xOfTime(startMs) && x < xOfTime(endMs)).at(-1);
+  if (!under) return { kind: "empty", lane };
+  // A mouse is exact enough to trim a clip without selecting it first.
+  const edge = trims && !touch && edgeAt(under, x, 0, inside);
+  return edge ? { kind: "edge", lane, placed: under, edge } : { kind: "item", lane, placed: under };
+}

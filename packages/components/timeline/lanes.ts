@@ -1,0 +1,89 @@
+import { groupByTrack, itemRange, MAIN_SLOT, type Item } from "@/packages/timeline/edits";
+import { trackInSlot } from "@/packages/timeline/queries";
+import {
+  AUDIO_SLOTS,
+  VIDEO_SLOTS,
+  type ProjectDocument,
+  type Slot,
+  type Track,
+} from "@/packages/timeline/schema";
+import type { TimeRange } from "@/packages/timeline/time";
+
+export const RULER_PT = 32;
+const LANE_PT = 44;
+const MAIN_LANE_PT = 60;
+const MOST_GRAPHICS_ROWS = 4;
+/** Shown while empty, as the place to add the first overlay and music. */
+const ALWAYS_SHOWN: readonly Slot[] = ["V1", "V2", "A1"];
+
+export interface Placed extends TimeRange {
+  item: Item;
+}
+
+export interface Lane {
+  key: string;
+  /** Absent for a row of graphics. */
+  slot?: Slot;
+  track?: Track;
+  top: number;
+  height: number;
+  /** In timeline order. */
+  items: Placed[];
+}
+
+const placed = (item: Item): Placed => ({ item, ...itemRange(item) });
+
+/** Graphics may overlap, so they are spread over as few rows as hold them. */
+function graphicsRows({ graphics }: ProjectDocument, rowLimit: number): Placed[][] {
+  const rows: Placed[][] = [];
+  for (const graphic of graphics.map(placed).sort((a, b) => a.startMs - b.startMs)) {
+    const endOf = (row: Placed[]): number => row.at(-1)!.endMs;
+    const free = rows.find((row) => endOf(row) <= graphic.startMs + 1);
+    if (!free && rows.length < rowLimit) rows.push([graphic]);
+    else (free ?? rows.reduce((best, row) => (endOf(row) < endOf(best) ? row : best))).push(graphic);
+  }
+  return rows;
+}
+
+/** Top to bottom, as they cover each other. With `kept`, those lanes are filled, so a drag moves none. */
+export function layOutLanes(document: ProjectDocument, kept?: readonly Lane[]): Lane[] {
+  const clips = groupByTrack(document.clips);
+  const rowLimit = kept ? kept.filter(({ slot }) => !slot).length : MOST_GRAPHICS_ROWS;
+  const rows = rowLimit > 0 ? graphicsRows(document, rowLimit) : [];
+  const itemsIn = (slot: Slot): Placed[] => (clips.get(trackInSlot(document, slot)?.id ?? "") ?? []).map(placed);
+  if (kept) return kept.map((lane) => ({ ...lane, items: lane.slot ? itemsIn(lane.slot) : (rows[+lane.key] ?? []) }));
+
+  const trackLane = (slot: Slot): Omit<Lane, "top">[] => {
+    const track = trackInSlot(document, slot);
+    const shown = slot === "CAP" ? document.captions.length > 0 : track || ALWAYS_SHOWN.includes(slot);
+    const height = slot === MAIN_SLOT ? MAIN_LANE_PT : LANE_PT;
+    return shown ? [{ key: slot, slot, track, height, items: itemsIn(slot) }] : [];
+  };
+  let top = 0;
+  return [
+    ...trackLane("CAP"),
+    ...rows.map((items, row) => ({ key: `${row}`, height: LANE_PT, items })).reverse(),
+    ...[...VIDEO_SLOTS].reverse().flatMap(trackLane),
+    ...AUDIO_SLOTS.flatMap(trackLane),
+  ].map((lane) => ({ ...lane, top: (top += lane.height) - lane.height }));
+}
+
+export function lanesHeight(lanes: readonly Lane[]): number {
+  const last = lanes.at(-1)!;
+  return last.top + last.height;
+}
+
+export function laneAt(lanes: readonly Lane[], y: number): Lane | undefined {
+  return lanes.find(({ top, height }) => y >= top && y < top + height);
+}
+
+/** Where a clip from `from` would go. Past the last lane of its kind lies the next track, not yet made. */
+export function dropSlotAt(lanes: readonly Lane[], from: Slot, y: number): Slot {
+  const isVideo = from.startsWith("V");
+  const slots: readonly Slot[] = isVideo ? VIDEO_SLOTS : AUDIO_SLOTS;
+  const family = lanes.filter(({ slot }) => slot && slots.includes(slot));
+  const [innermost, outermost] = isVideo ? [family.at(-1)!, family[0]] : [family[0], family.at(-1)!];
+  const isBeyond = isVideo ? y < outermost.top : y >= outermost.top + outermost.height;
+  if (isBeyond) return slots[slots.indexOf(outermost.slot!) + 1] ?? outermost.slot!;
+  return (laneAt(family, y) ?? innermost).slot!;
+}

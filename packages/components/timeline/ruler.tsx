@@ -1,0 +1,106 @@
+import { clsx } from "clsx";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import Svg, { Path } from "react-native-svg";
+import { useTranslation } from "@/packages/i18n";
+import { selectDocument } from "@/packages/store/editor";
+import { useAppSelector } from "@/packages/store/store";
+import { frameOnScreen, frameToMs } from "@/packages/timeline/time";
+import { adjustable } from "../controls";
+import { nudgeLoopPoint, useLoopRange, type LoopPoint } from "../preview/loop-points";
+import { extent } from "../preview/playback";
+import { clockTime, timecode } from "../preview/timecode";
+import { Text, useColours } from "../ui";
+import { RULER_PT } from "./lanes";
+import type { Page } from "./viewport";
+
+const LABEL_NEEDS_PT = 64;
+const SECONDS_STEPS = [1, 2, 5, 10, 15, 30, 60, 120, 300, 600, 900, 1800, 3600, 7200, 21_600];
+const FLAG_PT = 20;
+
+/** In frames: the shortest round step whose labels do not crowd. */
+function labelStep(ptPerMs: number, fps: number): number {
+  const frames = [1, 2, 3, 6, fps / 2, ...SECONDS_STEPS.map((seconds) => seconds * fps)];
+  return frames.find((count) => frameToMs(count, fps) * ptPerMs >= LABEL_NEEDS_PT) ?? frames.at(-1)!;
+}
+
+function LoopBand({ page, fps }: { page: Page; fps: number }): ReactElement | null {
+  const { t } = useTranslation();
+  const range = useLoopRange();
+  if (!range) return null;
+  const xOf = (timeMs: number): number =>
+    (Math.min(Math.max(timeMs, page.startMs), page.endMs) - page.startMs) * page.ptPerMs;
+  const flag = (point: LoopPoint, atMs: number): ReactElement => (
+    <View
+      {...adjustable({
+        label: t("loop.point", { point: point.toUpperCase() }),
+        value: frameOnScreen(atMs, fps),
+        min: 0,
+        max: frameOnScreen(extent.get().durationMs, fps),
+        text: timecode(atMs, fps),
+        onStep: (frames) => nudgeLoopPoint(point, frames),
+      })}
+      className={clsx(
+        "web:cursor-ew-resize absolute inset-y-1 items-center justify-center bg-primary",
+        point === "a" ? "rounded-l-md" : "rounded-r-md",
+      )}
+      style={{ left: xOf(atMs) - (point === "a" ? FLAG_PT : 0), width: FLAG_PT }}
+    >
+      <Text variant="caption" tone="onPrimary" className="font-bold">
+        {point.toUpperCase()}
+      </Text>
+    </View>
+  );
+  return (
+    <>
+      <View
+        pointerEvents="none"
+        className="absolute inset-y-1 border-b-2 border-primary bg-primary/20"
+        style={{ left: xOf(range.startMs), width: xOf(range.endMs) - xOf(range.startMs) }}
+      />
+      {flag("a", range.startMs)}
+      {flag("b", range.endMs)}
+    </>
+  );
+}
+
+export function Ruler({ page }: { page: Page }): ReactElement {
+  const colours = useColours();
+  const fps = useAppSelector((state) => selectDocument(state).project.fps);
+  const markers = useAppSelector((state) => selectDocument(state).markers);
+  const xOf = (timeMs: number): number => Math.round((timeMs - page.startMs) * page.ptPerMs);
+  const step = labelStep(page.ptPerMs, fps);
+  const parts = [5, 4, 3, 2, 1].find((count) => step % count === 0)!;
+  const labelled: number[] = [];
+  let ticks = "";
+  const first = Math.max(0, Math.floor(frameOnScreen(page.startMs, fps) / step) * step);
+  for (let frame = first; frameToMs(frame, fps) < page.endMs; frame += step / parts) {
+    if (frame % step === 0) labelled.push(frame);
+    ticks += `M${xOf(frameToMs(frame, fps))} ${RULER_PT - 2}v${frame % step === 0 ? -7 : -3}`;
+  }
+  const markerXs = markers.filter(({ atMs }) => atMs >= page.startMs && atMs <= page.endMs).map(({ atMs }) => xOf(atMs));
+  const pins = [...new Set(markerXs)].map((x) => `M${x} ${RULER_PT}l-5 -6v-6h10v6z`).join("");
+  return (
+    <>
+      <View aria-hidden pointerEvents="none" className="absolute">
+        <Svg width={xOf(page.endMs)} height={RULER_PT}>
+          <Path d={ticks} stroke={colours.muted} strokeOpacity={0.6} />
+          <Path d={pins} fill={colours.warning} />
+        </Svg>
+        {labelled.map((frame) => (
+          <Text
+            key={frame}
+            variant="caption"
+            tone="muted"
+            maxFontSizeMultiplier={1.2}
+            className="absolute top-1 w-16 text-center font-light"
+            style={{ left: xOf(frameToMs(frame, fps)) - 32, fontVariant: ["tabular-nums"] }}
+          >
+            {frame % fps === 0 ? clockTime(frame / fps) : `.${String(frame % fps).padStart(2, "0")}`}
+          </Text>
+        ))}
+      </View>
+      <LoopBand page={page} fps={fps} />
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import { itemRange } from "@/packages/timeline/edits";
+import type { ProjectDocument } from "@/packages/timeline/schema";
+import { countLeading } from "@/packages/timeline/time";
+
+/** The start, every edge and every marker, in order, but for the edges of the items left out. */
+export function landmarksOf(document: ProjectDocument, leftOut: (id: string) => boolean = () => false): number[] {
+  const edgesMs = [...document.clips, ...document.graphics]
+    .filter(({ id }) => !leftOut(id))
+    .map(itemRange)
+    .flatMap(({ startMs, endMs }) => [startMs, endMs]);
+  return [0, ...edgesMs, ...document.markers.map(({ atMs }) => atMs)].sort((a, b) => a - b);
+}
+
+export interface Snap {
+  byMs: number;
+  atMs: number;
+}
+
+/** The shift nearest to `byMs` that puts one of the edges on a landmark, if there is one within reach. */
+export function snapShift(
+  landmarksMs: readonly number[],
+  edgesMs: readonly number[],
+  byMs: number,
+  reachMs: number,
+): Snap | undefined {
+  const distance = (snap: Snap): number => Math.abs(snap.byMs - byMs);
+  return edgesMs
+    .flatMap((edgeMs) => {
+      const passed = countLeading(landmarksMs, (atMs) => atMs < edgeMs + byMs);
+      return landmarksMs.slice(Math.max(0, passed - 1), passed + 1).map((atMs) => ({ atMs, byMs: atMs - edgeMs }));
+    })
+    .filter((snap) => distance(snap) <= reachMs)
+    .sort((a, b) => distance(a) - distance(b))[0];
+}

@@ -1,0 +1,130 @@
+import { useEffect, useLayoutEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from "react";
+import { View } from "react-native";
+import { useTranslation } from "@/packages/i18n";
+import { desktop } from "@/packages/platform/desktop";
+import { selectDocument } from "@/packages/store/editor";
+import { useAppSelector, useAppStore } from "@/packages/store/store";
+import { MAIN_SLOT } from "@/packages/timeline/edits";
+import { DragArea } from "../controls";
+import { playhead } from "../preview/playback";
+import { useDerived, useSignal } from "../preview/signal";
+import { Direction, useIsWide } from "../ui";
+import { AddButtons } from "./add-buttons";
+import { snapLine } from "./drags";
+import { createTimelineGestures } from "./gestures";
+import { LaneItems } from "./lane-items";
+import { lanesHeight, layOutLanes, RULER_PT, type Lane } from "./lanes";
+import { Ruler } from "./ruler";
+import { NARROW_HEADER_PT, TrackHeader, WIDE_HEADER_PT } from "./track-header";
+import { followPlayhead, pageAt, pageIndexOf, resizeView, scrollY, viewport, xOfTime, type Page } from "./viewport";
+
+/** Focus must not scroll what only the viewport may move. */
+const CLIPPED = "web:overflow-clip overflow-hidden";
+
+/** These two render as the view moves, and hand on children that React has no need to visit. */
+function ScrolledSideways({ page, children }: { page: Page; children: ReactNode }): ReactElement {
+  const translateX = useDerived(viewport, ({ leftMs }) => Math.round((page.startMs - leftMs) * page.ptPerMs));
+  const width = (page.endMs - page.startMs) * page.ptPerMs;
+  return <View style={{ flex: 1, width, transform: [{ translateX }] }}>{children}</View>;
+}
+
+function ScrolledUp({ lanes, children }: { lanes: readonly Lane[]; children: ReactNode }): ReactElement {
+  const translateY = -useSignal(scrollY);
+  return (
+    <View pointerEvents="box-none" className={`min-h-0 flex-1 ${CLIPPED}`}>
+      <View pointerEvents="box-none" style={{ height: lanesHeight(lanes), transform: [{ translateY }] }}>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+function Lines(): ReactElement {
+  const view = useSignal(viewport);
+  const playheadMs = useSignal(playhead);
+  const snapMs = useSignal(snapLine);
+  const at = (x: number): { transform: [{ translateX: number }] } => ({ transform: [{ translateX: Math.round(x) - 1 }] });
+  return (
+    <View pointerEvents="none" className="absolute inset-0">
+      {snapMs !== null && <View className="absolute inset-y-0 w-0.5 bg-warning" style={at(xOfTime(snapMs, view))} />}
+      <View className="absolute bottom-0 top-5 w-0.5 items-center bg-text" style={at(view.fixedX ?? xOfTime(playheadMs, view))}>
+        <View className="h-2.5 w-2.5 rounded-full bg-text" />
+      </View>
+    </View>
+  );
+}
+
+function Pages({ lanes }: { lanes: readonly Lane[] }): ReactElement | null {
+  const index = useDerived(viewport, pageIndexOf);
+  const ptPerMs = useDerived(viewport, (view) => view.ptPerMs);
+  const width = useDerived(viewport, (view) => view.width);
+  const page = useMemo(() => pageAt(index, ptPerMs, width), [index, ptPerMs, width]);
+  if (width === 0) return null;
+  return (
+    <>
+      <View style={{ height: RULER_PT }}>
+        <ScrolledSideways page={page}>
+          <Ruler page={page} />
+        </ScrolledSideways>
+      </View>
+      <ScrolledUp lanes={lanes}>
+        {lanes.map(({ key, top, height }) => (
+          <View key={key} className="absolute inset-x-0 bg-surface/40" style={{ top: top + 2, height: height - 4 }} />
+        ))}
+        <ScrolledSideways page={page}>
+          <LaneItems lanes={lanes} page={page} />
+        </ScrolledSideways>
+      </ScrolledUp>
+      <Lines />
+    </>
+  );
+}
+
+/** Time runs left to right in every language. On a phone it scrolls under a playhead fixed at the centre. */
+export function Timeline(): ReactElement {
+  const { t } = useTranslation();
+  const store = useAppStore();
+  const wide = useIsWide();
+  const document = useAppSelector(selectDocument);
+  const activeId = useAppSelector((state) => state.editor.selectedIds.at(-1));
+  const lanes = useMemo(() => layOutLanes(document), [document]);
+  const [{ onWheel, setLayout, reveal, stop, ...dragHandlers }] = useState(() => createTimelineGestures(store));
+  const [size, setSize] = useState({ width: 0, height: 0 });
+  const wheelArea = useRef<View>(null);
+  const headerWidth = wide ? WIDE_HEADER_PT : NARROW_HEADER_PT;
+  const activeLane = lanes.find(({ slot, items }) => (activeId ? items.some(({ item }) => item.id === activeId) : slot === MAIN_SLOT));
+
+  useLayoutEffect(() => setLayout(lanes, size.height), [setLayout, lanes, size.height]);
+  useLayoutEffect(() => {
+    if (size.width > 0) resizeView(size.width, wide ? null : (size.width - headerWidth) / 2);
+  }, [size.width, wide, headerWidth]);
+  const { top = 0, height = 0 } = activeLane ?? {};
+  useEffect(() => {
+    if (size.height > 0) reveal({ top, height });
+  }, [reveal, top, height, activeId, size.height]);
+  useEffect(() => playhead.subscribe(followPlayhead), []);
+  useEffect(() => desktop.onWheel(wheelArea.current!, onWheel), [onWheel]);
+  useEffect(() => stop, [stop]);
+
+  return (
+    <Direction fixed="ltr" className="web:select-none min-h-0 flex-1 flex-row">
+      <View style={{ width: headerWidth, paddingTop: RULER_PT }}>
+        <ScrolledUp lanes={lanes}>
+          {lanes.map((lane) => (
+            <TrackHeader key={lane.key} lane={lane} wide={wide} />
+          ))}
+        </ScrolledUp>
+      </View>
+      <View ref={wheelArea} className="min-w-0 flex-1" onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
+        <DragArea role="group" aria-label={t("timeline.name")} className={`min-h-0 flex-1 ${CLIPPED}`} {...dragHandlers}>
+          <Pages lanes={lanes} />
+        </DragArea>
+        <View pointerEvents="box-none" className="absolute inset-x-0 bottom-0" style={{ top: RULER_PT }}>
+          <ScrolledUp lanes={lanes}>
+            <AddButtons lanes={lanes} />
+          </ScrolledUp>
+        </View>
+      </View>
+    </Direction>
+  );
+}

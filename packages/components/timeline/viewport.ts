@@ -1,0 +1,112 @@
+import { clamp } from "@/packages/timeline/time";
+import { extent, pause, playhead, seekTo } from "../preview/playback";
+import { createSignal } from "../preview/signal";
+
+/** The stretch of time that the timeline shows. */
+export interface Viewport {
+  /** At the left edge. Negative where the start of the project is further right. */
+  leftMs: number;
+  ptPerMs: number;
+  width: number;
+  /** Where the playhead stays while the timeline moves under it; null where the playhead moves instead. */
+  fixedX: number | null;
+}
+
+/** Wide enough to take hold of a single frame. */
+const WIDEST_FRAME_PT = 64;
+/** Room for a trim handle before the first clip. */
+const MARGIN_PT = 20;
+const OPENING_PT_PER_MS = 0.06;
+
+export const viewport = createSignal<Viewport>({ leftMs: 0, ptPerMs: OPENING_PT_PER_MS, width: 0, fixedX: null });
+/** How far the lanes are scrolled up. */
+export const scrollY = createSignal(0);
+
+export function timeAtX(x: number): number {
+  const { leftMs, ptPerMs } = viewport.get();
+  return leftMs + x / ptPerMs;
+}
+
+export function xOfTime(timeMs: number, { leftMs, ptPerMs }: Viewport = viewport.get()): number {
+  return (timeMs - leftMs) * ptPerMs;
+}
+
+export function setLeftMs(leftMs: number): void {
+  if (leftMs !== viewport.get().leftMs) viewport.set({ ...viewport.get(), leftMs });
+}
+
+/** Puts the view back in bounds, or back under the fixed playhead. */
+export function settleView(view: Viewport = viewport.get()): void {
+  const { ptPerMs, width, fixedX } = view;
+  const earliestMs = -MARGIN_PT / ptPerMs;
+  const latestMs = Math.max(earliestMs, extent.get().durationMs - width / 2 / ptPerMs);
+  const leftMs = fixedX === null ? clamp(view.leftMs, earliestMs, latestMs) : playhead.get() - fixedX / ptPerMs;
+  if (view !== viewport.get() || leftMs !== view.leftMs) viewport.set({ ...view, leftMs });
+}
+
+export function followPlayhead(): void {
+  const view = viewport.get();
+  const x = xOfTime(playhead.get());
+  if (view.fixedX !== null) settleView();
+  // Turns the page, so that the clips hold still while they play.
+  else if (x < 0 || x > view.width) settleView({ ...view, leftMs: playhead.get() - (0.1 * view.width) / view.ptPerMs });
+}
+
+/** Scrolls to a time at the left edge, which under a fixed playhead is a seek. */
+export function scrollTo(leftMs: number): void {
+  const view = viewport.get();
+  if (view.fixedX === null) return settleView({ ...view, leftMs });
+  pause();
+  const atMs = clamp(leftMs + view.fixedX / view.ptPerMs, 0, extent.get().durationMs);
+  seekTo(atMs);
+  // Between frames, so that a slow finger is followed smoothly when zoomed far in.
+  setLeftMs(atMs - view.fixedX / view.ptPerMs);
+}
+
+function wholeProjectScale(): number {
+  const { width, fixedX } = viewport.get();
+  return Math.max(1, (fixedX ?? width) - 3 * MARGIN_PT) / Math.max(1000, extent.get().durationMs);
+}
+
+/** Keeps the time at `aroundX` where it is; left out, the playhead. */
+export function zoomBy(factor: number, aroundX?: number): void {
+  const view = viewport.get();
+  const widest = (WIDEST_FRAME_PT * extent.get().fps) / 1000;
+  const ptPerMs = clamp(view.ptPerMs * factor, Math.min(wholeProjectScale(), 0.01), widest);
+  const x = aroundX ?? clamp(xOfTime(playhead.get()), 0, view.width);
+  settleView({ ...view, ptPerMs, leftMs: timeAtX(x) - x / ptPerMs });
+}
+
+export function zoomToFit(): void {
+  settleView({ ...viewport.get(), ptPerMs: wholeProjectScale(), leftMs: -Infinity });
+}
+
+export function resetView(): void {
+  scrollY.set(0);
+  viewport.set({ leftMs: -Infinity, ptPerMs: OPENING_PT_PER_MS, width: 0, fixedX: null });
+}
+
+export function resizeView(width: number, fixedX: number | null): void {
+  const view = viewport.get();
+  const opening = view.width === 0;
+  settleView({ ...view, width, fixedX });
+  // A desk shows the whole project; a phone a few seconds, unless the clips would then be very long.
+  const ptPerMs = wholeProjectScale() * (fixedX === null ? 0.9 : 8);
+  if (opening && ptPerMs < view.ptPerMs) zoomBy(Math.max(ptPerMs, 0.002) / view.ptPerMs);
+}
+
+/** The part of the timeline that is drawn. It reaches past the view, and so seldom has to be drawn again. */
+export interface Page {
+  startMs: number;
+  endMs: number;
+  ptPerMs: number;
+}
+
+export function pageIndexOf({ leftMs, ptPerMs, width }: Viewport): number {
+  return width > 0 ? Math.floor((leftMs * ptPerMs) / (width / 2)) : 0;
+}
+
+export function pageAt(index: number, ptPerMs: number, width: number): Page {
+  const stepMs = width / 2 / ptPerMs;
+  return { startMs: (index - 0.5) * stepMs, endMs: (index + 3.5) * stepMs, ptPerMs };
+}

@@ -1,0 +1,11 @@
+import type { Desktop } from "./types";
+
+const never = (): (() => void) => () => {};
+
+export const desktop: Desktop = {
+  modifierName: undefined,
+  onKey: never,
+  onWheel: never,
+  clickExtendsSelection: () => false,
+  enterFullScreen: never,
+};

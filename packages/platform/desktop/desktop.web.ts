@@ -1,0 +1,77 @@
+import type { Desktop } from "./types";
+
+const LINE_PT = 16;
+
+let extendsSelection = false;
+/** A button that was clicked keeps the focus, but Space should still play rather than press it again. */
+let focusedByKeyboard = false;
+
+window.addEventListener(
+  "pointerdown",
+  (event) => {
+    extendsSelection = event.shiftKey || event.ctrlKey || event.metaKey;
+    focusedByKeyboard = false;
+  },
+  true,
+);
+
+function chordOf(event: KeyboardEvent): string {
+  // On a layout without Latin letters, a shortcut is the key in that letter's place.
+  const letter = /^[ -~]$/.test(event.key) ? undefined : /^Key([A-Z])$/.exec(event.code)?.[1];
+  const key = letter ?? (event.key === " " ? "Space" : event.key);
+  const isSymbol = /^[^a-z]$/i.test(key);
+  // Shift, and on many layouts AltGr, are how a symbol is typed, not modifiers of it.
+  return [
+    (event.ctrlKey || event.metaKey) && !(isSymbol && event.altKey) && "Mod",
+    event.altKey && !isSymbol && "Alt",
+    event.shiftKey && !isSymbol && "Shift",
+    key.length === 1 ? key.toLowerCase() : key,
+  ]
+    .filter(Boolean)
+    .join("+");
+}
+
+function belongsToTarget({ target, key }: KeyboardEvent): boolean {
+  if (document.querySelector("[aria-modal=true]")) return true;
+  if (!(target instanceof HTMLElement) || target === document.body) return false;
+  if (target.matches("textarea, input:not([type=checkbox])")) return true;
+  if (target.matches("[role=slider]")) return /^(Arrow|Page)/.test(key);
+  return focusedByKeyboard && (key === " " || key === "Enter");
+}
+
+export const desktop: Desktop = {
+  modifierName: /Mac|iPad/.test(navigator.userAgent) ? "⌘" : "Ctrl",
+  onKey(listener) {
+    const onKeyDown = (event: KeyboardEvent): void => {
+      if (event.key === "Tab") focusedByKeyboard = true;
+      if (belongsToTarget(event) || !listener({ chord: chordOf(event), repeat: event.repeat })) return;
+      event.preventDefault();
+      event.stopPropagation();
+    };
+    window.addEventListener("keydown", onKeyDown, true);
+    return () => window.removeEventListener("keydown", onKeyDown, true);
+  },
+  onWheel(view, listener) {
+    const element = view as unknown as HTMLElement;
+    const onWheel = (event: WheelEvent): void => {
+      event.preventDefault();
+      const unit = event.deltaMode === WheelEvent.DOM_DELTA_PIXEL ? 1 : LINE_PT;
+      const [dx, dy] = event.shiftKey ? [event.deltaX || event.deltaY, 0] : [event.deltaX, event.deltaY];
+      const x = event.clientX - element.getBoundingClientRect().left;
+      listener({ dx: dx * unit, dy: dy * unit, x, zooms: event.ctrlKey || event.metaKey });
+    };
+    element.addEventListener("wheel", onWheel, { passive: false });
+    return () => element.removeEventListener("wheel", onWheel);
+  },
+  clickExtendsSelection: () => extendsSelection,
+  enterFullScreen(onLeft) {
+    const onChange = (): void => void (document.fullscreenElement || onLeft());
+    document.addEventListener("fullscreenchange", onChange);
+    // Where the browser refuses, as an iPhone does, the picture still fills the page.
+    document.documentElement.requestFullscreen?.().catch(() => {});
+    return () => {
+      document.removeEventListener("fullscreenchange", onChange);
+      if (document.fullscreenElement) void document.exitFullscreen();
+    };
+  },
+};

@@ -1,0 +1,2 @@
+export { desktop } from "./desktop";
+export type { KeyPress, Wheel } from "./types";
