@@ -18,7 +18,8 @@ export function ParamControl<Specs extends Params>(
   const { tool, name, values, commit, gradient } = props;
   const { t } = useTranslation();
   const param = tool.params[name];
-  const label = t(`tools.${tool.key}.params.${name}`);
+  const key: string = `tools.${tool.key}.params.${name}`;
+  const label = t(key);
   const change = (value: unknown): void => props.change({ [name]: value } as Partial<Values<Specs>>);
   const settle = (value: unknown): void => {
     change(value);
@@ -48,7 +49,7 @@ export function ParamControl<Specs extends Params>(
             options={param.options.map((value) => ({
               value,
               // An option such as 16:9 reads the same in every language.
-              label: t(`tools.${tool.key}.params.${name}.${value}`, { defaultValue: value }),
+              label: t(`${key}.${value}`, { defaultValue: value }),
             }))}
             onChange={settle}
           />

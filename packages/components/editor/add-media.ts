@@ -3,7 +3,14 @@ import { runEdit, selectActiveItem, selectDocument } from "@/packages/store/edit
 import { importFiles, importOneAsset } from "@/packages/store/importing";
 import { reportError } from "@/packages/store/notices";
 import type { AppThunk } from "@/packages/store/store";
-import { addOverlay, addSound, freeSlotAt, isClip, replaceClipAsset, type Edit } from "@/packages/timeline/edits";
+import {
+  addOverlay,
+  addSound,
+  freeSlotAt,
+  isClip,
+  replaceClipAsset,
+  type Edit,
+} from "@/packages/timeline/edits";
 import { EditorError } from "@/packages/timeline/errors";
 import type { MediaAsset, Slot } from "@/packages/timeline/schema";
 import { pause, playhead } from "../preview/playback";
@@ -13,7 +20,9 @@ function withPickedAsset(slot: Slot, editOf: (asset: MediaAsset) => Edit): AppTh
   return async (dispatch, getState) => {
     pause();
     const { id } = selectDocument(getState()).project;
-    const asset = await dispatch(importOneAsset(slot.startsWith("V") ? ["video", "image"] : ["audio", "video"]));
+    const asset = await dispatch(
+      importOneAsset(slot.startsWith("V") ? ["video", "image"] : ["audio", "video"]),
+    );
     if (!asset || getState().editor.document?.project.id !== id) return;
     dispatch(runEdit(editOf(asset), { selectAdded: true }));
   };

@@ -1,6 +1,22 @@
-import { modeToggled, panelOpened, redo, runEdit, selectActiveItem, selectDocument, selected, undo } from "@/packages/store/editor";
+import {
+  modeToggled,
+  panelOpened,
+  redo,
+  runEdit,
+  selectActiveItem,
+  selectDocument,
+  selected,
+  undo,
+} from "@/packages/store/editor";
 import type { AppThunk, RootState } from "@/packages/store/store";
-import { duplicateItems, isClip, MUSIC_SLOTS, OVERLAY_SLOTS, toggleMarker, updateProject } from "@/packages/timeline/edits";
+import {
+  duplicateItems,
+  isClip,
+  MUSIC_SLOTS,
+  OVERLAY_SLOTS,
+  toggleMarker,
+  updateProject,
+} from "@/packages/timeline/edits";
 import { findTool } from "@/packages/tools/catalogue";
 import { nudgeLoopPoint, setLoopPoint, setLoopRange } from "../preview/loop-points";
 import { pictureQuestion } from "../preview/on-picture";
@@ -73,19 +89,47 @@ const loop = {
 } satisfies Record<string, Command>;
 
 const editing = {
-  undo: { icon: "undo", keys: ["Mod+z"], repeats: true, enabled: (state) => writable(state) && state.editor.history.past.length > 0, run: undo() },
-  redo: { icon: "redo", keys: ["Mod+Shift+z", "Mod+y"], repeats: true, enabled: (state) => writable(state) && state.editor.history.future.length > 0, run: redo() },
+  undo: {
+    icon: "undo",
+    keys: ["Mod+z"],
+    repeats: true,
+    enabled: (state) => writable(state) && state.editor.history.past.length > 0,
+    run: undo(),
+  },
+  redo: {
+    icon: "redo",
+    keys: ["Mod+Shift+z", "Mod+y"],
+    repeats: true,
+    enabled: (state) => writable(state) && state.editor.history.future.length > 0,
+    run: redo(),
+  },
   split: { icon: "content-cut", keys: ["s", "Mod+b"], enabled: writable, run: actions.splitAtPlayhead },
   trimStart: { icon: "start", keys: ["q"], enabled: writable, run: actions.trimToPlayhead("start") },
   trimEnd: { icon: "keyboard-tab", keys: ["w"], enabled: writable, run: actions.trimToPlayhead("end") },
-  delete: { icon: "delete-outline", keys: ["Delete", "Backspace"], enabled: canChangeSelection, run: actions.deleteSelection() },
-  rippleDelete: { icon: "delete-sweep", keys: ["Shift+Delete", "Shift+Backspace"], enabled: canChangeSelection, run: actions.deleteSelection(true) },
-  plainDelete: { icon: "space-bar", keys: ["Alt+Delete", "Alt+Backspace"], enabled: canChangeSelection, run: actions.deleteSelection(false) },
+  delete: {
+    icon: "delete-outline",
+    keys: ["Delete", "Backspace"],
+    enabled: canChangeSelection,
+    run: actions.deleteSelection(),
+  },
+  rippleDelete: {
+    icon: "delete-sweep",
+    keys: ["Shift+Delete", "Shift+Backspace"],
+    enabled: canChangeSelection,
+    run: actions.deleteSelection(true),
+  },
+  plainDelete: {
+    icon: "space-bar",
+    keys: ["Alt+Delete", "Alt+Backspace"],
+    enabled: canChangeSelection,
+    run: actions.deleteSelection(false),
+  },
   duplicate: {
     icon: "control-point-duplicate",
     keys: ["Mod+d"],
     enabled: canChangeSelection,
-    run: (dispatch, getState) => void dispatch(runEdit(duplicateItems(getState().editor.selectedIds), { selectAdded: true })),
+    run: (dispatch, getState) =>
+      void dispatch(runEdit(duplicateItems(getState().editor.selectedIds), { selectAdded: true })),
   },
   copy: { icon: "content-copy", keys: ["Mod+c"], enabled: hasSelection, run: actions.copySelection },
   cut: {
@@ -93,12 +137,44 @@ const editing = {
     enabled: canChangeSelection,
     run: (dispatch) => [actions.copySelection, actions.deleteSelection()].forEach((step) => dispatch(step)),
   },
-  paste: { icon: "content-paste", keys: ["Mod+v"], enabled: (state) => writable(state) && !!state.editor.clipboard, run: actions.pasteAtPlayhead },
-  nudgeEarlier: { icon: "west", keys: [","], repeats: true, enabled: canChangeSelection, run: actions.nudgeSelection(-1) },
-  nudgeLater: { icon: "east", keys: ["."], repeats: true, enabled: canChangeSelection, run: actions.nudgeSelection(1) },
-  trackUp: { icon: "north", keys: ["Alt+ArrowUp"], enabled: canChangeSelection, run: actions.moveToNextTrack(1) },
-  trackDown: { icon: "south", keys: ["Alt+ArrowDown"], enabled: canChangeSelection, run: actions.moveToNextTrack(-1) },
-  marker: { icon: "bookmark-border", keys: ["m"], enabled: writable, run: (dispatch) => void dispatch(runEdit(toggleMarker(playhead.get()))) },
+  paste: {
+    icon: "content-paste",
+    keys: ["Mod+v"],
+    enabled: (state) => writable(state) && !!state.editor.clipboard,
+    run: actions.pasteAtPlayhead,
+  },
+  nudgeEarlier: {
+    icon: "west",
+    keys: [","],
+    repeats: true,
+    enabled: canChangeSelection,
+    run: actions.nudgeSelection(-1),
+  },
+  nudgeLater: {
+    icon: "east",
+    keys: ["."],
+    repeats: true,
+    enabled: canChangeSelection,
+    run: actions.nudgeSelection(1),
+  },
+  trackUp: {
+    icon: "north",
+    keys: ["Alt+ArrowUp"],
+    enabled: canChangeSelection,
+    run: actions.moveToNextTrack(1),
+  },
+  trackDown: {
+    icon: "south",
+    keys: ["Alt+ArrowDown"],
+    enabled: canChangeSelection,
+    run: actions.moveToNextTrack(-1),
+  },
+  marker: {
+    icon: "bookmark-border",
+    keys: ["m"],
+    enabled: writable,
+    run: (dispatch) => void dispatch(runEdit(toggleMarker(playhead.get()))),
+  },
   closeGaps: { icon: "format-indent-decrease", enabled: writable, run: actions.closeGapsOnTrack },
   replace: {
     icon: "swap-horiz",
@@ -113,13 +189,22 @@ const editing = {
     enabled: writable,
     isOn: (state) => selectDocument(state).project.originalSoundMuted,
     run(dispatch, getState) {
-      dispatch(runEdit(updateProject({ originalSoundMuted: !selectDocument(getState()).project.originalSoundMuted })));
+      dispatch(
+        runEdit(
+          updateProject({ originalSoundMuted: !selectDocument(getState()).project.originalSoundMuted }),
+        ),
+      );
     },
   },
   addMedia: { icon: "add-photo-alternate", enabled: writable, run: addMainMedia() },
   addOverlay: { icon: "picture-in-picture-alt", enabled: writable, run: addMediaTo(OVERLAY_SLOTS) },
   addMusic: { icon: "library-music", enabled: writable, run: addMediaTo(MUSIC_SLOTS) },
-  addText: { icon: "title", keys: ["t"], enabled: writable, run: (dispatch) => dispatch(addGraphicOf(findTool("text")!)) },
+  addText: {
+    icon: "title",
+    keys: ["t"],
+    enabled: writable,
+    run: (dispatch) => dispatch(addGraphicOf(findTool("text")!)),
+  },
 } satisfies Record<string, Command>;
 
 const view = {

@@ -47,7 +47,13 @@ export function ToolTile({ tool, columns, onOpened }: Layout & { tool: Tool }): 
     onOpened?.();
     dispatch(openTool(tool, label));
   };
-  return <Tile icon={tool.icon as IconName} selected={open || undefined} {...{ label, locked, inUse, columns, onPress }} />;
+  return (
+    <Tile
+      icon={tool.icon as IconName}
+      selected={open || undefined}
+      {...{ label, locked, inUse, columns, onPress }}
+    />
+  );
 }
 
 function CommandTile({ name, columns }: Layout & { name: CommandName }): ReactElement {
@@ -63,11 +69,18 @@ export function DrawerTiles({ tab, columns }: Layout & { tab: DrawerTab }): Reac
   const inGroup = ALL_TOOLS.filter(({ group }) => group === tab);
   // A selected graphic's own tool leads the editing tab, and what is free comes before what may be locked.
   const own = tab === "editing" && graphicType ? findTool(graphicType) : undefined;
-  const tools = [...(own ? [own] : []), ...["free", "pro"].flatMap((wanted) => inGroup.filter(({ tier }) => tier === wanted))];
+  const tools = [
+    ...(own ? [own] : []),
+    ...["free", "pro"].flatMap((wanted) => inGroup.filter(({ tier }) => tier === wanted)),
+  ];
   return tools.map((tool) => <ToolTile key={tool.key} tool={tool} columns={columns} />);
 }
 
-const folded = (text: string): string => text.normalize("NFD").replace(/[\u0300-\u036f]/g, "").toLowerCase();
+const folded = (text: string): string =>
+  text
+    .normalize("NFD")
+    .replace(/[\u0300-\u036f]/g, "")
+    .toLowerCase();
 
 /** Those whose name matches come before those whose description does. */
 export function searchTools(t: TFunction, query: string): Tool[] {
@@ -75,5 +88,10 @@ export function searchTools(t: TFunction, query: string): Tool[] {
   const matching = (textOf: (key: string) => string): Tool[] =>
     ALL_TOOLS.filter(({ key }) => words.every((word) => folded(textOf(key)).includes(word)));
   const byName = matching((key) => t(`tools.${key}.name`));
-  return [...new Set([...byName, ...matching((key) => `${key} ${t(`tools.${key}.name`)} ${t(`tools.${key}.about`)}`)])];
+  return [
+    ...new Set([
+      ...byName,
+      ...matching((key) => `${key} ${t(`tools.${key}.name`)} ${t(`tools.${key}.about`)}`),
+    ]),
+  ];
 }

@@ -32,9 +32,27 @@ function SearchResults({ query, onOpened }: { query: string; onOpened?(): void }
   );
 }
 
-function SearchField({ autoFocus, query, onChange }: { autoFocus?: boolean; query: string; onChange(query: string): void }): ReactElement {
+function SearchField({
+  autoFocus,
+  query,
+  onChange,
+}: {
+  autoFocus?: boolean;
+  query: string;
+  onChange(query: string): void;
+}): ReactElement {
   const { t } = useTranslation();
-  return <TextField hideLabel icon="search" label={t("editor.searchTools")} autoFocus={autoFocus} autoCorrect={false} value={query} onChangeText={onChange} />;
+  return (
+    <TextField
+      hideLabel
+      icon="search"
+      label={t("editor.searchTools")}
+      autoFocus={autoFocus}
+      autoCorrect={false}
+      value={query}
+      onChangeText={onChange}
+    />
+  );
 }
 
 /** At the thumb: a row of groups over a row of tools. */
@@ -45,21 +63,41 @@ export function BottomDrawer(): ReactElement {
   return (
     <View className="bg-surface">
       <View className="flex-row ps-1">
-        <IconButton icon="search" size={20} tone="muted" label={t("editor.searchTools")} onPress={() => setQuery("")} />
+        <IconButton
+          icon="search"
+          size={20}
+          tone="muted"
+          label={t("editor.searchTools")}
+          onPress={() => setQuery("")}
+        />
         <ScrollView horizontal showsHorizontalScrollIndicator={false} className="flex-1">
           <View role="tablist" aria-label={t("editor.tools")} className="flex-row">
             {DRAWER_TABS.map((name) => (
-              <Touchable key={name} role="tab" aria-selected={name === tab} onPress={() => setTab(name)} className="min-h-11 min-w-11 justify-center px-2.5">
+              <Touchable
+                key={name}
+                role="tab"
+                aria-selected={name === tab}
+                onPress={() => setTab(name)}
+                className="min-h-11 min-w-11 justify-center px-2.5"
+              >
                 <Text variant="label" tone={name === tab ? "text" : "muted"}>
                   {t(`groups.${name}`)}
                 </Text>
-                {name === tab && <View className="absolute inset-x-2.5 bottom-1.5 h-0.5 rounded-full bg-primary" />}
+                {name === tab && (
+                  <View className="absolute inset-x-2.5 bottom-1.5 h-0.5 rounded-full bg-primary" />
+                )}
               </Touchable>
             ))}
           </View>
         </ScrollView>
       </View>
-      <ScrollView key={tab} horizontal showsHorizontalScrollIndicator={false} className="grow-0" contentContainerClassName="grow justify-around px-1 pb-1">
+      <ScrollView
+        key={tab}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        className="grow-0"
+        contentContainerClassName="grow justify-around px-1 pb-1"
+      >
         <DrawerTiles tab={tab} />
       </ScrollView>
       <Dialog visible={query !== null} title={t("editor.tools")} onClose={() => setQuery(null)}>
@@ -91,7 +129,10 @@ export function SideDrawer({ folded, onUnfold }: { folded: boolean; onUnfold(): 
                   setQuery("");
                   if (folded) onUnfold();
                 }}
-                className={clsx("min-h-11 items-center justify-center rounded-lg py-1", tone === "primary" ? "bg-primarySoft" : "web:hover:bg-surface")}
+                className={clsx(
+                  "min-h-11 items-center justify-center rounded-lg py-1",
+                  tone === "primary" ? "bg-primarySoft" : "web:hover:bg-surface",
+                )}
               >
                 <Icon name={TAB_ICONS[name]} size={20} tone={tone} />
                 <Text variant="caption" tone={tone} numberOfLines={1} className="max-w-full">

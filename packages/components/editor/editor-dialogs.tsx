@@ -28,7 +28,13 @@ const MORE: CommandName[] = [
   "trackUp",
   "trackDown",
 ];
-const KEY_SIGNS: Record<string, string> = { ArrowLeft: "←", ArrowRight: "→", ArrowUp: "↑", ArrowDown: "↓", Escape: "Esc" };
+const KEY_SIGNS: Record<string, string> = {
+  ArrowLeft: "←",
+  ArrowRight: "→",
+  ArrowUp: "↑",
+  ArrowDown: "↓",
+  Escape: "Esc",
+};
 
 const close = (): void => openDialog.set(null);
 
@@ -43,8 +49,14 @@ function MoreTile({ name }: { name: CommandName }): ReactElement {
 
 function Chord({ chord }: { chord: string }): ReactElement[] {
   return chord.split(/\+(?!$)/).map((key) => (
-    <Text key={key} variant="caption" className="min-w-6 rounded bg-raised px-1.5 py-1 text-center font-semibold">
-      {key === "Mod" ? desktop.modifierName : (KEY_SIGNS[key] ?? (key.length === 1 ? key.toUpperCase() : key))}
+    <Text
+      key={key}
+      variant="caption"
+      className="min-w-6 rounded bg-raised px-1.5 py-1 text-center font-semibold"
+    >
+      {key === "Mod"
+        ? desktop.modifierName
+        : (KEY_SIGNS[key] ?? (key.length === 1 ? key.toUpperCase() : key))}
     </Text>
   ));
 }

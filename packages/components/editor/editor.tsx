@@ -70,18 +70,29 @@ export function Editor(): ReactElement {
   );
 
   return (
-    <View className="flex-1 bg-background" style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}>
+    <View className="flex-1 bg-background" style={{ paddingLeft: insets.left, paddingRight: insets.right }}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         {!filling && <TopBar wide={wide} />}
         <View className="min-h-0 flex-1 flex-row">
           {wide && !filling && <SideDrawer folded={hasPanel && !roomy} onUnfold={closePanel} />}
           <View className="min-w-0 flex-1">
             <Preview fullScreen={filling} />
-            {filling ? <SlimTransport onLeave={leaveFullScreen} /> : hasSheet ? <PanelTransport /> : <Transport wide={wide} />}
+            {filling ? (
+              <SlimTransport onLeave={leaveFullScreen} />
+            ) : hasSheet ? (
+              <PanelTransport />
+            ) : (
+              <Transport wide={wide} />
+            )}
           </View>
-          {wide && !filling && (hasPanel || roomy) && <View className="w-[352px] bg-surface">{hasPanel ? <OpenPanel /> : <Inspector />}</View>}
+          {wide && !filling && (hasPanel || roomy) && (
+            <View className="w-[352px] bg-surface">{hasPanel ? <OpenPanel /> : <Inspector />}</View>
+          )}
         </View>
-        <View className={clsx("min-h-0 shrink overflow-hidden", filling && "hidden")} style={{ height: lowerHeight, maxHeight: "60%" }}>
+        <View
+          className={clsx("min-h-0 shrink overflow-hidden", filling && "hidden")}
+          style={{ height: lowerHeight, maxHeight: "60%" }}
+        >
           <View className={clsx("min-h-0 flex-1", hasSheet && "web:invisible")} aria-hidden={hasSheet}>
             <TimelineToolbar />
             <Timeline />

@@ -6,5 +6,8 @@ import type { MediaAsset } from "@/packages/timeline/schema";
 export function itemName(t: TFunction, item: Item, asset: MediaAsset | undefined): string {
   if (isClip(item)) return asset?.name || t("editor.clip");
   const { text } = item.params;
-  return (typeof text === "string" && text.trim().replace(/\s+/g, " ").slice(0, 80)) || t(`tools.${item.type}.name`);
+  return (
+    (typeof text === "string" && text.trim().replace(/\s+/g, " ").slice(0, 80)) ||
+    t(`tools.${item.type}.name`)
+  );
 }

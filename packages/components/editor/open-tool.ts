@@ -1,6 +1,13 @@
 import { engine } from "@/packages/platform/engine";
 import { selectTier } from "@/packages/store/billing";
-import { panelOpened, runEdit, selectActiveItem, selectDocument, selectDurationMs, selected } from "@/packages/store/editor";
+import {
+  panelOpened,
+  runEdit,
+  selectActiveItem,
+  selectDocument,
+  selectDurationMs,
+  selected,
+} from "@/packages/store/editor";
 import { openPaywall, toast } from "@/packages/store/notices";
 import type { AppThunk, RootState } from "@/packages/store/store";
 import { isClip, itemRange, requireTier, type Edit, type Item } from "@/packages/timeline/edits";
@@ -23,7 +30,8 @@ export function covers(item: Item, timeMs: number): boolean {
 /** What lies under a time and is not locked: the main track first, and at a cut the later clip. */
 export function itemsAt(document: ProjectDocument, timeMs: number): Item[] {
   const tracks = new Map(document.tracks.map((track) => [track.id, track]));
-  const rank = (item: Item): number => (isClip(item) ? SLOTS.indexOf(tracks.get(item.trackId)!.slot) : SLOTS.length);
+  const rank = (item: Item): number =>
+    isClip(item) ? SLOTS.indexOf(tracks.get(item.trackId)!.slot) : SLOTS.length;
   return [...document.clips, ...document.graphics]
     .filter((item) => covers(item, timeMs) && !(isClip(item) && tracks.get(item.trackId)!.locked))
     .sort((a, b) => rank(a) - rank(b) || b.startMs - a.startMs);
@@ -37,7 +45,12 @@ export function runAction(tool: Tool, values: Values, label: string): AppThunk<P
       runWork(label, async (task): Promise<Edit> => {
         requireTier(tool.tier, { tier: selectTier(getState()) });
         const analyse = ((request) => engine.call("analyse", request, task)) as ActionContext["analyse"];
-        return tool.action!(values, { document: selectDocument(getState()), selectedIds, playheadMs: playhead.get(), analyse });
+        return tool.action!(values, {
+          document: selectDocument(getState()),
+          selectedIds,
+          playheadMs: playhead.get(),
+          analyse,
+        });
       }),
     );
     return !!edit && dispatch(runEdit(edit));
@@ -66,10 +79,13 @@ export function openTool(tool: Tool, label: string): AppThunk {
       if (!item) return void dispatch(toast(active ? "errors.toolDoesNotFit" : "editor.selectClip"));
       if (item !== active) dispatch(selected([item.id]));
       // So that the change is seen as it is made.
-      if (tool.use === "effect" && playRate.get() === 0 && !covers(item, playhead.get())) seekTo(item.startMs);
-      if (tool.startsOn && !entryOf(item, tool.key) && !dispatch(runEdit(setEffect(item.id, tool.key, {})))) return;
+      if (tool.use === "effect" && playRate.get() === 0 && !covers(item, playhead.get()))
+        seekTo(item.startMs);
+      if (tool.startsOn && !entryOf(item, tool.key) && !dispatch(runEdit(setEffect(item.id, tool.key, {}))))
+        return;
     }
-    const asksNothing = tool.use === "action" && Object.keys(tool.params).length === 0 && !customPanels[tool.key];
+    const asksNothing =
+      tool.use === "action" && Object.keys(tool.params).length === 0 && !customPanels[tool.key];
     if (asksNothing) void dispatch(runAction(tool, {}, label));
     else dispatch(panelOpened(tool.key));
   };

@@ -19,7 +19,16 @@ export interface TileProps {
   columns?: 2 | 3;
 }
 
-export function Tile({ icon, label, onPress, disabled, selected, locked, inUse, columns }: TileProps): ReactElement {
+export function Tile({
+  icon,
+  label,
+  onPress,
+  disabled,
+  selected,
+  locked,
+  inUse,
+  columns,
+}: TileProps): ReactElement {
   const { t } = useTranslation();
   const tone = selected || inUse ? "primary" : "text";
   return (
@@ -46,7 +55,9 @@ export function Tile({ icon, label, onPress, disabled, selected, locked, inUse, 
             <Icon name="lock" size={12} tone="warning" />
           </View>
         )}
-        {inUse && !locked && <View className="absolute -end-2 -top-0.5 h-1.5 w-1.5 rounded-full bg-primary" />}
+        {inUse && !locked && (
+          <View className="absolute -end-2 -top-0.5 h-1.5 w-1.5 rounded-full bg-primary" />
+        )}
       </View>
       <Text variant="caption" tone={tone} numberOfLines={columns ? 3 : 1} className="max-w-full text-center">
         {label}

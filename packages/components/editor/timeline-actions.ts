@@ -38,13 +38,18 @@ export function ripples(state: RootState, item: Item): boolean {
 function itemsToCut(state: RootState): Item[] {
   const cuttable = (item: Item): boolean => canSplitAt(item, playhead.get());
   const chosen = selectedItems(state).filter(cuttable);
-  return chosen.length > 0 ? chosen : itemsAt(selectDocument(state), playhead.get()).slice(0, 1).filter(cuttable);
+  return chosen.length > 0
+    ? chosen
+    : itemsAt(selectDocument(state), playhead.get()).slice(0, 1).filter(cuttable);
 }
 
 export const splitAtPlayhead: AppThunk = (dispatch, getState) => {
   const ids = itemsToCut(getState()).map(({ id }) => id);
   if (ids.length === 0) dispatch(toast("errors.nothingToCut"));
-  else dispatch(runEdit(splitItems(ids, [playhead.get()]), { selectAdded: getState().editor.selectedIds.length > 0 }));
+  else
+    dispatch(
+      runEdit(splitItems(ids, [playhead.get()]), { selectAdded: getState().editor.selectedIds.length > 0 }),
+    );
 };
 
 export function trimToPlayhead(edge: Edge): AppThunk {
@@ -53,7 +58,9 @@ export function trimToPlayhead(edge: Edge): AppThunk {
     if (!item) return void dispatch(toast("errors.nothingToCut"));
     const { startMs, endMs } = itemRange(item);
     const ripple = ripples(getState(), item);
-    const trimmed = dispatch(runEdit(trimItem(item.id, edge, playhead.get() - (edge === "start" ? startMs : endMs), ripple)));
+    const trimmed = dispatch(
+      runEdit(trimItem(item.id, edge, playhead.get() - (edge === "start" ? startMs : endMs), ripple)),
+    );
     // The frame that was chosen is now at the clip's start.
     if (trimmed && ripple && edge === "start") seekTo(startMs);
   };
@@ -82,7 +89,11 @@ export const pasteAtPlayhead: AppThunk = (dispatch, getState) => {
 export const selectAll: AppThunk = (dispatch, getState) => {
   const { clips, graphics, tracks } = selectDocument(getState());
   const lockedIds = tracks.filter(({ locked }) => locked).map(({ id }) => id);
-  dispatch(selected([...clips.filter(({ trackId }) => !lockedIds.includes(trackId)), ...graphics].map(({ id }) => id)));
+  dispatch(
+    selected(
+      [...clips.filter(({ trackId }) => !lockedIds.includes(trackId)), ...graphics].map(({ id }) => id),
+    ),
+  );
 };
 
 export function nudgeSelection(frames: number): AppThunk {
@@ -107,15 +118,19 @@ export function moveToNextTrack(direction: 1 | -1): AppThunk {
 
 export const closeGapsOnTrack: AppThunk = (dispatch, getState) => {
   const item = selectActiveItem(getState());
-  const trackId = item && isClip(item) ? item.trackId : trackInSlot(selectDocument(getState()), MAIN_SLOT)?.id;
+  const trackId =
+    item && isClip(item) ? item.trackId : trackInSlot(selectDocument(getState()), MAIN_SLOT)?.id;
   if (trackId) dispatch(runEdit(closeGaps(trackId)));
 };
 
 export function goToCut(direction: 1 | -1): AppThunk {
   return (_dispatch, getState) => {
     const document = selectDocument(getState());
-    const isBeyond = (atMs: number): boolean => (atMs - playhead.get()) * direction > frameToMs(0.6, document.project.fps);
-    const atMs = landmarksOf(document).filter(isBeyond).at(direction > 0 ? 0 : -1);
+    const isBeyond = (atMs: number): boolean =>
+      (atMs - playhead.get()) * direction > frameToMs(0.6, document.project.fps);
+    const atMs = landmarksOf(document)
+      .filter(isBeyond)
+      .at(direction > 0 ? 0 : -1);
     pause();
     if (atMs !== undefined) seekTo(atMs);
   };

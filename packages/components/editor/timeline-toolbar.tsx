@@ -16,7 +16,8 @@ import { LoopControls } from "./loop-controls";
 const CUTTING: CommandName[] = ["split", "trimStart", "trimEnd", "delete", "duplicate", "marker"];
 const VIEWING: CommandName[] = ["magnetic", "snapping", "zoomOut", "zoomIn", "zoomToFit"];
 
-const buttons = (names: CommandName[]): ReactElement[] => names.map((name) => <CommandButton key={name} name={name} />);
+const buttons = (names: CommandName[]): ReactElement[] =>
+  names.map((name) => <CommandButton key={name} name={name} />);
 
 export function TimelineToolbar(): ReactElement {
   const { t } = useTranslation();
@@ -37,10 +38,23 @@ export function TimelineToolbar(): ReactElement {
     setCutting(false);
   }
 
-  const loopButton = <IconButton icon="repeat" label={t("loop.name")} selected={looping} onPress={toggleLoop} />;
-  const moreButton = <IconButton icon="more-horiz" label={t("editor.moreActions")} onPress={() => openDialog.set("commands")} />;
+  const loopButton = (
+    <IconButton icon="repeat" label={t("loop.name")} selected={looping} onPress={toggleLoop} />
+  );
+  const moreButton = (
+    <IconButton
+      icon="more-horiz"
+      label={t("editor.moreActions")}
+      onPress={() => openDialog.set("commands")}
+    />
+  );
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} className="shrink-0 grow-0" contentContainerClassName="grow items-center justify-between px-1">
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      className="shrink-0 grow-0"
+      contentContainerClassName="grow items-center justify-between px-1"
+    >
       {wide ? (
         <>
           <View className="flex-row">
@@ -56,7 +70,11 @@ export function TimelineToolbar(): ReactElement {
         </>
       ) : showsLoop ? (
         <>
-          <IconButton icon="content-cut" label={t("commandGroups.editing")} onPress={() => setCutting(true)} />
+          <IconButton
+            icon="content-cut"
+            label={t("commandGroups.editing")}
+            onPress={() => setCutting(true)}
+          />
           <LoopControls />
           {loopButton}
         </>

@@ -29,7 +29,12 @@ export function TopBar({ wide }: { wide: boolean }): ReactElement {
             {name}
           </Text>
           <View className="flex-row items-center">
-            <Text variant="caption" tone={readOnly ? "warning" : "muted"} numberOfLines={1} className="shrink">
+            <Text
+              variant="caption"
+              tone={readOnly ? "warning" : "muted"}
+              numberOfLines={1}
+              className="shrink"
+            >
               {readOnly ? t("editor.viewOnly") : `${aspect} · ${t("editor.fps", { fps })}`}
             </Text>
             <Icon name="expand-more" size={16} tone="muted" />
@@ -39,7 +44,11 @@ export function TopBar({ wide }: { wide: boolean }): ReactElement {
       {wide && <CommandButton name="undo" />}
       {wide && <CommandButton name="redo" />}
       <Collaboration />
-      <Button label={t("editor.export")} disabled={isEmpty} onPress={() => navigation.navigate("Export", { projectId: id })} />
+      <Button
+        label={t("editor.export")}
+        disabled={isEmpty}
+        onPress={() => navigation.navigate("Export", { projectId: id })}
+      />
     </View>
   );
 }

@@ -3,7 +3,15 @@ import { View } from "react-native";
 import { useTranslation } from "@/packages/i18n";
 import { frameOnScreen, type TimeRange } from "@/packages/timeline/time";
 import { adjustable, DragArea, type DragPoint } from "../controls";
-import { extent, pause, seekTo, stepFrames, togglePlay, useIsPlaying, usePlayheadMs } from "../preview/playback";
+import {
+  extent,
+  pause,
+  seekTo,
+  stepFrames,
+  togglePlay,
+  useIsPlaying,
+  usePlayheadMs,
+} from "../preview/playback";
 import { useSignal } from "../preview/signal";
 import { timecode } from "../preview/timecode";
 import { Direction, IconButton, Text } from "../ui";
@@ -58,7 +66,10 @@ function Scrubber({ marked }: { marked?: TimeRange }): ReactElement {
     >
       <View className="mx-1.5 h-1 rounded-full bg-border">
         {marked && (
-          <View className="absolute h-1 rounded-full bg-primary" style={{ left: xOf(marked.startMs), width: xOf(marked.endMs - marked.startMs) }} />
+          <View
+            className="absolute h-1 rounded-full bg-primary"
+            style={{ left: xOf(marked.startMs), width: xOf(marked.endMs - marked.startMs) }}
+          />
         )}
       </View>
       <View className="absolute top-4 h-3 w-3 rounded-full bg-text" style={{ left: xOf(playheadMs) }} />
@@ -69,7 +80,14 @@ function Scrubber({ marked }: { marked?: TimeRange }): ReactElement {
 function PlayButton(): ReactElement {
   const { t } = useTranslation();
   const playing = useIsPlaying();
-  return <IconButton icon={playing ? "pause" : "play-arrow"} size={30} label={t(playing ? "commands.pause" : "editor.play")} onPress={togglePlay} />;
+  return (
+    <IconButton
+      icon={playing ? "pause" : "play-arrow"}
+      size={30}
+      label={t(playing ? "commands.pause" : "editor.play")}
+      onPress={togglePlay}
+    />
+  );
 }
 
 const ROW = "web:select-none flex-row items-center px-1";

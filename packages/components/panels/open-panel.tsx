@@ -13,7 +13,8 @@ export function OpenPanel(): ReactElement | null {
   const item = useAppSelector((state) => {
     const active = selectActiveItem(state);
     if (!tool || !active) return undefined;
-    const fits = tool.use === "graphic" ? entryOf(active, tool.key) : toolFits(tool, selectDocument(state), active);
+    const fits =
+      tool.use === "graphic" ? entryOf(active, tool.key) : toolFits(tool, selectDocument(state), active);
     return fits ? active : undefined;
   });
   const works = !!tool && (!!item || (tool.use !== "graphic" && tool.appliesTo.includes("project")));

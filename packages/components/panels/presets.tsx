@@ -24,9 +24,17 @@ function fullPresets({ presets = {}, params }: Tool): [name: string, values: Val
 
 /** The clip alone and in its own shape, which is all that a thumbnail needs. */
 function documentWith(document: ProjectDocument, clip: Clip, type: string, params: Values): ProjectDocument {
-  const kept = clip.effects.filter((effect) => ![type, "transform", "transitions", "fade", "stabilise"].includes(effect.type));
+  const kept = clip.effects.filter(
+    (effect) => ![type, "transform", "transitions", "fade", "stabilise"].includes(effect.type),
+  );
   const effect = { type, params: { ...entryOf(clip, type)?.params, ...params }, enabled: true };
-  return { ...document, clips: [{ ...clip, effects: [...kept, effect] }], graphics: [], captions: [], markers: [] };
+  return {
+    ...document,
+    clips: [{ ...clip, effects: [...kept, effect] }],
+    graphics: [],
+    captions: [],
+    markers: [],
+  };
 }
 
 function usePresetPictures({ tool, document, clip }: PanelProps): string[] {
@@ -37,7 +45,9 @@ function usePresetPictures({ tool, document, clip }: PanelProps): string[] {
     const timelineMs = clamp(playhead.get(), startMs, Math.max(startMs, endMs - 50));
     const documents = fullPresets(tool).map(([, values]) => documentWith(document, clip, tool.key, values));
     // Without their pictures the tiles still have their names, and the preview reports what is wrong.
-    engine.call("snapshots", { documents, timelineMs, shortSidePx: THUMBNAIL_PX }, { signal }).then(setUrls, () => {});
+    engine
+      .call("snapshots", { documents, timelineMs, shortSidePx: THUMBNAIL_PX }, { signal })
+      .then(setUrls, () => {});
   });
   useEffect(() => {
     const controller = new AbortController();
@@ -64,19 +74,38 @@ export function Presets(props: PanelProps): ReactElement {
     commit();
   };
   if (clip && tool.picture) {
-    const options = presets.map(([name], index) => ({ value: name, label: labelOf(name), imageUrl: urls[index] }));
+    const options = presets.map(([name], index) => ({
+      value: name,
+      label: labelOf(name),
+      imageUrl: urls[index],
+    }));
     return <OptionTiles label={t("panel.presets")} options={options} value={chosen} onChange={choose} />;
   }
   const chips = (
-    <View role="radiogroup" aria-label={t("panel.presets")} className={wide ? "flex-row flex-wrap gap-x-2" : "flex-row gap-2"}>
+    <View
+      role="radiogroup"
+      aria-label={t("panel.presets")}
+      className={wide ? "flex-row flex-wrap gap-x-2" : "flex-row gap-2"}
+    >
       {presets.map(([name]) => (
-        <Chip key={name} role="radio" label={labelOf(name)} selected={name === chosen} onPress={() => choose(name)} />
+        <Chip
+          key={name}
+          role="radio"
+          label={labelOf(name)}
+          selected={name === chosen}
+          onPress={() => choose(name)}
+        />
       ))}
     </View>
   );
   if (wide) return chips;
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} className="-mx-4 grow-0" contentContainerClassName="px-4">
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      className="-mx-4 grow-0"
+      contentContainerClassName="px-4"
+    >
       {chips}
     </ScrollView>
   );

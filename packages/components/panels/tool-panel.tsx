@@ -18,7 +18,15 @@ import type { PanelProps } from "./panel";
 import { Presets } from "./presets";
 import { usePanelProps } from "./use-panel-props";
 
-export function PanelHeader({ title, onClose, children }: { title: string; onClose?(): void; children?: ReactNode }): ReactElement {
+export function PanelHeader({
+  title,
+  onClose,
+  children,
+}: {
+  title: string;
+  onClose?(): void;
+  children?: ReactNode;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <View className="min-h-11 flex-row items-center pe-1 ps-4">
@@ -26,7 +34,9 @@ export function PanelHeader({ title, onClose, children }: { title: string; onClo
         {title}
       </Text>
       {children}
-      {onClose && <IconButton icon="check" tone="primary" size={26} label={t("common.done")} onPress={onClose} />}
+      {onClose && (
+        <IconButton icon="check" tone="primary" size={26} label={t("common.done")} onPress={onClose} />
+      )}
     </View>
   );
 }
@@ -42,7 +52,15 @@ function RunButton({ tool, values, close }: PanelProps): ReactElement {
 }
 
 /** The frame round any tool's controls. `closable` is false where it merely fills an idle column. */
-export function ToolPanel({ tool, item, closable = true }: { tool: Tool; item?: Item; closable?: boolean }): ReactElement {
+export function ToolPanel({
+  tool,
+  item,
+  closable = true,
+}: {
+  tool: Tool;
+  item?: Item;
+  closable?: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const wide = useIsWide();
@@ -61,7 +79,9 @@ export function ToolPanel({ tool, item, closable = true }: { tool: Tool; item?: 
             size={20}
             label={t(isOn ? "panel.switchOff" : "panel.switchOn", { name })}
             selected={isOn}
-            onPress={() => dispatch(runEdit(isOn ? removeEffect(stored.id, tool.key) : setEffect(stored.id, tool.key, {})))}
+            onPress={() =>
+              dispatch(runEdit(isOn ? removeEffect(stored.id, tool.key) : setEffect(stored.id, tool.key, {})))
+            }
           />
         )}
         {stored && <EffectButtons tool={tool} item={stored} />}
@@ -69,7 +89,12 @@ export function ToolPanel({ tool, item, closable = true }: { tool: Tool; item?: 
       {LIST_PANELS.includes(tool.key) ? (
         <Controls {...props} />
       ) : (
-        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" className="flex-1" contentContainerClassName="gap-1 px-4 pb-4">
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          className="flex-1"
+          contentContainerClassName="gap-1 px-4 pb-4"
+        >
           {explains && (
             <Text variant="caption" tone="muted" className="pb-1">
               {about}

@@ -19,7 +19,9 @@ export function usePanelProps(tool: Tool, item: Item | undefined): PanelProps {
   const subject = tool.use === "effect" || tool.use === "graphic" ? item : undefined;
   const entry = subject && entryOf(subject, tool.key);
   const animated = !!entry && Object.values(entry.params).some(isAnimated);
-  const atMs = useDerived(playhead, (timelineMs) => (subject && animated ? keyframeTimeAt(subject, timelineMs) : 0));
+  const atMs = useDerived(playhead, (timelineMs) =>
+    subject && animated ? keyframeTimeAt(subject, timelineMs) : 0,
+  );
   const clip = item && isClip(item) ? item : undefined;
   useEffect(() => () => void dispatch(endGesture()), [dispatch]);
   return {

@@ -7,7 +7,16 @@ import type { ProjectDocument } from "@/packages/timeline/schema";
 import { loopRange, setLoopRange } from "./loop-points";
 import { missingAssetIds } from "./missing-media";
 import { layerOutlines, pictureQuestion } from "./on-picture";
-import { extent, followShown, pause, playhead, playRate, previewFailure, showFrame, tellPreview } from "./playback";
+import {
+  extent,
+  followShown,
+  pause,
+  playhead,
+  playRate,
+  previewFailure,
+  showFrame,
+  tellPreview,
+} from "./playback";
 import { previewOverrides } from "./preview-override";
 import { createSignal } from "./signal";
 import { watchers } from "./use-engine-event";
@@ -26,7 +35,8 @@ const MOST_REOPENINGS = 3;
 function previewChanges(sent: ProjectDocument, next: ProjectDocument): Change[] {
   const changes = changesBetween(sent, next);
   const sentIds = sent.graphics.map(({ id }) => id);
-  if (next.graphics.every(({ id }, index) => index >= sentIds.length || id === sentIds[index])) return changes;
+  if (next.graphics.every(({ id }, index) => index >= sentIds.length || id === sentIds[index]))
+    return changes;
   const readded = next.graphics.flatMap((value): Change[] => [
     { list: "graphics", id: value.id, value: null },
     { list: "graphics", id: value.id, value },
@@ -42,7 +52,9 @@ export function drivePreview(store: AppStore): () => void {
   let reopenTimer: ReturnType<typeof setTimeout> | undefined;
 
   const whileOpen = (send: () => void) => (): void => void (sent && send());
-  const sendSize = whileOpen(() => canvasSize.get().widthPx > 0 && tellPreview("previewResize", canvasSize.get()));
+  const sendSize = whileOpen(
+    () => canvasSize.get().widthPx > 0 && tellPreview("previewResize", canvasSize.get()),
+  );
   const sendLoop = whileOpen(() => tellPreview("previewLoop", { range: loopRange.get() }));
   const sendWatchers = whileOpen(() =>
     tellPreview("previewWatch", { meter: watchers.get().meter > 0, scopes: watchers.get().scopes > 0 }),
@@ -57,7 +69,8 @@ export function drivePreview(store: AppStore): () => void {
     if (loop && loop.endMs > durationMs) setLoopRange(loop.startMs < durationMs ? loop : null);
     if (playhead.get() > durationMs) playhead.set(durationMs);
     // A playhead at the very end shows the last frame, which is now another.
-    if (playRate.get() === 0 && playhead.get() >= Math.min(known.durationMs, durationMs) - 1000 / fps) showFrame(playhead.get());
+    if (playRate.get() === 0 && playhead.get() >= Math.min(known.durationMs, durationMs) - 1000 / fps)
+      showFrame(playhead.get());
   }
 
   function sendDocument(): void {
@@ -71,7 +84,8 @@ export function drivePreview(store: AppStore): () => void {
     if (!changes) tellPreview("previewOpen", { document: sent });
     else if (changes.length > 0) tellPreview("previewChange", { changes });
     followExtent(document.project.fps);
-    if (!previous) [sendSize, sendLoop, sendWatchers, () => showFrame(playhead.get())].forEach((send) => send());
+    if (!previous)
+      [sendSize, sendLoop, sendWatchers, () => showFrame(playhead.get())].forEach((send) => send());
   }
 
   function onStopped(): void {
@@ -103,7 +117,8 @@ export function drivePreview(store: AppStore): () => void {
       reopenings = 0;
       followShown(shown);
       if (shown.exact) previewFailure.set(null);
-      if (JSON.stringify(shown.outlines) !== JSON.stringify(layerOutlines.get())) layerOutlines.set(shown.outlines);
+      if (JSON.stringify(shown.outlines) !== JSON.stringify(layerOutlines.get()))
+        layerOutlines.set(shown.outlines);
     }),
   ];
   previewFailure.set(null);

@@ -2,11 +2,12 @@ import { haptics } from "@/packages/platform/haptics";
 import { endGesture, runEdit, selectActiveItem, selectDocument, selected } from "@/packages/store/editor";
 import type { AppStore } from "@/packages/store/store";
 import { findItem, isClip, isMainTrack, type Item } from "@/packages/timeline/edits";
+import type { ProjectDocument } from "@/packages/timeline/schema";
 import { clamp } from "@/packages/timeline/time";
 import { bindTool } from "@/packages/tools/bind";
 import { entryOf, keyframeTimeAt, setEffect } from "@/packages/tools/edits";
 import type { NumberParam } from "@/packages/tools/params";
-import type { Point } from "@/packages/tools/plan/affine";
+import type { Point } from "@/packages/tools/plan/layer";
 import type { DragHandlers, DragPoint } from "../controls/drag-area";
 import { caughtAngle, caughtShift, centreOf, contains, cornersInPoints } from "./layer-geometry";
 import { layerOutlines, type PictureSize } from "./on-picture";
@@ -25,6 +26,10 @@ export const guides = createSignal<{ x?: number; y?: number }>({});
 export function knobOf(corners: readonly Point[], { width, height }: PictureSize): Point {
   const inset = KNOB_PT / 2 + 2;
   return [clamp(corners[2][0], inset, width - inset), clamp(corners[2][1], inset, height - inset)];
+}
+
+export function isBackdrop(document: ProjectDocument, item: Item): boolean {
+  return isClip(item) && isMainTrack(document, item.trackId);
 }
 
 interface Grip {
@@ -50,7 +55,9 @@ export function createLayerDrags(store: AppStore, size: PictureSize): DragHandle
   const activeLayer = (): ReturnType<typeof layers>[number] | undefined =>
     layers().find(({ item }) => item === selectActiveItem(store.getState()));
   const layerAt = ({ x, y }: DragPoint): ReturnType<typeof layers>[number] | undefined =>
-    layers().filter(({ corners }) => contains(corners, x, y)).at(-1);
+    layers()
+      .filter(({ corners }) => contains(corners, x, y))
+      .at(-1);
   const boundTransform = (item: Item): ReturnType<typeof bindTool> =>
     bindTool(entryOf(item, "transform") ?? { type: "transform", params: {} });
 
@@ -68,7 +75,12 @@ export function createLayerDrags(store: AppStore, size: PictureSize): DragHandle
       const { min, max } = params[name] as NumberParam;
       return [name, clamp(Math.round(value * 1e4) / 1e4, min, max)];
     });
-    const edit = setEffect(item.id, "transform", Object.fromEntries(limited), keyframeTimeAt(item, playhead.get()));
+    const edit = setEffect(
+      item.id,
+      "transform",
+      Object.fromEntries(limited),
+      keyframeTimeAt(item, playhead.get()),
+    );
     if (!store.dispatch(runEdit(edit, { gesture: "layer" }))) grip = undefined;
   }
 
@@ -92,12 +104,12 @@ export function createLayerDrags(store: AppStore, size: PictureSize): DragHandle
       const active = activeLayer();
       const [knobX, knobY] = active ? knobOf(active.corners, size) : [NaN, NaN];
       if (Math.hypot(point.x - knobX, point.y - knobY) < KNOB_REACH_PT) return take(active, true);
-      const isBackdrop = ({ item }: { item: Item }): boolean =>
-        isClip(item) && isMainTrack(selectDocument(store.getState()), item.trackId);
-      if (active && !isBackdrop(active) && contains(active.corners, point.x, point.y)) return take(active, false);
+      const document = selectDocument(store.getState());
+      if (active && !isBackdrop(document, active.item) && contains(active.corners, point.x, point.y))
+        return take(active, false);
       // The main picture is moved only on purpose, once it is selected.
       const top = layerAt(point);
-      if (top && (!isBackdrop(top) || top.item === active?.item)) take(top, false);
+      if (top && (!isBackdrop(document, top.item) || top.item === active?.item)) take(top, false);
     },
     onMove({ x, y, dx, dy }) {
       if (!grip) return;
@@ -109,8 +121,16 @@ export function createLayerDrags(store: AppStore, size: PictureSize): DragHandle
         return scaleAndTurn(grip, Math.hypot(nowX, nowY) / Math.max(1, Math.hypot(thenX, thenY)), degrees);
       }
       const { width, height } = size;
-      const across = caughtShift(corners.map(([cornerX]) => cornerX), dx, width);
-      const down = caughtShift(corners.map(([, cornerY]) => cornerY), dy, height);
+      const across = caughtShift(
+        corners.map(([cornerX]) => cornerX),
+        dx,
+        width,
+      );
+      const down = caughtShift(
+        corners.map(([, cornerY]) => cornerY),
+        dy,
+        height,
+      );
       const shown = guides.get();
       if ((across.guide ?? shown.x) !== shown.x || (down.guide ?? shown.y) !== shown.y) haptics.tick();
       guides.set({ x: across.guide, y: down.guide });

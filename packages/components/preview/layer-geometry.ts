@@ -1,5 +1,5 @@
 import type { LayerOutline } from "@/packages/platform/engine";
-import type { Point } from "@/packages/tools/plan/affine";
+import type { Point } from "@/packages/tools/plan/layer";
 import type { PictureSize } from "./on-picture";
 
 const CATCH_PT = 6;
@@ -22,7 +22,11 @@ export function contains(corners: readonly Point[], x: number, y: number): boole
 }
 
 /** A shift along one axis, caught where the layer's middle or a side meets the frame's. */
-export function caughtShift(positions: readonly number[], shift: number, frameLength: number): { shift: number; guide?: number } {
+export function caughtShift(
+  positions: readonly number[],
+  shift: number,
+  frameLength: number,
+): { shift: number; guide?: number } {
   const [low, high] = [Math.min(...positions), Math.max(...positions)];
   const meetings = [
     [(low + high) / 2, frameLength / 2],

@@ -1,10 +1,12 @@
 import { useMemo, type ReactElement } from "react";
 import { View } from "react-native";
 import Svg, { Line, Polygon } from "react-native-svg";
+import { selectActiveItem, selectDocument } from "@/packages/store/editor";
 import { useAppSelector, useAppStore } from "@/packages/store/store";
 import { DragArea } from "../controls/drag-area";
+import { SafeAreas } from "../panels/smart/safe-areas";
 import { Icon, useColours } from "../ui";
-import { createLayerDrags, guides, KNOB_PT, knobOf } from "./layer-drags";
+import { createLayerDrags, guides, isBackdrop, KNOB_PT, knobOf } from "./layer-drags";
 import { cornersInPoints } from "./layer-geometry";
 import { useLayerOutline, type PictureSize } from "./on-picture";
 import { useIsPlaying } from "./playback";
@@ -13,12 +15,17 @@ import { useSignal } from "./signal";
 function Outline({ width, height }: PictureSize): ReactElement | null {
   const colours = useColours();
   const outline = useLayerOutline(useAppSelector((state) => state.editor.selectedIds.at(-1)));
+  const isPlaced = useAppSelector((state) => {
+    const item = selectActiveItem(state);
+    return !!item && !isBackdrop(selectDocument(state), item);
+  });
   const { x, y } = useSignal(guides);
   if (!outline) return null;
   const corners = cornersInPoints(outline, { width, height });
   const [knobX, knobY] = knobOf(corners, { width, height });
   return (
     <View aria-hidden pointerEvents="none">
+      {isPlaced && <SafeAreas width={width} height={height} />}
       <Svg width={width} height={height}>
         <Polygon points={corners.join(" ")} fill="none" stroke={colours.primary} strokeWidth={2} />
         {x !== undefined && <Line x1={x} x2={x} y2={height} stroke={colours.warning} strokeWidth={1.5} />}

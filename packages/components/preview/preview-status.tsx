@@ -42,14 +42,31 @@ export function PreviewStatus({ onRetry }: { onRetry(): void }): ReactElement | 
   const work = useSignal(runningWork);
   const failure = useSignal(previewFailure);
   const missingIds = useSignal(missingAssetIds);
-  const missing = useAppSelector((state) => selectDocument(state).assets.find(({ id }) => missingIds.includes(id)));
+  const missing = useAppSelector((state) =>
+    selectDocument(state).assets.find(({ id }) => missingIds.includes(id)),
+  );
   const cancel = t("common.cancel");
   if (question) {
-    return <Bar icon="touch-app" tone="primary" message={question.prompt} action={{ label: cancel, onPress: () => question.answer(null) }} />;
+    return (
+      <Bar
+        icon="touch-app"
+        tone="primary"
+        message={question.prompt}
+        action={{ label: cancel, onPress: () => question.answer(null) }}
+      />
+    );
   }
   if (work) {
     const detail = <ProgressBar fraction={work.fraction} label={work.label} />;
-    return <Bar icon="hourglass-top" tone="muted" message={work.label} detail={detail} action={{ label: cancel, onPress: work.cancel }} />;
+    return (
+      <Bar
+        icon="hourglass-top"
+        tone="muted"
+        message={work.label}
+        detail={detail}
+        action={{ label: cancel, onPress: work.cancel }}
+      />
+    );
   }
   if (missing) {
     const detail = (
@@ -58,10 +75,19 @@ export function PreviewStatus({ onRetry }: { onRetry(): void }): ReactElement | 
       </Text>
     );
     const action = { label: t("editor.relink"), onPress: () => void dispatch(relinkAsset(missing.id)) };
-    return <Bar icon="link-off" tone="error" message={t("errors.mediaMissing")} detail={detail} action={action} />;
+    return (
+      <Bar icon="link-off" tone="error" message={t("errors.mediaMissing")} detail={detail} action={action} />
+    );
   }
   if (!failure) return null;
-  return <Bar icon="error-outline" tone="error" message={describeError(t, failure)} action={{ label: t("common.retry"), onPress: onRetry }} />;
+  return (
+    <Bar
+      icon="error-outline"
+      tone="error"
+      message={describeError(t, failure)}
+      action={{ label: t("common.retry"), onPress: onRetry }}
+    />
+  );
 }
 
 /** Proxies and analysis, which editing does not wait for. */
@@ -75,8 +101,14 @@ export function BackgroundWork(): ReactElement | null {
   if (!job) return null;
   return (
     <View pointerEvents="none" className="absolute inset-x-1.5 top-1.5 flex-row">
-      <Text variant="caption" numberOfLines={1} className="shrink overflow-hidden rounded bg-black/70 px-2 py-0.5">
-        {t(job.kind === "proxy" ? "editor.makingProxy" : "editor.analysing", { percent: format.percent(job.fraction) })}
+      <Text
+        variant="caption"
+        numberOfLines={1}
+        className="shrink overflow-hidden rounded bg-black/70 px-2 py-0.5"
+      >
+        {t(job.kind === "proxy" ? "editor.makingProxy" : "editor.analysing", {
+          percent: format.percent(job.fraction),
+        })}
       </Text>
     </View>
   );

@@ -12,7 +12,6 @@ import { panelDrawing, pictureQuestion, type PictureSize } from "./on-picture";
 import { PicturePicker } from "./picture-picker";
 import { pause } from "./playback";
 import { BackgroundWork, PreviewStatus } from "./preview-status";
-import { SafeArea } from "./safe-area";
 import { useSignal } from "./signal";
 
 /** Denser than this is not seen in moving pictures, and costs the engine by the pixel. */
@@ -48,13 +47,15 @@ export function Preview({ fullScreen }: { fullScreen: boolean }): ReactElement {
 
   return (
     <>
-      <View className="min-h-0 flex-1 overflow-hidden bg-stage" onLayout={({ nativeEvent }) => setStage(nativeEvent.layout)}>
+      <View
+        className="min-h-0 flex-1 overflow-hidden bg-stage"
+        onLayout={({ nativeEvent }) => setStage(nativeEvent.layout)}
+      >
         <View className="absolute inset-0 items-center justify-center">
           <PreviewSurface width={width} height={height} visible={focused}>
             {!fullScreen && (
               <ThemeScope scheme="dark" className="web:select-none absolute inset-0">
                 <Direction fixed="ltr">
-                  <SafeArea />
                   <Handles width={width} height={height} />
                   <BackgroundWork />
                 </Direction>

@@ -41,9 +41,15 @@ export const carried = createSignal<(Placed & { top: number; height: number; slo
 export const snapLine = createSignal<number | null>(null);
 
 /** Turns a pointer's shift into one that lands on a landmark, or else on a frame. */
-function createSnapper(store: AppStore, edgesMs: number[], leftOut: (id: string) => boolean): (byMs: number) => number {
+function createSnapper(
+  store: AppStore,
+  edgesMs: number[],
+  leftOut: (id: string) => boolean,
+): (byMs: number) => number {
   const { document, snapping } = store.getState().editor;
-  const landmarksMs = snapping ? [...landmarksOf(document!, leftOut), playhead.get()].sort((a, b) => a - b) : [];
+  const landmarksMs = snapping
+    ? [...landmarksOf(document!, leftOut), playhead.get()].sort((a, b) => a - b)
+    : [];
   return (byMs) => {
     const snap = snapShift(landmarksMs, edgesMs, byMs, SNAP_PT / viewport.get().ptPerMs);
     if (snap && snap.atMs !== snapLine.get()) haptics.tick();
@@ -78,7 +84,9 @@ export function startTrim(store: AppStore, lane: Lane, placed: Placed, edge: Edg
   const { id } = placed.item;
   const ripple = lane.slot === MAIN_SLOT && store.getState().editor.magnetic;
   const followers = new Set(ripple ? lane.items.map(({ item }) => item.id) : [id]);
-  const snap = createSnapper(store, [edge === "start" ? placed.startMs : placed.endMs], (other) => followers.has(other));
+  const snap = createSnapper(store, [edge === "start" ? placed.startMs : placed.endMs], (other) =>
+    followers.has(other),
+  );
   const pressedMs = timeAtX(from.x);
   let edit: Edit | undefined;
   let removeOverride = (): void => {};
@@ -101,7 +109,10 @@ export function startTrim(store: AppStore, lane: Lane, placed: Placed, edge: Edg
       const removeLast = removeOverride;
       removeOverride = addPreviewOverride(() => document);
       removeLast();
-      showFrame(edge === "start" ? startMs : endMs - frameToMs(1, document.project.fps), projectDurationMs(document));
+      showFrame(
+        edge === "start" ? startMs : endMs - frameToMs(1, document.project.fps),
+        projectDurationMs(document),
+      );
     },
     end() {
       finish(store, edit);
@@ -111,7 +122,13 @@ export function startTrim(store: AppStore, lane: Lane, placed: Placed, edge: Edg
   };
 }
 
-export function startMove(store: AppStore, lanes: readonly Lane[], lane: Lane, placed: Placed, from: DragPoint): Drag {
+export function startMove(
+  store: AppStore,
+  lanes: readonly Lane[],
+  lane: Lane,
+  placed: Placed,
+  from: DragPoint,
+): Drag {
   const { selectedIds: ids, magnetic } = store.getState().editor;
   const snap = createSnapper(store, [placed.startMs, placed.endMs], (id) => ids.includes(id));
   const pressedMs = timeAtX(from.x);

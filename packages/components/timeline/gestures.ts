@@ -98,7 +98,8 @@ export function createTimelineGestures(store: AppStore): TimelineGestures {
     const depth = last.dx < 0 ? Math.min(0, last.x - EDGE_PT) : Math.max(0, last.x - width + EDGE_PT);
     const pull = clamp(depth / EDGE_PT, -1, 1);
     const pullY = hit.kind === "item" ? Number(last.y > height) - Number(last.y < RULER_PT) : 0;
-    if (pull > 0 || (pull < 0 && timeAtX(EDGE_PT) > 0)) setLeftMs(leftMs + (pull * EDGE_PT_PER_MS * elapsedMs) / ptPerMs);
+    if (pull > 0 || (pull < 0 && timeAtX(EDGE_PT) > 0))
+      setLeftMs(leftMs + (pull * EDGE_PT_PER_MS * elapsedMs) / ptPerMs);
     scrollLanesTo(scrollY.get() + pullY * 0.2 * elapsedMs);
     if (pull !== 0 || pullY !== 0) drag?.move(last);
     return true;

@@ -23,7 +23,12 @@ export interface Scene {
 }
 
 /** Whether the cut before a clip has the button that opens its transition. */
-export function hasTransitionButton(lane: Lane, index: number, selectedIds: readonly string[], ptPerMs: number): boolean {
+export function hasTransitionButton(
+  lane: Lane,
+  index: number,
+  selectedIds: readonly string[],
+  ptPerMs: number,
+): boolean {
   const [before, after] = [lane.items[index - 1], lane.items[index]];
   if (!before || !lane.slot?.startsWith("V") || after.startMs - before.endMs > 2) return false;
   return [before, after].every(
@@ -40,7 +45,13 @@ function edgeAt({ startMs, endMs }: TimeRange, x: number, outside: number, insid
   if (x <= right + outside && x >= right - reach) return "end";
 }
 
-export function hitAt({ lanes, selectedIds, loop }: Scene, x: number, y: number, touch: boolean, ptPerMs: number): Hit {
+export function hitAt(
+  { lanes, selectedIds, loop }: Scene,
+  x: number,
+  y: number,
+  touch: boolean,
+  ptPerMs: number,
+): Hit {
   const [outside, inside] = touch ? [32, 12] : [HANDLE_PT, 6];
   if (y < RULER_PT) {
     const edge = loop && edgeAt(loop, x, outside, inside);
@@ -51,7 +62,8 @@ export function hitAt({ lanes, selectedIds, loop }: Scene, x: number, y: number,
   if (!lane) return { kind: "empty" };
   const trims = !lane.track?.locked;
 
-  const only = selectedIds.length === 1 ? lane.items.find(({ item }) => item.id === selectedIds[0]) : undefined;
+  const only =
+    selectedIds.length === 1 ? lane.items.find(({ item }) => item.id === selectedIds[0]) : undefined;
   const handle = trims && only && edgeAt(only, x, outside, inside);
   if (only && handle) return { kind: "edge", lane, placed: only, edge: handle };
 

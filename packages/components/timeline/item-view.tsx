@@ -46,7 +46,9 @@ function speedLabel({ speedKeyframes }: Clip): string | undefined {
 }
 
 function keyframeTimesMs(item: Item): number[] {
-  const values = [...(isClip(item) ? [] : [item]), ...item.effects].flatMap(({ params }) => Object.values(params));
+  const values = [...(isClip(item) ? [] : [item]), ...item.effects].flatMap(({ params }) =>
+    Object.values(params),
+  );
   const timesMs = values.filter(isAnimated).flatMap(({ keyframes }) => keyframes.map(({ atMs }) => atMs));
   return [...new Set(timesMs)].map((atMs) => timelineTimeOfKeyframe(item, atMs));
 }
@@ -84,7 +86,10 @@ export const ItemView = memo(function ItemView(props: ItemViewProps): ReactEleme
       )}
       {...{ "aria-pressed": !!selected }}
       accessibilityState={{ selected }}
-      className={clsx("web:cursor-pointer absolute overflow-hidden rounded-md", missing ? "bg-errorSoft" : ground)}
+      className={clsx(
+        "web:cursor-pointer absolute overflow-hidden rounded-md",
+        missing ? "bg-errorSoft" : ground,
+      )}
       style={{
         left: (startMs - page.startMs) * page.ptPerMs + fromX,
         top: top + INSET_PT,
@@ -102,15 +107,27 @@ export const ItemView = memo(function ItemView(props: ItemViewProps): ReactEleme
         )}
         {strip && !isPicture && (
           <View className="absolute bottom-0.5">
-            <WaveformStrip {...strip} height={height - 20} colour={silenced ? colours.muted : colours.success} from="middle" />
+            <WaveformStrip
+              {...strip}
+              height={height - 20}
+              colour={silenced ? colours.muted : colours.success}
+              from="middle"
+            />
           </View>
         )}
         {toX - fromX >= LABEL_NEEDS_PT && (caption.length > 0 || hasEffects) && (
           <View className={clsx("absolute inset-x-1 flex-row", slot ? "top-0.5" : "inset-y-0 items-center")}>
-            <View className={clsx("shrink flex-row items-center gap-1 rounded px-1", isPicture && "bg-black/70")}>
+            <View
+              className={clsx("shrink flex-row items-center gap-1 rounded px-1", isPicture && "bg-black/70")}
+            >
               {icon && <Icon name={icon} size={14} tone={missing ? "error" : slot ? "success" : "warning"} />}
               {caption.length > 0 && (
-                <Text variant="caption" numberOfLines={1} className="shrink" style={{ fontVariant: ["tabular-nums"] }}>
+                <Text
+                  variant="caption"
+                  numberOfLines={1}
+                  className="shrink"
+                  style={{ fontVariant: ["tabular-nums"] }}
+                >
                   {caption.join("  ")}
                 </Text>
               )}
@@ -123,10 +140,16 @@ export const ItemView = memo(function ItemView(props: ItemViewProps): ReactEleme
             <View
               key={atMs}
               className="absolute h-2.5 w-2.5 border border-background bg-text"
-              style={{ left: (atMs - startMs) * page.ptPerMs - fromX - 5, top: height / 2 - 5, transform: [{ rotate: "45deg" }] }}
+              style={{
+                left: (atMs - startMs) * page.ptPerMs - fromX - 5,
+                top: height / 2 - 5,
+                transform: [{ rotate: "45deg" }],
+              }}
             />
           ))}
-        {outline && <View className="absolute inset-0 rounded-md border-2" style={{ borderColor: outline }} />}
+        {outline && (
+          <View className="absolute inset-0 rounded-md border-2" style={{ borderColor: outline }} />
+        )}
       </View>
     </View>
   );

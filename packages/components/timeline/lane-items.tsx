@@ -38,13 +38,18 @@ function onPage<Range extends TimeRange>(
     if (endMs < page.startMs || startMs > page.endMs) continue;
     const last = blocks.at(-1);
     if (endMs - startMs >= narrowestMs || alwaysDrawn(range)) drawn.push(range);
-    else if (last && endMs - last.startMs < 2 * narrowestMs && startMs - last.endMs < 2 / page.ptPerMs) last.endMs = endMs;
+    else if (last && endMs - last.startMs < 2 * narrowestMs && startMs - last.endMs < 2 / page.ptPerMs)
+      last.endMs = endMs;
     else blocks.push({ startMs, endMs });
   }
   return { drawn, blocks };
 }
 
-function boxOf({ startMs, endMs }: TimeRange, lane: Lane, page: Page): Record<"left" | "top" | "width" | "height", number> {
+function boxOf(
+  { startMs, endMs }: TimeRange,
+  lane: Lane,
+  page: Page,
+): Record<"left" | "top" | "width" | "height", number> {
   const fromMs = Math.max(startMs, page.startMs);
   return {
     left: (fromMs - page.startMs) * page.ptPerMs,
@@ -56,17 +61,35 @@ function boxOf({ startMs, endMs }: TimeRange, lane: Lane, page: Page): Record<"l
 
 function blockViews(blocks: TimeRange[], lane: Lane, page: Page): ReactElement[] {
   return blocks.map((block, index) => (
-    <View key={`${lane.key} ${index}`} pointerEvents="none" className="absolute rounded-sm bg-muted/50" style={boxOf(block, lane, page)} />
+    <View
+      key={`${lane.key} ${index}`}
+      pointerEvents="none"
+      className="absolute rounded-sm bg-muted/50"
+      style={boxOf(block, lane, page)}
+    />
   ));
 }
 
-function CaptionCues({ document, lane, page }: { document: ProjectDocument; lane: Lane; page: Page }): ReactElement {
+function CaptionCues({
+  document,
+  lane,
+  page,
+}: {
+  document: ProjectDocument;
+  lane: Lane;
+  page: Page;
+}): ReactElement {
   const { drawn, blocks } = onPage(document.captions.flatMap(cuesOf), page);
   return (
     <>
       {blockViews(blocks, lane, page)}
       {drawn.map((cue, index) => (
-        <View key={index} pointerEvents="none" className="absolute justify-center overflow-hidden rounded-md bg-primarySoft" style={boxOf(cue, lane, page)}>
+        <View
+          key={index}
+          pointerEvents="none"
+          className="absolute justify-center overflow-hidden rounded-md bg-primarySoft"
+          style={boxOf(cue, lane, page)}
+        >
           <Text variant="caption" numberOfLines={2} className="px-1.5">
             {cue.text}
           </Text>
@@ -88,8 +111,13 @@ function TransitionButtons({ lane, page, fps }: { lane: Lane; page: Page; fps: n
     return (
       <View
         key={item.id}
-        {...activatable(t("timeline.transitionAt", { time: timecode(startMs, fps) }), () => openTransition(store, placed))}
-        className={clsx("web:cursor-pointer absolute h-6 w-6 items-center justify-center rounded-md", isSet ? "bg-primary" : "bg-text")}
+        {...activatable(t("timeline.transitionAt", { time: timecode(startMs, fps) }), () =>
+          openTransition(store, placed),
+        )}
+        className={clsx(
+          "web:cursor-pointer absolute h-6 w-6 items-center justify-center rounded-md",
+          isSet ? "bg-primary" : "bg-text",
+        )}
         style={{ left: (startMs - page.startMs) * page.ptPerMs - 12, top: lane.top + lane.height / 2 - 12 }}
       >
         <Icon name={isSet ? "compare" : "more-vert"} size={16} tone="onPrimary" />
@@ -99,7 +127,13 @@ function TransitionButtons({ lane, page, fps }: { lane: Lane; page: Page; fps: n
 }
 
 /** Everything on the lanes within a page. It does not render while the page merely scrolls or plays. */
-export function LaneItems({ lanes: restingLanes, page }: { lanes: readonly Lane[]; page: Page }): ReactElement {
+export function LaneItems({
+  lanes: restingLanes,
+  page,
+}: {
+  lanes: readonly Lane[];
+  page: Page;
+}): ReactElement {
   const colours = useColours();
   const saved = useAppSelector(selectDocument);
   const selectedIds = useAppSelector((state) => state.editor.selectedIds);
@@ -109,9 +143,13 @@ export function LaneItems({ lanes: restingLanes, page }: { lanes: readonly Lane[
   const inHand = useSignal(carried);
   const document = drafted ?? saved;
   const { fps, originalSoundMuted } = document.project;
-  const lanes = useMemo(() => (drafted ? layOutLanes(drafted, restingLanes) : restingLanes), [drafted, restingLanes]);
+  const lanes = useMemo(
+    () => (drafted ? layOutLanes(drafted, restingLanes) : restingLanes),
+    [drafted, restingLanes],
+  );
   const assets = useMemo(() => new Map(document.assets.map((asset) => [asset.id, asset])), [document.assets]);
-  const assetOf = (item: Item): MediaAsset | undefined => (isClip(item) ? assets.get(item.assetId) : undefined);
+  const assetOf = (item: Item): MediaAsset | undefined =>
+    isClip(item) ? assets.get(item.assetId) : undefined;
   const selection = new Set(selectedIds);
   const outlineOf = (id: string): string | undefined => {
     const person = people.find((candidate) => candidate.selectedIds.includes(id));
@@ -139,13 +177,16 @@ export function LaneItems({ lanes: restingLanes, page }: { lanes: readonly Lane[
           )),
         ];
       })}
-      {!drafted && lanes.map((lane) => <TransitionButtons key={lane.key} lane={lane} page={page} fps={fps} />)}
+      {!drafted &&
+        lanes.map((lane) => <TransitionButtons key={lane.key} lane={lane} page={page} fps={fps} />)}
       {selectedIds.length === 1 &&
         !readOnly &&
         !inHand &&
         lanes.map((lane) => {
           const placed = lane.items.find(({ item }) => item.id === selectedIds[0]);
-          return placed && !lane.track?.locked && <TrimHandles key={lane.key} {...{ lane, placed, page, fps }} />;
+          return (
+            placed && !lane.track?.locked && <TrimHandles key={lane.key} {...{ lane, placed, page, fps }} />
+          );
         })}
       {inHand && (
         <View pointerEvents="none" className="absolute opacity-90">
@@ -156,7 +197,10 @@ export function LaneItems({ lanes: restingLanes, page }: { lanes: readonly Lane[
             outline={colours.text}
           />
           {inHand.slot && (
-            <View className="absolute w-12" style={{ left: (inHand.startMs - page.startMs) * page.ptPerMs + 4, top: inHand.top + 6 }}>
+            <View
+              className="absolute w-12"
+              style={{ left: (inHand.startMs - page.startMs) * page.ptPerMs + 4, top: inHand.top + 6 }}
+            >
               <Badge label={inHand.slot} tone="primary" />
             </View>
           )}

@@ -50,8 +50,10 @@ export function layOutLanes(document: ProjectDocument, kept?: readonly Lane[]): 
   const clips = groupByTrack(document.clips);
   const rowLimit = kept ? kept.filter(({ slot }) => !slot).length : MOST_GRAPHICS_ROWS;
   const rows = rowLimit > 0 ? graphicsRows(document, rowLimit) : [];
-  const itemsIn = (slot: Slot): Placed[] => (clips.get(trackInSlot(document, slot)?.id ?? "") ?? []).map(placed);
-  if (kept) return kept.map((lane) => ({ ...lane, items: lane.slot ? itemsIn(lane.slot) : (rows[+lane.key] ?? []) }));
+  const itemsIn = (slot: Slot): Placed[] =>
+    (clips.get(trackInSlot(document, slot)?.id ?? "") ?? []).map(placed);
+  if (kept)
+    return kept.map((lane) => ({ ...lane, items: lane.slot ? itemsIn(lane.slot) : (rows[+lane.key] ?? []) }));
 
   const trackLane = (slot: Slot): Omit<Lane, "top">[] => {
     const track = trackInSlot(document, slot);

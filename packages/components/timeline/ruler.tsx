@@ -78,7 +78,9 @@ export function Ruler({ page }: { page: Page }): ReactElement {
     if (frame % step === 0) labelled.push(frame);
     ticks += `M${xOf(frameToMs(frame, fps))} ${RULER_PT - 2}v${frame % step === 0 ? -7 : -3}`;
   }
-  const markerXs = markers.filter(({ atMs }) => atMs >= page.startMs && atMs <= page.endMs).map(({ atMs }) => xOf(atMs));
+  const markerXs = markers
+    .filter(({ atMs }) => atMs >= page.startMs && atMs <= page.endMs)
+    .map(({ atMs }) => xOf(atMs));
   const pins = [...new Set(markerXs)].map((x) => `M${x} ${RULER_PT}l-5 -6v-6h10v6z`).join("");
   return (
     <>

@@ -3,7 +3,10 @@ import type { ProjectDocument } from "@/packages/timeline/schema";
 import { countLeading } from "@/packages/timeline/time";
 
 /** The start, every edge and every marker, in order, but for the edges of the items left out. */
-export function landmarksOf(document: ProjectDocument, leftOut: (id: string) => boolean = () => false): number[] {
+export function landmarksOf(
+  document: ProjectDocument,
+  leftOut: (id: string) => boolean = () => false,
+): number[] {
   const edgesMs = [...document.clips, ...document.graphics]
     .filter(({ id }) => !leftOut(id))
     .map(itemRange)
@@ -27,7 +30,9 @@ export function snapShift(
   return edgesMs
     .flatMap((edgeMs) => {
       const passed = countLeading(landmarksMs, (atMs) => atMs < edgeMs + byMs);
-      return landmarksMs.slice(Math.max(0, passed - 1), passed + 1).map((atMs) => ({ atMs, byMs: atMs - edgeMs }));
+      return landmarksMs
+        .slice(Math.max(0, passed - 1), passed + 1)
+        .map((atMs) => ({ atMs, byMs: atMs - edgeMs }));
     })
     .filter((snap) => distance(snap) <= reachMs)
     .sort((a, b) => distance(a) - distance(b))[0];

@@ -1,4 +1,12 @@
-import { useEffect, useLayoutEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from "react";
+import {
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from "react";
 import { View } from "react-native";
 import { useTranslation } from "@/packages/i18n";
 import { desktop } from "@/packages/platform/desktop";
@@ -16,7 +24,16 @@ import { LaneItems } from "./lane-items";
 import { lanesHeight, layOutLanes, RULER_PT, type Lane } from "./lanes";
 import { Ruler } from "./ruler";
 import { NARROW_HEADER_PT, TrackHeader, WIDE_HEADER_PT } from "./track-header";
-import { followPlayhead, pageAt, pageIndexOf, resizeView, scrollY, viewport, xOfTime, type Page } from "./viewport";
+import {
+  followPlayhead,
+  pageAt,
+  pageIndexOf,
+  resizeView,
+  scrollY,
+  viewport,
+  xOfTime,
+  type Page,
+} from "./viewport";
 
 /** Focus must not scroll what only the viewport may move. */
 const CLIPPED = "web:overflow-clip overflow-hidden";
@@ -43,11 +60,18 @@ function Lines(): ReactElement {
   const view = useSignal(viewport);
   const playheadMs = useSignal(playhead);
   const snapMs = useSignal(snapLine);
-  const at = (x: number): { transform: [{ translateX: number }] } => ({ transform: [{ translateX: Math.round(x) - 1 }] });
+  const at = (x: number): { transform: [{ translateX: number }] } => ({
+    transform: [{ translateX: Math.round(x) - 1 }],
+  });
   return (
     <View pointerEvents="none" className="absolute inset-0">
-      {snapMs !== null && <View className="absolute inset-y-0 w-0.5 bg-warning" style={at(xOfTime(snapMs, view))} />}
-      <View className="absolute bottom-0 top-5 w-0.5 items-center bg-text" style={at(view.fixedX ?? xOfTime(playheadMs, view))}>
+      {snapMs !== null && (
+        <View className="absolute inset-y-0 w-0.5 bg-warning" style={at(xOfTime(snapMs, view))} />
+      )}
+      <View
+        className="absolute bottom-0 top-5 w-0.5 items-center bg-text"
+        style={at(view.fixedX ?? xOfTime(playheadMs, view))}
+      >
         <View className="h-2.5 w-2.5 rounded-full bg-text" />
       </View>
     </View>
@@ -69,7 +93,11 @@ function Pages({ lanes }: { lanes: readonly Lane[] }): ReactElement | null {
       </View>
       <ScrolledUp lanes={lanes}>
         {lanes.map(({ key, top, height }) => (
-          <View key={key} className="absolute inset-x-0 bg-surface/40" style={{ top: top + 2, height: height - 4 }} />
+          <View
+            key={key}
+            className="absolute inset-x-0 bg-surface/40"
+            style={{ top: top + 2, height: height - 4 }}
+          />
         ))}
         <ScrolledSideways page={page}>
           <LaneItems lanes={lanes} page={page} />
@@ -88,11 +116,15 @@ export function Timeline(): ReactElement {
   const document = useAppSelector(selectDocument);
   const activeId = useAppSelector((state) => state.editor.selectedIds.at(-1));
   const lanes = useMemo(() => layOutLanes(document), [document]);
-  const [{ onWheel, setLayout, reveal, stop, ...dragHandlers }] = useState(() => createTimelineGestures(store));
+  const [{ onWheel, setLayout, reveal, stop, ...dragHandlers }] = useState(() =>
+    createTimelineGestures(store),
+  );
   const [size, setSize] = useState({ width: 0, height: 0 });
   const wheelArea = useRef<View>(null);
   const headerWidth = wide ? WIDE_HEADER_PT : NARROW_HEADER_PT;
-  const activeLane = lanes.find(({ slot, items }) => (activeId ? items.some(({ item }) => item.id === activeId) : slot === MAIN_SLOT));
+  const activeLane = lanes.find(({ slot, items }) =>
+    activeId ? items.some(({ item }) => item.id === activeId) : slot === MAIN_SLOT,
+  );
 
   useLayoutEffect(() => setLayout(lanes, size.height), [setLayout, lanes, size.height]);
   useLayoutEffect(() => {
@@ -115,8 +147,17 @@ export function Timeline(): ReactElement {
           ))}
         </ScrolledUp>
       </View>
-      <View ref={wheelArea} className="min-w-0 flex-1" onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
-        <DragArea role="group" aria-label={t("timeline.name")} className={`min-h-0 flex-1 ${CLIPPED}`} {...dragHandlers}>
+      <View
+        ref={wheelArea}
+        className="min-w-0 flex-1"
+        onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+      >
+        <DragArea
+          role="group"
+          aria-label={t("timeline.name")}
+          className={`min-h-0 flex-1 ${CLIPPED}`}
+          {...dragHandlers}
+        >
           <Pages lanes={lanes} />
         </DragArea>
         <View pointerEvents="box-none" className="absolute inset-x-0 bottom-0" style={{ top: RULER_PT }}>

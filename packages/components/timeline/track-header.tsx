@@ -26,11 +26,17 @@ export function TrackHeader({ lane, wide }: { lane: Lane; wide: boolean }): Reac
   const { muted = false, locked = false } = track ?? {};
   const setMuted = (value: boolean): void => void dispatch(runEdit(updateTrack(slot, { muted: value })));
   const setLocked = (value: boolean): void => void dispatch(runEdit(updateTrack(slot, { locked: value })));
-  const [title, muteLabel, lockLabel] = ["track", "mute", "lock"].map((key) => t(`timeline.${key}`, { slot }));
+  const [title, muteLabel, lockLabel] = ["track", "mute", "lock"].map((key) =>
+    t(`timeline.${key}`, { slot }),
+  );
   const hasSound = slot !== "CAP";
   return (
     <View className="flex-row items-center" style={{ height }}>
-      <Touchable aria-label={title} className="h-11 w-11 items-center justify-center" onPress={() => setMenuOpen(true)}>
+      <Touchable
+        aria-label={title}
+        className="h-11 w-11 items-center justify-center"
+        onPress={() => setMenuOpen(true)}
+      >
         <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.2} className="font-semibold">
           {slot}
         </Text>
@@ -43,9 +49,23 @@ export function TrackHeader({ lane, wide }: { lane: Lane; wide: boolean }): Reac
       </Touchable>
       {wide && (
         <>
-          <IconButton icon={locked ? "lock" : "lock-open"} size={16} tone="muted" label={lockLabel} selected={locked} onPress={() => setLocked(!locked)} />
+          <IconButton
+            icon={locked ? "lock" : "lock-open"}
+            size={16}
+            tone="muted"
+            label={lockLabel}
+            selected={locked}
+            onPress={() => setLocked(!locked)}
+          />
           {hasSound && (
-            <IconButton icon={muted ? "volume-off" : "volume-up"} size={16} tone="muted" label={muteLabel} selected={muted} onPress={() => setMuted(!muted)} />
+            <IconButton
+              icon={muted ? "volume-off" : "volume-up"}
+              size={16}
+              tone="muted"
+              label={muteLabel}
+              selected={muted}
+              onPress={() => setMuted(!muted)}
+            />
           )}
         </>
       )}

@@ -35,7 +35,8 @@ export function TrimHandles({ lane, placed, page, fps }: TrimHandlesProps): Reac
           min: 0,
           max: frameOnScreen(Math.max(atMs, extent.get().durationMs), fps),
           text: timecode(atMs, fps),
-          onStep: (frames) => dispatch(runEdit(trimItem(placed.item.id, edge, frameToMs(frames, fps), ripple))),
+          onStep: (frames) =>
+            dispatch(runEdit(trimItem(placed.item.id, edge, frameToMs(frames, fps), ripple))),
         })}
         className={clsx(
           "web:cursor-ew-resize absolute items-center justify-center bg-primary",

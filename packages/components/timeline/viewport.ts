@@ -18,7 +18,12 @@ const WIDEST_FRAME_PT = 64;
 const MARGIN_PT = 20;
 const OPENING_PT_PER_MS = 0.06;
 
-export const viewport = createSignal<Viewport>({ leftMs: 0, ptPerMs: OPENING_PT_PER_MS, width: 0, fixedX: null });
+export const viewport = createSignal<Viewport>({
+  leftMs: 0,
+  ptPerMs: OPENING_PT_PER_MS,
+  width: 0,
+  fixedX: null,
+});
 /** How far the lanes are scrolled up. */
 export const scrollY = createSignal(0);
 
@@ -40,7 +45,8 @@ export function settleView(view: Viewport = viewport.get()): void {
   const { ptPerMs, width, fixedX } = view;
   const earliestMs = -MARGIN_PT / ptPerMs;
   const latestMs = Math.max(earliestMs, extent.get().durationMs - width / 2 / ptPerMs);
-  const leftMs = fixedX === null ? clamp(view.leftMs, earliestMs, latestMs) : playhead.get() - fixedX / ptPerMs;
+  const leftMs =
+    fixedX === null ? clamp(view.leftMs, earliestMs, latestMs) : playhead.get() - fixedX / ptPerMs;
   if (view !== viewport.get() || leftMs !== view.leftMs) viewport.set({ ...view, leftMs });
 }
 
@@ -49,7 +55,8 @@ export function followPlayhead(): void {
   const x = xOfTime(playhead.get());
   if (view.fixedX !== null) settleView();
   // Turns the page, so that the clips hold still while they play.
-  else if (x < 0 || x > view.width) settleView({ ...view, leftMs: playhead.get() - (0.1 * view.width) / view.ptPerMs });
+  else if (x < 0 || x > view.width)
+    settleView({ ...view, leftMs: playhead.get() - (0.1 * view.width) / view.ptPerMs });
 }
 
 /** Scrolls to a time at the left edge, which under a fixed playhead is a seek. */

@@ -15,11 +15,14 @@ function loudestBetween({ peaks, peaksPerSecond }: Waveform, aMs: number, bMs: n
   const count = Math.max(1, Math.ceil((Math.abs(bMs - aMs) * peaksPerSecond) / 1000));
   const stride = Math.ceil(count / MOST_PEAKS);
   let loudest = 0;
-  for (let index = first; index < first + count; index += stride) loudest = Math.max(loudest, peaks[index] ?? 0);
+  for (let index = first; index < first + count; index += stride)
+    loudest = Math.max(loudest, peaks[index] ?? 0);
   return loudest / 255;
 }
 
-export function WaveformStrip(props: FilmstripProps & { colour: string; from: "middle" | "bottom" }): ReactElement | null {
+export function WaveformStrip(
+  props: FilmstripProps & { colour: string; from: "middle" | "bottom" },
+): ReactElement | null {
   const { asset, height, fromX = 0, toX, sourceAt, colour, from } = props;
   const waveform = useWaveform(asset);
   if (!waveform) return null;

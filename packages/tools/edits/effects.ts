@@ -30,7 +30,12 @@ export function usableTool(type: string, context: EditContext): Tool {
 }
 
 /** Checked against the tool and the tier. */
-export function withParams<Kind extends Entry>(entry: Kind, changes: Params, context: EditContext, atMs?: number): Kind {
+export function withParams<Kind extends Entry>(
+  entry: Kind,
+  changes: Params,
+  context: EditContext,
+  atMs?: number,
+): Kind {
   const tool = usableTool(entry.type, context);
   const params = { ...entry.params };
   for (const [name, value] of Object.entries(changes)) {
@@ -67,7 +72,12 @@ export function setEffect(id: string, type: string, params: Params, atMs?: numbe
     if (!toolFits(usableTool(type, context), document, item)) throw new EditorError("toolDoesNotFit");
     return updateEffects(id, (effects) => {
       const existing = effects.find((effect) => effect.type === type);
-      const effect = withParams({ type, params: existing?.params ?? {}, enabled: true }, params, context, atMs);
+      const effect = withParams(
+        { type, params: existing?.params ?? {}, enabled: true },
+        params,
+        context,
+        atMs,
+      );
       return existing ? effects.map((other) => (other === existing ? effect : other)) : [...effects, effect];
     })(document, context);
   };
@@ -76,7 +86,9 @@ export function setEffect(id: string, type: string, params: Params, atMs?: numbe
 /** Always allowed, also after Pro lapses. */
 export function removeEffect(id: string, type: string): Edit {
   return updateEffects(id, (effects) =>
-    effects.some((effect) => effect.type === type) ? effects.filter((effect) => effect.type !== type) : effects,
+    effects.some((effect) => effect.type === type)
+      ? effects.filter((effect) => effect.type !== type)
+      : effects,
   );
 }
 

@@ -27,10 +27,17 @@ function carriedOver(effect: Effect, from: Item, to: Item): Effect {
   const byMs = keyframeTimeAt(to, to.startMs) - keyframeTimeAt(from, from.startMs);
   const moved = Object.entries(effect.params).flatMap(([name, value]) =>
     isAnimated(value) && byMs !== 0
-      ? [[name, { keyframes: value.keyframes.map((keyframe) => ({ ...keyframe, atMs: keyframe.atMs + byMs })) }]]
+      ? [
+          [
+            name,
+            { keyframes: value.keyframes.map((keyframe) => ({ ...keyframe, atMs: keyframe.atMs + byMs })) },
+          ],
+        ]
       : [],
   );
-  return moved.length === 0 ? effect : { ...effect, params: { ...effect.params, ...Object.fromEntries(moved) } };
+  return moved.length === 0
+    ? effect
+    : { ...effect, params: { ...effect.params, ...Object.fromEntries(moved) } };
 }
 
 function withEffect(effects: Effect[], type: string, effect: Effect | undefined): Effect[] {
@@ -45,15 +52,21 @@ export function applyEffectToAll(id: string, type: string): Edit {
     const source = getItem(document, id);
     const effect = source.effects.find((candidate) => candidate.type === type);
     if (effect) withParams(effect, effect.params, context);
-    const slots = new Map(document.tracks.filter(({ locked }) => !locked).map((track) => [track.id, track.slot]));
+    const slots = new Map(
+      document.tracks.filter(({ locked }) => !locked).map((track) => [track.id, track.slot]),
+    );
     // The music is not one of "all clips" when a video clip's sound is set, nor the other way round.
-    const family = (item: Item): string | undefined => (isClip(item) ? slots.get(item.trackId)?.[0] : "graphic");
+    const family = (item: Item): string | undefined =>
+      isClip(item) ? slots.get(item.trackId)?.[0] : "graphic";
     const items = [...document.clips, ...document.graphics]
       .filter((item) => item !== source && family(item) === family(source) && toolFits(tool, document, item))
       .filter((item) => entryOf(item, type) !== effect)
       // Nothing leads into a clip at the very start.
       .filter((item) => !effect || type !== "transitions" || item.startMs > 0)
-      .map((item) => ({ ...item, effects: withEffect(item.effects, type, effect && carriedOver(effect, source, item)) }));
+      .map((item) => ({
+        ...item,
+        effects: withEffect(item.effects, type, effect && carriedOver(effect, source, item)),
+      }));
     return withItems(document, items);
   };
 }
@@ -71,8 +84,15 @@ export function pasteEffects(fromId: string, toIds: readonly string[]): Edit {
       updateEffects(item.id, (effects) =>
         shareableEffects(source)
           .filter((effect) => toolFits(bindTool(effect).tool, document, item))
-          .reduce((pasted, effect) => withEffect(pasted, effect.type, carriedOver(effect, source, item)), effects),
+          .reduce(
+            (pasted, effect) => withEffect(pasted, effect.type, carriedOver(effect, source, item)),
+            effects,
+          ),
       );
-    return inSequence(findItems(document, toIds).filter((item) => item !== source).map(pasteOn))(document, context);
+    return inSequence(
+      findItems(document, toIds)
+        .filter((item) => item !== source)
+        .map(pasteOn),
+    )(document, context);
   };
 }

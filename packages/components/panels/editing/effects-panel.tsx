@@ -28,7 +28,11 @@ function EffectRow({ item, effect, index }: { item: Item; effect: Effect; index:
   const tone = effect.enabled ? "text" : "muted";
   return (
     <>
-      <Touchable aria-label={t("panel.adjust", { name })} className="min-h-12 min-w-0 flex-1 flex-row items-center gap-3" onPress={() => dispatch(openTool(tool, name))}>
+      <Touchable
+        aria-label={t("panel.adjust", { name })}
+        className="min-h-12 min-w-0 flex-1 flex-row items-center gap-3"
+        onPress={() => dispatch(openTool(tool, name))}
+      >
         <Icon name={locked ? "lock" : (tool.icon as IconName)} size={20} tone={locked ? "warning" : tone} />
         <Text variant="small" tone={tone} numberOfLines={2} className="shrink">
           {name}
@@ -41,7 +45,12 @@ function EffectRow({ item, effect, index }: { item: Item; effect: Effect; index:
         label={t(effect.enabled ? "panel.switchOff" : "panel.switchOn", { name })}
         onPress={() => dispatch(runEdit(switchEffectAt(item.id, index, !effect.enabled)))}
       />
-      <IconButton icon="delete-outline" size={20} label={`${t("common.remove")}: ${name}`} onPress={() => dispatch(runEdit(removeEffectAt(item.id, index)))} />
+      <IconButton
+        icon="delete-outline"
+        size={20}
+        label={`${t("common.remove")}: ${name}`}
+        onPress={() => dispatch(runEdit(removeEffectAt(item.id, index)))}
+      />
     </>
   );
 }
@@ -53,12 +62,19 @@ export function EffectsPanel({ document, clip, asset, graphic }: PanelProps): Re
   const wide = useIsWide();
   const item = (clip ?? graphic)!;
   const { startMs, endMs } = itemRange(item);
-  const offered = EVERYDAY_TOOLS.map((key) => findTool(key)!).filter((tool) => toolFits(tool, document, item));
+  const offered = EVERYDAY_TOOLS.map((key) => findTool(key)!).filter((tool) =>
+    toolFits(tool, document, item),
+  );
   const tools = (isClip(item) ? offered : [findTool(item.type)!, ...offered]).slice(0, 6);
   const header = (
     <View className="gap-2 px-4 pb-1">
       <View className="flex-row">
-        <MediaSummary asset={asset} atMs={clip?.inMs} title={itemName(t, item, asset)} detail={timecode(endMs - startMs, document.project.fps)} />
+        <MediaSummary
+          asset={asset}
+          atMs={clip?.inMs}
+          title={itemName(t, item, asset)}
+          detail={timecode(endMs - startMs, document.project.fps)}
+        />
       </View>
       {wide && (
         <View className="flex-row flex-wrap">
@@ -79,7 +95,9 @@ export function EffectsPanel({ document, clip, asset, graphic }: PanelProps): Re
       header={header}
       entries={item.effects}
       // A file may give a clip the same kind of effect twice.
-      keyOf={(effect) => `${effect.type} ${item.effects.filter(({ type }) => type === effect.type).indexOf(effect)}`}
+      keyOf={(effect) =>
+        `${effect.type} ${item.effects.filter(({ type }) => type === effect.type).indexOf(effect)}`
+      }
       nameOf={({ type }) => t(`tools.${type}.name`)}
       onMove={(from, to) => dispatch(runEdit(moveEffect(item.id, from, to)))}
       renderRow={(effect, index) => <EffectRow item={item} effect={effect} index={index} />}

@@ -18,22 +18,38 @@ const MediaRow = memo(function MediaRow({ asset }: { asset: MediaAsset }): React
   const missing = useIsMissing(asset.id);
   const name = asset.name || t("editor.clip");
   const place = (edit: Edit): void => void dispatch(runEdit(edit, { selectAdded: true }));
-  const facts = asset.kind === "image" ? `${asset.width} × ${asset.height}` : format.duration(asset.durationMs);
+  const facts =
+    asset.kind === "image" ? `${asset.width} × ${asset.height}` : format.duration(asset.durationMs);
   return (
     <View className="flex-row items-center">
       <MediaSummary asset={asset} title={name} detail={missing ? t("errors.mediaMissing") : facts} />
       {missing ? (
-        <IconButton icon="link" tone="error" label={`${t("editor.relink")}: ${name}`} onPress={() => dispatch(relinkAsset(asset.id))} />
+        <IconButton
+          icon="link"
+          tone="error"
+          label={`${t("editor.relink")}: ${name}`}
+          onPress={() => dispatch(relinkAsset(asset.id))}
+        />
       ) : (
         <>
           {hasPicture(asset) && (
-            <IconButton icon="picture-in-picture-alt" size={18} tone="muted" label={t("panel.useAsOverlay", { name })} onPress={() => place(addOverlay(asset, playhead.get()))} />
+            <IconButton
+              icon="picture-in-picture-alt"
+              size={18}
+              tone="muted"
+              label={t("panel.useAsOverlay", { name })}
+              onPress={() => place(addOverlay(asset, playhead.get()))}
+            />
           )}
           <IconButton
             icon="add"
             tone="primary"
             label={t("panel.useOnTimeline", { name })}
-            onPress={() => place(hasPicture(asset) ? insertAssets([asset], playhead.get()) : addSound(asset, playhead.get()))}
+            onPress={() =>
+              place(
+                hasPicture(asset) ? insertAssets([asset], playhead.get()) : addSound(asset, playhead.get()),
+              )
+            }
           />
         </>
       )}

@@ -23,7 +23,11 @@ export function MediaSummary({ asset, atMs = 0, title, detail }: MediaSummaryPro
   return (
     <View className="min-w-0 flex-1 flex-row items-center gap-2 py-1.5">
       <View className="h-10 w-12 items-center justify-center overflow-hidden rounded-md bg-raised">
-        {asset && asset.kind !== "audio" ? <Picture asset={asset} atMs={atMs} /> : <Icon name={asset ? "music-note" : "title"} tone="muted" />}
+        {asset && asset.kind !== "audio" ? (
+          <Picture asset={asset} atMs={atMs} />
+        ) : (
+          <Icon name={asset ? "music-note" : "title"} tone="muted" />
+        )}
       </View>
       <View className="min-w-0 flex-1">
         <Text variant="small" numberOfLines={1}>

@@ -14,7 +14,12 @@ interface OrderedListProps<Entry> {
   header?: ReactElement;
 }
 
-function Grip({ name, index, count, onMove }: { name: string; index: number; count: number } & Pick<OrderedListProps<never>, "onMove">): ReactElement {
+function Grip({
+  name,
+  index,
+  count,
+  onMove,
+}: { name: string; index: number; count: number } & Pick<OrderedListProps<never>, "onMove">): ReactElement {
   const { t } = useTranslation();
   const drag = useReorderableDrag();
   const step = (steps: number, axis: "x" | "y"): void => {
@@ -25,7 +30,14 @@ function Grip({ name, index, count, onMove }: { name: string; index: number; cou
     <Pressable
       onPressIn={drag}
       className="web:cursor-grab web:touch-none h-11 w-11 items-center justify-center"
-      {...adjustable({ label: t("panel.order", { name }), value: index + 1, min: 1, max: count, text: `${index + 1}`, onStep: step })}
+      {...adjustable({
+        label: t("panel.order", { name }),
+        value: index + 1,
+        min: 1,
+        max: count,
+        text: `${index + 1}`,
+        onStep: step,
+      })}
     >
       <Icon name="drag-handle" tone="muted" />
     </Pressable>
@@ -33,7 +45,14 @@ function Grip({ name, index, count, onMove }: { name: string; index: number; cou
 }
 
 /** Rows that are put in order by their grips, with a finger, a mouse or the arrow keys. */
-export function OrderedList<Entry>({ entries, keyOf, nameOf, renderRow, onMove, header }: OrderedListProps<Entry>): ReactElement {
+export function OrderedList<Entry>({
+  entries,
+  keyOf,
+  nameOf,
+  renderRow,
+  onMove,
+  header,
+}: OrderedListProps<Entry>): ReactElement {
   return (
     <ReorderableList
       data={entries}

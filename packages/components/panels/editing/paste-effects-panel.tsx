@@ -33,8 +33,16 @@ export function PasteEffectsPanel({ document, close }: PanelProps): ReactElement
         const asset = isClip(item) ? assetOf(document, item) : undefined;
         const names = shareableEffects(item).map(({ type }) => t(`tools.${type}.name`));
         return (
-          <Touchable className="flex-row" onPress={() => dispatch(runEdit(pasteEffects(item.id, selectedIds))) && close()}>
-            <MediaSummary asset={asset} atMs={isClip(item) ? item.inMs : 0} title={itemName(t, item, asset)} detail={names.join(", ")} />
+          <Touchable
+            className="flex-row"
+            onPress={() => dispatch(runEdit(pasteEffects(item.id, selectedIds))) && close()}
+          >
+            <MediaSummary
+              asset={asset}
+              atMs={isClip(item) ? item.inMs : 0}
+              title={itemName(t, item, asset)}
+              detail={names.join(", ")}
+            />
           </Touchable>
         );
       }}

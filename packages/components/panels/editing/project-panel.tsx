@@ -23,7 +23,8 @@ export function ProjectPanel({ document: { project }, commit }: PanelProps): Rea
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [typed, setTyped] = useState<string | null>(null);
-  const update = (changes: Partial<Project>, gesture?: string): void => void dispatch(runEdit(updateProject(changes), { gesture }));
+  const update = (changes: Partial<Project>, gesture?: string): void =>
+    void dispatch(runEdit(updateProject(changes), { gesture }));
   const label = (name: string): string => t(`tools.projectFormat.params.${name}`);
   return (
     <View className="gap-2">
@@ -42,9 +43,18 @@ export function ProjectPanel({ document: { project }, commit }: PanelProps): Rea
       />
       <View>
         <ListRow title={label("cover")} detail={timecode(project.coverMs, project.fps)}>
-          <Button variant="secondary" className="shrink" label={t("panel.useThisFrame")} onPress={() => update({ coverMs: playhead.get() })} />
+          <Button
+            variant="secondary"
+            className="shrink"
+            label={t("panel.useThisFrame")}
+            onPress={() => update({ coverMs: playhead.get() })}
+          />
         </ListRow>
-        <SwitchRow label={t("commands.muteOriginal")} value={project.originalSoundMuted} onChange={(originalSoundMuted) => update({ originalSoundMuted })} />
+        <SwitchRow
+          label={t("commands.muteOriginal")}
+          value={project.originalSoundMuted}
+          onChange={(originalSoundMuted) => update({ originalSoundMuted })}
+        />
       </View>
       <TextField
         label={label("name")}

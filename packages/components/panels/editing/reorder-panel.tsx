@@ -25,7 +25,12 @@ export function ReorderPanel({ document }: PanelProps): ReactElement {
       nameOf={nameOf}
       onMove={(from, to) => dispatch(runEdit(reorderClip(trackId, from, to)))}
       renderRow={(clip) => (
-        <MediaSummary asset={assetOf(document, clip)} atMs={clip.inMs} title={nameOf(clip)} detail={timecode(clipEndMs(clip) - clip.startMs, document.project.fps)} />
+        <MediaSummary
+          asset={assetOf(document, clip)}
+          atMs={clip.inMs}
+          title={nameOf(clip)}
+          detail={timecode(clipEndMs(clip) - clip.startMs, document.project.fps)}
+        />
       )}
     />
   );

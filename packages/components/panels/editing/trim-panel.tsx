@@ -3,7 +3,15 @@ import { View } from "react-native";
 import { useTranslation } from "@/packages/i18n";
 import { runEdit } from "@/packages/store/editor";
 import { useAppDispatch, useAppSelector } from "@/packages/store/store";
-import { getClip, getItem, itemRange, moveItems, trimItem, type Edge, type Edit } from "@/packages/timeline/edits";
+import {
+  getClip,
+  getItem,
+  itemRange,
+  moveItems,
+  trimItem,
+  type Edge,
+  type Edit,
+} from "@/packages/timeline/edits";
 import { projectDurationMs } from "@/packages/timeline/queries";
 import { frameToMs, snapToFrame } from "@/packages/timeline/time";
 import { timeMapOf } from "@/packages/timeline/time-map";

@@ -1,3 +1,0 @@
-export function SafeArea(): null {
-  return null;
-}
