@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { documentSchema, idSchema } from "@/packages/timeline/schema";
+import { idSchema } from "@/packages/timeline/schema";
 import { API_LIMITS } from "./limits";
 import type { Route } from "./route";
 import {
@@ -19,6 +19,7 @@ import {
   signInMethodSchema,
   textSchema,
   userSchema,
+  versionSchema,
 } from "./shapes";
 
 const SERVICE_ROUTES = {
@@ -85,7 +86,7 @@ const PROJECT_ROUTES = {
     method: "GET",
     path: "/projects/:id",
     access: "viewer",
-    reply: z.object({ revision: z.int(), document: documentSchema }),
+    reply: versionSchema,
   },
   // Any user may make a project, so this one checks the role itself where the project exists.
   saveProject: {

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { ASPECTS } from "@/packages/timeline/schema";
+import { ASPECTS, documentSchema } from "@/packages/timeline/schema";
 import { API_LIMITS } from "./limits";
 
 export const USER_ROLES = ["user", "moderator"] as const;
@@ -65,6 +65,8 @@ export const cloudProjectSchema = projectSummarySchema.extend({
   updatedAt: time,
 });
 
+export const versionSchema = z.object({ revision: z.int(), document: documentSchema });
+
 export const memberSchema = personSchema.extend({ role: projectRoleSchema });
 
 export const inviteSchema = z.object({ code: z.string(), role: z.enum(MEMBER_ROLES), expiresAt: time });
@@ -121,6 +123,7 @@ export type MemberRole = (typeof MEMBER_ROLES)[number];
 export type ProjectRole = z.infer<typeof projectRoleSchema>;
 export type ProjectSummary = z.infer<typeof projectSummarySchema>;
 export type CloudProject = z.infer<typeof cloudProjectSchema>;
+export type Version = z.infer<typeof versionSchema>;
 export type Member = z.infer<typeof memberSchema>;
 export type Invite = z.infer<typeof inviteSchema>;
 export type PaidPlan = (typeof PAID_PLANS)[number];

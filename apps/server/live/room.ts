@@ -1,0 +1,148 @@
+import type { Presence, ServerMessage } from "@/packages/api/live-messages";
+import type { LiveEdit } from "@/packages/api/merge";
+import type { CloudProject, Version } from "@/packages/api/shapes";
+import { applyChanges } from "@/packages/timeline/changes";
+import type { Db } from "../database/database";
+import {
+  lockProject,
+  readEditsAfter,
+  readProject,
+  writeVersion,
+  type StoredEdit,
+} from "../projects/documents";
+import { found, toRefusal } from "../refusal";
+import type { Services } from "../services";
+import type { Connection } from "./connection";
+import { judgeEdit } from "./judge-edit";
+
+/** After this many revisions, the edits are folded into the project's snapshot. */
+const SNAPSHOT_EVERY = 500;
+
+type WaitingEdit = { author: Connection; edit: LiveEdit };
+type AcceptedEdit = StoredEdit & { author: Connection };
+
+/**
+ * One open project in one process. The database's row lock puts all processes' edits in one order, and an
+ * edit is passed on only after it is committed.
+ */
+export class Room {
+  /** Everyone in the project, in any process, with when each was last heard of. */
+  private readonly people = new Map<string, { person: Presence; heardAtMs: number }>();
+  private readonly audience = new Set<Connection>();
+  private waiting: WaitingEdit[] = [];
+  private version: Version | undefined;
+  private turn: Promise<void> = Promise.resolve();
+
+  constructor(
+    private readonly services: Services,
+    private readonly projectId: string,
+  ) {}
+
+  /** Resolves when all work that has been asked for is done. */
+  settled(): Promise<void> {
+    return this.turn;
+  }
+
+  enter(connection: Connection, { role, revision }: CloudProject): void {
+    this.inTurn([connection], async () => {
+      const version = await this.caughtUp(this.services.db, revision);
+      const people = [...this.people.values()].map(({ person }) => person);
+      connection.send({ type: "welcome", role, ...version, people });
+      this.audience.add(connection);
+    });
+  }
+
+  leave(connection: Connection): void {
+    this.inTurn([], async () => void this.audience.delete(connection));
+  }
+
+  submit(author: Connection, edit: LiveEdit): void {
+    // Edits that arrive while one transaction runs share the next.
+    if (this.waiting.push({ author, edit }) === 1) this.inTurn([], () => this.commitWaiting());
+  }
+
+  hearOfRevision(revision: number): void {
+    this.inTurn([], async () => {
+      if (this.version) await this.caughtUp(this.services.db, revision);
+    });
+  }
+
+  hearOfPerson(person: Presence): void {
+    const known = this.people.get(person.connectionId)?.person;
+    this.people.set(person.connectionId, { person, heardAtMs: Date.now() });
+    if (JSON.stringify(known) !== JSON.stringify(person)) this.broadcast({ type: "present", person });
+  }
+
+  hearOfLeaving(connectionId: string): void {
+    if (this.people.delete(connectionId)) this.broadcast({ type: "left", connectionId });
+  }
+
+  /** A process that was killed never says that its people left. */
+  forgetPeopleSilentSince(timeMs: number): void {
+    for (const [connectionId, { heardAtMs }] of this.people) {
+      if (heardAtMs < timeMs) this.hearOfLeaving(connectionId);
+    }
+  }
+
+  /** After a failure nobody can be sure of being up to date, so all are told. */
+  private inTurn(newcomers: Connection[], work: () => Promise<void>): void {
+    this.turn = this.turn.then(work).catch((thrown: unknown) => {
+      const refusal = toRefusal(thrown, this.services.log);
+      for (const connection of [...this.audience, ...newcomers]) connection.refuse(refusal);
+      this.version = undefined;
+    });
+  }
+
+  private broadcast(message: ServerMessage, except?: Connection): void {
+    const text = JSON.stringify(message);
+    for (const connection of this.audience) if (connection !== except) connection.send(text);
+  }
+
+  private async reload(db: Db): Promise<Version> {
+    this.version = found(await readProject(db, this.projectId));
+    this.broadcast({ type: "replaced", ...this.version });
+    return this.version;
+  }
+
+  /** Brings the room and its audience to at least this revision: edit by edit, unless a snapshot lies between. */
+  private async caughtUp(db: Db, wantedRevision: number): Promise<Version> {
+    if (!this.version) return this.reload(db);
+    if (this.version.revision >= wantedRevision) return this.version;
+    for (const edit of await readEditsAfter(db, this.projectId, this.version.revision)) {
+      if (edit.revision !== this.version.revision + 1) break;
+      this.version = { revision: edit.revision, document: applyChanges(this.version.document, edit.changes) };
+      this.broadcast({ type: "edit", ...edit });
+    }
+    return this.version.revision >= wantedRevision ? this.version : this.reload(db);
+  }
+
+  private async commitWaiting(): Promise<void> {
+    const waiting = this.waiting;
+    this.waiting = [];
+    const accepted: AcceptedEdit[] = [];
+    this.version = await this.services.db.transaction(async (tx) => {
+      const before = await this.caughtUp(tx, await lockProject(tx, this.projectId));
+      let { revision, document } = before;
+      for (const { author, edit } of waiting) {
+        if (author.isRefused) continue;
+        try {
+          const merged = judgeEdit(document, edit);
+          document = merged.document;
+          accepted.push({ author, revision: ++revision, changes: merged.changes });
+        } catch (thrown) {
+          author.refuse(toRefusal(thrown, this.services.log));
+        }
+      }
+      if (accepted.length === 0) return before;
+      const needsSnapshot =
+        Math.floor(revision / SNAPSHOT_EVERY) > Math.floor(before.revision / SNAPSHOT_EVERY);
+      const edits = accepted.map(({ revision, changes }) => ({ revision, changes }));
+      await writeVersion(tx, { revision, document }, needsSnapshot ? undefined : edits);
+      return { revision, document };
+    });
+    for (const { author, ...edit } of accepted) {
+      author.send({ type: "edit", ...edit, yours: true });
+      this.broadcast({ type: "edit", ...edit }, author);
+    }
+  }
+}

@@ -1,0 +1,16 @@
+import { AI_FEATURE_TIERS } from "@/packages/api/ai-features";
+import { CATALOGUE } from "@/packages/tools/catalogue";
+import { keptRule } from "../deletion/rule";
+import { overdueDeletions } from "../deletion/requests";
+import type { Subject } from "../subject";
+
+export const service: Subject = {
+  handlers: {
+    health: async ({ db }) => ({ status: "ok", overdueDeletions: (await overdueDeletions(db)).length }),
+    catalog: async () => [
+      ...CATALOGUE.map(({ key, tier }) => ({ key, kind: "tool" as const, tier })),
+      ...Object.entries(AI_FEATURE_TIERS).map(([key, tier]) => ({ key, kind: "ai" as const, tier })),
+    ],
+  },
+  deletionRules: [keptRule("drizzle.__drizzle_migrations", "The schema's version.")],
+};

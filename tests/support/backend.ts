@@ -1,0 +1,171 @@
+import { once } from "node:events";
+import { existsSync } from "node:fs";
+import { cp, mkdir, mkdtemp, rename, rm } from "node:fs/promises";
+import { request as httpRequest, type IncomingHttpHeaders } from "node:http";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { PGlite } from "@electric-sql/pglite";
+import { afterAll, beforeAll, describe, vi } from "vitest";
+import { WebSocket } from "ws";
+import { PACKAGE_ROOT } from "@/apps/cli/paths";
+import { DATABASE_FOLDER } from "@/apps/server/database/embedded";
+import { startServer, type RunningServer } from "@/apps/server/start";
+import packageFile from "@/package.json";
+import { livePath } from "@/packages/api/live-messages";
+import { signIn } from "./cloud-users";
+import { skipPostgres, startPostgres, type TestPostgres } from "./postgres";
+
+export const eventually = <Value>(check: () => Value | Promise<Value>) =>
+  vi.waitFor(check, { timeout: Number(process.env.WAIT_MS ?? 60_000), interval: 15 });
+
+/** Making an empty PGlite database takes seconds, and copying one does not. */
+async function copyEmptyDatabase(dataDir: string) {
+  const cache = join(PACKAGE_ROOT, ".cache");
+  const template = join(cache, `empty-pglite-${packageFile.dependencies["@electric-sql/pglite"]}`);
+  if (!existsSync(template)) {
+    await mkdir(cache, { recursive: true });
+    const draft = await mkdtemp(`${template}-`);
+    await (await PGlite.create(draft)).close();
+    await rename(draft, template).catch(() => rm(draft, { recursive: true }));
+  }
+  await cp(template, join(dataDir, DATABASE_FOLDER), { recursive: true });
+}
+
+interface RawRequest {
+  token?: string;
+  /** A string is sent as it is. */
+  body?: unknown;
+  headers?: Record<string, string>;
+}
+
+/** Any request, also one that the app's client would never make. */
+export function send(
+  baseUrl: string,
+  method: string,
+  path: string,
+  { token, body, headers }: RawRequest = {},
+) {
+  return new Promise<{
+    status: number;
+    headers: IncomingHttpHeaders;
+    text: string;
+    body: ReturnType<typeof JSON.parse>;
+  }>((resolve, reject) => {
+    const allHeaders = {
+      ...(token && { authorization: `Bearer ${token}` }),
+      ...(body !== undefined && { "content-type": "application/json" }),
+      ...headers,
+    };
+    httpRequest(baseUrl, { method, path, headers: allHeaders, agent: false }, async (response) => {
+      const text = Buffer.concat(await response.toArray()).toString();
+      const isJson = response.headers["content-type"]?.includes("json");
+      resolve({
+        status: response.statusCode!,
+        headers: response.headers,
+        text,
+        body: isJson && JSON.parse(text),
+      });
+    })
+      .on("error", reject)
+      .end(typeof body === "string" ? body : JSON.stringify(body));
+  });
+}
+
+/** A socket that keeps what it hears. */
+export async function openSocket(baseUrl: string, projectId: string, accessToken?: string) {
+  const socket = new WebSocket(baseUrl.replace("http", "ws") + livePath(projectId));
+  const heard: ReturnType<typeof JSON.parse>[] = [];
+  socket.on("message", (data) => heard.push(JSON.parse(String(data))));
+  const closed = new Promise<number>((resolve) => socket.on("close", resolve));
+  await once(socket, "open");
+  const say = (message: unknown) =>
+    socket.send(typeof message === "string" ? message : JSON.stringify(message));
+  if (accessToken !== undefined) say({ type: "hello", accessToken });
+  /** The first message of one of these types. */
+  const hear = (...types: string[]) =>
+    eventually(() => {
+      const message = heard.find(({ type }) => types.includes(type));
+      if (!message) throw new Error(`Heard no ${types.join(" or ")} in ${JSON.stringify(heard)}`);
+      return message;
+    });
+  return { socket, heard, closed, say, hear };
+}
+
+export class Backend {
+  dataDir!: string;
+  postgres: TestPostgres | undefined;
+  server: RunningServer | undefined;
+
+  constructor(readonly kind: "PGlite" | "PostgreSQL") {}
+
+  get url() {
+    return this.server!.url;
+  }
+  get services() {
+    return this.server!.services;
+  }
+  get environment(): Record<string, string> {
+    return this.postgres ? { DATABASE_URL: this.postgres.url } : {};
+  }
+
+  async prepare() {
+    this.dataDir = await mkdtemp(join(tmpdir(), "bve-data-"));
+    if (this.kind === "PostgreSQL") this.postgres = await startPostgres();
+    else await copyEmptyDatabase(this.dataDir);
+  }
+
+  /** Also restarts it, on the same data. */
+  async start(settings: Record<string, string> = {}, options: { host?: string; webRoot?: string } = {}) {
+    await this.stop();
+    const environment = { ...this.environment, ...settings };
+    this.server = await startServer({
+      port: 0,
+      host: "127.0.0.1",
+      dataDir: this.dataDir,
+      environment,
+      ...options,
+    });
+  }
+
+  async stop() {
+    await this.server?.close();
+    this.server = undefined;
+  }
+
+  async remove() {
+    await this.stop();
+    await this.postgres?.stop();
+    await rm(this.dataDir, { recursive: true, force: true });
+  }
+
+  signIn = (code?: string) => signIn(this.url, code);
+  send = (method: string, path: string, request?: RawRequest) => send(this.url, method, path, request);
+  openSocket = (projectId: string, accessToken?: string) => openSocket(this.url, projectId, accessToken);
+  query = async (text: string, values?: unknown[]) =>
+    (await this.services.database.query<ReturnType<typeof JSON.parse>>(text, values)).rows;
+}
+
+/** Declares the same tests on each kind of database, with one server for them all. */
+export function onEachDatabase(
+  declare: (backend: Backend) => void,
+  kinds: Backend["kind"][] = ["PGlite", "PostgreSQL"],
+) {
+  for (const kind of kinds) {
+    describe.skipIf(kind === "PostgreSQL" && skipPostgres)(`on ${kind}`, () => {
+      const backend = new Backend(kind);
+      beforeAll(async () => {
+        await backend.prepare();
+        await backend.start();
+      });
+      afterAll(() => backend.remove());
+      declare(backend);
+    });
+  }
+}
+
+/** Has the user reported and suspended. */
+export async function suspend(backend: Backend, targetUserId: string) {
+  const [reporter, moderator] = [await backend.signIn(), await backend.signIn("moderator")];
+  const { id } = await reporter.call("report", { body: { targetUserId, reason: "abuse" } });
+  return moderator.call("suspendAccount", { id });
+}
