@@ -37,7 +37,7 @@ const RECIPES = {
   warm: { warmth: 0.42, contrast: 0.1, vibrance: 0.12 },
   cool: { warmth: -0.4, contrast: 0.12, saturation: -0.05, stops: 0.05 },
   golden: { warmth: 0.25, contrast: 0.2, foliage: [-22, 0], shadows: [15, 0.04], highlights: [42, 0.16] },
-  dusk: { stops: -0.15, contrast: 0.15, shadows: [250, 0.1], highlights: [345, 0.12], levels: [0.03, 1] },
+  dusk: { stops: -0.15, contrast: 0.15, shadows: [245, 0.09], highlights: [5, 0.1], levels: [0.03, 1] },
   forest: {
     stops: -0.2,
     contrast: 0.22,

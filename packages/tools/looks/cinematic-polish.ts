@@ -29,8 +29,8 @@ const params = {
   seed: seedParam,
 };
 
-const TEAL = tintOfHue(190, 0.2);
-const ORANGE = tintOfHue(36, 0.14);
+const TEAL = tintOfHue(195, 0.2);
+const ORANGE = tintOfHue(30, 0.14);
 /** Film's red layer scatters most, so its highlights have a warm halo. */
 const HALATION: Rgb = [1, 0.86, 0.72];
 
@@ -55,7 +55,7 @@ function polishGrade(values: Values<typeof params>): Grade | undefined {
     addTint(spared, [1, 1, 1], curve(luma) - luma);
 
     const [foliage, sky] = [hueShare(colour, 110, 60), hueShare(colour, 225, 55)];
-    turnHue(colour, split * (22 * foliage - 34 * sky));
+    turnHue(colour, split * (22 * foliage - 24 * sky));
     saturate(colour, -0.55 * split * foliage - 0.3 * contrast - 0.25 * amount * smoothStep(0.7, 1, luma));
     eachChannel(colour, curve);
     const toned: Rgb = [colour[0], colour[1], colour[2]];

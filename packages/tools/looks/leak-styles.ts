@@ -1,3 +1,4 @@
+import { clamp } from "@/packages/timeline/time";
 import { rgbOfHue, smoothStep } from "../colour/hue";
 import { randomAt, wanderAt } from "../hash";
 import type { Rgb } from "../plan/layer";
@@ -82,19 +83,19 @@ const flare: LeakStyle = (seed, time) => {
 };
 
 const orbs: LeakStyle = (seed, time) => {
-  const count = 9;
+  const count = 12;
   const drift = drifts(seed, 0.6 * time, 3 * count);
   const discs = Array.from({ length: count }, (_, n) => ({
-    along: (1.1 * n) / count + 0.15 * drift[n],
-    across: 0.9 * (randomAt(seed + 1, n) - 0.5) + 0.2 * drift[count + n],
-    radius: 0.08 + 0.13 * randomAt(seed + 2, n),
-    light: (0.6 + 0.4 * drift[2 * count + n]) * (1 - (0.6 * n) / count),
+    along: (1.3 * n) / count + 0.15 * drift[n],
+    across: 1.1 * (randomAt(seed + 1, n) - 0.5) + 0.2 * drift[count + n],
+    radius: 0.07 + 0.12 * randomAt(seed + 2, n) ** 2,
+    light: (1 + 0.6 * drift[2 * count + n]) * (1 - (0.75 * n) / count),
   }));
   return ({ along, across }) => {
     let light = 0.5 * bell(Math.hypot(along, across), 0.6);
     for (const disc of discs) {
       const distance = Math.sqrt((along - disc.along) ** 2 + (across - disc.across) ** 2);
-      light += Math.max(0, disc.light) * smoothStep(disc.radius + 0.04, disc.radius - 0.04, distance);
+      light += Math.max(0, disc.light) * smoothStep(disc.radius + 0.03, disc.radius - 0.03, distance);
     }
     return light;
   };
@@ -104,12 +105,12 @@ const prism: LeakStyle = (seed, time) => {
   const [reach, swing, pulse] = drifts(seed, time, 3);
   return ({ along, across }, colour) => {
     const distance = Math.hypot(along + 0.3, across);
-    const inBow = (distance - 0.85 - 0.15 * reach) / 0.2;
-    const bow = (0.9 + 0.3 * pulse) * bell(inBow, 0.9) * bell(across - 0.3 * swing, 0.6);
+    const inBow = (distance - 0.85 - 0.15 * reach) / 0.24;
+    const bow = (0.8 + 0.25 * pulse) * bell(inBow * inBow, 0.9) * bell(across - 0.3 * swing, 0.45);
     const haze = 0.9 * bell(distance, 0.6);
-    const spectrum = rgbOfHue(280 * smoothStep(1.3, -1.3, inBow));
+    const spectrum = rgbOfHue(-15 + 285 * clamp((0.8 - inBow) / 1.6, 0, 1) ** 1.4);
     for (let channel = 0; channel < 3; channel++)
-      colour[channel] += ((0.08 + spectrum[channel] - colour[channel]) * bow) / (bow + haze + 1e-6);
+      colour[channel] += ((0.2 + 0.8 * spectrum[channel] - colour[channel]) * bow) / (bow + haze + 1e-6);
     return bow + haze;
   };
 };

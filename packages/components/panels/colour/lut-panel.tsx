@@ -16,7 +16,7 @@ export function LutPanel(props: PanelProps<typeof lutImport.params>): ReactEleme
   const { lut } = props.values;
   const choose = async (): Promise<void> => {
     try {
-      const [file] = await picker.pickFiles(["any"], false);
+      const [file] = await picker.pickFiles([], false);
       if (!file) return;
       if ((await files.open(file)).sizeBytes > MAX_CUBE_FILE_BYTES) throw new EditorError("lutTooLarge");
       const table = parseCube(new TextDecoder().decode(await readBytes(file)));
