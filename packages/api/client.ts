@@ -21,7 +21,7 @@ export interface Endpoint {
 }
 
 export function pathOf(route: Route, params: object): string {
-  return route.path.replace(/:(\w+)/g, (_, name: keyof typeof params) => encodeURIComponent(params[name]));
+  return route.path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(Reflect.get(params, name)));
 }
 
 /** Calls a route and checks its reply, or throws an ApiError. */

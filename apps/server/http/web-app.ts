@@ -12,7 +12,8 @@ export function securityHeaders(): RequestHandler {
       useDefaults: false,
       directives: {
         defaultSrc: LOCAL,
-        scriptSrc: ["'self'", "blob:", "'wasm-unsafe-eval'"],
+        // The preview's audio worklet comes from a data address.
+        scriptSrc: [...LOCAL, "'wasm-unsafe-eval'"],
         // React Native for Web writes its styles into the page.
         styleSrc: ["'self'", "'unsafe-inline'"],
         objectSrc: ["'none'"],
