@@ -22,6 +22,8 @@ export const PCM_BYTES_PER_SECOND = SAMPLE_RATE_HZ * 4;
 const AAC_FRAME_SAMPLES = 1024;
 /** The packets that an AAC encoder adds at its start and end. */
 const SPARE_PACKETS = 4;
+/** At this bitrate the fast coder is as good, and the tools that imitate a sound do more harm than good. */
+const AAC_OPTIONS = "-c:a aac -aac_coder fast -aac_pns 0 -aac_is 0 -aac_tns 0".split(" ");
 /** The share of a phone's export that FFmpeg's last step takes, roughly. */
 const FINISHING_SHARE = 0.05;
 
@@ -140,7 +142,7 @@ async function writeMp4ByFfmpeg(
       ...(video
         ? ["-i", "{video}", "-i", "{sound}", "-map", "0:v", "-map", "1:a", "-c:v", "copy"]
         : ["-i", "{sound}"]),
-      ...["-c:a", "aac", "-aac_coder", "fast", "-b:a", String(SOUND_BITS_PER_SECOND), "-map_metadata", "-1"],
+      ...[...AAC_OPTIONS, "-b:a", String(SOUND_BITS_PER_SECOND), "-map_metadata", "-1"],
       ...["-fflags", "+bitexact", "-movflags", "+faststart", "-f", "mp4", "{movie}"],
     ];
     const job = { args, inputs: parts, outputs: { movie: file }, durationMs: durationS * 1000 };

@@ -49,12 +49,19 @@ function skipScalingList(reader: BitReader, size: number): void {
   }
 }
 
-/** From after the SPS's id to its `vui_parameters_present_flag`, by section 7.3.2.1.1 of H.264. */
-function skipToUsabilityInformation(reader: BitReader, profile: number): void {
-  if (EXTENDED_PROFILES.includes(profile)) {
-    const fullChroma = reader.golomb() === 3;
+/**
+ * Reads up to the `vui_parameters_present_flag`, by section 7.3.2.1.1 of H.264. `plain` is 8 bits, 4:2:0 and
+ * progressive. Throws a RangeError where the bytes run out.
+ */
+export function readSps(sps: Uint8Array): { plain: boolean; reader: BitReader } {
+  const reader = readerOf(sps, SPS_ID_BIT);
+  let plain = true;
+  reader.golomb();
+  if (EXTENDED_PROFILES.includes(sps[1])) {
+    const chromaFormat = reader.golomb();
+    const fullChroma = chromaFormat === 3;
     if (fullChroma) reader.read(1);
-    reader.skipGolombs(2);
+    plain = reader.golomb() + reader.golomb() === 0 && chromaFormat === 1;
     reader.read(1);
     const listCount = reader.read(1) * (fullChroma ? 12 : 8);
     for (let list = 0; list < listCount; list++)
@@ -74,6 +81,7 @@ function skipToUsabilityInformation(reader: BitReader, profile: number): void {
   const framesOnly = reader.read(1);
   reader.read(framesOnly ? 1 : 2);
   if (reader.read(1)) reader.skipGolombs(4);
+  return { plain: plain && framesOnly === 1, reader };
 }
 
 /** The rest of an SPS from its `vui_parameters_present_flag`, saying BT.709. */
@@ -95,11 +103,10 @@ function taggedUsabilityInformation(reader: BitReader): Bits {
 
 /** Under another id, and tagged BT.709, since not every encoder or camera says what it was given. */
 export function rewriteSps(sps: Uint8Array, spsId: IdMap): Uint8Array {
-  const reader = readerOf(sps, SPS_ID_BIT);
-  const head = reader.bits.slice(0, SPS_ID_BIT) + golomb(spsId(reader.golomb()));
-  const afterId = reader.position;
-  skipToUsabilityInformation(reader, sps[1]);
-  const middle = reader.bits.slice(afterId, reader.position);
+  const { reader } = readSps(sps);
+  const id = idOf(sps);
+  const head = reader.bits.slice(0, SPS_ID_BIT) + golomb(spsId(id));
+  const middle = reader.bits.slice(SPS_ID_BIT + golomb(id).length, reader.position);
   return escaped(bytesOf(head + middle + taggedUsabilityInformation(reader)));
 }
 
