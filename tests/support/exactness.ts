@@ -21,9 +21,13 @@ export function endToEnd<Entry extends Cut>(cuts: Entry[]) {
 }
 
 export const ffprobeList = (path: string, entries: string) =>
-  execFileSync("ffprobe", ["-v", "error", "-select_streams", "v", "-show_entries", entries, "-of", "default=nw=1:nk=1", path], {
-    encoding: "utf8",
-  })
+  execFileSync(
+    "ffprobe",
+    ["-v", "error", "-select_streams", "v", "-show_entries", entries, "-of", "default=nw=1:nk=1", path],
+    {
+      encoding: "utf8",
+    },
+  )
     .trim()
     .split("\n");
 
@@ -35,7 +39,12 @@ function numberOnScreen(path: string, sourceMs: number): number {
     sources.set(path, { timesMs, numbers: frameNumbers(path) });
   }
   const { timesMs, numbers } = sources.get(path)!;
-  return numbers[Math.max(0, timesMs.findLastIndex((timeMs) => timeMs <= sourceMs + 1.001))];
+  return numbers[
+    Math.max(
+      0,
+      timesMs.findLastIndex((timeMs) => timeMs <= sourceMs + 1.001),
+    )
+  ];
 }
 
 /** Frame n shows the source frame that is on screen 1 ms after the source time that n / fps maps to. */
@@ -86,7 +95,12 @@ export async function expectStandardForm(path: string) {
     color_transfer: "bt709",
     start_time: "0.000000",
   });
-  expect(audio).toMatchObject({ codec_name: "aac", sample_rate: "48000", channels: 2, start_time: "0.000000" });
+  expect(audio).toMatchObject({
+    codec_name: "aac",
+    sample_rate: "48000",
+    channels: 2,
+    start_time: "0.000000",
+  });
   expect(Math.abs(Number(audio.duration) - Number(video.duration))).toBeLessThan(0.002);
   expect(Object.keys(format.tags!).sort()).toEqual(["compatible_brands", "major_brand", "minor_version"]);
   const bytes = await readFile(path);
@@ -98,7 +112,8 @@ export async function expectStandardForm(path: string) {
 
 /** The files in one folder of the media store. */
 export function storedFiles(session: TestEngine, folder: string): Promise<string[]> {
-  if (session.page.url().startsWith("file:")) return readdir(join(session.workFolder, "store", folder)).catch(() => []);
+  if (session.page.url().startsWith("file:"))
+    return readdir(join(session.workFolder, "store", folder)).catch(() => []);
   return session.page.evaluate(async (name) => {
     const handle = await (await navigator.storage.getDirectory()).getDirectoryHandle(name, { create: true });
     return Array.fromAsync(handle.keys());
@@ -106,7 +121,8 @@ export function storedFiles(session: TestEngine, folder: string): Promise<string
 }
 
 /** Runs code in the engine's worker, where its codecs are. */
-export const inWorker = <Result>(session: TestEngine, code: string) => session.page.workers()[0].evaluate<Result>(code);
+export const inWorker = <Result>(session: TestEngine, code: string) =>
+  session.page.workers()[0].evaluate<Result>(code);
 
 export const failureOf = (work: Promise<unknown>) =>
   work.then(

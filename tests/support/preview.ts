@@ -8,7 +8,10 @@ export type Shown = EngineEvents["shown"];
 /** Drives a session's preview, which fills its page. */
 export function previewOf({ engine, page, workFolder }: Pick<TestEngine, "engine" | "page" | "workFolder">) {
   /** Call it before whatever causes the event. It fails if the preview does. */
-  function next<Name extends keyof EngineEvents>(name: Name, accept: (payload: EngineEvents[Name]) => unknown = () => true) {
+  function next<Name extends keyof EngineEvents>(
+    name: Name,
+    accept: (payload: EngineEvents[Name]) => unknown = () => true,
+  ) {
     return new Promise<EngineEvents[Name]>((resolve, reject) => {
       const stops = [
         engine.on(name, (payload) => accept(payload) && (stops.forEach((stop) => stop()), resolve(payload))),
@@ -21,7 +24,10 @@ export function previewOf({ engine, page, workFolder }: Pick<TestEngine, "engine
     next,
     /** Resolves once the frame is shown in full. */
     async seek(timelineMs: number) {
-      const shown = next("shown", (picture) => picture.timelineMs === timelineMs && picture.exact && picture.sharp);
+      const shown = next(
+        "shown",
+        (picture) => picture.timelineMs === timelineMs && picture.exact && picture.sharp,
+      );
       await engine.call("previewSeek", { timelineMs });
       return shown;
     },

@@ -1,5 +1,6 @@
 import { EncodedPacket, type Rotation } from "mediabunny";
 import { frameToMs } from "@/packages/timeline/time";
+import type { FramePlan } from "@/packages/tools/plan/layer";
 import { BT709 } from "../decode/colour-space";
 import { DecoderPool } from "../decode/decoder-pool";
 import { readFailure } from "../decode/footage";
@@ -8,6 +9,7 @@ import type { CompositorChoice } from "../picture/compositor";
 import { fileOf } from "../storage";
 import type { Task } from "../task";
 import { copiedFrameCount, type CopyRun, type FrameSequence } from "./copy-runs";
+import { isCut } from "./cuts";
 import { encodeFailure, type H264Encoder, type PacketListener } from "./encoder";
 import { createFfmpegEncoder } from "./ffmpeg-encoder";
 import { isIdr, StreamJoiner, type AvcRecord, type SampleAdapter } from "./h264/stream-joiner";
@@ -125,9 +127,13 @@ class VideoTrackWriter {
       this.onEncoded(packet, record),
     ));
     const keyFrameInterval = Math.ceil(KEY_FRAME_INTERVAL_S * fps);
-    for (let frame = firstFrame; frame < endFrame; frame++) {
+    let previous: FramePlan | undefined;
+    for (let frame = firstFrame, keyFrame = frame; frame < endFrame; frame++) {
       this.task.signal.throwIfAborted();
-      await encoder.encode(await this.render(frame), (frame - firstFrame) % keyFrameInterval === 0);
+      const plan = this.job.planAt(frameToMs(frame, fps));
+      if (frame - keyFrame >= keyFrameInterval || (previous && isCut(previous, plan))) keyFrame = frame;
+      previous = plan;
+      await encoder.encode(await this.render(plan), frame === keyFrame);
     }
     await encoder.flush();
   }
@@ -142,15 +148,14 @@ class VideoTrackWriter {
   }
 
   /** As encoded: a source that lies on its side is matched by frames that do too. */
-  private async render(frameNumber: number): Promise<VideoFrame> {
-    const { format, planAt, compositor } = this.job;
+  private async render(plan: FramePlan): Promise<VideoFrame> {
+    const { format, compositor } = this.job;
     const renderer = (this.renderer ??= await Renderer.open(this.host, compositor));
-    const timelineMs = frameToMs(frameNumber, format.fps);
-    const timestampUs = Math.round(timelineMs * 1000);
-    const { frame } = await renderer.render(planAt(timelineMs), { timestampUs, signal: this.task.signal });
+    const timestampUs = Math.round(plan.timelineMs * 1000);
+    const { frame } = await renderer.render(plan, { timestampUs, signal: this.task.signal });
     if (format.rotationDegrees === 0) return frame;
     const picture = {
-      key: `upright ${frameNumber}`,
+      key: `upright ${timestampUs}`,
       frame,
       rotationDegrees: (360 - format.rotationDegrees) as Rotation,
     };

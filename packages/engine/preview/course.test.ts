@@ -2,7 +2,8 @@ import fc from "fast-check";
 import { expect, it } from "vitest";
 import { Course } from "./course";
 
-const framesOf = (course: Course, count: number) => Array.from({ length: count }, (_, tick) => course.frameAt(tick));
+const framesOf = (course: Course, count: number) =>
+  Array.from({ length: count }, (_, tick) => course.frameAt(tick));
 const loop = (startFrame: number, endFrame: number) => ({ frameCount: 10, loop: { startFrame, endFrame } });
 
 it("ends at either end of the project", () => {
@@ -24,16 +25,25 @@ it("carries on where B is moved later just as it would have wrapped", () => {
 });
 
 it("keeps the past and stays in the loop, however it is rerouted", () => {
-  const range = fc.tuple(fc.nat(8), fc.integer({ min: 1, max: 6 })).map(([start, length]) => loop(start, start + length));
+  const range = fc
+    .tuple(fc.nat(8), fc.integer({ min: 1, max: 6 }))
+    .map(([start, length]) => loop(start, start + length));
   fc.assert(
-    fc.property(fc.nat(9), fc.constantFrom(-4, -1, 0.5, 1, 2, 8), range, range, fc.integer({ min: 25, max: 60 }), (start, rate, first, second, tick) => {
-      const course = new Course(start, rate, first);
-      const past = framesOf(course, tick);
-      course.reroute(tick, second);
-      expect(framesOf(course, tick)).toEqual(past);
-      const later = course.frameAt(tick + 1_000_000)!;
-      expect(later >= second.loop.startFrame && later < Math.min(10, second.loop.endFrame)).toBe(true);
-    }),
+    fc.property(
+      fc.nat(9),
+      fc.constantFrom(-4, -1, 0.5, 1, 2, 8),
+      range,
+      range,
+      fc.integer({ min: 25, max: 60 }),
+      (start, rate, first, second, tick) => {
+        const course = new Course(start, rate, first);
+        const past = framesOf(course, tick);
+        course.reroute(tick, second);
+        expect(framesOf(course, tick)).toEqual(past);
+        const later = course.frameAt(tick + 1_000_000)!;
+        expect(later >= second.loop.startFrame && later < Math.min(10, second.loop.endFrame)).toBe(true);
+      },
+    ),
     { seed: 4 },
   );
 });

@@ -8,7 +8,10 @@ function startSpeaker() {
   class Base {
     port = {};
   }
-  new Function("AudioWorkletProcessor", "registerProcessor", SPEAKER_CODE)(Base, (_, Speaker) => (processor = new Speaker()));
+  new Function("AudioWorkletProcessor", "registerProcessor", SPEAKER_CODE)(
+    Base,
+    (_, Speaker) => (processor = new Speaker()),
+  );
   processor.port.onmessage({ data: engine });
   const send = (data: ToSpeaker) => engine.onmessage({ data });
   const played: number[] = [];
@@ -17,7 +20,11 @@ function startSpeaker() {
     reports,
     played,
     write: (atSample: number, count: number, level: number) =>
-      send({ type: "write", atSample, samples: [new Float32Array(count).fill(level), new Float32Array(count).fill(level)] }),
+      send({
+        type: "write",
+        atSample,
+        samples: [new Float32Array(count).fill(level), new Float32Array(count).fill(level)],
+      }),
     run(blocks: number) {
       for (let block = 0; block < blocks; block++) {
         const output = [new Float32Array(128), new Float32Array(128)];
@@ -50,5 +57,7 @@ it("never steps: not at the start, a rewrite, a gap in the supply, a new run or 
   send({ type: "stop" });
   run(4);
   expect(played.at(-1)).toBe(0);
-  expect(Math.max(...played.map((level, index) => Math.abs(level - (played[index - 1] ?? 0))))).toBeLessThan(0.005);
+  expect(Math.max(...played.map((level, index) => Math.abs(level - (played[index - 1] ?? 0))))).toBeLessThan(
+    0.005,
+  );
 });

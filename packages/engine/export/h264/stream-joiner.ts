@@ -19,6 +19,7 @@ const HIGH_PROFILE_TAIL = [0xfd, 0xf8, 0xf8, 0];
 
 /** The content of an `avcC` box. */
 export interface AvcRecord {
+  description: Uint8Array;
   lengthBytes: number;
   spsList: Uint8Array[];
   ppsList: Uint8Array[];
@@ -37,7 +38,12 @@ export function readRecord(description: AllowSharedBufferSource): AvcRecord {
       const length = bytes[offset++] * 256 + bytes[offset++];
       return bytes.subarray(offset, (offset += length));
     });
-  return { lengthBytes: (bytes[4] & 3) + 1, spsList: readList(31), ppsList: readList(255) };
+  return {
+    description: bytes,
+    lengthBytes: (bytes[4] & 3) + 1,
+    spsList: readList(31),
+    ppsList: readList(255),
+  };
 }
 
 /** Only after an IDR frame does a stream owe nothing to what came before. */
