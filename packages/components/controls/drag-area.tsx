@@ -6,6 +6,7 @@ import {
   PointerType,
   State,
   type ComposedGesture,
+  type GestureUpdateEvent,
   type PanGestureHandlerEventPayload,
 } from "react-native-gesture-handler";
 
@@ -46,6 +47,8 @@ export interface DragAreaProps extends DragHandlers, ViewProps {
 const START_PT = 4;
 const TAP_PT = 8;
 
+type PanEvent = GestureUpdateEvent<PanGestureHandlerEventPayload>;
+
 interface Drag {
   gesture: ComposedGesture;
   setHandlers(handlers: DragHandlers): void;
@@ -56,47 +59,45 @@ function createDrag(axis: "x" | "both", pinches: boolean): Drag {
   let pressed = { x: 0, y: 0, absoluteX: 0, absoluteY: 0, touch: false };
   let last: DragPoint;
   let pinched = false;
-  const pointOf = (event: PanGestureHandlerEventPayload): DragPoint => {
+  const pointOf = (event: PanEvent): DragPoint => {
     const dx = event.absoluteX - pressed.absoluteX || 0;
     const dy = event.absoluteY - pressed.absoluteY || 0;
     return { x: pressed.x + dx, y: pressed.y + dy, dx, dy, velocityX: event.velocityX, touch: pressed.touch };
   };
-  const pan = Gesture.Pan()
-    .runOnJS(true)
-    .maxPointers(1)
-    .onBegin((event) => {
+  // Named through an object, because Babel turns a callback that it can see into a worklet, which copies
+  // these variables instead of sharing them.
+  const on = {
+    begin(event: PanEvent): void {
       pressed = { ...event, touch: event.pointerType !== PointerType.MOUSE };
       last = pointOf(event);
       pinched = false;
       handlers.onPress?.(last);
-    })
-    .onStart((event) => {
+    },
+    start(event: PanEvent): void {
       handlers.onStart?.(last);
       handlers.onMove?.((last = pointOf(event)));
-    })
-    .onUpdate((event) => handlers.onMove?.((last = pointOf(event))))
-    .onEnd((event, lifted) => handlers.onEnd?.({ ...last, velocityX: lifted ? event.velocityX : 0 }))
-    .onFinalize((event) => {
+    },
+    update: (event: PanEvent) => handlers.onMove?.((last = pointOf(event))),
+    end: (event: PanEvent, lifted: boolean) =>
+      handlers.onEnd?.({ ...last, velocityX: lifted ? event.velocityX : 0 }),
+    finalize(event: PanEvent): void {
       const { dx, dy } = pointOf(event);
       const still = Math.hypot(dx, dy) < TAP_PT && event.numberOfPointers < 2 && !pinched;
       if (event.state === State.FAILED && still) handlers.onTap?.(last);
       handlers.onRelease?.();
-    });
+    },
+    pinch({ scaleChange = 1, rotationChange = 0 }: { scaleChange?: number; rotationChange?: number }): void {
+      pinched = true;
+      handlers.onPinch?.({ scale: scaleChange, degrees: (rotationChange * 180) / Math.PI });
+    },
+    pinchEnd: () => handlers.onPinchEnd?.(),
+  };
+  const pan = Gesture.Pan().runOnJS(true).maxPointers(1);
+  pan.onBegin(on.begin).onStart(on.start).onUpdate(on.update).onEnd(on.end).onFinalize(on.finalize);
   if (axis === "x") pan.activeOffsetX([-START_PT, START_PT]).failOffsetY([-2 * TAP_PT, 2 * TAP_PT]);
   else pan.minDistance(START_PT);
-  const pinch = Gesture.Pinch()
-    .runOnJS(true)
-    .onChange(({ scaleChange }) => {
-      pinched = true;
-      handlers.onPinch?.({ scale: scaleChange, degrees: 0 });
-    })
-    .onEnd(() => handlers.onPinchEnd?.());
-  const turn = Gesture.Rotation()
-    .runOnJS(true)
-    .onChange(({ rotationChange }) =>
-      handlers.onPinch?.({ scale: 1, degrees: (rotationChange * 180) / Math.PI }),
-    )
-    .onEnd(() => handlers.onPinchEnd?.());
+  const pinch = Gesture.Pinch().runOnJS(true).onChange(on.pinch).onEnd(on.pinchEnd);
+  const turn = Gesture.Rotation().runOnJS(true).onChange(on.pinch).onEnd(on.pinchEnd);
   return {
     gesture: pinches ? Gesture.Simultaneous(pan, pinch, turn) : Gesture.Simultaneous(pan),
     setHandlers: (latest) => void (handlers = latest),

@@ -26,7 +26,7 @@ export function AddButtons({ lanes }: { lanes: readonly Lane[] }): ReactElement[
           className="absolute right-1 h-11 w-11 items-center justify-center"
           style={{ top: top + (height - 44) / 2 }}
         >
-          <View className="h-8 w-8 items-center justify-center rounded-lg bg-text">
+          <View className="h-8 w-8 items-center justify-center rounded-full bg-primary">
             <Icon name="add" tone="onPrimary" />
           </View>
         </Touchable>

@@ -98,7 +98,7 @@ export function resizeView(width: number, fixedX: number | null): void {
   const opening = view.width === 0;
   settleView({ ...view, width, fixedX });
   // A desk shows the whole project; a phone a few seconds, unless the clips would then be very long.
-  const ptPerMs = wholeProjectScale() * (fixedX === null ? 0.9 : 8);
+  const ptPerMs = wholeProjectScale() * (fixedX === null ? 0.9 : 20);
   if (opening && ptPerMs < view.ptPerMs) zoomBy(Math.max(ptPerMs, 0.002) / view.ptPerMs);
 }
 
