@@ -1,3 +1,48 @@
-import type { Analyser } from "../analysis/analyser";
+import type { AnalysisRequest } from "@/packages/tools/analysis";
+import { keyPlateAnalysis, screenGuessAnalysis } from "@/packages/tools/compositing/chroma-key";
+import { hexOfRgb, rgbOfHex, rgbOfYuv, yuvOfRgb } from "@/packages/tools/plan/rgb";
+import { defineAnalyser, type Analyser } from "../analysis/analyser";
+import { openFrameReader } from "../decode";
+import type { EngineHost } from "../host";
+import type { Task } from "../task";
+import { createCpuDevice } from "./cpu/cpu-device";
+import { createHeap } from "./cpu/heap";
+import { meanCells } from "./key/cells";
+import { guessScreen } from "./key/guess-screen";
+import type { Cells } from "./key/plate";
+import { studyScreen } from "./key/study-screen";
+import { createSourceLoader } from "./sources";
+import { Workspace } from "./workspace";
 
-export const pictureAnalysers: Analyser[] = [];
+const SAMPLE_FRAMES = 8;
+
+/** A few frames from across the range; key frames where the exact ones would take long. */
+async function sampleFrames({ asset, range }: AnalysisRequest, host: EngineHost, { signal, report }: Task): Promise<Cells[]> {
+  const heap = await createHeap();
+  const work = new Workspace(createCpuDevice(heap), heap);
+  const loader = createSourceLoader(work);
+  const reader = openFrameReader(host, asset);
+  const frames = new Map<string, Cells>();
+  try {
+    for (let index = 0; index < SAMPLE_FRAMES; index++) {
+      const sourceMs = range.startMs + ((range.endMs - range.startMs) * index) / SAMPLE_FRAMES;
+      const picture = await reader.frameAt(sourceMs, { near: true, signal });
+      if (!frames.has(picture.key)) frames.set(picture.key, meanCells(work, await loader.picture(picture, "whileUsed")));
+      work.endFrame();
+      report({ fraction: (index + 1) / SAMPLE_FRAMES });
+    }
+  } finally {
+    reader.close();
+  }
+  return [...frames.values()];
+}
+
+export const pictureAnalysers: Analyser[] = [
+  defineAnalyser(keyPlateAnalysis, async (request, host, task) => {
+    const colour = yuvOfRgb(rgbOfHex(request.options.keyColour));
+    return { plate: studyScreen(await sampleFrames(request, host, task), colour) };
+  }),
+  defineAnalyser(screenGuessAnalysis, async (request, host, task) => ({
+    keyColour: hexOfRgb(rgbOfYuv(...guessScreen(await sampleFrames(request, host, task)))),
+  })),
+];

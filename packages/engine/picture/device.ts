@@ -1,6 +1,6 @@
 import type { Affine, BlendMode, Rgb } from "@/packages/tools/plan/layer";
 import type { HeapStore } from "./cpu/heap";
-import type { ColourPlanes, Plane, Store } from "./plane";
+import type { ColourPlanes, Coverage, Plane, Store } from "./plane";
 
 /** `cubic` is Catmull-Rom. `spline` is for enlarging what is smooth, and is dithered. `box` averages an area. */
 export const FILTERS = ["cubic", "spline", "gaussian", "box"] as const;
@@ -50,6 +50,29 @@ export interface Light {
   gain: Rgb;
 }
 
+/** All are shares of alpha but for the slopes and `spill`. */
+export interface KeySettings {
+  /** What a step aside from the screen's hue counts for, to either side; 0 for a grey screen. */
+  leftSlope: number;
+  rightSlope: number;
+  /** A neighbourhood that is less solid than this is bare screen. */
+  noise: number;
+  clearBelow: number;
+  keptFrom: number;
+  /** A neighbourhood starts to count as solid here, and wholly does at `solidAt`. */
+  solidFrom: number;
+  solidAt: number;
+  spill: number;
+}
+
+/** Planes of chroma's size. */
+export interface KeyGuess {
+  alpha: Plane;
+  /** Luma less the screen's, about level 128. */
+  contrast: Plane;
+  solidity: Plane;
+}
+
 /**
  * The only code that exists twice, on the CPU and in WebGL2. Everything that a layer can do is made of these.
  * The first argument is what changes. Only `fill`, `copy` and `over` may change part of a store.
@@ -63,6 +86,8 @@ export interface Device {
   createTable(nodes: Float32Array): Store;
   free(store: Store): void;
   toFrame(picture: ColourPlanes, timestampUs: number): VideoFrame;
+  /** The levels of a small plane, row by row. */
+  read(plane: Plane): Uint8Array;
   dispose(): void;
 
   fill(target: Plane, level: number): void;
@@ -85,4 +110,8 @@ export interface Device {
   grade(picture: ColourPlanes, table: Store): void;
   light(picture: ColourPlanes, light: Light): void;
   blend(picture: ColourPlanes, below: ColourPlanes, mode: BlendMode): void;
+  /** All three planes of `screen` have chroma's size. */
+  keyGuess(guess: KeyGuess, picture: ColourPlanes, screen: ColourPlanes, reaches: Plane, settings: KeySettings): void;
+  /** Also writes `alpha`. */
+  keyOut(picture: ColourPlanes, alpha: Coverage, guess: KeyGuess, screen: ColourPlanes, settings: KeySettings): void;
 }

@@ -4,6 +4,7 @@ import { placementOf } from "@/packages/tools/plan/placement";
 import { covers, hidesAllBelow, isDrawn, visibleLayers } from "@/packages/tools/plan/visibility";
 import { bakeColourTable } from "./colour-table";
 import { copyImage, cutOut, fillImage, inTrueColour, layOver, mixInto, projectSource } from "./images";
+import { keyOut } from "./key/key-out";
 import { coverageOf, intersect, matteBounds, shapeCoverage } from "./mattes";
 import { reachOfPass, runPass } from "./passes";
 import { boundsOf, imagePart, type Box, type Coverage, type Image } from "./plane";
@@ -58,11 +59,13 @@ function boxOf(stage: Stage, layer: Layer, frameBox: Box, hasAlpha: boolean): Bo
 /** `isBlank` says that the canvas holds nothing yet, so a layer that hides it can be made right there. */
 function drawPicture(stage: Stage, layer: Layer, canvas: Image, isBlank: boolean): void {
   const { work, placement } = stage;
-  const hasAlpha = stage.sources.get(layer)?.source.alpha !== undefined;
+  const loaded = stage.sources.get(layer);
+  const hasAlpha = loaded?.source.alpha !== undefined;
   const box = boxOf(stage, layer, canvas.box, hasAlpha);
   if (!box) return;
   const image = isBlank ? canvas : work.image(box, hasAlpha);
   place(stage, layer, image);
+  if (layer.key && loaded) keyOut(stage, image, loaded.source, layer.key);
   let edge = covers(placement.outline, ontoRegion(box))
     ? undefined
     : shapeCoverage(stage, box, placement.outline);

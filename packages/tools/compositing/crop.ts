@@ -1,21 +1,9 @@
 import { aspectRatio } from "@/packages/timeline/queries";
 import type { Aspect, Clip, MediaAsset } from "@/packages/timeline/schema";
-import { choiceParam, numberParam, type Values } from "../params";
-import type { Region } from "../plan/layer";
+import { choiceParam, type Values } from "../params";
 import { defineTool } from "../tool";
+import { cutEdgeParams, keptRegion } from "./cut-edges";
 import { rotate } from "./rotate";
-
-/** The least that a crop leaves of each side, in percent. */
-export const LEAST_KEPT = 2;
-
-const edge = numberParam({
-  initial: 0,
-  min: 0,
-  max: 100 - LEAST_KEPT,
-  step: 0.1,
-  unit: "percent",
-  advanced: true,
-});
 
 export const crop = defineTool({
   key: "crop",
@@ -27,10 +15,7 @@ export const crop = defineTool({
   params: {
     fit: choiceParam(["fit", "fill"]),
     aspect: choiceParam(["free", "16:9", "9:16", "1:1", "4:5", "4:3", "3:4"]),
-    left: edge,
-    top: edge,
-    right: edge,
-    bottom: edge,
+    ...cutEdgeParams,
   },
   picture({ geometry }, values, { clip, asset }) {
     if (values.fit === "fill") geometry.fit = "fill";
@@ -54,12 +39,4 @@ export function keptRatio({ aspect }: CropValues, clip: Clip, asset: MediaAsset)
   return (
     (aspectRatio(aspect as Aspect) ** (Number(turns ?? 0) % 2 === 0 ? 1 : -1) * asset.height) / asset.width
   );
-}
-
-/** What the edges leave; with a ratio, the largest centred part of that with this shape. */
-export function keptRegion({ left, top, right, bottom }: CropValues, ratio?: number): Region {
-  const [across, down] = [left + right, top + bottom].map((cut) => Math.max(LEAST_KEPT, 100 - cut) / 100);
-  const width = ratio ? Math.min(across, down * ratio) : across;
-  const height = ratio ? width / ratio : down;
-  return { left: left / 100 + (across - width) / 2, top: top / 100 + (down - height) / 2, width, height };
 }

@@ -1,6 +1,7 @@
 import type { Tool } from "../tool";
 import { blendMode } from "./blend-mode";
 import { blurredBackdrop } from "./blurred-backdrop";
+import { chromaKey } from "./chroma-key";
 import { crop } from "./crop";
 import { keyframes } from "./keyframes";
 import { lumaKey } from "./luma-key";
@@ -17,6 +18,7 @@ export const compositingTools: Tool[] = [
   transform,
   crop,
   rotate,
+  chromaKey,
   keyframes,
   blendMode,
   shapeMask,

@@ -141,16 +141,17 @@ export type Pass = { within?: Matte } & (
 
 /** The bare screen behind a subject: a coarse grid over the source, row by row, of 8-bit BT.709 Y, Cb and Cr. */
 export interface Plate {
-  key: string;
   columns: number;
   rows: number;
-  planes: [y: number[], cb: number[], cr: number[]];
+  planes: number[][];
+  /** How far the subject's solid colours lie from the screen's, by their direction from it. */
+  reaches: number[];
 }
 
 /** Takes a screen's share out of every pixel. Its settings are 0 to 1 unless they are lengths. */
 export interface Key {
   colour: Rgb;
-  /** Without one, the screen is taken to be `colour` everywhere. */
+  /** Without one, each frame is searched for a screen of about that colour. */
   plate?: Plate;
   tolerance: number;
   softness: number;

@@ -2,6 +2,7 @@
 // 31 bytes past a row's end: the heap pads every row for that. An address of 0 means "none".
 export * from "./colour";
 export * from "./convert";
+export * from "./key";
 export * from "./mix";
 export * from "./resample";
 export * from "./shape";

@@ -29,6 +29,10 @@ export function toUnit(value: v128): v128 {
   return lesser(greater(value, f32x4.splat(0)), f32x4.splat(1));
 }
 
+export function lengthOf(x: v128, y: v128): v128 {
+  return f32x4.sqrt(f32x4.add(f32x4.mul(x, x), f32x4.mul(y, y)));
+}
+
 export function lumaOf(red: v128, green: v128, blue: v128): v128 {
   return f32x4.add(f32x4.add(times(red, RED_SHARE), times(green, GREEN_SHARE)), times(blue, BLUE_SHARE));
 }

@@ -1,10 +1,8 @@
-import { greater, lesser, plus, storeFour, times, toUnit } from "./lanes";
+import { greater, lengthOf, lesser, plus, storeFour, times, toUnit } from "./lanes";
 
 const SPAN = 16;
 
-function lengthOf(x: v128, y: v128): v128 {
-  return f32x4.sqrt(f32x4.add(f32x4.mul(x, x), f32x4.mul(y, y)));
-}
+
 
 /** How far outside the shape each point is. A `corner` below 0 makes it an ellipse. */
 function distanceOutside(x: v128, y: v128, halfWidth: f32, halfHeight: f32, corner: f32): v128 {

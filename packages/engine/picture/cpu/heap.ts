@@ -38,7 +38,7 @@ export async function createHeap(): Promise<Heap> {
     allocate(rowBytes, rows) {
       const stride = roundUp(rowBytes + ROW_PADDING_BYTES, 32);
       const sizeBytes = stride * (rows === 1 ? 2 : roundUp(rows + 1, TILE_ROWS));
-      let address = roundUp(kernels.heapStart(), 64);
+      let address = roundUp(kernels.heapStart() + ROW_PADDING_BYTES, 64);
       let index = 0;
       for (; index < taken.length && taken[index].address - address < sizeBytes; index++) {
         address = taken[index].address + taken[index].sizeBytes;

@@ -26,6 +26,8 @@ export type Kernels = { memory: WebAssembly.Memory } & Record<
   | "packTable"
   | "gradeRows"
   | "lightRows"
+  | "keyGuessRows"
+  | "keyOutRows"
   | "blendRows",
   Kernel
 >;

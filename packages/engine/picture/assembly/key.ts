@@ -1,0 +1,223 @@
+// Both kernels take two rows of luma with their row of chroma. ../key/key-out.ts explains the method.
+import { greater, lengthOf, loadEvens, loadFour, loadOdds, oneMinus, plus, rounded, storeEvensAndOdds, storeFour, times, toUnit } from "./lanes";
+
+// As in ../key/wedge.ts.
+const REACH_SIDE: f32 = 32;
+const REACH_UNIT: f32 = 100;
+
+function positive(value: v128): v128 {
+  return greater(value, f32x4.splat(0));
+}
+
+function ramp(value: v128, from: f32, to: f32): v128 {
+  return toUnit(times(plus(value, -from), 1 / (to - from)));
+}
+
+function loadChroma(address: usize): v128 {
+  return plus(loadFour(address), -128);
+}
+
+function loadShare(address: usize): v128 {
+  return times(loadFour(address), 1.0 / 255);
+}
+
+function meanLuma(upper: usize, lower: usize): v128 {
+  const sums = i16x8.add(v128.load8x8_u(upper), v128.load8x8_u(lower));
+  return times(f32x4.convert_i32x4_s(i32x4.extadd_pairwise_i16x8_u(sums)), 0.25);
+}
+
+function perSquare(cb: v128, cr: v128): v128 {
+  return f32x4.div(f32x4.splat(1), plus(f32x4.add(f32x4.mul(cb, cb), f32x4.mul(cr, cr)), 1));
+}
+
+function along(cb: v128, cr: v128, screenCb: v128, screenCr: v128): v128 {
+  return f32x4.add(f32x4.mul(cb, screenCb), f32x4.mul(cr, screenCr));
+}
+
+function across(cb: v128, cr: v128, screenCb: v128, screenCr: v128): v128 {
+  return f32x4.sub(f32x4.mul(cr, screenCb), f32x4.mul(cb, screenCr));
+}
+
+function offHue(turned: v128, leftSlope: f32, rightSlope: f32): v128 {
+  return greater(times(turned, leftSlope), times(turned, -rightSlope));
+}
+
+/** For a share from -0.5 to 0.5. */
+function reachIndex(share: v128): v128 {
+  return rounded(times(toUnit(plus(share, 0.5)), REACH_SIDE - 1));
+}
+
+function gathered(table: usize, offsets: v128): v128 {
+  let levels = v128.load8_lane(table + i32x4.extract_lane(offsets, 0), i32x4.splat(0), 0);
+  levels = v128.load8_lane(table + i32x4.extract_lane(offsets, 1), levels, 4);
+  levels = v128.load8_lane(table + i32x4.extract_lane(offsets, 2), levels, 8);
+  return f32x4.convert_i32x4_s(v128.load8_lane(table + i32x4.extract_lane(offsets, 3), levels, 12));
+}
+
+/** Writes each block's first guess at alpha, and how surely it is solid. A `leftSlope` of 0 means a grey screen. */
+export function keyGuessRows(
+  guesses: usize,
+ contrasts: usize,
+ solidities: usize, upper: usize,
+  lower: usize,
+  cbs: usize,
+  crs: usize,
+  screenYs: usize,
+  screenCbs: usize,
+  screenCrs: usize,
+ reaches: usize,
+ reachStride: i32,
+ leftSlope: f32, rightSlope: f32, count: i32,
+): void {
+  for (let x = 0; x < count; x += 4) {
+    const cb = loadChroma(cbs + x);
+    const cr = loadChroma(crs + x);
+    const screenCb = loadChroma(screenCbs + x);
+    const screenCr = loadChroma(screenCrs + x);
+    const lighter = f32x4.sub(meanLuma(upper + (x << 1), lower + (x << 1)), loadFour(screenYs + x));
+    storeFour(contrasts + x, plus(lighter, 128));
+ if (leftSlope === 0) {
+      const distance = lengthOf(times(lighter, 255.0 / 60), times(lengthOf(f32x4.sub(cb, screenCb), f32x4.sub(cr, screenCr)), 255.0 / 24));
+      storeFour(guesses + x, distance);
+      storeFour(solidities + x, distance);
+      continue;
+    }
+    const scale = perSquare(screenCb, screenCr);
+    const paler = oneMinus(f32x4.mul(along(cb, cr, screenCb, screenCr), scale));
+    const turned = f32x4.mul(across(cb, cr, screenCb, screenCr), scale);
+    const distance = plus(lengthOf(positive(paler), turned), 1e-4);
+    const perDistance = f32x4.div(f32x4.splat(0.5), distance);
+    const columns = reachIndex(f32x4.mul(turned, perDistance));
+    const rows = reachIndex(times(f32x4.mul(f32x4.mul(lighter, f32x4.sqrt(scale)), perDistance), 0.5));
+    const reach = gathered(reaches, i32x4.add(columns, i32x4.mul(rows, i32x4.splat(reachStride))));
+    storeFour(guesses + x, f32x4.div(times(distance, 255 * REACH_UNIT), reach));
+    storeFour(solidities + x, times(f32x4.add(paler, offHue(turned, leftSlope, rightSlope)), 255));
+  }
+}
+
+/** A share between two rows of blocks, at the even pixels or at the odd ones. `near` is a quarter of a block away. */
+function between(near: usize, far: usize): v128 {
+  return f32x4.add(times(loadFour(near), 0.75 / 255), times(loadFour(far), 0.25 / 255));
+}
+
+function smoothedAcross(address: usize): v128 {
+  return i16x8.add(i16x8.add(v128.load8x8_u(address - 1), v128.load8x8_u(address + 1)), v128.load8x8_u(address));
+}
+
+/** The mean of the nine blocks round each of four. */
+function smoothed(address: usize, up: i32, down: i32): v128 {
+  const sums = i16x8.add(i16x8.add(smoothedAcross(address + up), smoothedAcross(address + down)), smoothedAcross(address));
+  return times(f32x4.convert_i32x4_s(i32x4.extend_low_i16x8_u(sums)), 1.0 / 9);
+}
+
+/** The byte before a row is padding too: that of the row, or the store, before it. */
+function repeatEnds(row: usize, up: i32, down: i32, count: i32): void {
+  for (let index = 0; index < 3; index++) {
+    const start = row + (index === 0 ? up : index === 1 ? 0 : down);
+    store<u8>(start - 1, load<u8>(start));
+    store<u8>(start + count, load<u8>(start + count - 1));
+  }
+}
+
+function allWithin(address: usize, least: i32, most: i32): bool {
+  const bytes = v128.load32_splat(address);
+  return i8x16.all_true(v128.and(i8x16.ge_u(bytes, i8x16.splat(i8(least))), i8x16.le_u(bytes, i8x16.splat(i8(most)))));
+}
+
+/** Premultiplies the picture in place by taking out the screen's share, and writes its alpha. */
+export function keyOutRows(
+  upper: usize,
+  lower: usize,
+  cbs: usize,
+  crs: usize,
+  upperAlphas: usize,
+  lowerAlphas: usize,
+  blockAlphas: usize,
+  guesses: usize,
+ contrasts: usize,
+ up: i32,
+ down: i32,
+  solidities: usize,
+  screenYs: usize,
+  screenCbs: usize,
+  screenCrs: usize,
+  leftSlope: f32,
+  rightSlope: f32,
+  noise: f32,
+  clearBelow: f32,
+  keptFrom: f32,
+  solidFrom: f32,
+  solidAt: f32,
+  spill: f32,
+  count: i32,
+): void {
+  repeatEnds(guesses, up, down, count);
+  repeatEnds(contrasts, up, down, count);
+  for (let x = 0; x < count; x += 4) {
+    const at = x << 1;
+    if (allWithin(solidities + x, 0, i32(noise * 255))) {
+      store<u64>(upper + at, 0x1010101010101010);
+      store<u64>(lower + at, 0x1010101010101010);
+      store<u32>(cbs + x, 0x80808080);
+      store<u32>(crs + x, 0x80808080);
+      store<u64>(upperAlphas + at, 0);
+      store<u64>(lowerAlphas + at, 0);
+      store<u32>(blockAlphas + x, 0);
+      continue;
+    }
+    const screenCb = loadChroma(screenCbs + x);
+    const screenCr = loadChroma(screenCrs + x);
+    let cb = loadChroma(cbs + x);
+    let cr = loadChroma(crs + x);
+    if (allWithin(solidities + x, i32(ceil(solidAt * 255)), 255)) {
+      store<i64>(upperAlphas + at, -1);
+      store<i64>(lowerAlphas + at, -1);
+      store<i32>(blockAlphas + x, -1);
+    } else {
+      const solidity = loadShare(solidities + x);
+      const present = ramp(solidity, noise, 2 * noise);
+      const core = ramp(solidity, solidFrom, solidAt);
+      const guess = loadShare(guesses + x);
+      const screenY = loadFour(screenYs + x);
+      const nearGuess = times(smoothed(guesses + x, up, down), 1.0 / 255);
+      const contrast = plus(smoothed(contrasts + x, up, down), -128);
+      const trust = f32x4.div(ramp(greater(guess, nearGuess), 1, 0.85), plus(f32x4.mul(contrast, contrast), 25));
+      const perLevel = f32x4.mul(f32x4.mul(nearGuess, contrast), trust);
+      const fromChroma = oneMinus(f32x4.mul(f32x4.mul(contrast, contrast), trust));
+      let alphaSum = f32x4.splat(0);
+      for (let row = 0; row < 2; row++) {
+        const luma = (row ? lower : upper) + at;
+        const far = guesses + x + (row ? down : up);
+        const left = between(guesses + x, far);
+        const right = times(f32x4.add(left, between(guesses + x + 1, far + 1)), 0.5);
+        const evens = loadEvens(luma);
+        const odds = loadOdds(luma);
+        const evenAlpha = refined(f32x4.mul(left, fromChroma), f32x4.mul(f32x4.sub(evens, screenY), perLevel), core);
+        const oddAlpha = refined(f32x4.mul(right, fromChroma), f32x4.mul(f32x4.sub(odds, screenY), perLevel), core);
+        alphaSum = f32x4.add(alphaSum, f32x4.add(evenAlpha, oddAlpha));
+ const evenKept = f32x4.mul(present, ramp(evenAlpha, clearBelow, keptFrom));
+        const oddKept = f32x4.mul(present, ramp(oddAlpha, clearBelow, keptFrom));
+        storeEvensAndOdds(luma, subjectLuma(evens, screenY, evenAlpha, evenKept), subjectLuma(odds, screenY, oddAlpha, oddKept));
+        storeEvensAndOdds((row ? lowerAlphas : upperAlphas) + at, times(f32x4.mul(evenAlpha, evenKept), 255), times(f32x4.mul(oddAlpha, oddKept), 255));
+      }
+      const screenShare = f32x4.mul(oneMinus(guess), oneMinus(core));
+      const kept = f32x4.mul(present, ramp(oneMinus(screenShare), clearBelow, keptFrom));
+      cb = f32x4.mul(f32x4.sub(cb, f32x4.mul(screenCb, screenShare)), kept);
+      cr = f32x4.mul(f32x4.sub(cr, f32x4.mul(screenCr, screenShare)), kept);
+      storeFour(blockAlphas + x, times(f32x4.mul(alphaSum, kept), 255.0 / 4));
+    }
+    const tint = f32x4.sub(along(cb, cr, screenCb, screenCr), offHue(across(cb, cr, screenCb, screenCr), leftSlope, rightSlope));
+    const excess = times(f32x4.mul(positive(tint), perSquare(screenCb, screenCr)), spill);
+    storeFour(cbs + x, plus(f32x4.sub(cb, f32x4.mul(screenCb, excess)), 128));
+    storeFour(crs + x, plus(f32x4.sub(cr, f32x4.mul(screenCr, excess)), 128));
+  }
+}
+
+function refined(fromChroma: v128, fromLuma: v128, core: v128): v128 {
+  return oneMinus(f32x4.mul(oneMinus(toUnit(f32x4.add(fromChroma, fromLuma))), oneMinus(core)));
+}
+
+function subjectLuma(luma: v128, screenY: v128, alpha: v128, kept: v128): v128 {
+  const own = f32x4.sub(plus(luma, -16), f32x4.mul(plus(screenY, -16), oneMinus(alpha)));
+  return plus(f32x4.mul(own, kept), 16);
+}
