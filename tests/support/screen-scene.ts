@@ -38,11 +38,18 @@ function drawSubject({ width, height, hair, veil, shirt }: Scene, frame: number)
   const [headY, headRadius] = [0.4 * height, 0.15 * height];
   for (let strand = 0; strand < 150; strand++) {
     const random = (part: number) => randomAt(strand, part);
-    const [angle, curl, thickness] = [Math.PI * (0.85 + 1.3 * random(1)), random(2) - 0.5, 0.4 + 1.1 * random(3)];
+    const [angle, curl, thickness] = [
+      Math.PI * (0.85 + 1.3 * random(1)),
+      random(2) - 0.5,
+      0.4 + 1.1 * random(3),
+    ];
     const covered = new Map<number, number>();
     for (let along = 0; along < headRadius * (0.4 + 0.7 * random(4)); along += 0.5) {
       const turn = angle + (curl * along) / headRadius / 2;
-      const [x, y] = [centreX + (headRadius + along) * Math.cos(turn), headY + (headRadius + along) * Math.sin(turn)];
+      const [x, y] = [
+        centreX + (headRadius + along) * Math.cos(turn),
+        headY + (headRadius + along) * Math.sin(turn),
+      ];
       for (let row = Math.floor(y - 2); row <= y + 2; row++) {
         for (let column = Math.floor(x - 2); column <= x + 2; column++) {
           const share = unit(thickness + 0.5 - Math.hypot(column - x, row - y));
@@ -50,24 +57,42 @@ function drawSubject({ width, height, hair, veil, shirt }: Scene, frame: number)
         }
       }
     }
-    for (const [at, share] of covered) lay(at % width, Math.floor(at / width), hair, 0.85 * share, 0.8 + 0.4 * random(5));
+    for (const [at, share] of covered)
+      lay(at % width, Math.floor(at / width), hair, 0.85 * share, 0.8 + 0.4 * random(5));
   }
   for (let y = 0; y < height; y++) {
     for (let x = 0; x < width; x++) {
       const [across, down] = [(x - centreX) / height, y / height];
       const hem = Math.min(across - 0.15, 0.72 - across, down - 0.5 + 0.25 * across, 0.95 - down);
       lay(x, y, veil, unit(hem * 120) * (0.42 + 0.16 * Math.sin(34 * across + 9 * down + frame / 3)));
-      lay(x, y, shirt, unit((1 - Math.hypot(across / 0.3, (down - 1) / 0.47)) * 0.3 * height), 1 - 0.5 * Math.abs(across));
+      lay(
+        x,
+        y,
+        shirt,
+        unit((1 - Math.hypot(across / 0.3, (down - 1) / 0.47)) * 0.3 * height),
+        1 - 0.5 * Math.abs(across),
+      );
       const fromHead = Math.hypot(x - centreX, y - headY) - headRadius;
       lay(x, y, hair, unit(3 - fromHead) * unit((headY + 0.4 * headRadius - y) / 2));
-      lay(x, y, SKIN, unit((1 - Math.hypot(across / 0.13, (down - 0.44) / 0.14)) * 0.13 * height), 1 - 0.8 * Math.abs(across));
+      lay(
+        x,
+        y,
+        SKIN,
+        unit((1 - Math.hypot(across / 0.13, (down - 0.44) / 0.14)) * 0.13 * height),
+        1 - 0.8 * Math.abs(across),
+      );
     }
   }
   return pixels;
 }
 
-const backgroundAt = (x: number, y: number) => [60 + 170 * x, 70 + 90 * y + 20 * Math.sin(9 * x), 200 - 130 * y];
-const lightAt = (x: number, y: number) => 1.08 - 0.22 * y - 0.5 * (x - 0.35) ** 2 + 0.03 * Math.sin(7 * x + 3 * y);
+const backgroundAt = (x: number, y: number) => [
+  60 + 170 * x,
+  70 + 90 * y + 20 * Math.sin(9 * x),
+  200 - 130 * y,
+];
+const lightAt = (x: number, y: number) =>
+  1.08 - 0.22 * y - 0.5 * (x - 0.35) ** 2 + 0.03 * Math.sin(7 * x + 3 * y);
 
 function encode(frames: Uint8ClampedArray[], { width, height }: Scene): string {
   const bytes = Buffer.concat(frames.map((frame) => new Uint8Array(frame.buffer)));
@@ -86,26 +111,36 @@ export function screenScene(changes: Partial<Scene> = {}) {
   const scene = { ...SCENE, ...changes };
   const { width, height, screen, noise, exposureDrift } = scene;
   const subjects = Array.from({ length: scene.frames }, (_, frame) => drawSubject(scene, frame));
-  const over = (subject: Float32Array | undefined, behind: (x: number, y: number) => number[], seed?: number) => {
+  const over = (
+    subject: Float32Array | undefined,
+    behind: (x: number, y: number) => number[],
+    seed?: number,
+  ) => {
     const rgb = new Uint8ClampedArray(width * height * 3);
     for (let at = 0; at < width * height; at++) {
       const colour = behind((at % width) / width, Math.floor(at / width) / height);
       for (let c = 0; c < 3; c++) {
         const speck = seed === undefined ? 0 : noise * Math.sqrt(12) * (randomAt(seed, at * 3 + c) - 0.5);
-        rgb[at * 3 + c] = (subject?.[at * 4 + c] ?? 0) + colour[c] * (1 - (subject?.[at * 4 + 3] ?? 0)) + speck;
+        rgb[at * 3 + c] =
+          (subject?.[at * 4 + c] ?? 0) + colour[c] * (1 - (subject?.[at * 4 + 3] ?? 0)) + speck;
       }
     }
     return rgb;
   };
   const filmed = subjects.map((subject, frame) =>
-    over(subject, (x, y) => screen.map((level) => level * lightAt(x, y) * (1 + exposureDrift * frame)), frame),
+    over(
+      subject,
+      (x, y) => screen.map((level) => level * lightAt(x, y) * (1 + exposureDrift * frame)),
+      frame,
+    ),
   );
   const judged = scene.frames - 1;
   const truth = over(subjects[judged], backgroundAt);
   const alphaAt = (at: number) => subjects[judged][at * 4 + 3];
   const around = [-6, 0, 6].flatMap((down) => [-6, 0, 6].map((across) => down * width + across));
   const zones = Array.from({ length: width * height }, (_, at): keyof Errors | undefined => {
-    if (alphaAt(at) > 0.02 && alphaAt(at) < 0.98) return at < 0.3 * height * width || at % width < 0.5 * width ? "hair" : "veil";
+    if (alphaAt(at) > 0.02 && alphaAt(at) < 0.98)
+      return at < 0.3 * height * width || at % width < 0.5 * width ? "hair" : "veil";
     if (around.every((step) => !(alphaAt(at + step) > 0))) return "screen";
     return around.every((step) => alphaAt(at + step) > 0.999) ? "solid" : undefined;
   });
@@ -118,7 +153,9 @@ export function screenScene(changes: Partial<Scene> = {}) {
       for (let c = at * 3; c < at * 3 + 3; c++) sums[zone][0] += Math.abs(rgb[c] - truth[c]);
       sums[zone][1] += 3;
     });
-    return Object.fromEntries(Object.entries(sums).map(([zone, [sum, count]]) => [zone, sum / count])) as Errors;
+    return Object.fromEntries(
+      Object.entries(sums).map(([zone, [sum, count]]) => [zone, sum / count]),
+    ) as Errors;
   }
 
   const keyColour = `#${Buffer.from(screen).toString("hex")}`;
@@ -130,15 +167,42 @@ export function screenScene(changes: Partial<Scene> = {}) {
     const settings = [0.03, 0.06, 0.09, 0.12, 0.16, 0.2].flatMap((similarity) =>
       [0, 0.04, 0.08, 0.12, 0.18, 0.26].map((blend) => `${similarity}:${blend}`),
     );
-    const yuv = ffmpeg("-f", "lavfi", "-i", `color=${keyColour}:s=2x2,format=gbrp,${TO_BT709}`, "-frames:v", "1", "-f", "rawvideo", "-");
+    const yuv = ffmpeg(
+      "-f",
+      "lavfi",
+      "-i",
+      `color=${keyColour}:s=2x2,format=gbrp,${TO_BT709}`,
+      "-frames:v",
+      "1",
+      "-f",
+      "rawvideo",
+      "-",
+    );
     const colour = `0x${Buffer.from([yuv[0], yuv[4], yuv[5]]).toString("hex")}`;
     const labels = (name: string) => settings.map((_, index) => `[${name}${index}]`).join("");
     const graph = [
-      ...["b", "f"].map((name, input) => `[${input}]select=eq(n\\,${judged}),setpts=0,split=${settings.length}${labels(name)}`),
-      ...settings.map((setting, i) => `[f${i}]chromakey=${colour}:${setting}:yuv=1[k${i}];[b${i}][k${i}]overlay[o${i}]`),
+      ...["b", "f"].map(
+        (name, input) =>
+          `[${input}]select=eq(n\\,${judged}),setpts=0,split=${settings.length}${labels(name)}`,
+      ),
+      ...settings.map(
+        (setting, i) => `[f${i}]chromakey=${colour}:${setting}:yuv=1[k${i}];[b${i}][k${i}]overlay[o${i}]`,
+      ),
       `${labels("o")}vstack=${settings.length},scale=in_color_matrix=bt709:flags=accurate_rnd+full_chroma_int,format=rgb24`,
     ];
-    const all = ffmpeg("-i", background, "-i", foreground, "-filter_complex", graph.join(";"), "-frames:v", "1", "-f", "rawvideo", "-");
+    const all = ffmpeg(
+      "-i",
+      background,
+      "-i",
+      foreground,
+      "-filter_complex",
+      graph.join(";"),
+      "-frames:v",
+      "1",
+      "-f",
+      "rawvideo",
+      "-",
+    );
     return settings.map((_, index) => all.subarray(index * truth.length, (index + 1) * truth.length));
   }
 

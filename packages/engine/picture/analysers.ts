@@ -17,7 +17,11 @@ import { Workspace } from "./workspace";
 const SAMPLE_FRAMES = 8;
 
 /** A few frames from across the range; key frames where the exact ones would take long. */
-async function sampleFrames({ asset, range }: AnalysisRequest, host: EngineHost, { signal, report }: Task): Promise<Cells[]> {
+async function sampleFrames(
+  { asset, range }: AnalysisRequest,
+  host: EngineHost,
+  { signal, report }: Task,
+): Promise<Cells[]> {
   const heap = await createHeap();
   const work = new Workspace(createCpuDevice(heap), heap);
   const loader = createSourceLoader(work);
@@ -27,7 +31,8 @@ async function sampleFrames({ asset, range }: AnalysisRequest, host: EngineHost,
     for (let index = 0; index < SAMPLE_FRAMES; index++) {
       const sourceMs = range.startMs + ((range.endMs - range.startMs) * index) / SAMPLE_FRAMES;
       const picture = await reader.frameAt(sourceMs, { near: true, signal });
-      if (!frames.has(picture.key)) frames.set(picture.key, meanCells(work, await loader.picture(picture, "whileUsed")));
+      if (!frames.has(picture.key))
+        frames.set(picture.key, meanCells(work, await loader.picture(picture, "whileUsed")));
       work.endFrame();
       report({ fraction: (index + 1) / SAMPLE_FRAMES });
     }

@@ -111,7 +111,19 @@ export interface Device {
   light(picture: ColourPlanes, light: Light): void;
   blend(picture: ColourPlanes, below: ColourPlanes, mode: BlendMode): void;
   /** All three planes of `screen` have chroma's size. */
-  keyGuess(guess: KeyGuess, picture: ColourPlanes, screen: ColourPlanes, reaches: Plane, settings: KeySettings): void;
+  keyGuess(
+    guess: KeyGuess,
+    picture: ColourPlanes,
+    screen: ColourPlanes,
+    reaches: Plane,
+    settings: KeySettings,
+  ): void;
   /** Also writes `alpha`. */
-  keyOut(picture: ColourPlanes, alpha: Coverage, guess: KeyGuess, screen: ColourPlanes, settings: KeySettings): void;
+  keyOut(
+    picture: ColourPlanes,
+    alpha: Coverage,
+    guess: KeyGuess,
+    screen: ColourPlanes,
+    settings: KeySettings,
+  ): void;
 }

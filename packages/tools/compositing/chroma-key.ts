@@ -31,7 +31,7 @@ export const chromaKey = defineTool({
     keyColour: colourParam("#00b140"),
     tolerance: numberParam({ initial: 25, min: 0, max: 100 }),
     softness: numberParam({ initial: 90, min: 0, max: 100 }),
- spill: numberParam({ initial: 80, min: 0, max: 100 }),
+    spill: numberParam({ initial: 80, min: 0, max: 100 }),
     shrink: numberParam({ initial: 0, min: 0, max: 100 }),
     feather: numberParam({ initial: 0, min: 0, max: 100 }),
     ...cutEdgeParams,
@@ -51,7 +51,9 @@ export const chromaKey = defineTool({
     layer.showMatte = values.showMatte;
     if (values.left + values.top + values.right + values.bottom === 0) return;
     // A side that is not cut lies well outside the picture, so that it is not feathered.
-    const [left, top, right, bottom] = [values.left, values.top, values.right, values.bottom].map((cut) => cut || -10);
+    const [left, top, right, bottom] = [values.left, values.top, values.right, values.bottom].map(
+      (cut) => cut || -10,
+    );
     const region = keptRegion({ left, top, right, bottom });
     layer.mattes.push({ kind: "shape", form: "rectangle", space: "source", region, feather: MASK_FEATHER });
   },

@@ -5,7 +5,14 @@ import type { Region } from "../plan/layer";
 /** The least that is left of each side, in percent. */
 export const LEAST_KEPT = 2;
 
-const edge = numberParam({ initial: 0, min: 0, max: 100 - LEAST_KEPT, step: 0.1, unit: "percent", advanced: true });
+const edge = numberParam({
+  initial: 0,
+  min: 0,
+  max: 100 - LEAST_KEPT,
+  step: 0.1,
+  unit: "percent",
+  advanced: true,
+});
 
 /** How much is cut from each side of the upright source, in percent. */
 export const cutEdgeParams = { left: edge, top: edge, right: edge, bottom: edge };
@@ -21,5 +28,10 @@ export function keptRegion({ left, top, right, bottom }: CutEdges, ratio?: numbe
 
 export function edgesLeaving({ left, top, width, height }: Region): CutEdges {
   const percent = (share: number): number => clamp(Math.round(share * 1000) / 10, 0, edge.max);
-  return { left: percent(left), top: percent(top), right: percent(1 - left - width), bottom: percent(1 - top - height) };
+  return {
+    left: percent(left),
+    top: percent(top),
+    right: percent(1 - left - width),
+    bottom: percent(1 - top - height),
+  };
 }

@@ -1,5 +1,18 @@
 // Both kernels take two rows of luma with their row of chroma. ../key/key-out.ts explains the method.
-import { greater, lengthOf, loadEvens, loadFour, loadOdds, oneMinus, plus, rounded, storeEvensAndOdds, storeFour, times, toUnit } from "./lanes";
+import {
+  greater,
+  lengthOf,
+  loadEvens,
+  loadFour,
+  loadOdds,
+  oneMinus,
+  plus,
+  rounded,
+  storeEvensAndOdds,
+  storeFour,
+  times,
+  toUnit,
+} from "./lanes";
 
 // As in ../key/wedge.ts.
 const REACH_SIDE: f32 = 32;
@@ -57,17 +70,20 @@ function gathered(table: usize, offsets: v128): v128 {
 /** Writes each block's first guess at alpha, and how surely it is solid. A `leftSlope` of 0 means a grey screen. */
 export function keyGuessRows(
   guesses: usize,
- contrasts: usize,
- solidities: usize, upper: usize,
+  contrasts: usize,
+  solidities: usize,
+  upper: usize,
   lower: usize,
   cbs: usize,
   crs: usize,
   screenYs: usize,
   screenCbs: usize,
   screenCrs: usize,
- reaches: usize,
- reachStride: i32,
- leftSlope: f32, rightSlope: f32, count: i32,
+  reaches: usize,
+  reachStride: i32,
+  leftSlope: f32,
+  rightSlope: f32,
+  count: i32,
 ): void {
   for (let x = 0; x < count; x += 4) {
     const cb = loadChroma(cbs + x);
@@ -76,8 +92,11 @@ export function keyGuessRows(
     const screenCr = loadChroma(screenCrs + x);
     const lighter = f32x4.sub(meanLuma(upper + (x << 1), lower + (x << 1)), loadFour(screenYs + x));
     storeFour(contrasts + x, plus(lighter, 128));
- if (leftSlope === 0) {
-      const distance = lengthOf(times(lighter, 255.0 / 60), times(lengthOf(f32x4.sub(cb, screenCb), f32x4.sub(cr, screenCr)), 255.0 / 24));
+    if (leftSlope === 0) {
+      const distance = lengthOf(
+        times(lighter, 255.0 / 60),
+        times(lengthOf(f32x4.sub(cb, screenCb), f32x4.sub(cr, screenCr)), 255.0 / 24),
+      );
       storeFour(guesses + x, distance);
       storeFour(solidities + x, distance);
       continue;
@@ -101,12 +120,18 @@ function between(near: usize, far: usize): v128 {
 }
 
 function smoothedAcross(address: usize): v128 {
-  return i16x8.add(i16x8.add(v128.load8x8_u(address - 1), v128.load8x8_u(address + 1)), v128.load8x8_u(address));
+  return i16x8.add(
+    i16x8.add(v128.load8x8_u(address - 1), v128.load8x8_u(address + 1)),
+    v128.load8x8_u(address),
+  );
 }
 
 /** The mean of the nine blocks round each of four. */
 function smoothed(address: usize, up: i32, down: i32): v128 {
-  const sums = i16x8.add(i16x8.add(smoothedAcross(address + up), smoothedAcross(address + down)), smoothedAcross(address));
+  const sums = i16x8.add(
+    i16x8.add(smoothedAcross(address + up), smoothedAcross(address + down)),
+    smoothedAcross(address),
+  );
   return times(f32x4.convert_i32x4_s(i32x4.extend_low_i16x8_u(sums)), 1.0 / 9);
 }
 
@@ -121,7 +146,9 @@ function repeatEnds(row: usize, up: i32, down: i32, count: i32): void {
 
 function allWithin(address: usize, least: i32, most: i32): bool {
   const bytes = v128.load32_splat(address);
-  return i8x16.all_true(v128.and(i8x16.ge_u(bytes, i8x16.splat(i8(least))), i8x16.le_u(bytes, i8x16.splat(i8(most)))));
+  return i8x16.all_true(
+    v128.and(i8x16.ge_u(bytes, i8x16.splat(i8(least))), i8x16.le_u(bytes, i8x16.splat(i8(most)))),
+  );
 }
 
 /** Premultiplies the picture in place by taking out the screen's share, and writes its alpha. */
@@ -134,9 +161,9 @@ export function keyOutRows(
   lowerAlphas: usize,
   blockAlphas: usize,
   guesses: usize,
- contrasts: usize,
- up: i32,
- down: i32,
+  contrasts: usize,
+  up: i32,
+  down: i32,
   solidities: usize,
   screenYs: usize,
   screenCbs: usize,
@@ -181,7 +208,10 @@ export function keyOutRows(
       const screenY = loadFour(screenYs + x);
       const nearGuess = times(smoothed(guesses + x, up, down), 1.0 / 255);
       const contrast = plus(smoothed(contrasts + x, up, down), -128);
-      const trust = f32x4.div(ramp(greater(guess, nearGuess), 1, 0.85), plus(f32x4.mul(contrast, contrast), 25));
+      const trust = f32x4.div(
+        ramp(greater(guess, nearGuess), 1, 0.85),
+        plus(f32x4.mul(contrast, contrast), 25),
+      );
       const perLevel = f32x4.mul(f32x4.mul(nearGuess, contrast), trust);
       const fromChroma = oneMinus(f32x4.mul(f32x4.mul(contrast, contrast), trust));
       let alphaSum = f32x4.splat(0);
@@ -192,13 +222,29 @@ export function keyOutRows(
         const right = times(f32x4.add(left, between(guesses + x + 1, far + 1)), 0.5);
         const evens = loadEvens(luma);
         const odds = loadOdds(luma);
-        const evenAlpha = refined(f32x4.mul(left, fromChroma), f32x4.mul(f32x4.sub(evens, screenY), perLevel), core);
-        const oddAlpha = refined(f32x4.mul(right, fromChroma), f32x4.mul(f32x4.sub(odds, screenY), perLevel), core);
+        const evenAlpha = refined(
+          f32x4.mul(left, fromChroma),
+          f32x4.mul(f32x4.sub(evens, screenY), perLevel),
+          core,
+        );
+        const oddAlpha = refined(
+          f32x4.mul(right, fromChroma),
+          f32x4.mul(f32x4.sub(odds, screenY), perLevel),
+          core,
+        );
         alphaSum = f32x4.add(alphaSum, f32x4.add(evenAlpha, oddAlpha));
- const evenKept = f32x4.mul(present, ramp(evenAlpha, clearBelow, keptFrom));
+        const evenKept = f32x4.mul(present, ramp(evenAlpha, clearBelow, keptFrom));
         const oddKept = f32x4.mul(present, ramp(oddAlpha, clearBelow, keptFrom));
-        storeEvensAndOdds(luma, subjectLuma(evens, screenY, evenAlpha, evenKept), subjectLuma(odds, screenY, oddAlpha, oddKept));
-        storeEvensAndOdds((row ? lowerAlphas : upperAlphas) + at, times(f32x4.mul(evenAlpha, evenKept), 255), times(f32x4.mul(oddAlpha, oddKept), 255));
+        storeEvensAndOdds(
+          luma,
+          subjectLuma(evens, screenY, evenAlpha, evenKept),
+          subjectLuma(odds, screenY, oddAlpha, oddKept),
+        );
+        storeEvensAndOdds(
+          (row ? lowerAlphas : upperAlphas) + at,
+          times(f32x4.mul(evenAlpha, evenKept), 255),
+          times(f32x4.mul(oddAlpha, oddKept), 255),
+        );
       }
       const screenShare = f32x4.mul(oneMinus(guess), oneMinus(core));
       const kept = f32x4.mul(present, ramp(oneMinus(screenShare), clearBelow, keptFrom));
@@ -206,7 +252,10 @@ export function keyOutRows(
       cr = f32x4.mul(f32x4.sub(cr, f32x4.mul(screenCr, screenShare)), kept);
       storeFour(blockAlphas + x, times(f32x4.mul(alphaSum, kept), 255.0 / 4));
     }
-    const tint = f32x4.sub(along(cb, cr, screenCb, screenCr), offHue(across(cb, cr, screenCb, screenCr), leftSlope, rightSlope));
+    const tint = f32x4.sub(
+      along(cb, cr, screenCb, screenCr),
+      offHue(across(cb, cr, screenCb, screenCr), leftSlope, rightSlope),
+    );
     const excess = times(f32x4.mul(positive(tint), perSquare(screenCb, screenCr)), spill);
     storeFour(cbs + x, plus(f32x4.sub(cb, f32x4.mul(screenCb, excess)), 128));
     storeFour(crs + x, plus(f32x4.sub(cr, f32x4.mul(screenCr, excess)), 128));

@@ -2,8 +2,6 @@ import { greater, lengthOf, lesser, plus, storeFour, times, toUnit } from "./lan
 
 const SPAN = 16;
 
-
-
 /** How far outside the shape each point is. A `corner` below 0 makes it an ellipse. */
 function distanceOutside(x: v128, y: v128, halfWidth: f32, halfHeight: f32, corner: f32): v128 {
   if (corner < 0) {

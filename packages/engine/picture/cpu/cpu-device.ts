@@ -74,7 +74,9 @@ export function createCpuDevice(heap: Heap): Device {
 
     read(plane) {
       const levels = new Uint8Array(plane.width * plane.height);
-      eachRow(plane, (row) => levels.set(heap.bytes().subarray(at(plane, row), at(plane, row) + plane.width), row * plane.width));
+      eachRow(plane, (row) =>
+        levels.set(heap.bytes().subarray(at(plane, row), at(plane, row) + plane.width), row * plane.width),
+      );
       return levels;
     },
 
@@ -243,16 +245,53 @@ export function createCpuDevice(heap: Heap): Device {
     keyGuess({ alpha, contrast, solidity }, [y, cb, cr], screen, reaches, { leftSlope, rightSlope }) {
       eachRow(cb, (row) => {
         const blocks = [cb, cr, ...screen].map((plane) => at(plane, row));
-        kernels.keyGuessRows(at(alpha, row), at(contrast, row), at(solidity, row), at(y, 2 * row), at(y, 2 * row + 1), ...blocks, at(reaches, 0), strideOf(reaches), leftSlope, rightSlope, cb.width);
+        kernels.keyGuessRows(
+          at(alpha, row),
+          at(contrast, row),
+          at(solidity, row),
+          at(y, 2 * row),
+          at(y, 2 * row + 1),
+          ...blocks,
+          at(reaches, 0),
+          strideOf(reaches),
+          leftSlope,
+          rightSlope,
+          cb.width,
+        );
       });
     },
 
     keyOut([y, cb, cr], alpha, guess, screen, s) {
-      const numbers = [s.leftSlope, s.rightSlope, s.noise, s.clearBelow, s.keptFrom, s.solidFrom, s.solidAt, s.spill];
+      const numbers = [
+        s.leftSlope,
+        s.rightSlope,
+        s.noise,
+        s.clearBelow,
+        s.keptFrom,
+        s.solidFrom,
+        s.solidAt,
+        s.spill,
+      ];
       eachRow(cb, (row) => {
-        const [up, down] = [row > 0 ? -1 : 0, row < cb.height - 1 ? 1 : 0].map((step) => step * strideOf(guess.alpha));
-        kernels.keyOutRows(at(y, 2 * row), at(y, 2 * row + 1), at(cb, row), at(cr, row), at(alpha[0], 2 * row), at(alpha[0], 2 * row + 1), at(alpha[1], row),
-          at(guess.alpha, row), at(guess.contrast, row), up, down, ...[guess.solidity, ...screen].map((plane) => at(plane, row)), ...numbers, cb.width);
+        const [up, down] = [row > 0 ? -1 : 0, row < cb.height - 1 ? 1 : 0].map(
+          (step) => step * strideOf(guess.alpha),
+        );
+        kernels.keyOutRows(
+          at(y, 2 * row),
+          at(y, 2 * row + 1),
+          at(cb, row),
+          at(cr, row),
+          at(alpha[0], 2 * row),
+          at(alpha[0], 2 * row + 1),
+          at(alpha[1], row),
+          at(guess.alpha, row),
+          at(guess.contrast, row),
+          up,
+          down,
+          ...[guess.solidity, ...screen].map((plane) => at(plane, row)),
+          ...numbers,
+          cb.width,
+        );
       });
     },
 

@@ -27,5 +27,7 @@ export function meanCells(work: Workspace, source: Source): Cells {
 
 /** One pixel from the middle of each cell, noise and all. */
 export function middleCells(work: Workspace, source: Source): Cells {
-  return readCells(work, source, (cells, plane) => work.device.warp(cells, plane, chain(cells.grid, inverse(plane.grid))));
+  return readCells(work, source, (cells, plane) =>
+    work.device.warp(cells, plane, chain(cells.grid, inverse(plane.grid))),
+  );
 }

@@ -12,7 +12,9 @@ export function guessScreen(frames: readonly Cells[]): Yuv {
   const coloured = all.filter((colour) => chromaOf(colour) >= LEAST_CHROMA);
   const hues = coloured.map(hueOf);
   const groups = Array.from({ length: HUES }, (_, step) => {
-    const members = coloured.filter((_, index) => Math.cos(hues[index] - (2 * Math.PI * step) / HUES) > LEAST_LIKENESS);
+    const members = coloured.filter(
+      (_, index) => Math.cos(hues[index] - (2 * Math.PI * step) / HUES) > LEAST_LIKENESS,
+    );
     return { members, score: members.reduce((sum, colour) => sum + chromaOf(colour), 0) };
   });
   const { members } = groups.reduce((best, group) => (group.score > best.score ? group : best));

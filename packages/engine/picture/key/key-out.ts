@@ -79,18 +79,25 @@ export function keyOut(stage: Stage, image: Image, source: Source, key: Key): vo
   const settings = settingsOf(key, screen, noiseOf(plate, means, middleCells(work, source), screen));
 
   const { alpha: ownAlpha, colour } = image;
-  if (ownAlpha) colour.forEach((plane, index) => work.device.divide(plane, shareOf(ownAlpha, index)!, BLACK[index]));
+  if (ownAlpha)
+    colour.forEach((plane, index) => work.device.divide(plane, shareOf(ownAlpha, index)!, BLACK[index]));
   const alpha = work.coverage(image.box);
   work.scope(() => {
     const blocks = (): Plane => work.like(image.colour[1]);
     const screenPlanes = plate.planes.map((levels) => {
       const plane = blocks();
-      project(work, plane, work.planeOf(levels, plate.columns, evenGrid(plate.columns, plate.rows)), placement.source, "spline");
+      project(
+        work,
+        plane,
+        work.planeOf(levels, plate.columns, evenGrid(plate.columns, plate.rows)),
+        placement.source,
+        "spline",
+      );
       return plane;
     }) as ColourPlanes;
     const guess = { alpha: blocks(), contrast: blocks(), solidity: blocks() };
     const reaches = work.planeOf(known?.reaches ?? learnReaches(plate, []), REACH_SIDE, IDENTITY);
- work.device.keyGuess(guess, image.colour, screenPlanes, reaches, settings);
+    work.device.keyGuess(guess, image.colour, screenPlanes, reaches, settings);
     blur(work, guess.solidity, Math.max(2, NEIGHBOURHOOD * unitPx));
     work.device.keyOut(image.colour, alpha, guess, screenPlanes, settings);
   });

@@ -1,4 +1,3 @@
-
 import type { Yuv } from "@/packages/tools/plan/rgb";
 import { BLACK } from "../plane";
 
@@ -42,10 +41,19 @@ const FOLLOW: Step[] = [
 ];
 
 /** Replaces each of a line's values with their sum over a window, in time that does not grow with it. */
-function sumAlong(values: Float32Array, start: number, step: number, count: number, radius: number, running: Float64Array): void {
-  for (let index = 0; index < count; index++) running[index + 1] = running[index] + values[start + index * step];
+function sumAlong(
+  values: Float32Array,
+  start: number,
+  step: number,
+  count: number,
+  radius: number,
+  running: Float64Array,
+): void {
+  for (let index = 0; index < count; index++)
+    running[index + 1] = running[index] + values[start + index * step];
   for (let index = 0; index < count; index++) {
-    values[start + index * step] = running[Math.min(count, index + radius + 1)] - running[Math.max(0, index - radius)];
+    values[start + index * step] =
+      running[Math.min(count, index + radius + 1)] - running[Math.max(0, index - radius)];
   }
 }
 
@@ -58,7 +66,13 @@ function spread(values: Float32Array, { columns, rows }: Cells, radius: number):
 }
 
 /** 1 where a cell is the plate's colour, falling smoothly to 0, so that the plate never jumps between frames. */
-export function bareness({ planes: seen }: Cells, { planes }: Cells, cell: number, brightness: number, tint: number): number {
+export function bareness(
+  { planes: seen }: Cells,
+  { planes }: Cells,
+  cell: number,
+  brightness: number,
+  tint: number,
+): number {
   const y = planes[0][cell] - BLACK[0];
   const cb = planes[1][cell] - BLACK[1];
   const cr = planes[2][cell] - BLACK[2];
@@ -84,22 +98,27 @@ function settle(start: Cells, frames: readonly Cells[], steps: readonly Step[]):
     for (const frame of frames) {
       for (let cell = 0; cell < count; cell++) {
         // Held to the tint that it started with, the plate cannot creep into a veil.
- const weight = bareness(frame, plate, cell, brightness, tint) * bareness(frame, start, cell, 4, MOST_TINT_DRIFT);
+        const weight =
+          bareness(frame, plate, cell, brightness, tint) * bareness(frame, start, cell, 4, MOST_TINT_DRIFT);
         weights[cell] += weight;
-        for (let index = 0; index < 3; index++) changes[index][cell] += weight * (frame.planes[index][cell] - planes[index][cell]);
+        for (let index = 0; index < 3; index++)
+          changes[index][cell] += weight * (frame.planes[index][cell] - planes[index][cell]);
       }
     }
     for (const sums of [weights, ...changes]) spread(sums, plate, radius);
     const doubt = 0.006 * (radius + 1) ** 4;
     for (let index = 0; index < 3; index++) {
-      for (let cell = 0; cell < count; cell++) planes[index][cell] += changes[index][cell] / (weights[cell] + doubt);
+      for (let cell = 0; cell < count; cell++)
+        planes[index][cell] += changes[index][cell] / (weights[cell] + doubt);
     }
   }
   return plate;
 }
 
 export function coloursOf(frames: readonly Cells[]): Yuv[] {
-  return frames.flatMap(({ planes: [y, cb, cr] }) => Array.from(y, (luma, cell): Yuv => [luma, cb[cell], cr[cell]]));
+  return frames.flatMap(({ planes: [y, cb, cr] }) =>
+    Array.from(y, (luma, cell): Yuv => [luma, cb[cell], cr[cell]]),
+  );
 }
 
 export function chromaOf([, cb, cr]: Yuv): number {
@@ -111,7 +130,9 @@ export function hueOf([, cb, cr]: Yuv): number {
 }
 
 export function medianColour(colours: readonly Yuv[]): Yuv {
-  return [0, 1, 2].map((index) => Float32Array.from(colours, (colour) => colour[index]).sort()[colours.length >> 1]) as Yuv;
+  return [0, 1, 2].map(
+    (index) => Float32Array.from(colours, (colour) => colour[index]).sort()[colours.length >> 1],
+  ) as Yuv;
 }
 
 /** The screen as it was filmed, which is rarely just the colour that was named. */
@@ -154,6 +175,8 @@ function exposureOf(frame: Cells, plate: Cells): number {
 /** A clip's plate brought up to date with one frame, for a camera that moves or changes its exposure. */
 export function followPlate(plate: Cells, frame: Cells): Cells {
   const gain = exposureOf(frame, plate);
-  const planes = plate.planes.map((levels, index) => Float32Array.from(levels).map((level) => BLACK[index] + gain * (level - BLACK[index])));
+  const planes = plate.planes.map((levels, index) =>
+    Float32Array.from(levels).map((level) => BLACK[index] + gain * (level - BLACK[index])),
+  );
   return settle({ ...plate, planes }, [frame], FOLLOW);
 }

@@ -19,7 +19,9 @@ const REACH_SPREAD = 1.6;
 const GREY_BELIEF = 0.3;
 
 export function meanColourOf({ planes }: Cells): Yuv {
-  return planes.map((levels) => Array.from(levels).reduce((sum, level) => sum + level) / levels.length) as Yuv;
+  return planes.map(
+    (levels) => Array.from(levels).reduce((sum, level) => sum + level) / levels.length,
+  ) as Yuv;
 }
 
 /** What a step aside from the screen's hue counts for, to either side; 0 for a grey screen. */
@@ -51,7 +53,9 @@ export function learnReaches(plate: Cells, frames: readonly Cells[]): number[] {
       if (paler + Math.max(across * leftSlope, -across * rightSlope) < 0.97) continue;
       const reach = Math.hypot(Math.max(0, paler), across);
       const lighter = (planes[0][cell] - plate.planes[0][cell]) / Math.sqrt(square);
-      const [column, row] = [across / reach, lighter / reach / 2].map((share) => ((share + 1) * (REACH_SIDE - 1)) / 2);
+      const [column, row] = [across / reach, lighter / reach / 2].map(
+        (share) => ((share + 1) * (REACH_SIDE - 1)) / 2,
+      );
       for (let y = Math.max(0, Math.ceil(row - 5)); y < Math.min(REACH_SIDE, row + 5); y++) {
         for (let x = Math.max(0, Math.ceil(column - 5)); x < Math.min(REACH_SIDE, column + 5); x++) {
           const at = y * REACH_SIDE + x;
@@ -63,5 +67,7 @@ export function learnReaches(plate: Cells, frames: readonly Cells[]): number[] {
       }
     }
   }
-  return Array.from(sums, (sum, at) => Math.round(REACH_UNIT * (1 + (nearness[at] * sum) / (weights[at] + GREY_BELIEF * frames.length + 1e-6))));
+  return Array.from(sums, (sum, at) =>
+    Math.round(REACH_UNIT * (1 + (nearness[at] * sum) / (weights[at] + GREY_BELIEF * frames.length + 1e-6))),
+  );
 }
