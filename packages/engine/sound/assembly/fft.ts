@@ -15,7 +15,7 @@ function twiddle(address: usize, isFirstPass: bool): v128 {
 
 /** In the first pass each butterfly's outputs lie together, so the lanes are transposed. */
 function storeOutputs(address: usize, stride: usize, a: v128, b: v128, c: v128, d: v128): void {
-  if (stride == 4) {
+  if (stride === 4) {
     const lowAb = f32x4.shuffle(a, b, 0, 4, 1, 5);
     const lowCd = f32x4.shuffle(c, d, 0, 4, 1, 5);
     const highAb = f32x4.shuffle(a, b, 2, 6, 3, 7);
@@ -50,7 +50,7 @@ export function fourWayPass(
   stride: usize,
 ): void {
   const quarter = length >> 2;
-  const isFirstPass = stride == 4;
+  const isFirstPass = stride === 4;
   const step = isFirstPass ? usize(16) : stride;
   for (let group: usize = 0; group < quarter; group += step) {
     const cos1 = twiddle(twiddles + group, isFirstPass);
