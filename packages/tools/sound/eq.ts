@@ -45,7 +45,7 @@ function bandSchema({ frequency }: EqBand): z.ZodType<EqBand> {
 const bandsSchema = z.tuple([bandSchema(FLAT[0]), bandSchema(FLAT[1]), bandSchema(FLAT[2])]);
 
 /** A bypassed band stays in the chain at 0 dB, so that it glides in and out. */
-export function heardBand(band: EqBand): FilterBand {
+export function heardBand(band: EqBand): EqBand {
   return band.bypass ? { ...band, gainDb: 0 } : band;
 }
 

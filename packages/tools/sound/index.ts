@@ -1,4 +1,6 @@
 import type { Tool } from "../tool";
+import { timingTools } from "../timing";
+import { detachAudio } from "./detach-audio";
 import { compressor, limiter, noiseGate } from "./dynamics";
 import { eq } from "./eq";
 import { fade } from "./fade";
@@ -8,7 +10,7 @@ import { pitch } from "./pitch";
 import { echo, reverb } from "./space";
 import { voiceoverRecording } from "./voiceover-recording";
 
-export const soundTools: Tool[] = [
+const clipTools: Tool[] = [
   volume,
   fade,
   eq,
@@ -24,3 +26,5 @@ export const soundTools: Tool[] = [
   echo,
   pan,
 ];
+
+export const soundTools: Tool[] = [...clipTools, detachAudio([...clipTools, ...timingTools])];

@@ -57,5 +57,6 @@ export const freezeFrame = defineTool({
   params: {
     durationMs: { ...duration, schema: numberParam({ ...duration, min: 1, max: LIMITS.durationMs }).schema },
   },
-  action: ({ durationMs }, { selectedIds, playheadMs }) => freezeAt(selectedIds[0], playheadMs, durationMs),
+  action: ({ durationMs }, { selectedIds, playheadMs }) =>
+    freezeAt(selectedIds[selectedIds.length - 1], playheadMs, durationMs),
 });

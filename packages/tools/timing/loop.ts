@@ -21,7 +21,13 @@ export const loop = defineTool({
   params: {
     aMs: sourceTime(0),
     bMs: sourceTime(LIMITS.durationMs),
-    count: numberParam({ min: MIN_LOOP_COUNT, max: MAX_LOOP_COUNT, initial: MIN_LOOP_COUNT, unit: "times" }),
+    count: numberParam({
+      min: MIN_LOOP_COUNT,
+      max: MAX_LOOP_COUNT,
+      initial: MIN_LOOP_COUNT,
+      unit: "times",
+      logarithmic: true,
+    }),
     direction: choiceParam(LOOP_DIRECTIONS),
     skipStartMs: sourceTime(0, true),
     skipEndMs: sourceTime(0, true),

@@ -65,21 +65,25 @@ export function steadyKeyframes(speed: number, { inMs }: Range): SpeedKeyframe[]
   return tidySpeed(speed) === 1 ? [] : [{ atMs: inMs, speed: tidySpeed(speed) }];
 }
 
-/** Adds a keyframe, on the curve unless a speed is given, in place of any that is already there. */
+/** The clip's curve; or, for a steady speed, a level one with points to take hold of. */
+export function editableKeyframes({ inMs, outMs, speedKeyframes }: Clip): SpeedKeyframe[] {
+  if (speedKeyframes.length > 1) return speedKeyframes;
+  const speed = speedKeyframes[0]?.speed ?? 1;
+  return [0, 0.25, 0.5, 0.75, 1].map((at) => ({ atMs: inMs + at * (outMs - inMs), speed, ease: "inOut" }));
+}
+
+/** Adds a keyframe on the curve, in place of any that is already there. */
 export function withSpeedKeyframe(
   keyframes: readonly SpeedKeyframe[],
   sourceMs: number,
-  speed?: number,
-): SpeedKeyframe[] {
-  const atMs = Math.round(sourceMs);
+  { inMs, outMs }: Range,
+): { keyframes: SpeedKeyframe[]; index: number } {
+  const atMs = clamp(Math.round(sourceMs), inMs, outMs);
   const before = keyframes.filter((keyframe) => keyframe.atMs <= atMs - MIN_GAP_MS);
   const after = keyframes.filter((keyframe) => keyframe.atMs >= atMs + MIN_GAP_MS);
-  const ease = before[before.length - 1]?.ease ?? "inOut";
-  return [
-    ...before,
-    { atMs, speed: tidySpeed(speed ?? speedClockOf(keyframes).speedAt(atMs)), ease },
-    ...after,
-  ];
+  const ease = before.length > 0 ? before[before.length - 1].ease : "inOut";
+  const added = { atMs, speed: tidySpeed(speedClockOf(keyframes).speedAt(atMs)), ...(ease && { ease }) };
+  return { keyframes: [...before, added, ...after], index: before.length };
 }
 
 /** A keyframe stays inside the clip, between its neighbours and in the range of speeds. */

@@ -1,5 +1,6 @@
 import { EditorError } from "@/packages/timeline/errors";
 import type { MediaAsset } from "@/packages/timeline/schema";
+import { lastLogLine } from "../../export/ffmpeg-log";
 import { newFile, type StoredFile } from "../../files";
 import type { EngineHost } from "../../host";
 import { fileOf } from "../../storage";
@@ -44,7 +45,7 @@ export async function openFfmpegDecoder(host: EngineHost, asset: MediaAsset): Pr
     const samples = newFile("scratch", "pcm");
     const job = { args: decodeArguments(stretch), inputs: { media }, outputs: { samples } };
     const { succeeded, log } = await host.ffmpeg(job, { signal: closing.signal, report: () => {} });
-    if (!succeeded) throw undecodable(asset, log.trim().split("\n").pop() ?? "");
+    if (!succeeded) throw undecodable(asset, lastLogLine(log));
     return samples;
   }
 

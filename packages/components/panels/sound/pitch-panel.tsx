@@ -1,0 +1,38 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { useTranslation } from "@/packages/i18n";
+import { clamp } from "@/packages/timeline/time";
+import type { pitch } from "@/packages/tools/sound/pitch";
+import { ParamControl, Slider } from "../../controls";
+import type { PanelProps } from "../panel";
+
+/** Whole semitones on one slider and cents on another, since a finger cannot hit either on one. */
+export function PitchPanel(props: PanelProps<typeof pitch.params>): ReactElement {
+  const { tool, values, change, commit } = props;
+  const { t } = useTranslation();
+  const { min, max } = tool.params.semitones;
+  const whole = Math.round(values.semitones);
+  const cents = Math.round(100 * (values.semitones - whole));
+  const shiftBy = (totalCents: number): void => change({ semitones: clamp(totalCents / 100, min, max) });
+  return (
+    <View>
+      <Slider
+        label={t("tools.pitch.params.semitones")}
+        min={min}
+        max={max}
+        value={whole}
+        onChange={(value) => shiftBy(100 * value + cents)}
+        onCommit={commit}
+      />
+      <Slider
+        label={t("pitch.cents")}
+        min={-50}
+        max={49}
+        value={cents}
+        onChange={(value) => shiftBy(100 * whole + value)}
+        onCommit={commit}
+      />
+      <ParamControl {...props} name="keepFormants" />
+    </View>
+  );
+}

@@ -1,0 +1,239 @@
+import { useState, type ReactElement } from "react";
+import { View } from "react-native";
+import Svg, { Path } from "react-native-svg";
+import { useFormat, useTranslation } from "@/packages/i18n";
+import { haptics } from "@/packages/platform/haptics";
+import { MAX_SPEED, MIN_SPEED } from "@/packages/timeline/limits";
+import { EASES, type Clip, type MediaAsset, type SpeedKeyframe } from "@/packages/timeline/schema";
+import { clamp, frameToMs } from "@/packages/timeline/time";
+import { timeMapOf } from "@/packages/timeline/time-map";
+import { speedClockOf } from "@/packages/timeline/time-map-speed";
+import {
+  editableKeyframes,
+  presetKeyframes,
+  SPEED_PRESETS,
+  withSpeedKeyframe,
+  withSpeedKeyframeChanged,
+  type SpeedPreset,
+} from "@/packages/tools/timing/speed-curves";
+import { OptionTiles, Slider } from "../../controls";
+import { fractionOf, stepped, valueAt } from "../../controls/slider-scale";
+import { playhead, seekTo, useIsPlaying } from "../../preview";
+import { Button, ChoiceChips, useColours, useIsWide } from "../../ui";
+import { linePath } from "../colour/chart";
+import { ChartLabel, PointChart, type Place, type Plot } from "./point-chart";
+import { fractionOfClip, sourceOfFraction, SourcePlayhead, SourceStrip } from "./source-strip";
+
+export const SPEED_SCALE = { min: MIN_SPEED, max: MAX_SPEED, step: 0.01, logarithmic: true };
+const GRID_SPEEDS = [0.1, 0.25, 1, 4, 16];
+const STRIP_PT = 36;
+/** In fractions of the plot's height: where a drag catches on normal speed, and where a tap is on the curve. */
+const CATCH = 0.025;
+const ON_CURVE = 0.14;
+const PRESETS = Object.keys(SPEED_PRESETS) as SpeedPreset[];
+const TILE_PLOT: Plot = { width: 54, height: 40, xAt: (x) => 2 + 50 * x, yAt: (y) => 40 - 40 * y };
+
+function curvePath(keyframes: readonly SpeedKeyframe[], clip: Clip, { width, xAt, yAt }: Plot): string {
+  const clock = speedClockOf(keyframes);
+  const steps = Math.ceil(width / 2);
+  return linePath(
+    Array.from({ length: steps + 1 }, (_, step) => [
+      xAt(step / steps),
+      yAt(fractionOf(clock.speedAt(sourceOfFraction(clip, step / steps)), SPEED_SCALE)),
+    ]),
+  );
+}
+
+function Backdrop({
+  clip,
+  asset,
+  plot,
+}: Pick<SpeedCurveProps, "clip" | "asset"> & { plot: Plot }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const colours = useColours();
+  const { width, height, xAt, yAt } = plot;
+  const yOf = (speed: number): number => yAt(fractionOf(speed, SPEED_SCALE));
+  const curve = curvePath(clip.speedKeyframes, clip, plot);
+  return (
+    <>
+      <View className="absolute bottom-0 opacity-60" style={{ left: xAt(0) }}>
+        <SourceStrip clip={clip} asset={asset} width={xAt(1) - xAt(0)} height={STRIP_PT} />
+      </View>
+      <Svg width={width} height={height} style={{ position: "absolute" }}>
+        <Path
+          d={GRID_SPEEDS.slice(1)
+            .map((speed) => `M0 ${yOf(speed)}H${width}`)
+            .join("")}
+          stroke={colours.border}
+          strokeDasharray="2 4"
+        />
+        <Path d={`M0 ${yOf(1)}H${width}`} stroke={colours.border} />
+        <Path d={`${curve}V${yOf(1)}H${xAt(0)}Z`} fill={colours.primary} fillOpacity={0.16} />
+        <Path d={curve} stroke={colours.primary} strokeWidth={2.5} strokeLinejoin="round" fill="none" />
+      </Svg>
+      {GRID_SPEEDS.slice(1).map((speed) => (
+        <ChartLabel key={speed} left={xAt(0) + 10} top={yOf(speed) - 13}>
+          {format.number(speed) + t("units.times")}
+        </ChartLabel>
+      ))}
+      <SourcePlayhead clip={clip} xAt={xAt} />
+    </>
+  );
+}
+
+interface SpeedCurveProps {
+  clip: Clip;
+  asset: MediaAsset;
+  onChange(keyframes: SpeedKeyframe[]): void;
+  onCommit(): void;
+}
+
+/** The speed over the clip's own frames, on a logarithmic scale. */
+export function SpeedCurve({ clip, asset, onChange, onCommit }: SpeedCurveProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const colours = useColours();
+  const isWide = useIsWide();
+  const isPlaying = useIsPlaying();
+  const [selected, setSelected] = useState<number>();
+  const keyframes = editableKeyframes(clip);
+  // Keyframes that a trim has left outside the clip still shape the curve, but cannot be reached.
+  const first = keyframes.filter(({ atMs }) => atMs < clip.inMs).length;
+  const shown = keyframes.slice(first).filter(({ atMs }) => atMs <= clip.outMs);
+  const current = selected === undefined ? undefined : shown[selected];
+  const frameMs = frameToMs(1, asset.fps || 30);
+
+  function show(sourceMs: number, speedKeyframes = clip.speedKeyframes): void {
+    const map = timeMapOf({ ...clip, speedKeyframes });
+    seekTo(clip.startMs + clamp(map.clipTimeAt(sourceMs), 0, map.durationMs - frameMs));
+  }
+
+  function change(index: number, changes: Partial<SpeedKeyframe>): void {
+    const changed = withSpeedKeyframeChanged(keyframes, first + index, changes, clip);
+    onChange(changed);
+    if (!isPlaying) show(changed[first + index].atMs, changed);
+  }
+
+  function move(index: number, { x, y }: Place): void {
+    const speed = Math.abs(y - fractionOf(1, SPEED_SCALE)) < CATCH ? 1 : valueAt(y, SPEED_SCALE);
+    if (speed === 1 && shown[index].speed !== 1) haptics.tick();
+    change(index, { atMs: sourceOfFraction(clip, x), speed });
+  }
+
+  function replace(next: SpeedKeyframe[], nextSelected?: number): void {
+    onChange(next);
+    onCommit();
+    setSelected(nextSelected);
+  }
+
+  function add(sourceMs: number): void {
+    const { keyframes: next, index } = withSpeedKeyframe(keyframes, sourceMs, clip);
+    replace(next, index - first);
+  }
+
+  function tap({ x, y }: Place): void {
+    const sourceMs = sourceOfFraction(clip, x);
+    if (Math.abs(y - fractionOf(speedClockOf(keyframes).speedAt(sourceMs), SPEED_SCALE)) < ON_CURVE)
+      return add(sourceMs);
+    setSelected(undefined);
+    show(sourceMs);
+  }
+
+  const chosenPreset = PRESETS.find(
+    (preset) => JSON.stringify(presetKeyframes(preset, clip)) === JSON.stringify(keyframes),
+  );
+  return (
+    <>
+      <PointChart
+        height={isWide ? 190 : 148}
+        points={shown.map(({ atMs, speed }, index) => ({
+          x: fractionOfClip(clip, atMs),
+          y: fractionOf(speed, SPEED_SCALE),
+          label: t("speed.point", { number: index + 1 }),
+          value: speed,
+          min: MIN_SPEED,
+          max: MAX_SPEED,
+          text: t("speed.pointValue", {
+            speed: format.number(speed),
+            seconds: format.number((atMs - clip.inMs) / 1000),
+          }),
+          onStep(steps, axis) {
+            change(
+              index,
+              axis === "x" ? { atMs: atMs + steps * frameMs } : { speed: stepped(speed, steps, SPEED_SCALE) },
+            );
+            onCommit();
+          },
+        }))}
+        selected={selected}
+        onSelect={setSelected}
+        onMove={move}
+        onEnd={onCommit}
+        onTapAside={tap}
+        onDragAside={({ x }) => show(sourceOfFraction(clip, x))}
+      >
+        {(plot) => <Backdrop clip={clip} asset={asset} plot={plot} />}
+      </PointChart>
+      {current && (
+        <>
+          <Slider
+            {...SPEED_SCALE}
+            label={t("speed.point", { number: selected! + 1 })}
+            unit="times"
+            origin={1}
+            value={current.speed}
+            onChange={(speed) => change(selected!, { speed })}
+            onCommit={onCommit}
+          />
+          <ChoiceChips
+            hideLabel
+            label={t("speed.ease")}
+            options={EASES.map((value) => ({ value, label: t(`speed.ease.${value}`) }))}
+            value={current.ease ?? "linear"}
+            onChange={(ease) =>
+              replace(withSpeedKeyframeChanged(keyframes, first + selected!, { ease }, clip), selected)
+            }
+          />
+        </>
+      )}
+      <OptionTiles
+        label={t("panel.presets")}
+        options={PRESETS.map((value) => ({
+          value,
+          label: t(`speed.presets.${value}`),
+          picture: (
+            <Svg width={TILE_PLOT.width} height={TILE_PLOT.height}>
+              <Path
+                d={curvePath(presetKeyframes(value, clip), clip, TILE_PLOT)}
+                stroke={value === chosenPreset ? colours.primary : colours.text}
+                strokeWidth={2}
+                strokeLinejoin="round"
+                fill="none"
+              />
+            </Svg>
+          ),
+        }))}
+        value={chosenPreset}
+        onChange={(preset) => replace(presetKeyframes(preset, clip))}
+      />
+      <View className="flex-row gap-2">
+        <Button
+          variant="secondary"
+          icon="add"
+          className="flex-1"
+          label={t("speed.addPoint")}
+          onPress={() => add(timeMapOf(clip).sourceAt(playhead.get() - clip.startMs))}
+        />
+        <Button
+          variant="secondary"
+          icon="remove"
+          className="flex-1"
+          label={t("speed.removePoint")}
+          disabled={!current || keyframes.length <= 2}
+          onPress={() => replace(keyframes.filter((keyframe) => keyframe !== current))}
+        />
+      </View>
+    </>
+  );
+}

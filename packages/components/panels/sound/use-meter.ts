@@ -1,0 +1,28 @@
+import { useState } from "react";
+import type { EngineEvents } from "@/packages/platform/engine";
+import { useEngineEvent, useIsPlaying } from "../../preview";
+
+type Reading = EngineEvents["meter"];
+
+/** Levels jump up and sink slowly, which the eye can follow. */
+const SINK_DB_PER_READING = 2.5;
+const SILENT: Reading = { peakDb: [-Infinity, -Infinity], spectrumDb: [] };
+
+function eased(levelsDb: readonly number[], earlierDb: readonly number[]): number[] {
+  return levelsDb.map((levelDb, index) =>
+    Math.max(levelDb, (earlierDb[index] ?? -Infinity) - SINK_DB_PER_READING),
+  );
+}
+
+/** Renders on every reading, so keep the component that calls it small. A pause keeps the last spectrum. */
+export function useMeter(): Reading {
+  const [reading, setReading] = useState(SILENT);
+  const isPlaying = useIsPlaying();
+  useEngineEvent("meter", ({ peakDb, spectrumDb }) =>
+    setReading((earlier) => ({
+      peakDb: eased(peakDb, earlier.peakDb) as Reading["peakDb"],
+      spectrumDb: eased(spectrumDb, earlier.spectrumDb),
+    })),
+  );
+  return isPlaying ? reading : { ...reading, peakDb: SILENT.peakDb };
+}

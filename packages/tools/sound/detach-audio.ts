@@ -1,0 +1,45 @@
+import {
+  ensureTrack,
+  freeSlotAt,
+  getClip,
+  MUSIC_SLOTS,
+  withItems,
+  type Edit,
+} from "@/packages/timeline/edits";
+import { EditorError } from "@/packages/timeline/errors";
+import { assetOf } from "@/packages/timeline/queries";
+import { timeMapOf } from "@/packages/timeline/time-map";
+import { defineTool, type Tool } from "../tool";
+
+/** `soundTools` are those whose effects go with the sound. */
+function detach(clipId: string, soundTools: readonly Tool[]): Edit {
+  return (document, context) => {
+    const clip = getClip(document, clipId);
+    if (!assetOf(document, clip)?.hasAudio) throw new EditorError("toolDoesNotFit");
+    const slot = freeSlotAt(document, MUSIC_SLOTS, clip.startMs, context, timeMapOf(clip).durationMs);
+    const [edited, track] = ensureTrack(document, slot, context);
+    const toolOf = ({ type }: { type: string }): Tool | undefined =>
+      soundTools.find(({ key }) => key === type);
+    const heard = clip.effects.filter(toolOf);
+    const seen = clip.effects.filter((effect) => toolOf(effect)?.appliesTo.includes("video") ?? true);
+    return withItems(edited, [
+      { ...clip, effects: [...seen, { type: "volume", params: { mute: true }, enabled: true }] },
+      { ...clip, id: context.newId(), trackId: track.id, effects: heard },
+    ]);
+  };
+}
+
+/** It is handed the other tools, because the catalogue that lists them lists this one too. */
+export function detachAudio(otherTools: readonly Tool[]): Tool {
+  const soundTools = otherTools.filter(({ appliesTo }) => appliesTo.includes("sound"));
+  return defineTool({
+    key: "detachAudio",
+    tier: "pro",
+    group: "sound",
+    icon: "call-split",
+    appliesTo: ["video"],
+    use: "action",
+    params: {},
+    action: (_values, { selectedIds }) => detach(selectedIds[selectedIds.length - 1], soundTools),
+  });
+}
