@@ -10,7 +10,14 @@ export default defineConfig({
     hookTimeout: 300_000,
     projects: [
       { extends: true, test: { name: "unit", include: ["{packages,apps}/**/*.test.ts"] } },
-      { extends: true, test: { name: "server", include: ["tests/server/**/*.test.ts"] } },
+      {
+        extends: true,
+        test: {
+          name: "server",
+          include: ["tests/server/**/*.test.ts"],
+          globalSetup: "tests/support/build-engine.ts",
+        },
+      },
       {
         extends: true,
         test: {

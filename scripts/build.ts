@@ -9,7 +9,7 @@ async function buildCli(): Promise<void> {
   await rm(outdir, { recursive: true, force: true });
   await build({
     absWorkingDir: PACKAGE_ROOT,
-    entryPoints: ["apps/cli/main.ts"],
+    entryPoints: { main: "apps/cli/main.ts", "feature-process": "apps/server/ai/feature-process.ts" },
     outdir,
     outExtension: { ".js": ".mjs" },
     bundle: true,

@@ -5,6 +5,7 @@ type Command = (args: string[], signal: AbortSignal) => Promise<void>;
 /** Loaded on demand, so that `render` does not pay for the server. */
 const COMMANDS: Record<string, () => Promise<Command>> = {
   start: async () => (await import("./start")).start,
+  "setup:ai": async () => (await import("./setup-ai")).setUpAi,
   render: async () => (await import("./render/command")).render,
 };
 

@@ -1,0 +1,77 @@
+import { readFile } from "node:fs/promises";
+import { z } from "zod";
+import type { Transcript } from "@/packages/api/ai/results";
+import { wordsOfCue } from "@/packages/tools/graphics/cues";
+import { Refusal, type Job } from "./job";
+import { transcribeRemotely } from "./model-server";
+import { runProgram } from "./programs";
+import { speechWav } from "./sound";
+
+type Recogniser = (job: Job, wavPath: string, language?: string) => Promise<Partial<Transcript>>;
+
+const whisperSchema = z.object({
+  result: z.object({ language: z.string() }),
+  transcription: z.array(
+    z.object({ text: z.string(), offsets: z.object({ from: z.number(), to: z.number() }) }),
+  ),
+});
+
+const whisper: Recogniser = async (job, wavPath, language = "auto") => {
+  const stem = job.file("whisper");
+  const oneWordEach = ["-ojf", "-ml", "1", "-sow"];
+  await runProgram("whisper-cli", [
+    "-m",
+    job.settings.WHISPER_MODEL_FILE!,
+    "-l",
+    language,
+    ...oneWordEach,
+    "-of",
+    stem,
+    "-f",
+    wavPath,
+  ]);
+  const { result, transcription } = whisperSchema.parse(JSON.parse(await readFile(`${stem}.json`, "utf8")));
+  return {
+    language: result.language,
+    words: transcription.map(({ text, offsets }) => ({ text, startMs: offsets.from, endMs: offsets.to })),
+  };
+};
+
+/** Its lines are `word(variant) start end confidence`. */
+const pocketsphinx: Recogniser = async (_job, wavPath) => {
+  const { stdout } = await runProgram("pocketsphinx_continuous", [
+    "-infile",
+    wavPath,
+    "-time",
+    "yes",
+    "-logfn",
+    "/dev/null",
+  ]);
+  const timed = [...stdout.matchAll(/^([^\s<[(]+)(?:\(\d+\))? ([\d.]+) ([\d.]+) [\d.]+$/gm)];
+  const words = timed.map(([, text, start, end]) => ({
+    text: text.replace(/^i\b/, "I"),
+    startMs: Number(start) * 1000,
+    endMs: Number(end) * 1000,
+  }));
+  return { language: "en", words };
+};
+
+/** Notes such as [BLANK_AUDIO] are not speech. */
+const NOT_SPEECH = /^\s*(\[.*\])?\s*$/;
+
+export async function transcribe(job: Job, language?: string): Promise<Transcript> {
+  const { name } = job.engines.transcribe;
+  const recognise = name === "modelServer" ? transcribeRemotely : name === "whisper" ? whisper : pocketsphinx;
+  const wavPath = await speechWav(job);
+  job.report(0.1);
+  const heard = await recognise(job, wavPath, language);
+  const words = (heard.words ?? [])
+    .filter(({ text }) => !NOT_SPEECH.test(text))
+    .flatMap(({ text, startMs, endMs }) =>
+      wordsOfCue(text, { startMs, endMs: Math.max(startMs, Math.min(endMs, job.media.durationMs)) }),
+    )
+    .map(({ text, startMs, endMs }) => ({ text, startMs, endMs }));
+  if (words.length === 0) throw new Refusal("noSpeech");
+  job.report(1);
+  return { language: language ?? heard.language ?? "und", words };
+}
