@@ -29,7 +29,7 @@ async function describe(localUri: StoredFile, survey: Survey, way: Omit<Way, "wr
 }
 
 /** Writes the file one way, and keeps it only if the engine can then read it. */
-export async function convert(job: ImportJob, way: Way): Promise<StoredMedia> {
+export async function storeConverted(job: ImportJob, way: Way): Promise<StoredMedia> {
   const file = newFile("media", "mp4");
   try {
     await way.write(file);
@@ -66,7 +66,7 @@ export async function importFootage(job: ImportJob, kind: FileKind | undefined):
     const failures: unknown[] = [];
     for await (const way of waysToConvert(job, survey)) {
       try {
-        return { originalContainer: way.format, ...(await convert(job, way)) };
+        return { originalContainer: way.format, ...(await storeConverted(job, way)) };
       } catch (error) {
         throwIfFinal(job, error);
         failures.push(error);

@@ -3,11 +3,23 @@ import { assetSchema, type MediaAsset } from "@/packages/timeline/schema";
 import { importFootage } from "./footage";
 import { isAnimation, kindOf, SIGNATURE_BYTES } from "./inspect/sniff";
 import type { ImportJob, StoredMedia } from "./job";
+import { importAnimation } from "./stills/animation";
 import { importStill } from "./stills/still";
 
 /** A picture is read whole. */
 const MAX_PICTURE_BYTES = 500e6;
 const MAX_NAME_LENGTH = 255;
+
+/** Undefined for an animation that FFmpeg reads. One that nothing here can play gives its first frame. */
+async function storePicture(
+  job: ImportJob,
+  container: string,
+  bytes: Uint8Array,
+): Promise<StoredMedia | undefined> {
+  if (!isAnimation(container, bytes)) return importStill(job, container, bytes);
+  if (container === "gif" || container === "png") return undefined;
+  return (await importAnimation(job, container, bytes)) ?? importStill(job, container, bytes);
+}
 
 async function store(job: ImportJob): Promise<StoredMedia> {
   const { sizeBytes, read } = await job.host.open(job.original);
@@ -17,9 +29,8 @@ async function store(job: ImportJob): Promise<StoredMedia> {
     if (sizeBytes > MAX_PICTURE_BYTES)
       throw new EditorError("convertTooLarge", { megabytes: MAX_PICTURE_BYTES / 1e6 });
     const bytes = await read(0, sizeBytes);
-    if (!isAnimation(kind.container, bytes)) {
-      return { ...(await importStill(job, kind.container, bytes)), originalContainer: kind.container };
-    }
+    const picture = await storePicture(job, kind.container, bytes);
+    if (picture) return { ...picture, originalContainer: kind.container };
   }
   return { ...(await importFootage(job, kind)), ...(kind && { originalContainer: kind.container }) };
 }

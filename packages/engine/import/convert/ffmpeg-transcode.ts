@@ -4,10 +4,11 @@ import { writeWhole } from "../../storage";
 import type { Probe, ProbedPicture } from "../inspect/probe";
 import type { ImportJob } from "../job";
 import { bitsPerFrame, encodedSize, FRAMES_PER_KEY_FRAME, type WideColour } from "../picture-rules";
-import { MP4_OUTPUT, runOnOriginal } from "./ffmpeg";
-import { plainFilters, toneMappingFilters } from "./picture-filters";
+import { alsoReading, MP4_OUTPUT, runOnOriginal } from "./ffmpeg";
+import { jpegFilters, plainFilters, toneMappingFilters } from "./picture-filters";
 import { toneMapCube } from "./tone-map";
 
+export const JPEG_ENCODER = "mjpeg";
 const ASSUMED_FPS = 30;
 const MAX_FPS = 120;
 
@@ -17,13 +18,13 @@ async function toneMapTable(host: EngineHost, colour: WideColour): Promise<Store
   return file;
 }
 
-function encoderArguments(host: EngineHost, encoder: string, bitrate: number): string[] {
+function h264Arguments(host: EngineHost, encoder: string, bitrate: number, matrix: string): string[] {
   // The browser's own build is the only one whose options are known beyond the common ones.
   const speed = host.ffmpegBuild === "wasm" ? ["-preset", "ultrafast"] : [];
-  const pixelFormat = encoder === "h264_mediacodec" ? "nv12" : "yuv420p";
   return [
-    ...["-c:v", encoder, ...speed, "-pix_fmt", pixelFormat],
+    ...["-c:v", encoder, ...speed, "-pix_fmt", encoder === "h264_mediacodec" ? "nv12" : "yuv420p"],
     ...["-b:v", String(Math.round(bitrate)), "-g", String(FRAMES_PER_KEY_FRAME), "-bf", "0"],
+    ...["-color_primaries", "bt709", "-color_trc", "bt709", "-colorspace", matrix, "-color_range", "tv"],
   ];
 }
 
@@ -40,21 +41,13 @@ export async function transcodeInFfmpeg(
   const { filters, colour } = (wideColour ? toneMappingFilters : plainFilters)(picture, size);
   const fps = Math.min(MAX_FPS, (picture.fps ?? ASSUMED_FPS) * (picture.interlaced ? 2 : 1));
   const graph = [...filters, `setdar=${shownSize.widthPx}/${shownSize.heightPx}:max=10000`, "setfield=prog"];
+  const encoding =
+    encoder === JPEG_ENCODER
+      ? ["-vf", [...graph, ...jpegFilters(colour)].join(), "-c:v", encoder, "-qmin", "1", "-q:v", "1"]
+      : ["-vf", graph.join(), ...h264Arguments(job.host, encoder, bitsPerFrame(size) * fps, colour.matrix!)];
   const args = [
-    ...["-map", `0:${picture.index}`, "-vf", graph.join(), "-fps_mode", "vfr", "-enc_time_base:v", "1:90000"],
-    ...encoderArguments(job.host, encoder, bitsPerFrame(size) * fps),
-    ...[
-      "-color_primaries",
-      "bt709",
-      "-color_trc",
-      "bt709",
-      "-colorspace",
-      colour.matrix!,
-      "-color_range",
-      "tv",
-    ],
-    ...soundArgs,
-    ...MP4_OUTPUT,
+    ...["-map", `0:${picture.index}`, "-fps_mode", "vfr", "-enc_time_base:v", "1:90000", ...encoding],
+    ...[...soundArgs, ...MP4_OUTPUT, ...(soundArgs.length > 0 ? [] : alsoReading(probe.sound))],
   ];
   await runOnOriginal(job, probe, { args, inputs, outputs: { output } });
 }

@@ -101,13 +101,26 @@ export function soundArguments(sound: ProbedSound | undefined, copy: boolean): s
   if (!sound) return [];
   const map = ["-map", `0:${sound.index}`];
   if (copy) return [...map, "-c:a", "copy"];
-  const depths = /^(pcm_[sf](24|32|64)|flac|alac|truehd)/.test(sound.codec) ? "s16|s32" : "s16";
+  const deep = /^(pcm_[sf](24|32|64)|flac|alac|truehd)/.test(sound.codec);
   const filters = [
     // Fills a late start and any gaps with silence, so that the samples alone keep time.
     `aresample=${Math.min(48_000, sound.sampleRateHz || 48_000)}:async=1:min_hard_comp=0.04:first_pts=0`,
-    `aformat=sample_fmts=${depths}:channel_layouts=mono|stereo|5.1(side)`,
+    `aformat=sample_fmts=${deep ? "s16|s32" : "s16"}:channel_layouts=mono|stereo|5.1(side)`,
   ];
-  return [...map, "-af", filters.join(), "-c:a", "flac", "-compression_level", "1", "-frame_size", "4096"];
+  // FFmpeg 6 would write 32 bits, which older decoders refuse.
+  const depth = deep ? ["-bits_per_raw_sample:a", "24"] : [];
+  return [
+    ...map,
+    "-af",
+    filters.join(),
+    "-c:a",
+    "flac",
+    ...depth,
+    "-compression_level",
+    "1",
+    "-frame_size",
+    "4096",
+  ];
 }
 
 /** Writes the original's sound alone. */

@@ -3,15 +3,19 @@ import {
   EncodedPacketSink,
   EncodedVideoPacketSource,
   Mp4OutputFormat,
-  Output,
   type EncodedPacket,
+  type Input,
   type InputAudioTrack,
   type Rotation,
   type VideoCodec,
 } from "mediabunny";
-import type { StoredFile } from "../../files";
-import { targetFor, writeFile } from "../../storage";
-import type { ImportJob } from "../job";
+import { writeContainer } from "../../export/containers";
+import { newFile, type StoredFile } from "../../files";
+import type { EngineHost } from "../../host";
+import { openInput } from "../../storage";
+import type { Probe } from "../inspect/probe";
+import { stageOf, type ImportJob } from "../job";
+import { extractSound } from "./ffmpeg";
 
 export type AddPicture = (packet: EncodedPacket, config: VideoDecoderConfig) => Promise<void>;
 
@@ -28,6 +32,10 @@ export interface SoundFeed {
   originS: number;
 }
 
+/** The share of a conversion that its sound takes, roughly. */
+const SOUND_SHARE = 0.05;
+/** mediabunny makes a track's frame rate its clock. This one holds milliseconds and broadcast rates exactly. */
+const TICKS_PER_SECOND = 90_000;
 const AAC_FRAME_SAMPLES = 1024;
 /** Matroska rounds times to milliseconds. */
 const ROUNDING_S = 0.0011;
@@ -56,15 +64,12 @@ export function writeMp4(
   file: StoredFile,
   { picture, sound, durationS }: { picture?: PictureFeed; sound?: SoundFeed; durationS?: number },
 ): Promise<void> {
-  return writeFile(job.host, file, async (writer) => {
-    const output = new Output({
-      format: new Mp4OutputFormat({ fastStart: false }),
-      target: targetFor(writer),
-    });
+  return writeContainer(job.host, file, new Mp4OutputFormat({ fastStart: false }), async (output) => {
     const pictures = picture && new EncodedVideoPacketSource(picture.codec);
     const sounds = sound && new EncodedAudioPacketSource((await sound.track.getCodec())!);
     const soundMeta = { decoderConfig: (await sound?.track.getDecoderConfig()) ?? undefined };
-    if (pictures) output.addVideoTrack(pictures, { rotation: picture.rotationDegrees });
+    if (pictures)
+      output.addVideoTrack(pictures, { rotation: picture.rotationDegrees, frameRate: TICKS_PER_SECOND });
     if (sounds) output.addAudioTrack(sounds);
 
     const reached = (timeS: number): void => {
@@ -91,12 +96,44 @@ export function writeMp4(
         reached(Math.max(packet.timestamp, Number.isFinite(soundAtS) ? soundAtS : 0));
       });
       await addSoundUpTo(Infinity);
-      await output.finalize();
-    } catch (error) {
-      await output.cancel().catch(() => {});
-      throw error;
     } finally {
       await waiting?.return();
     }
+  });
+}
+
+/** Reads a scratch file once it has been written, and then removes it. */
+export async function withScratchInput(
+  host: EngineHost,
+  file: StoredFile,
+  written: Promise<void>,
+  use: (input: Input) => Promise<void>,
+): Promise<void> {
+  let input: Input | undefined;
+  try {
+    await written;
+    input = await openInput(host, file, "network");
+    await use(input);
+  } finally {
+    input?.dispose();
+    await host.remove(file);
+  }
+}
+
+/** Joins a picture to the original's sound, which FFmpeg prepares first. */
+export function muxWithFfmpegSound(
+  job: ImportJob,
+  probe: Probe,
+  { copySound, file }: { copySound: boolean; file: StoredFile },
+  picture: PictureFeed,
+): Promise<void> {
+  const durationS = probe.durationMs && probe.durationMs / 1000;
+  if (!probe.sound) return writeMp4(job, file, { picture, durationS });
+  const soundFile = newFile("scratch", "mp4");
+  const extracted = extractSound(stageOf(job, 0, SOUND_SHARE), probe, copySound, soundFile);
+  return withScratchInput(job.host, soundFile, extracted, async (input) => {
+    const track = await input.getPrimaryAudioTrack();
+    const sound = track ? { track, originS: 0 } : undefined;
+    await writeMp4(stageOf(job, SOUND_SHARE, 1), file, { picture, sound, durationS });
   });
 }

@@ -1,5 +1,5 @@
 import type { Size } from "@/packages/timeline/queries";
-import { BT709 } from "../../decode";
+import { assumedMatrix, BT709 } from "../../decode";
 import type { ProbedPicture } from "../inspect/probe";
 
 const HAS_ALPHA = /^(yuva|gbrap|ya\d|pal8|rgba|bgra|argb|abgr)/;
@@ -27,7 +27,8 @@ function isYuv({ pixelFormat }: ProbedPicture): boolean {
 }
 
 function matrixOf(picture: ProbedPicture): string {
-  const assumed = picture.wideColour ? "bt2020nc" : assumedMatrix(picture.storedSize);
+  const { widthPx: width, heightPx: height } = picture.storedSize;
+  const assumed = picture.wideColour ? "bt2020nc" : assumedMatrix({ width, height });
   return SCALER_MATRICES[picture.matrix ?? assumed] ?? SCALER_MATRICES[assumed];
 }
 
@@ -69,6 +70,8 @@ export function toneMappingFilters(picture: ProbedPicture, size: Size): PictureF
   return { filters: [...scaled(picture, size, EXACT), ...mapping], colour: BT709 };
 }
 
-function assumedMatrix({ widthPx, heightPx }: Size): string {
-  return heightPx > 576 || widthPx > 1024 ? "bt709" : "smpte170m";
+/** From what the filters above give to JPEG's full-range BT.601. */
+export function jpegFilters({ matrix }: VideoColorSpaceInit): string[] {
+  const from = `in_color_matrix=${SCALER_MATRICES[matrix!]}:in_range=tv`;
+  return ["format=yuv420p", `scale=${from}:out_color_matrix=bt601:out_range=pc:${EXACT}`, "format=yuvj420p"];
 }

@@ -1,18 +1,13 @@
 import { EditorError } from "@/packages/timeline/errors";
 import type { Size } from "@/packages/timeline/queries";
 import { SAME_FRAME_S } from "../../decode/video-file";
-import { newFile, type StoredFile } from "../../files";
-import { openInput } from "../../storage";
-import type { Probe } from "../inspect/probe";
+import type { StoredFile } from "../../files";
 import { originOf, type Survey } from "../inspect/survey";
 import { stageOf, type ImportJob } from "../job";
-import { encodedSize } from "../picture-rules";
-import { encodeFrames, encoderConfigFor, type FrameFeed } from "./encode";
 import { canCopySound, extractSound, probeOriginal, soundArguments } from "./ffmpeg";
-import { framesFromFfmpeg } from "./ffmpeg-frames";
-import { transcodeInFfmpeg } from "./ffmpeg-transcode";
-import { writeMp4, type PictureFeed } from "./mux";
+import { muxWithFfmpegSound, writeMp4 } from "./mux";
 import { copiedPicture, ffmpegMayRepack, repackInFfmpeg } from "./repack";
+import { transcodeWays } from "./transcode-ways";
 
 /** One way to turn the original into an MP4 that the engine reads. */
 export interface Way {
@@ -26,9 +21,6 @@ export interface Way {
   /** FFmpeg's name for the original's container. */
   format?: string;
 }
-
-/** The share of a conversion that its sound takes, roughly. */
-const SOUND_SHARE = 0.05;
 
 /** Where the original's edit lists end, counted from `originS`. */
 export function editedEndS({ picture, sound }: Survey, originS: number): number {
@@ -50,39 +42,6 @@ export function suitsAsItIs(survey: Survey): boolean {
 
 function everyStreamSuits({ picture, sound }: Survey): boolean {
   return Boolean(picture ?? sound) && [picture, sound].every((stream) => !stream || stream.suits);
-}
-
-/** The engine muxes the picture with sound that FFmpeg has prepared. */
-async function muxWithFfmpegSound(
-  job: ImportJob,
-  probe: Probe,
-  { copySound, file }: { copySound: boolean; file: StoredFile },
-  pictureFor: (job: ImportJob) => PictureFeed | Promise<PictureFeed>,
-): Promise<void> {
-  const durationS = probe.durationMs && probe.durationMs / 1000;
-  if (!probe.sound) return writeMp4(job, file, { picture: await pictureFor(job), durationS });
-  const soundFile = newFile("scratch", "mp4");
-  await extractSound(stageOf(job, 0, SOUND_SHARE), probe, copySound, soundFile);
-  try {
-    const input = await openInput(job.host, soundFile);
-    try {
-      const track = await input.getPrimaryAudioTrack();
-      const rest = stageOf(job, SOUND_SHARE, 1);
-      await writeMp4(rest, file, {
-        picture: await pictureFor(rest),
-        sound: track ? { track, originS: 0 } : undefined,
-        durationS,
-      });
-    } finally {
-      input.dispose();
-    }
-  } finally {
-    await job.host.remove(soundFile);
-  }
-}
-
-export function encodedPicture(feed: FrameFeed, { signal }: ImportJob): PictureFeed {
-  return { codec: "avc", rotationDegrees: 0, run: (add) => encodeFrames(feed, add, signal) };
 }
 
 /** Every way that might work for this file on this device, the fastest and most faithful first. */
@@ -113,8 +72,7 @@ export async function* waysToConvert(job: ImportJob, survey: Survey | undefined)
   if (!probe?.picture && !probe?.sound) return;
   const { picture, sound, format } = probe;
   const originS = Math.max(0, probe.startS);
-  const copySound =
-    sound !== undefined && canCopySound(probe, sound) && survey?.layout?.sound?.plain !== false;
+  const copySound = sound !== undefined && canCopySound(probe, sound) && survey?.sound?.suits !== false;
   const common = { format, endS: (survey?.layout && editedEndS(survey, originS)) || undefined };
   if (!picture) {
     if (copySound) yield { ...common, write: (file) => extractSound(repacking, probe, true, file) };
@@ -132,30 +90,14 @@ export async function* waysToConvert(job: ImportJob, survey: Survey | undefined)
   };
   const surveyed = survey?.picture;
   if (engineRepacks && surveyed?.suits) {
-    const copy = (): Promise<PictureFeed> => copiedPicture(surveyed, originS);
-    yield { ...facts, write: (file) => muxWithFfmpegSound(repacking, probe, { copySound, file }, copy) };
+    const copied = await copiedPicture(surveyed, originS);
+    yield { ...facts, write: (file) => muxWithFfmpegSound(repacking, probe, { copySound, file }, copied) };
   }
   if (surveyed?.suits !== false && (await ffmpegMayRepack(probe, picture))) {
     const soundArgs = soundArguments(sound, copySound);
     yield { ...facts, write: (output) => repackInFfmpeg(repacking, probe, picture, { soundArgs, output }) };
   }
 
-  // If copying the sound is what fails, each later way would fail too.
-  for (const copy of copySound ? [true, false] : [false]) {
-    if (!native && (await encoderConfigFor(encodedSize(picture.uprightSize)))) {
-      const encode = (part: ImportJob): PictureFeed =>
-        encodedPicture(framesFromFfmpeg(part, probe, picture), part);
-      yield {
-        ...facts,
-        write: (file) => muxWithFfmpegSound(converting, probe, { copySound: copy, file }, encode),
-      };
-    }
-    for (const encoder of host.ffmpegH264Encoders) {
-      const soundArgs = soundArguments(sound, copy);
-      yield {
-        ...facts,
-        write: (output) => transcodeInFfmpeg(converting, probe, picture, { encoder, soundArgs, output }),
-      };
-    }
-  }
+  const transcode = { probe, picture, surveyed, copySound };
+  for (const write of await transcodeWays(converting, transcode)) yield { ...facts, write };
 }

@@ -1,4 +1,6 @@
 import type { VideoCodec } from "mediabunny";
+import { readRecord } from "../../export/h264/stream-joiner";
+import { readSps } from "../../export/h264/units";
 
 /** What a stream's own headers say, which its container may leave out or get wrong. */
 export interface PictureFormat {
@@ -14,66 +16,13 @@ const PIXEL_ASPECTS = [
   ...[80 / 33, 18 / 11, 15 / 11, 64 / 33, 160 / 99, 4 / 3, 3 / 2, 2],
 ];
 const EXPLICIT_ASPECT = 255;
-const PROFILES_WITH_FORMAT = [44, 83, 86, 100, 110, 118, 122, 128, 134, 135, 138, 139, 244];
 
-/** H.264, section 7.3.2.1. Throws where the bytes run out. */
-function parseSequenceParameters(unit: Uint8Array): PictureFormat {
-  const bytes = unit.filter((byte, index) => !(byte === 3 && unit[index - 1] === 0 && unit[index - 2] === 0));
-  let position = 8;
-  const bits = (count: number): number => {
-    if (position + count > 8 * bytes.length) throw new RangeError("The parameter set ends early.");
-    let value = 0;
-    for (const end = position + count; position < end; position++) {
-      value = 2 * value + ((bytes[position >> 3] >> (7 - (position & 7))) & 1);
-    }
-    return value;
-  };
-  const golomb = (): number => {
-    let zeros = 0;
-    while (!bits(1)) zeros++;
-    return 2 ** zeros - 1 + bits(zeros);
-  };
-  const skipGolombs = (count: number): void => {
-    for (let index = 0; index < count; index++) golomb();
-  };
-  const skipScalingList = (length: number): void => {
-    for (let index = 0, scale = 8; index < length && scale !== 0; index++) {
-      const code = golomb();
-      scale = (scale + (code % 2 ? (code + 1) / 2 : -code / 2)) & 255;
-    }
-  };
-
-  const profile = bits(8);
-  bits(16);
-  skipGolombs(1);
-  if (PROFILES_WITH_FORMAT.includes(profile)) {
-    if (golomb() !== 1 || golomb() !== 0 || golomb() !== 0) return { plain: false };
-    bits(1);
-    if (bits(1)) for (let list = 0; list < 8; list++) if (bits(1)) skipScalingList(list < 6 ? 16 : 64);
-  }
-  skipGolombs(1);
-  const orderType = golomb();
-  if (orderType === 0) skipGolombs(1);
-  if (orderType === 1) {
-    bits(1);
-    skipGolombs(2);
-    skipGolombs(golomb());
-  }
-  skipGolombs(1);
-  bits(1);
-  skipGolombs(2);
-  const framesOnly = bits(1);
-  if (!framesOnly) return { plain: false };
-  bits(1);
-  if (bits(1)) skipGolombs(4);
-  const aspectCode = bits(1) && bits(1) && bits(8);
-  const pixelAspect = aspectCode === EXPLICIT_ASPECT ? bits(16) / bits(16) : PIXEL_ASPECTS[aspectCode];
-  return { plain: true, pixelAspect: pixelAspect > 0 && pixelAspect < Infinity ? pixelAspect : 1 };
-}
-
-function avcFormat(record: Uint8Array): PictureFormat {
+function avcFormat(description: Uint8Array): PictureFormat {
   try {
-    return parseSequenceParameters(record.subarray(8, 8 + 256 * record[6] + record[7]));
+    const { plain, reader } = readSps(readRecord(description).spsList[0]);
+    const code = reader.read(1) && reader.read(1) && reader.read(8);
+    const aspect = code === EXPLICIT_ASPECT ? reader.read(16) / reader.read(16) : PIXEL_ASPECTS[code];
+    return { plain, pixelAspect: aspect > 0 && aspect < Infinity ? aspect : 1 };
   } catch {
     return { plain: false };
   }

@@ -1,0 +1,67 @@
+import { newFile, type StoredFile } from "../../files";
+import type { Probe, ProbedPicture } from "../inspect/probe";
+import type { SurveyedPicture } from "../inspect/survey";
+import { stageOf, type ImportJob } from "../job";
+import { encodedSize } from "../picture-rules";
+import { decodedPictures, framesFromDevice, jpegPictures } from "./device-frames";
+import { canEncode, encodedPicture, type FrameFeed } from "./encode";
+import { soundArguments } from "./ffmpeg";
+import { framesFromFfmpeg } from "./ffmpeg-frames";
+import { JPEG_ENCODER, transcodeInFfmpeg } from "./ffmpeg-transcode";
+import { muxWithFfmpegSound, withScratchInput } from "./mux";
+
+export interface Transcode {
+  probe: Probe;
+  picture: ProbedPicture;
+  /** The same picture as the engine reads it, if it does. */
+  surveyed?: SurveyedPicture;
+  copySound: boolean;
+}
+
+type Write = (file: StoredFile) => Promise<void>;
+
+/** The ways to re-encode a picture on this device, fastest first. */
+export async function transcodeWays(
+  job: ImportJob,
+  { probe, picture, surveyed, copySound }: Transcode,
+): Promise<Write[]> {
+  const size = encodedSize(picture.uprightSize);
+  const encodeFeed = (part: ImportJob, file: StoredFile, feed: FrameFeed): Promise<void> =>
+    muxWithFfmpegSound(part, probe, { copySound, file }, encodedPicture(feed, part));
+
+  const ffmpegAlone = job.host.ffmpegH264Encoders.map((encoder): Write => {
+    const soundArgs = soundArguments(probe.sound, copySound);
+    return (output) => transcodeInFfmpeg(job, probe, picture, { encoder, soundArgs, output });
+  });
+  if (!(await canEncode(size))) return ffmpegAlone;
+
+  // The device's decoders neither deinterlace nor mirror.
+  const deviceDecodes = surveyed?.decodable && !picture.interlaced && !(await surveyed.track.getFlip());
+  const deviceAlone: Write = (file) => {
+    const pictures = decodedPictures(surveyed!, Math.max(0, probe.startS), picture.wideColour);
+    return encodeFeed(job, file, framesFromDevice(pictures, size, picture.shownSize));
+  };
+  const byDevice = deviceDecodes ? [deviceAlone] : [];
+  if (job.host.ffmpegBuild === "wasm") {
+    return [
+      ...byDevice,
+      (file) => encodeFeed(job, file, framesFromFfmpeg(job, probe, picture)),
+      ...ffmpegAlone,
+    ];
+  }
+
+  // On some phones FFmpeg's H.264 encoder fails. JPEG is then the way to get its frames to the web view's.
+  const throughJpeg: Write = (file) => {
+    const output = newFile("scratch", "mp4");
+    const writing = transcodeInFfmpeg(stageOf(job, 0, 0.5), probe, picture, {
+      encoder: JPEG_ENCODER,
+      soundArgs: [],
+      output,
+    });
+    return withScratchInput(job.host, output, writing, async (input) => {
+      const pictures = jpegPictures((await input.getPrimaryVideoTrack())!);
+      await encodeFeed(stageOf(job, 0.5, 1), file, framesFromDevice(pictures, size, picture.shownSize));
+    });
+  };
+  return [...ffmpegAlone, ...byDevice, throughJpeg];
+}

@@ -1,0 +1,235 @@
+import { randomBytes, randomUUID } from "node:crypto";
+import { copyFileSync, existsSync, readdirSync, readFileSync, writeFileSync } from "node:fs";
+import { join } from "node:path";
+import { afterAll, beforeAll, describe, expect, it } from "vitest";
+import { PLATFORMS, projectOf, startEngine, type TestEngine } from "../support/engine";
+import { colourAt, largestDifference, readFrames } from "../support/judge";
+import { madeFile, madeSound, numberOn, patchColours, PATCHES } from "../support/made-clips";
+import { altered, cutShort, masterClip, savedAs } from "../support/media-kinds";
+
+const made = (extension: string, graph: string, args: string) =>
+  madeFile(extension, ["-f", "lavfi", "-i", graph, ...args.split(" ")]);
+/** Long enough that it is still being converted when a test steps in, and noisy enough to fill a small disk. */
+const slowFile = () =>
+  made("avi", "testsrc2=s=640x360:d=20[out0];sine=d=20[out1]", "-c:v mpeg4 -q:v 4 -c:a pcm_s16le");
+
+/** The master clip's patches as the HDR signal of the same light, with its white at 100 nits. */
+function hdrClip(transfer: string, args: string, extension: string) {
+  const toHdr = `zscale=min=709:tin=709:pin=709:m=2020_ncl:t=${transfer}:p=2020:npl=100,format=yuv420p10le`;
+  const tags = `-colorspace bt2020nc -color_primaries bt2020 -color_trc ${transfer}`;
+  return savedAs(extension, `-t 0.2 -vf ${toHdr} ${tags} ${args}`);
+}
+
+describe.each(PLATFORMS)("importing on the %s", (platform) => {
+  let engine: TestEngine;
+  beforeAll(async () => void (engine = await startEngine(platform)));
+  afterAll(() => engine?.close());
+
+  const written = (name: string, content: string | Uint8Array) => {
+    writeFileSync(join(engine.workFolder, name), content);
+    return join(engine.workFolder, name);
+  };
+
+  async function storedFiles(): Promise<string[]> {
+    const folders = ["media", "scratch"];
+    if (platform === "phone") {
+      const paths = folders.map((folder) => join(engine.workFolder, "store", folder));
+      return paths.flatMap((path) => (existsSync(path) ? readdirSync(path) : [])).sort();
+    }
+    return engine.page.evaluate(`(async () => {
+      const root = await navigator.storage.getDirectory();
+      const folders = ${JSON.stringify(folders)}.map((name) => root.getDirectoryHandle(name, { create: true }));
+      return (await Promise.all(folders.map(async (folder) => Array.fromAsync((await folder).keys())))).flat().sort();
+    })()`);
+  }
+
+  /** Starts an import, and calls `stepIn` once its picture is being written. */
+  async function interrupted(stepIn: (controller: AbortController) => unknown) {
+    const controller = new AbortController();
+    let steppedIn: unknown;
+    const report = ({ fraction }: { fraction: number }) =>
+      fraction > 0.06 && (steppedIn ??= stepIn(controller) ?? true);
+    const input = { file: await engine.pick(slowFile()), assetId: "slow" };
+    return engine.engine
+      .call("importMedia", input, { signal: controller.signal, report })
+      .finally(() => steppedIn);
+  }
+
+  it("names the cause when a file cannot be converted, and keeps nothing of it", async () => {
+    const before = await storedFiles();
+    const unknownCodec = altered(savedAs("avi", "-c:v mpeg4"), "unknown", (bytes) =>
+      Buffer.from(bytes.toString("latin1").replaceAll("FMP4", "ZZZZ"), "latin1"),
+    );
+    const blank = altered(
+      masterClip(),
+      "blank",
+      (bytes) => void bytes.fill(0, bytes.indexOf("mdat") + 4, bytes.indexOf("moov") - 4),
+    );
+    const refusals = [
+      [written("empty.mp4", ""), "convertEmpty"],
+      [written("words.mov", "Not a film at all.\n".repeat(500)), "convertUnknown"],
+      [written("drawing.png", '<svg xmlns="http://www.w3.org/2000/svg"/>'), "convertUnknown"],
+      [written("subtitles.mkv", "1\n00:00:01,000 --> 00:00:02,000\nHello\n"), "convertUnknown"],
+      [cutShort(masterClip(), 0.5), "convertDamaged"],
+      [blank, "convertDamaged"],
+      [cutShort(savedAs("png", "-frames:v 1"), 0.02), "convertDamaged"],
+      [
+        written("photo.heic", Buffer.concat([Buffer.from("\0\0\0\x18ftypheic"), randomBytes(99)])),
+        "convertDamaged",
+      ],
+      [unknownCodec, "convertCodec"],
+      [made("mkv", "color=s=32x32:r=1/30000:d=100000", "-c:v libx264"), "convertTooLong"],
+    ];
+    for (const [path, code] of refusals) {
+      const bytes = readFileSync(path);
+      await expect(engine.importFile(path), path).rejects.toMatchObject({ code });
+      expect(readFileSync(path).equals(bytes)).toBe(true);
+    }
+    expect(await storedFiles()).toEqual(before);
+  });
+
+  it("never follows a playlist to another file", async () => {
+    const neighbour = join(engine.workFolder, "neighbour.ts");
+    copyFileSync(savedAs("ts", "-c copy"), neighbour);
+    const playlists = [
+      written("list.mp4", "ffconcat version 1.0\nfile neighbour.ts\n"),
+      written("list.m3u8", `#EXTM3U\n#EXT-X-TARGETDURATION:2\n#EXTINF:2,\n${neighbour}\n#EXT-X-ENDLIST\n`),
+    ];
+    for (const path of playlists)
+      await expect(engine.importFile(path)).rejects.toMatchObject({ code: "convertUnknown" });
+  });
+
+  it("judges a file by its content, under any name", async () => {
+    for (const name of [
+      "-i {output} 'a' \"b\" %03d $(x) 旅行🎬.jpg",
+      "concat:a|b",
+      `${"é".repeat(120)}.mp3`,
+    ]) {
+      const asset = await engine.importFile(written(name, readFileSync(savedAs("avi", "-c:v mpeg4"))));
+      expect(asset).toMatchObject({ name, kind: "video", originalContainer: "avi", transcoded: true });
+    }
+    expect(await engine.importFile(masterClip())).toMatchObject({
+      originalContainer: "mp4",
+      transcoded: false,
+    });
+  });
+
+  it("takes stills of every kind, and tiny and single-frame pictures", async () => {
+    for (const extension of ["png", "jpg", "webp", "bmp", "tiff", "gif"]) {
+      const asset = await engine.importFile(savedAs(extension, "-frames:v 1"));
+      expect(asset, extension).toMatchObject({ kind: "image", width: 320, height: 180, durationMs: 0 });
+    }
+    expect(await engine.importFile(savedAs("gif", "-s 5x3"))).toMatchObject({
+      kind: "video",
+      width: 5,
+      height: 3,
+    });
+    expect(await engine.importFile(savedAs("avi", "-frames:v 1 -an"))).toMatchObject({
+      kind: "video",
+      width: 320,
+    });
+  });
+
+  it("shows a transparent animation on black, and holds its last frame for as long as it asks", async () => {
+    const graph = "color=red:s=64x36:r=5:d=1,format=rgba,geq=r=255:g=0:b=0:a=255*gt(X\\,32)";
+    const apng = made("apng", graph, "-plays 0");
+    const [frame] = readFrames(await engine.render(projectOf([{ path: apng, outMs: 100 }])), 64, 36);
+    expect(
+      largestDifference([...colourAt(frame, 0.2, 0.5), ...colourAt(frame, 0.8, 0.5)], [0, 0, 0, 255, 0, 0]),
+    ).toBeLessThanOrEqual(4);
+    expect((await engine.importFile(made("gif", graph, "-final_delay 200"))).durationMs).toBe(2800);
+  });
+
+  it("tone-maps HDR so that midtones keep their colour and white stays neutral", async () => {
+    const paths = [
+      hdrClip("smpte2084", "-c:v libx265 -crf 8 -x265-params log-level=none", "mp4"),
+      hdrClip("smpte2084", "-c:v libvpx-vp9 -lossless 1 -cpu-used 8", "webm"),
+    ];
+    for (const path of paths) {
+      const stored = join(engine.workFolder, "stored.mp4");
+      await engine.save((await engine.importFile(path)).localUri as never, stored);
+      const [frame] = readFrames(stored, 64, 36, [2]);
+      // Reference white is 203 nits, so light of 100 nits comes out at this share of its SDR level.
+      const expected = PATCHES.slice(0, 7).flatMap((patch) =>
+        patch.map((level) => level * (100 / 203) ** (1 / 2.4)),
+      );
+      const patches = patchColours(frame);
+      expect(
+        largestDifference(
+          patches
+            .slice(0, 7)
+            .flat()
+            .filter((_, at) => expected[at] > 25),
+          expected.filter((level) => level > 25),
+        ),
+      ).toBeLessThan(8);
+      expect(Math.max(...patches[7]) - Math.min(...patches[7])).toBeLessThanOrEqual(2);
+    }
+  });
+
+  it("leaves nothing when it is cancelled", async () => {
+    const before = await storedFiles();
+    await expect(interrupted((controller) => controller.abort())).rejects.toMatchObject({
+      code: "cancelled",
+    });
+    expect(await storedFiles()).toEqual(before);
+  });
+
+  it("leaves nothing when the engine is killed, once it has started again", async () => {
+    const before = await storedFiles();
+    await expect(interrupted(() => engine.engine.stop())).rejects.toMatchObject({ code: "cancelled" });
+    await expect(engine.importFile(written("empty", ""))).rejects.toMatchObject({ code: "convertEmpty" });
+    await expect.poll(storedFiles, { timeout: 60_000 }).toEqual(before);
+  });
+
+  it.runIf(platform === "browser")("says when the disk is full, and leaves nothing", async () => {
+    const before = await storedFiles();
+    const devtools = await engine.page.context().newCDPSession(engine.page);
+    const { origin } = new URL(engine.page.url());
+    const { usage } = await devtools.send("Storage.getUsageAndQuota", { origin });
+    await devtools.send("Storage.overrideQuotaForOrigin", { origin, quotaSize: usage + 1_500_000 });
+    try {
+      for (const path of [slowFile(), madeSound("0", { durationS: 30 })]) {
+        await expect(engine.importFile(path)).rejects.toMatchObject({ code: "diskFull" });
+      }
+      expect(await storedFiles()).toEqual(before);
+    } finally {
+      await devtools.send("Storage.overrideQuotaForOrigin", { origin });
+    }
+  });
+
+  it.runIf(platform === "browser")("is not disturbed by an engine that starts in another tab", async () => {
+    const tab = await engine.page.context().newPage();
+    await tab.goto(engine.page.url());
+    const fractions: number[] = [];
+    const asset = await interrupted(() => {
+      fractions.push(1);
+      return tab.evaluate(`void new Worker("/engine/worker.js", { type: "module" })`);
+    });
+    await tab.close();
+    expect(fractions).toHaveLength(1);
+    expect(asset).toMatchObject({ durationMs: 20_000, hasAudio: true });
+  });
+
+  it("makes upright thumbnails of the right moments, the same again from the cache", async () => {
+    const upright = await engine.importFile(
+      savedAs("mov", "-c copy -metadata:s:v rotate=90", "", savedAs("mov", "-vf transpose=clock -g 5")),
+    );
+    const request = { asset: upright, timesMs: [1600, 0, 800, 0], heightPx: 72 };
+    const urls = await engine.engine.call("thumbnails", request);
+    const jpegs = urls.map((url) => written(`${randomUUID()}.jpg`, Buffer.from(url.split(",")[1], "base64")));
+    expect(jpegs.map((jpeg) => numberOn(readFrames(jpeg, 128, 72)[0]))).toEqual([40, 0, 20, 0]);
+    expect(await engine.engine.call("thumbnails", request)).toEqual(urls);
+  });
+
+  it("draws a waveform whose peaks are the beeps", async () => {
+    const { peaks, peaksPerSecond } = await engine.engine.call("waveform", {
+      asset: await engine.importFile(masterClip()),
+    });
+    const loudMs = [...peaks].flatMap((peak, index) => (peak > 100 ? [(1000 * index) / peaksPerSecond] : []));
+    expect(peaks).toHaveLength(2 * peaksPerSecond);
+    expect(loudMs).toEqual(
+      [500, 1000, 1500].flatMap((beepMs) => [0, 10, 20, 30].map((offsetMs) => beepMs + offsetMs)),
+    );
+  });
+});
