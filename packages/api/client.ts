@@ -1,4 +1,3 @@
-import axios from "axios";
 import { ApiError } from "./api-error";
 import { refusalSchema } from "./refusals";
 import type { ParamsOf, ReplyOf, Route, SentBodyOf } from "./route";
@@ -31,6 +30,8 @@ export async function callRoute<Name extends RouteName>(
   input: Input<Name>,
 ): Promise<Reply<Name>> {
   const route: Route = ROUTES[name];
+  // A guest never gets this far, and so never loads it.
+  const { default: axios } = await import("axios");
   const { data } = await axios
     .request({
       baseURL: baseUrl,

@@ -96,7 +96,7 @@ export class LiveSession {
     if (this.isApplying || document === this.local) return;
     const edit = editBetween(this.local, document);
     this.local = document;
-    if (!this.confirmed || edit === NO_EDIT) return;
+    if (!this.confirmed || this.role === "viewer" || edit === NO_EDIT) return;
     this.unsent = joined(this.unsent, edit);
     this.flush();
     this.report();

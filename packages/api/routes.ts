@@ -74,7 +74,11 @@ const ACCOUNT_ROUTES = {
     method: "PUT",
     path: "/entitlement",
     access: "user",
-    body: z.object({ plan: z.enum(PAID_PLANS), expiresAt: z.iso.datetime().nullish() }),
+    body: z.object({
+      plan: z.enum(PAID_PLANS),
+      expiresAt: z.iso.datetime().nullish(),
+      cancelled: z.boolean().default(false),
+    }),
     reply: entitlementSchema,
   },
   restorePurchase: { method: "POST", path: "/entitlement/restore", access: "user", reply: entitlementSchema },

@@ -76,6 +76,8 @@ export const entitlementSchema = z.object({
   plan: z.enum(["none", ...PAID_PLANS]),
   expiresAt: time.nullable(),
   source: z.string(),
+  /** It runs until `expiresAt` and then does not renew. */
+  cancelled: z.boolean(),
 });
 
 export const noteSchema = textSchema(API_LIMITS.noteLength);

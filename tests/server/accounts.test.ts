@@ -133,7 +133,7 @@ onEachDatabase((backend) => {
     expect(await user.call("entitlement")).toMatchObject({ tier: "free", plan: "none" });
     await user.call("recordPurchase", { body: { plan: "monthly", expiresAt: "2999-01-01T00:00:00Z" } });
     const { expiresAt, ...rest } = await user.call("entitlement");
-    expect(rest).toEqual({ tier: "pro", plan: "monthly", source: "local" });
+    expect(rest).toEqual({ tier: "pro", plan: "monthly", source: "local", cancelled: false });
     expect((Date.parse(expiresAt) - Date.now()) / 86_400_000).toBeCloseTo(31, 1);
     await backend.query("update entitlements set expires_at = now() where user_id = $1", [user.id]);
     expect((await user.call("entitlement")).tier).toBe("free");

@@ -1,10 +1,29 @@
-import type { ComponentType } from "react";
-import type { CloudRoutes } from "@/packages/components/cloud/routes";
+import { createElement, lazy, Suspense, type ComponentType, type ReactElement } from "react";
+import { JOIN_PATH, SIGNED_IN_PATH, type CloudRoutes } from "@/packages/components/cloud/routes";
+import { Spinner } from "@/packages/components/ui";
 
-export const CLOUD_SCREENS: {
-  name: keyof CloudRoutes;
-  component: ComponentType;
-  titleKey: "errors.cancelled";
-}[] = [];
-export const CLOUD_PATHS: Partial<Record<keyof CloudRoutes, string>> = {};
-export const ModerationQueueScreen = (): null => null;
+/** One script for them all, which a guest never loads. */
+const screen = (name: keyof typeof import("./screens")): ComponentType =>
+  lazy(async () => ({ default: (await import("./screens"))[name] as ComponentType }));
+
+export const CLOUD_PATHS: Record<keyof CloudRoutes, string> = {
+  SignIn: "sign-in",
+  SignedIn: SIGNED_IN_PATH,
+  Account: "my-account",
+  Invite: "share/:projectId",
+  Join: `${JOIN_PATH}/:code?`,
+  Report: "report/:projectId/:targetUserId",
+  ReportDetail: "reported/:reportId",
+  Receipt: "receipt",
+};
+
+export const CLOUD_SCREENS = (Object.keys(CLOUD_PATHS) as (keyof CloudRoutes)[]).map((name) => ({
+  name,
+  component: screen(`${name}Screen`),
+}));
+
+const Queue = screen("ModerationQueueScreen");
+
+export function ModerationQueueScreen(): ReactElement {
+  return createElement(Suspense, { fallback: createElement(Spinner) }, createElement(Queue));
+}

@@ -6,10 +6,12 @@ import { entitlements } from "./tables";
 
 /** What the server holds the user to now. A plan that has run out is the free tier. */
 export async function entitlementOf(db: Db, userId: string): Promise<CloudEntitlement> {
-  const { plan, expiresAt, source } = entitlements;
+  const { plan, expiresAt, cancelled, source } = entitlements;
   const [paid] = await db
-    .select({ plan, expiresAt, source })
+    .select({ plan, expiresAt, cancelled, source })
     .from(entitlements)
     .where(and(eq(entitlements.userId, userId), or(isNull(expiresAt), gt(expiresAt, NOW))));
-  return paid ? { tier: "pro", ...paid } : { tier: "free", plan: "none", expiresAt: null, source: "none" };
+  return paid
+    ? { tier: "pro", ...paid }
+    : { tier: "free", plan: "none", expiresAt: null, cancelled: false, source: "none" };
 }

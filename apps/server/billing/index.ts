@@ -1,6 +1,6 @@
-import { eq, lt } from "drizzle-orm";
+import { eq, lt, ne } from "drizzle-orm";
 import type { Routes } from "@/packages/api/routes";
-import type { PaidPlan } from "@/packages/api/shapes";
+import type { CloudEntitlement, PaidPlan } from "@/packages/api/shapes";
 import { users } from "../accounts/tables";
 import { DAY_S, NOW } from "../database/columns";
 import { keptRule, rowsRule } from "../deletion/rule";
@@ -13,7 +13,6 @@ import { entitlements, sandboxPurchases } from "./tables";
 const PLAN_DAYS = { monthly: 31, yearly: 366 };
 
 type BillingCall = Omit<Call<Routes["restorePurchase"]>, "body">;
-type Purchase = { plan: PaidPlan; expiresAt: string | null };
 
 async function sandboxBuyer({ db, settings, signer, request, userId }: BillingCall): Promise<string> {
   if (!settings.SANDBOX_BILLING && !mayUseStandIn(settings, request)) throw new Refusal("billingUnavailable");
@@ -21,12 +20,21 @@ async function sandboxBuyer({ db, settings, signer, request, userId }: BillingCa
   return signer.keyedHash(`buyer ${found(user?.authId ?? undefined)}`);
 }
 
-async function link({ db, userId }: BillingCall, { plan, expiresAt }: Purchase): Promise<void> {
-  const entitlement = { userId, plan, expiresAt, source: "local" };
-  await db
-    .insert(entitlements)
-    .values(entitlement)
-    .onConflictDoUpdate({ target: entitlements.userId, set: entitlement });
+/** Gives the account what the sandbox store has on record for its buyer. */
+async function link({ db, userId }: BillingCall, buyerHash: string): Promise<CloudEntitlement> {
+  const { plan, expiresAt, cancelled } = sandboxPurchases;
+  const [purchase] = await db
+    .select({ plan, expiresAt, cancelled })
+    .from(sandboxPurchases)
+    .where(eq(sandboxPurchases.buyerHash, buyerHash));
+  if (purchase) {
+    const entitlement = { ...purchase, userId, source: "local" };
+    await db
+      .insert(entitlements)
+      .values(entitlement)
+      .onConflictDoUpdate({ target: entitlements.userId, set: entitlement });
+  }
+  return entitlementOf(db, userId);
 }
 
 /** A device may say when its plan ends, but not beyond the plan's length. */
@@ -40,26 +48,20 @@ export const billing: Subject = {
   handlers: {
     entitlement: ({ db, userId }) => entitlementOf(db, userId),
     async recordPurchase(call) {
-      const { db, userId, body } = call;
       const buyerHash = await sandboxBuyer(call);
-      const purchase = { plan: body.plan, expiresAt: expiryOf(body.plan, body.expiresAt) };
-      await db
+      const purchase = { ...call.body, expiresAt: expiryOf(call.body.plan, call.body.expiresAt) };
+      await call.db
         .insert(sandboxPurchases)
         .values({ buyerHash, ...purchase })
-        .onConflictDoUpdate({ target: sandboxPurchases.buyerHash, set: purchase });
-      await link(call, purchase);
-      return entitlementOf(db, userId);
+        .onConflictDoUpdate({
+          target: sandboxPurchases.buyerHash,
+          set: purchase,
+          // Another device's old subscription does not replace it.
+          setWhere: ne(sandboxPurchases.plan, "lifetime"),
+        });
+      return link(call, buyerHash);
     },
-    async restorePurchase(call) {
-      const { db, userId } = call;
-      const buyerHash = await sandboxBuyer(call);
-      const [purchase] = await db
-        .select()
-        .from(sandboxPurchases)
-        .where(eq(sandboxPurchases.buyerHash, buyerHash));
-      if (purchase) await link(call, purchase);
-      return entitlementOf(db, userId);
-    },
+    restorePurchase: async (call) => link(call, await sandboxBuyer(call)),
   },
   deletionRules: [
     rowsRule("entitlement", entitlements.userId),

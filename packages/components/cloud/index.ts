@@ -1,10 +1,7 @@
-export const CloudDialogs = (): null => null;
-export const AccountRow = (): null => null;
-export const ContentPolicy = (): null => null;
-export const CloudDataSummary = (): null => null;
-export const Collaboration = (): null => null;
-export const SyncBadge = (_props: { projectId: string }): null => null;
-export const personColour = (_userId: string): string => "#818CF8";
-export const useCloudActions = (
-  _projectId: string,
-): { key: string; label: string; icon: "cloud-upload"; onPress(): void }[] => [];
+export { AccountRow, ContentPolicy } from "./account-row";
+export { personColour } from "./avatar";
+export { Collaboration } from "./collaboration";
+export { CloudDataSummary } from "./data-summary";
+export { CloudDialogs } from "./dialogs";
+export { SyncBadge } from "./sync-badge";
+export { useCloudActions } from "./use-cloud-actions";

@@ -27,13 +27,15 @@ CREATE TABLE "entitlements" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"plan" text NOT NULL,
 	"expires_at" timestamp with time zone,
+	"cancelled" boolean NOT NULL,
 	"source" text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "sandbox_purchases" (
 	"buyer_hash" text PRIMARY KEY NOT NULL,
 	"plan" text NOT NULL,
-	"expires_at" timestamp with time zone
+	"expires_at" timestamp with time zone,
+	"cancelled" boolean NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "deletions" (
