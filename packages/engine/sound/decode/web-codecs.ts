@@ -15,7 +15,8 @@ import { GAP_S, undecodable } from "./pieces";
 
 /** Decoded before a piece, for the decoder to settle, and after it, for the resampler. */
 const LEAD_S = 0.15;
-const TRAIL_S = 0.01;
+const TRAIL_S = 0.03;
+const ROUNDING_S = 0.00105;
 
 interface Decoded {
   timeS: number;
@@ -90,15 +91,23 @@ async function packetsBetween(
   return packets;
 }
 
-function assemble(decoded: Decoded[], startSample: number, sampleCount: number): Stereo {
+/** A file that was once Matroska has its times in whole milliseconds, but its packets still follow on exactly. */
+function firstSampleOf({ timeS, rateHz, samples }: Decoded, originS: number): number {
+  const packetS = samples[0].length / rateHz;
+  const exactS = originS + Math.round((timeS - originS) / packetS) * packetS;
+  return Math.round(rateHz * (Math.abs(exactS - timeS) < ROUNDING_S ? exactS : timeS));
+}
+
+function assemble(decoded: Decoded[], originS: number, startSample: number, sampleCount: number): Stereo {
   const rateHz = decoded[decoded.length - 1]?.rateHz ?? SAMPLE_RATE_HZ;
   const step = rateHz / SAMPLE_RATE_HZ;
   const reach = step === 1 ? 0 : resampleReach(step);
   const first = Math.floor(startSample * step) - reach;
   const native = silence(Math.ceil(sampleCount * step) + 2 * reach);
   let position = -Infinity;
-  for (const { timeS, samples } of decoded) {
-    if (Math.abs(timeS - position / rateHz) > GAP_S) position = Math.round(timeS * rateHz);
+  for (const packet of decoded) {
+    const { timeS, samples } = packet;
+    if (Math.abs(timeS - position / rateHz) > GAP_S) position = firstSampleOf(packet, originS);
     copyInto(native, samples, position - first);
     position += samples[0].length;
   }
@@ -125,7 +134,8 @@ export async function openWebCodecsDecoder(host: EngineHost, asset: MediaAsset):
     async read(startSample, sampleCount) {
       const startS = startSample / SAMPLE_RATE_HZ;
       const decoded = await decode(startS - LEAD_S, startS + sampleCount / SAMPLE_RATE_HZ + TRAIL_S);
-      return assemble(decoded, startSample, sampleCount);
+      const originS = (await (await input.getPrimaryAudioTrack())?.getFirstTimestamp()) ?? 0;
+      return assemble(decoded, originS, startSample, sampleCount);
     },
     close: () => input.dispose(),
   };
