@@ -69,6 +69,10 @@ async function decodePackets(config: AudioDecoderConfig, packets: EncodedPacket[
     await decoder.flush().catch(() => {});
     if (decoder.state !== "closed") {
       decoder.close();
+      // A decoder may swallow a stream's first packet, so the outputs are those of the last ones.
+      const swallowed = packets.length - next;
+      if (first === 0 && swallowed > 0)
+        decoded.forEach((output, index) => (output.timeS = packets[index + swallowed].timestamp));
       break;
     }
   }
