@@ -2,7 +2,7 @@ import { clamp } from "@/packages/timeline/time";
 import { spreadOf } from "../engines/colour-statistics";
 import { changeFrames, type Frame } from "../engines/frames";
 import { Refusal } from "../engines/job";
-import { boxAround, grownBox, inEllipse, mixIn, offsetOf, type Box } from "../engines/patch";
+import { boxAround, grownBox, mixIn, offsetOf, type Box } from "../engines/patch";
 import { startLooking } from "../engines/vision";
 import type { Feature } from "./feature";
 
@@ -16,16 +16,21 @@ const IRIS_CENTRES = [468, 473];
 const LARGEST_SHIFT = 0.22;
 const LEAST_OPEN = 0.14;
 
-/** Moves the picture at the eye's centre by `shift`, and less towards its lids and corners. */
+/** 0 at both ends of 0 to 1, and 1 over the middle half. */
+function plateau(fraction: number): number {
+  return clamp(4 * Math.min(fraction, 1 - fraction), 0, 1);
+}
+
+/** Moves the middle of the eye as one piece, so that the iris stays round; the white and the skin stretch. */
 function moveIris(frame: Frame, eye: Box, [shiftX, shiftY]: number[]): void {
-  const box = grownBox(eye, 1.15, frame);
+  const box = grownBox({ ...eye, top: eye.top - eye.height / 2, height: 2 * eye.height }, 1.15, frame);
   const moved = new Float32Array(box.width * box.height * 3);
   moved.forEach((_, index) => {
     const [x, y] = [
       box.left + (Math.floor(index / 3) % box.width),
       box.top + Math.floor(index / 3 / box.width),
     ];
-    const share = inEllipse(box, x, y, 0.7);
+    const share = plateau((x - box.left) / box.width) * plateau((y - box.top) / box.height);
     const fromX = clamp(x - shiftX * share, 0, frame.widthPx - 2);
     const at =
       offsetOf(frame, Math.floor(fromX), clamp(Math.round(y - shiftY * share), 0, frame.heightPx - 1)) +
