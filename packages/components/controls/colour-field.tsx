@@ -84,7 +84,7 @@ export function ColourField(props: ColourFieldProps): ReactElement {
   return (
     <View>
       <View className="flex-row items-center gap-2">
-        <Text variant="small" tone="muted" numberOfLines={2} className="w-[25%] leading-4">
+        <Text variant="small" tone="muted" numberOfLines={2} className="w-[23%] leading-4">
           {label}
         </Text>
         {children}

@@ -46,6 +46,8 @@ export interface DragAreaProps extends DragHandlers, ViewProps {
 
 const START_PT = 4;
 const TAP_PT = 8;
+/** A finger that rested this long before it lifted has no speed, whatever its last move had. */
+const RESTING_MS = 80;
 
 type PanEvent = GestureUpdateEvent<PanGestureHandlerEventPayload>;
 
@@ -58,6 +60,7 @@ function createDrag(axis: "x" | "both", pinches: boolean): Drag {
   let handlers: DragHandlers = {};
   let pressed = { x: 0, y: 0, absoluteX: 0, absoluteY: 0, touch: false };
   let last: DragPoint;
+  let movedAtMs = 0;
   let pinched = false;
   const pointOf = (event: PanEvent): DragPoint => {
     const dx = event.absoluteX - pressed.absoluteX || 0;
@@ -77,9 +80,14 @@ function createDrag(axis: "x" | "both", pinches: boolean): Drag {
       handlers.onStart?.(last);
       handlers.onMove?.((last = pointOf(event)));
     },
-    update: (event: PanEvent) => handlers.onMove?.((last = pointOf(event))),
-    end: (event: PanEvent, lifted: boolean) =>
-      handlers.onEnd?.({ ...last, velocityX: lifted ? event.velocityX : 0 }),
+    update(event: PanEvent): void {
+      movedAtMs = Date.now();
+      handlers.onMove?.((last = pointOf(event)));
+    },
+    end(event: PanEvent, lifted: boolean): void {
+      const flicked = lifted && Date.now() - movedAtMs < RESTING_MS;
+      handlers.onEnd?.({ ...last, velocityX: flicked ? event.velocityX : 0 });
+    },
     finalize(event: PanEvent): void {
       const { dx, dy } = pointOf(event);
       const still = Math.hypot(dx, dy) < TAP_PT && event.numberOfPointers < 2 && !pinched;

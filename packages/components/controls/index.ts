@@ -1,4 +1,4 @@
-export { adjustable } from "./adjustable";
+export { adjustable, type Adjustable } from "./adjustable";
 export { ColourField } from "./colour-field";
 export { DragArea, type DragPoint } from "./drag-area";
 export { KeyframeButton } from "./keyframe-button";

@@ -40,7 +40,7 @@ export function KeyframeButton({ tool, name, label }: KeyframeButtonProps): Reac
     <Touchable
       aria-label={t(here ? "controls.removeKeyframe" : "controls.addKeyframe", { name: label })}
       onPress={toggle}
-      className="-mx-2 h-11 w-11 items-center justify-center"
+      className="-me-3 -ms-1 h-11 w-11 items-center justify-center"
     >
       <View
         className={clsx(

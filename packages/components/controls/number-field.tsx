@@ -36,7 +36,7 @@ export function NumberField({
     if (typeof number === "number" && Number.isFinite(number)) onSubmit(number);
   };
   return (
-    <View className="h-11 w-[68px] flex-row items-center">
+    <View className="h-11 w-16 flex-row items-center">
       <View className="absolute inset-x-0 inset-y-1.5 rounded-md bg-raised" />
       <TextInput
         aria-label={label}

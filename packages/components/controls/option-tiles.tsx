@@ -1,5 +1,5 @@
 import { clsx } from "clsx";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { Image, ScrollView, View } from "react-native";
 import { haptics } from "@/packages/platform/haptics";
 import { Icon, Text, Touchable, useIsWide, type IconName } from "../ui";
@@ -7,7 +7,13 @@ import { Icon, Text, Touchable, useIsWide, type IconName } from "../ui";
 export interface OptionTilesProps<Value> {
   /** The group's accessible name. */
   label: string;
-  options: readonly { value: Value; label: string; icon?: IconName; imageUrl?: string }[];
+  options: readonly {
+    value: Value;
+    label: string;
+    icon?: IconName;
+    imageUrl?: string;
+    picture?: ReactNode;
+  }[];
   value: Value | undefined;
   onChange(value: Value): void;
 }
@@ -50,7 +56,8 @@ export function OptionTiles<Value>({
                   style={{ width: "100%", height: "100%" }}
                 />
               ) : (
-                option.icon && <Icon name={option.icon} size={24} tone={chosen ? "primary" : "text"} />
+                (option.picture ??
+                (option.icon && <Icon name={option.icon} size={24} tone={chosen ? "primary" : "text"} />))
               )}
             </View>
             <Text

@@ -56,8 +56,8 @@ export function Slider(props: SliderProps): ReactElement {
   };
 
   return (
-    <View className="min-h-11 flex-row items-center gap-2">
-      <Text variant="small" tone="muted" numberOfLines={2} className="w-[25%] leading-4">
+    <View className="min-h-11 flex-row items-center gap-1">
+      <Text variant="small" tone="muted" numberOfLines={2} className="w-[23%] leading-4">
         {label}
       </Text>
       <Direction fixed="ltr">

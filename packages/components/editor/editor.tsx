@@ -90,7 +90,7 @@ export function Editor(): ReactElement {
           )}
         </View>
         <View
-          className={clsx("min-h-0 shrink overflow-hidden", filling && "hidden")}
+          className={clsx("web:overflow-clip min-h-0 shrink overflow-hidden", filling && "hidden")}
           style={{ height: lowerHeight, maxHeight: "60%" }}
         >
           <View className={clsx("min-h-0 flex-1", hasSheet && "web:invisible")} aria-hidden={hasSheet}>

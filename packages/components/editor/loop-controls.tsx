@@ -1,8 +1,6 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useTranslation } from "@/packages/i18n";
-import { selectDocument } from "@/packages/store/editor";
-import { useAppSelector } from "@/packages/store/store";
 import { setLoopPoint, useLoopRange, type LoopPoint } from "../preview/loop-points";
 import { playhead } from "../preview/playback";
 import { timecode } from "../preview/timecode";
@@ -11,7 +9,6 @@ import { CommandButton } from "./command-button";
 
 function PointControls({ point, atMs }: { point: LoopPoint; atMs: number | undefined }): ReactElement {
   const { t } = useTranslation();
-  const fps = useAppSelector((state) => selectDocument(state).project.fps);
   return (
     <View className="flex-row items-center">
       <CommandButton name={`${point}Earlier`} />
@@ -25,7 +22,7 @@ function PointControls({ point, atMs }: { point: LoopPoint; atMs: number | undef
             {point.toUpperCase()}
           </Text>
           <Text variant="caption" style={{ fontVariant: ["tabular-nums"] }}>
-            {atMs === undefined ? "–" : timecode(atMs, fps)}
+            {atMs === undefined ? "–" : timecode(atMs)}
           </Text>
         </View>
       </Touchable>

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { useTranslation } from "@/packages/i18n";
-import { frameOnScreen, type TimeRange } from "@/packages/timeline/time";
+import { clamp, frameOnScreen, type TimeRange } from "@/packages/timeline/time";
 import { adjustable, DragArea, type DragPoint } from "../controls";
 import {
   extent,
@@ -18,12 +18,15 @@ import { Direction, IconButton, Text } from "../ui";
 import { CommandButton } from "./command-button";
 
 const THUMB_PT = 12;
+/** Enough to see a transition. */
+const MARGIN_MS = 1000;
+const FRAME_MS = 42;
 
 function Clock({ withTotal }: { withTotal: boolean }): ReactElement {
   const { t } = useTranslation();
   const { durationMs, fps } = useSignal(extent);
   const playheadMs = usePlayheadMs();
-  const text = timecode(playheadMs, fps);
+  const text = timecode(playheadMs);
   return (
     <View
       className="min-h-11 flex-row flex-wrap content-center items-center gap-x-1 rounded-md px-2"
@@ -41,7 +44,7 @@ function Clock({ withTotal }: { withTotal: boolean }): ReactElement {
       </Text>
       {withTotal && (
         <Text variant="time" tone="muted" maxFontSizeMultiplier={1.2}>
-          / {timecode(durationMs, fps)}
+          / {timecode(durationMs)}
         </Text>
       )}
     </View>
@@ -53,8 +56,17 @@ function Scrubber({ marked }: { marked?: TimeRange }): ReactElement {
   const { durationMs } = useSignal(extent);
   const playheadMs = usePlayheadMs();
   const [width, setWidth] = useState(0);
-  const xOf = (timeMs: number): number => ((width - THUMB_PT) * timeMs) / (durationMs || 1);
-  const seek = ({ x }: DragPoint): void => seekTo(((x - THUMB_PT / 2) / (width - THUMB_PT)) * durationMs);
+  // Round the clip alone while the playhead is there, which is fine enough to place a keyframe.
+  const near = marked && {
+    startMs: Math.max(0, marked.startMs - MARGIN_MS),
+    endMs: Math.min(durationMs, marked.endMs + MARGIN_MS),
+  };
+  const isNear = near && playheadMs >= near.startMs - FRAME_MS && playheadMs <= near.endMs + FRAME_MS;
+  const { startMs, endMs } = isNear ? near : { startMs: 0, endMs: durationMs };
+  const ptPerMs = (width - THUMB_PT) / (endMs - startMs || 1);
+  const xOf = (timeMs: number): number => (timeMs - startMs) * ptPerMs;
+  const seek = ({ x }: DragPoint): void =>
+    seekTo(clamp(startMs + (x - THUMB_PT / 2) / ptPerMs, startMs, endMs));
   return (
     <DragArea
       testID="scrubber"
@@ -68,7 +80,7 @@ function Scrubber({ marked }: { marked?: TimeRange }): ReactElement {
         {marked && (
           <View
             className="absolute h-1 rounded-full bg-primary"
-            style={{ left: xOf(marked.startMs), width: xOf(marked.endMs - marked.startMs) }}
+            style={{ left: xOf(marked.startMs), width: xOf(marked.endMs) - xOf(marked.startMs) }}
           />
         )}
       </View>

@@ -1,5 +1,3 @@
-import { frameOnScreen } from "@/packages/timeline/time";
-
 const twoDigits = (value: number): string => String(value).padStart(2, "0");
 
 /** 0:07, 1:02:03. In the same digits in every language, as the timeline's direction is. */
@@ -8,8 +6,8 @@ export function clockTime(seconds: number): string {
   return `${hours > 0 ? `${hours}:${twoDigits(minutes)}` : minutes}:${twoDigits(seconds % 60)}`;
 }
 
-/** The clock time, then the frame within that second: 0:07.12. */
-export function timecode(timeMs: number, fps: number): string {
-  const frame = Math.max(0, frameOnScreen(timeMs, fps));
-  return `${clockTime(Math.floor(frame / fps))}.${twoDigits(frame % fps)}`;
+/** To the hundredth of a second, which tells any two frames apart: 0:07.40. */
+export function timecode(timeMs: number): string {
+  const hundredths = Math.max(0, Math.round(timeMs / 10));
+  return `${clockTime(Math.floor(hundredths / 100))}.${twoDigits(hundredths % 100)}`;
 }

@@ -31,7 +31,6 @@ export interface ItemViewProps {
   page: Page;
   top: number;
   height: number;
-  fps: number;
   /** The colour of whoever has it selected. */
   outline?: string;
   selected?: boolean;
@@ -55,7 +54,7 @@ function keyframeTimesMs(item: Item): number[] {
 
 /** Only the part of the item that lies on the page is drawn, so an hour's clip costs no more than a short one. */
 export const ItemView = memo(function ItemView(props: ItemViewProps): ReactElement {
-  const { item, asset, slot, page, top, fps, outline, selected, silenced, dimmed } = props;
+  const { item, asset, slot, page, top, outline, selected, silenced, dimmed } = props;
   const { t } = useTranslation();
   const store = useAppStore();
   const colours = useColours();
@@ -72,12 +71,12 @@ export const ItemView = memo(function ItemView(props: ItemViewProps): ReactEleme
   const ownIcon = isClip(item) ? (isPicture ? undefined : "music-note") : findTool(item.type)?.icon;
   const icon = (missing ? "link-off" : ownIcon) as IconName | undefined;
   const caption = [
-    isPicture && !missing ? selected && timecode(endMs - startMs, fps) : name,
+    isPicture && !missing ? selected && timecode(endMs - startMs) : name,
     isClip(item) && speedLabel(item),
   ].filter(Boolean);
   const hasEffects = item.effects.some(({ enabled, type }) => enabled && type !== "transform");
   const ground = isPicture ? "bg-raised" : slot ? "bg-successSoft" : "bg-warningSoft";
-  const times = { start: timecode(startMs, fps), end: timecode(endMs, fps) };
+  const times = { start: timecode(startMs), end: timecode(endMs) };
 
   return (
     <View

@@ -99,7 +99,7 @@ function CaptionCues({
   );
 }
 
-function TransitionButtons({ lane, page, fps }: { lane: Lane; page: Page; fps: number }): ReactElement[] {
+function TransitionButtons({ lane, page }: { lane: Lane; page: Page }): ReactElement[] {
   const { t } = useTranslation();
   const store = useAppStore();
   const selectedIds = useAppSelector((state) => state.editor.selectedIds);
@@ -111,7 +111,7 @@ function TransitionButtons({ lane, page, fps }: { lane: Lane; page: Page; fps: n
     return (
       <View
         key={item.id}
-        {...activatable(t("timeline.transitionAt", { time: timecode(startMs, fps) }), () =>
+        {...activatable(t("timeline.transitionAt", { time: timecode(startMs) }), () =>
           openTransition(store, placed),
         )}
         className={clsx(
@@ -167,7 +167,7 @@ export function LaneItems({
           ...drawn.map(({ item }) => (
             <ItemView
               key={item.id}
-              {...{ item, slot, page, top, height, fps }}
+              {...{ item, slot, page, top, height }}
               asset={assetOf(item)}
               selected={selection.has(item.id)}
               outline={outlineOf(item.id)}
@@ -177,8 +177,7 @@ export function LaneItems({
           )),
         ];
       })}
-      {!drafted &&
-        lanes.map((lane) => <TransitionButtons key={lane.key} lane={lane} page={page} fps={fps} />)}
+      {!drafted && lanes.map((lane) => <TransitionButtons key={lane.key} lane={lane} page={page} />)}
       {selectedIds.length === 1 &&
         !readOnly &&
         !inHand &&
@@ -191,7 +190,7 @@ export function LaneItems({
       {inHand && (
         <View pointerEvents="none" className="absolute opacity-90">
           <ItemView
-            {...{ page, fps, slot: inHand.slot, top: inHand.top, height: inHand.height }}
+            {...{ page, slot: inHand.slot, top: inHand.top, height: inHand.height }}
             item={startingAt(inHand.item, inHand.startMs)}
             asset={assetOf(inHand.item)}
             outline={colours.text}

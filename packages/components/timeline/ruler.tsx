@@ -14,7 +14,7 @@ import { Text, useColours } from "../ui";
 import { RULER_PT } from "./lanes";
 import type { Page } from "./viewport";
 
-const LABEL_NEEDS_PT = 64;
+const LABEL_NEEDS_PT = 68;
 const SECONDS_STEPS = [1, 2, 5, 10, 15, 30, 60, 120, 300, 600, 900, 1800, 3600, 7200, 21_600];
 const FLAG_PT = 20;
 
@@ -37,7 +37,7 @@ function LoopBand({ page, fps }: { page: Page; fps: number }): ReactElement | nu
         value: frameOnScreen(atMs, fps),
         min: 0,
         max: frameOnScreen(extent.get().durationMs, fps),
-        text: timecode(atMs, fps),
+        text: timecode(atMs),
         onStep: (frames) => nudgeLoopPoint(point, frames),
       })}
       className={clsx(
@@ -98,7 +98,7 @@ export function Ruler({ page }: { page: Page }): ReactElement {
             className="absolute top-1 w-16 text-center font-light"
             style={{ left: xOf(frameToMs(frame, fps)) - 32, fontVariant: ["tabular-nums"] }}
           >
-            {frame % fps === 0 ? clockTime(frame / fps) : `.${String(frame % fps).padStart(2, "0")}`}
+            {frame % fps === 0 ? clockTime(frame / fps) : timecode(frameToMs(frame, fps))}
           </Text>
         ))}
       </View>

@@ -34,7 +34,7 @@ export function TrimHandles({ lane, placed, page, fps }: TrimHandlesProps): Reac
           value: frameOnScreen(atMs, fps),
           min: 0,
           max: frameOnScreen(Math.max(atMs, extent.get().durationMs), fps),
-          text: timecode(atMs, fps),
+          text: timecode(atMs),
           onStep: (frames) =>
             dispatch(runEdit(trimItem(placed.item.id, edge, frameToMs(frames, fps), ripple))),
         })}

@@ -4,7 +4,6 @@ import { countLeading, EDGE_TOLERANCE_MS, type TimeRange } from "../time";
 import { sliceClip } from "../time-map-cut";
 import type { Cut, Edit, EditContext } from "./edit";
 import { findItems, isClip, itemRange, startingAt, withItems, type Item } from "./items";
-import { withoutOverlaps } from "./place";
 
 /** Anything shorter could not be told from the rounding of its edges. */
 const SLIVER_MS = 3 * EDGE_TOLERANCE_MS;
@@ -12,7 +11,9 @@ const SLIVER_MS = 3 * EDGE_TOLERANCE_MS;
 type Params = Effect["params"];
 
 function splitEffects(effects: Effect[], cut: Cut, context: EditContext): [Effect[], Effect[]] {
-  const halves = effects.map((effect) => context.splitParams?.(effect, cut) ?? [effect.params, effect.params]);
+  const halves = effects.map(
+    (effect) => context.splitParams?.(effect, cut) ?? [effect.params, effect.params],
+  );
   const half = (side: 0 | 1): Effect[] =>
     effects.flatMap((effect, index) => {
       const params = halves[index][side];
@@ -44,7 +45,10 @@ function splitGraphic(graphic: Graphic, atMs: number, context: EditContext): [Gr
       startMs: atMs,
       durationMs: cut.durationMs - cut.atMs,
       params: keyframesEarlier(rightParams ?? graphic.params, cut.atMs),
-      effects: rightEffects.map((effect) => ({ ...effect, params: keyframesEarlier(effect.params, cut.atMs) })),
+      effects: rightEffects.map((effect) => ({
+        ...effect,
+        params: keyframesEarlier(effect.params, cut.atMs),
+      })),
     },
   ];
 }
@@ -69,7 +73,11 @@ function piecesOf<Kind extends Item>(item: Kind, timesMs: readonly number[], con
   for (const atMs of timesMs) {
     const last = pieces.at(-1)!;
     if (!canSplitAt(last, atMs)) continue;
-    pieces.splice(-1, 1, ...(isClip(last) ? splitClip(last, atMs, context) : splitGraphic(last, atMs, context)));
+    pieces.splice(
+      -1,
+      1,
+      ...(isClip(last) ? splitClip(last, atMs, context) : splitGraphic(last, atMs, context)),
+    );
   }
   return pieces as Kind[];
 }
@@ -147,6 +155,6 @@ export function removeRanges(ranges: readonly TimeRange[]): Edit {
     const markers = document.markers
       .filter(({ atMs }) => keeps({ startMs: atMs, endMs: atMs }))
       .map((marker) => ({ ...marker, atMs: closedUp(marker.atMs) }));
-    return withoutOverlaps({ ...document, clips, graphics, captions, markers });
+    return { ...document, clips, graphics, captions, markers };
   };
 }

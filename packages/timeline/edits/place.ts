@@ -82,7 +82,7 @@ export function placeInGap(document: ProjectDocument, clips: readonly Clip[]): P
   );
 }
 
-/** Pushes overlapping clips later, for when two people's edits meet. */
+/** Pushes overlapping clips later. */
 export function withoutOverlaps(document: ProjectDocument): ProjectDocument {
   const pushed = [...groupByTrack(document.clips).values()].flatMap((clips) => {
     let endMs = 0;

@@ -1,6 +1,7 @@
 import { changesBetween, type Change } from "@/packages/timeline/changes";
 import type { Edit, EditContext } from "@/packages/timeline/edits/edit";
 import { checkEdit } from "@/packages/timeline/edits/guard";
+import { withoutOverlaps } from "@/packages/timeline/edits/place";
 import type { ProjectDocument } from "@/packages/timeline/schema";
 import { bindTool } from "../bind";
 import type { Values } from "../params";
@@ -19,7 +20,9 @@ export function applyEdit(
   edit: Edit,
   context: EditContext,
 ): { document: ProjectDocument; changes: Change[] } {
-  const edited = edit(document, { ...context, splitParams });
+  const result = edit(document, { ...context, splitParams });
+  // A document with an overlap could not be opened again, so none is ever let through.
+  const edited = result.clips === document.clips ? result : withoutOverlaps(result);
   const changes = changesBetween(document, edited);
   checkEdit(document, edited, changes);
   return { document: changes.length === 0 ? document : edited, changes };

@@ -73,7 +73,7 @@ export function EffectsPanel({ document, clip, asset, graphic }: PanelProps): Re
           asset={asset}
           atMs={clip?.inMs}
           title={itemName(t, item, asset)}
-          detail={timecode(endMs - startMs, document.project.fps)}
+          detail={timecode(endMs - startMs)}
         />
       </View>
       {wide && (

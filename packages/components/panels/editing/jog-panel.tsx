@@ -22,8 +22,7 @@ export function JogPanel({ tool, document, clip, commit }: PanelProps): ReactEle
   const { fps } = document.project;
   const { id, inMs, outMs } = clip!;
   const { startMs, endMs } = itemRange(clip!);
-  const between = (fromMs: number, toMs: number): string =>
-    `${timecode(fromMs, fps)} – ${timecode(toMs, fps)}`;
+  const between = (fromMs: number, toMs: number): string => `${timecode(fromMs)} – ${timecode(toMs)}`;
 
   function jog(count: number): void {
     pause();

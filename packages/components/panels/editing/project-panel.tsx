@@ -42,7 +42,7 @@ export function ProjectPanel({ document: { project }, commit }: PanelProps): Rea
         onChange={(fps) => update({ fps })}
       />
       <View>
-        <ListRow title={label("cover")} detail={timecode(project.coverMs, project.fps)}>
+        <ListRow title={label("cover")} detail={timecode(project.coverMs)}>
           <Button
             variant="secondary"
             className="shrink"

@@ -29,7 +29,7 @@ export function ReorderPanel({ document }: PanelProps): ReactElement {
           asset={assetOf(document, clip)}
           atMs={clip.inMs}
           title={nameOf(clip)}
-          detail={timecode(clipEndMs(clip) - clip.startMs, document.project.fps)}
+          detail={timecode(clipEndMs(clip) - clip.startMs)}
         />
       )}
     />
