@@ -2,7 +2,10 @@ module.exports = (api) => {
   api.cache(true);
   return {
     presets: [["babel-preset-expo", { jsxImportSource: "nativewind" }], "nativewind/babel"],
-    // Bundles only the Paper components that are used.
-    env: { production: { plugins: ["react-native-paper/babel"] } },
+    env: {
+      // Bundles only the Paper components that are used.
+      production: { plugins: ["react-native-paper/babel"] },
+      test: { plugins: ["dynamic-import-node"] },
+    },
   };
 };

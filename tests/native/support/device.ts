@@ -1,0 +1,33 @@
+import { Directory, File, Paths } from "expo-file-system";
+
+/** What the phone holds outside the app's folders. */
+export const device = {
+  galleryAllowed: true,
+  gallery: new Map<string, string>(),
+  keychain: new Map<string, string>(),
+  notifications: new Map<string, { title: string; body: string }>(),
+};
+
+function filesUnder(folder: Directory): File[] {
+  return folder.list().flatMap((entry) => (entry instanceof File ? entry : filesUnder(entry)));
+}
+
+/** Every file in the app's folders, with its text. */
+export function appFiles(): Record<string, string> {
+  const found = [Paths.document, Paths.cache].flatMap(filesUnder);
+  return Object.fromEntries(found.map((file) => [file.uri.replace("file:///mock/", ""), file.textSync()]));
+}
+
+export function freshInstall() {
+  for (const entry of [...Paths.document.list(), ...Paths.cache.list()]) entry.delete();
+  for (const store of [device.gallery, device.keychain, device.notifications]) store.clear();
+  device.galleryAllowed = true;
+}
+
+/** The copy that a system picker leaves in the app's cache. */
+export function pickersCopy(name: string, content: string) {
+  const file = new File(Paths.cache, "DocumentPicker", name);
+  file.create({ intermediates: true, overwrite: true });
+  file.write(content);
+  return { name, fileName: name, uri: file.uri };
+}

@@ -1,0 +1,53 @@
+// Stands in for the web view. It speaks the real bridge to the real host, but its "videos" are texts, and an export
+// joins them. The real engine behind that bridge is tested with `render --platform phone`.
+import { useEffect, useImperativeHandle, useState } from "react";
+import { cacheFile } from "@/packages/engine/files";
+import { createPeer } from "@/packages/engine/peer";
+import { fromWire, toWire } from "@/packages/platform/host/bridge/wire";
+import { EditorError } from "@/packages/timeline/errors";
+import { assetSchema } from "@/packages/timeline/schema";
+import { File, Paths } from "expo-file-system";
+
+let fileCount = 0;
+
+function createEngine(post) {
+  async function store(file: string, text: string) {
+    const draft = await peer.call("createDraft", { file });
+    await peer.call("write", { draft, positionByte: 0, base64: Buffer.from(text).toString("base64") });
+    await peer.call("commit", { draft, file });
+  }
+  const tasks = {
+    async importMedia({ file, assetId }) {
+      const text = new File(file.handle).textSync();
+      if (text === "") throw new EditorError("convertEmpty");
+      const localUri = `media/file${++fileCount}.mp4` as const;
+      await peer.call("copy", { source: file, file: localUri });
+      await store(cacheFile(localUri, "waveform"), text);
+      return assetSchema.parse({ id: assetId, localUri, name: file.name, durationMs: 4000, width: 1080, height: 1920, fps: 30 });
+    },
+    async exportVideo({ document }, { report }) {
+      const uriOf = ({ assetId }) => document.assets.find(({ id }) => id === assetId).localUri;
+      const text = document.clips.map((clip) => new File(Paths.document, uriOf(clip)).textSync()).join("+");
+      const file = `exports/file${++fileCount}.mp4`;
+      report({ fraction: 0.5 });
+      await store(file, text);
+      return { file, sizeBytes: text.length, durationMs: 4000 };
+    },
+    supportedResolutions: () => ["720p", "1080p"],
+    estimateExport: () => ({ sizeBytes: 4e6, scratchBytes: 1e6 }),
+    snapshots: ({ documents }) => documents.map(({ project }) => `data:image/jpeg;${project.name}`),
+    thumbnails: ({ timesMs }) => timesMs.map(() => "data:image/jpeg;"),
+    waveform: () => ({ peaksPerSecond: 1, peaks: new Uint8Array(4) }),
+  };
+  const peer = createPeer({ post, onCall: (name, input, task) => tasks[name]?.(input, task) ?? null });
+  return peer;
+}
+
+export function WebView({ ref, onMessage }) {
+  const [peer] = useState(() =>
+    createEngine((message) => setTimeout(() => onMessage({ nativeEvent: { data: toWire(message) } }))),
+  );
+  useImperativeHandle(ref, () => ({ postMessage: (text) => peer.receive(fromWire(text)) }));
+  useEffect(() => void peer.emit("ready", null), [peer]);
+  return null;
+}
