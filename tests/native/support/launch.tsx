@@ -1,4 +1,4 @@
-import { cleanup, fireEvent, render, screen } from "@testing-library/react-native";
+import { cleanupAsync, fireEvent, renderAsync, screen } from "@testing-library/react-native";
 import { getDocumentAsync } from "expo-document-picker";
 import { App } from "@/app/app";
 import { startApp } from "@/app/start";
@@ -9,11 +9,11 @@ import { pickersCopy } from "./device";
 
 /** Starts the app on whatever the phone holds, as after it was killed. */
 export async function launch() {
-  cleanup();
+  await cleanupAsync();
   listeners.clearListeners();
   abandonSession();
   const store = createAppStore();
-  render(<App store={store} started={startApp(store)} />);
+  await renderAsync(<App store={store} started={startApp(store)} />);
   await screen.findByRole("tab", { name: "Projects" });
   return store;
 }

@@ -3,6 +3,9 @@ import { configure } from "@testing-library/react-native";
 
 configure({ asyncUtilTimeout: Number(process.env.WAIT_MS ?? 60_000) });
 
+// The whole app runs here, on its own timers, and tests wait for what it shows.
+beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
+
 jest.mock("react-native-safe-area-context", () => ({
   ...jest.requireActual("react-native-safe-area-context"),
   ...jest.requireActual("react-native-safe-area-context/jest/mock").default,
