@@ -1,0 +1,108 @@
+// What a person does on the app's screens, and what the browser then holds.
+import { readFileSync } from "node:fs";
+import { createRequire } from "node:module";
+import { basename } from "node:path";
+import type { Page } from "playwright-core";
+import type { ProjectDocument } from "@/packages/timeline/schema";
+
+export const button = (page: Page, name: string | RegExp) => page.getByRole("button", { name, exact: true });
+export const press = (page: Page, name: string | RegExp) => button(page, name).click();
+export const choose = (page: Page, name: string | RegExp) => page.getByRole("radio", { name, exact: true }).click();
+export const see = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true }).first().waitFor();
+
+/** A path, or a name with a path or bytes. */
+export type TestFile = string | [name: string, content: string | Buffer];
+
+/** Presses a button that opens the file picker, and picks. */
+export async function pick(page: Page, buttonName: string, files: TestFile[]) {
+  const [chooser] = await Promise.all([page.waitForEvent("filechooser"), press(page, buttonName)]);
+  const named = files.map((file) => (typeof file === "string" ? [basename(file), file] : file));
+  await chooser.setFiles(
+    named.map(([name, content]) => ({
+      name: name as string,
+      mimeType: "application/octet-stream",
+      buffer: typeof content === "string" ? readFileSync(content) : content,
+    })),
+  );
+}
+
+/** From Home to the editor, which opens on the first file that is ready. */
+export async function startProject(page: Page, files: TestFile[]) {
+  await press(page, "Import");
+  await pick(page, "Choose files", files);
+  await button(page, "Export").waitFor();
+}
+
+/** Presses a button and returns what it downloads. */
+export async function download(page: Page, buttonName: string | RegExp) {
+  const [downloaded] = await Promise.all([page.waitForEvent("download"), press(page, buttonName)]);
+  return { path: await downloaded.path(), name: downloaded.suggestedFilename() };
+}
+
+/** From the editor. `choices` name options of the Export screen. */
+export async function exportProject(page: Page, ...choices: string[]) {
+  await press(page, "Export");
+  for (const choice of choices) await choose(page, choice);
+  return download(page, "Start export");
+}
+
+/** Everything that the site has stored, as text by its place. Of the app's own files, only the places. */
+export function browserStores(page: Page): Promise<Record<string, string>> {
+  return page.evaluate(`(async () => {
+    const found = {};
+    const settled = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    async function walk(folder, path) {
+      for await (const [name, entry] of folder.entries()) {
+        if (entry.kind === "directory") await walk(entry, path + name + "/");
+        else found[path + name] = await entry.getFile().then((file) => file.text()).catch(() => "");
+      }
+    }
+    await walk(await navigator.storage.getDirectory(), "opfs/");
+    for (const { name } of await indexedDB.databases()) {
+      const database = await settled(indexedDB.open(name));
+      for (const table of database.objectStoreNames) {
+        const store = database.transaction(table).objectStore(table);
+        const [keys, values] = await Promise.all([settled(store.getAllKeys()), settled(store.getAll())]);
+        keys.forEach((key, index) => {
+          const value = values[index];
+          found[["indexedDB", name, table, key].join("/")] = typeof value === "string" ? value : JSON.stringify(value);
+        });
+      }
+      database.close();
+    }
+    for (const name of await caches.keys()) {
+      for (const { url } of await (await caches.open(name)).keys()) found["caches/" + name + new URL(url).pathname] = "";
+    }
+    for (const area of ["localStorage", "sessionStorage"]) {
+      for (const [key, value] of Object.entries(window[area])) found[area + "/" + key] = value;
+    }
+    if (document.cookie) found.cookies = document.cookie;
+    return found;
+  })()`);
+}
+
+export async function storedUnder(page: Page, start: string) {
+  return Object.entries(await browserStores(page)).filter(([place]) => place.startsWith(start));
+}
+
+export async function savedProjects(page: Page): Promise<ProjectDocument[]> {
+  return (await storedUnder(page, "indexedDB/video-editor/projects/")).map(([, text]) => JSON.parse(text));
+}
+
+/** Once this settles, the app needs no network. */
+export async function installedForOffline(page: Page) {
+  await page.waitForFunction("navigator.serviceWorker.controller");
+}
+
+const axeSource = readFileSync(createRequire(import.meta.url).resolve("axe-core/axe.min.js"), "utf8");
+
+/** The serious and critical findings of axe on what is showing. */
+export async function accessibilityFaults(page: Page): Promise<string[]> {
+  // A button that is still fading would be judged at the wrong contrast.
+  await page.mouse.move(0, 0);
+  await page.evaluate("Promise.allSettled(document.getAnimations().filter((a) => a instanceof CSSTransition).map((a) => a.finished))");
+  if (!(await page.evaluate("window.axe !== undefined"))) await page.evaluate(axeSource);
+  return page.evaluate(`axe.run({ resultTypes: ["violations"] }).then(({ violations }) => violations
+    .filter(({ impact }) => impact === "serious" || impact === "critical")
+    .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => id + ": " + html.slice(0, 200) + failureSummary)))`);
+}
