@@ -9,7 +9,7 @@ const config = getDefaultConfig(root);
 const escapedRoot = root.replace(/[^\w]/g, "\\$&");
 config.resolver.blockList = [
   config.resolver.blockList,
-  new RegExp(`^${escapedRoot}[\\\\/](dist|data|public|test-results|\\.cache|apps)[\\\\/]`),
+  new RegExp(`^${escapedRoot}[\\\\/](dist|data|public|test-results|\\.cache|apps|ai-engines)[\\\\/]`),
 ].flat();
 
 config.resolver.resolveRequest = (context, name, platform) => {

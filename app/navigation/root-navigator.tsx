@@ -7,11 +7,12 @@ import {
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { createURL } from "expo-linking";
-import { lazy, Suspense, useEffect, type ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 import { CloudDialogs } from "@/packages/components/cloud";
 import { DropTarget } from "@/packages/components/import/drop-target";
+import { lazyScreen } from "@/packages/components/navigation/lazy-screen";
 import type { ParamsOf, RootRoutes } from "@/packages/components/navigation/routes";
-import { Spinner, useColours, useScheme } from "@/packages/components/ui";
+import { useColours, useScheme } from "@/packages/components/ui";
 import { FailureBoundary } from "@/packages/components/ui/failure-boundary";
 import { useIsRightToLeft, useTranslation } from "@/packages/i18n";
 import { startAppListening } from "@/packages/store/listeners";
@@ -19,18 +20,18 @@ import { openPaywall } from "@/packages/store/notices";
 import { deviceWiped } from "@/packages/store/privacy";
 import { CLOUD_PATHS, CLOUD_SCREENS } from "../screens/cloud";
 import { ImportScreen } from "../screens/import";
-import { EditorRoute } from "./editor-route";
+import { EditorRoute, EditorScreen } from "./editor-route";
 import { TabNavigator } from "./tab-navigator";
 
 type Routes = ParamsOf<RootRoutes>;
 
 const Stack = createNativeStackNavigator<Routes>();
 
-const ExportScreen = lazy(() => import("../screens/export"));
-const PublishScreen = lazy(() => import("../screens/publish"));
-const PaywallScreen = lazy(() => import("../screens/paywall"));
-const BillingScreen = lazy(() => import("../screens/billing"));
-const YourDataScreen = lazy(() => import("../screens/your-data"));
+const ExportScreen = lazyScreen(() => import("../screens/export"));
+const PublishScreen = lazyScreen(() => import("../screens/publish"));
+const PaywallScreen = lazyScreen(() => import("../screens/paywall"));
+const BillingScreen = lazyScreen(() => import("../screens/billing"));
+const YourDataScreen = lazyScreen(() => import("../screens/your-data"));
 
 /** None of these may be one of the backend's routes, which share the address. */
 const linking: LinkingOptions<Routes> = {
@@ -52,11 +53,7 @@ const linking: LinkingOptions<Routes> = {
 };
 
 function screenLayout({ children }: { children: ReactElement }): ReactElement {
-  return (
-    <FailureBoundary>
-      <Suspense fallback={<Spinner />}>{children}</Suspense>
-    </FailureBoundary>
-  );
+  return <FailureBoundary>{children}</FailureBoundary>;
 }
 
 export function RootNavigator(): ReactElement {
@@ -91,7 +88,7 @@ export function RootNavigator(): ReactElement {
     >
       <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={screenLayout}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="Import" component={ImportScreen} />
+        <Stack.Screen name="Import" component={ImportScreen} listeners={{ focus: EditorScreen.preload }} />
         {/* A swipe from the edge would fight the timeline. */}
         <Stack.Screen name="Editor" component={EditorRoute} options={{ gestureEnabled: false }} />
         <Stack.Screen name="Export" component={ExportScreen} />

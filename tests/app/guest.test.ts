@@ -21,7 +21,8 @@ let app: TestApp;
 beforeAll(async () => void (app = await startApp()));
 afterAll(() => app.close());
 
-const poll = <Value>(read: () => Promise<Value>) => expect.poll(read, { timeout: 90_000 });
+const poll = <Value>(read: () => Promise<Value>) =>
+  expect.poll(read, { timeout: Number(process.env.WAIT_MS ?? 90_000) });
 const shortClip = () => numberedClip({ durationS: 1 });
 const oldAvi = (durationS: number) =>
   madeFile("avi", ["-f", "lavfi", "-i", `testsrc2=s=320x180:r=30:d=${durationS}`, "-c:v", "mpeg4"]);
@@ -55,18 +56,23 @@ test("acceptance checks 2 and 1: from an empty Home, with no network, an MKV is 
   expect(probe(path).video).toMatchObject({ codec_name: "h264", width: 1920, height: 1080 });
   expect(frameNumbers(path)).toEqual(Array.from({ length: 18 }, (_, index) => 12 + index));
   // No watermark: nowhere does the picture differ from the source's.
-  const [exported, original] = [readFrames(path, 64, 36, [0])[0].rgb, readFrames(source, 64, 36, [12])[0].rgb];
+  const [exported, original] = [
+    readFrames(path, 64, 36, [0])[0].rgb,
+    readFrames(source, 64, 36, [12])[0].rgb,
+  ];
   expect(meanDifference(exported, original)).toBeLessThan(1.5);
   expect(largestDifference(exported, original)).toBeLessThan(24);
 
   await see(page, "Saved to your downloads");
-  await page.waitForFunction("document.querySelector('video')?.videoWidth === 1920");
+  await page.waitForFunction(() => document.querySelector("video")?.videoWidth === 1920);
   expect(await accessibilityFaults(page)).toEqual([]);
 
   await press(page, "Publish");
   await choose(page, /Square feed/);
   await choose(page, "New video");
-  expect(await page.getByRole("textbox", { name: "Caption" }).inputValue()).toContain("New video: Día 1: <b>.");
+  expect(await page.getByRole("textbox", { name: "Caption" }).inputValue()).toContain(
+    "New video: Día 1: <b>.",
+  );
   expect(await accessibilityFaults(page)).toEqual([]);
   await download(page, "Export as 1:1");
   expect(probe((await download(page, "Share")).path).video).toMatchObject({ width: 1080, height: 1080 });
@@ -82,7 +88,9 @@ test("acceptance checks 2 and 1: from an empty Home, with no network, an MKV is 
 
 test("acceptance check 3: where storage is refused, Import says why and offers Open Settings", async () => {
   const { page, context } = await app.open("phone", { serviceWorkers: "block" });
-  await context.addInitScript("navigator.storage.getDirectory = () => Promise.reject(new DOMException('', 'SecurityError'))");
+  await context.addInitScript(
+    "navigator.storage.getDirectory = () => Promise.reject(new DOMException('', 'SecurityError'))",
+  );
   await page.reload();
   await press(page, "Import");
   await see(page, "The app needs access to your photos and videos");
@@ -97,7 +105,8 @@ test("a batch keeps its order past bad files and a slow one, and cancelling leav
   const sent: string[] = [];
   context.on("request", (request) => {
     const { pathname, origin } = new URL(request.url());
-    const isAppFile = request.method() === "GET" && origin === new URL(app.url).origin && /\.\w+$/.test(pathname);
+    const isAppFile =
+      request.method() === "GET" && origin === new URL(app.url).origin && /\.\w+$/.test(pathname);
     if (request.url().startsWith("http") && !isAppFile) sent.push(request.url());
   });
   await startProject(page, [
@@ -109,7 +118,9 @@ test("a batch keeps its order past bad files and a slow one, and cancelling leav
   await see(page, /empty\.mov, notes\.mp4: This file couldn't be converted/);
   const order = async () => {
     const [{ clips, assets }] = await savedProjects(page);
-    return clips.sort((a, b) => a.startMs - b.startMs).map((clip) => assets.find(({ id }) => id === clip.assetId).name);
+    return clips
+      .sort((a, b) => a.startMs - b.startMs)
+      .map((clip) => assets.find(({ id }) => id === clip.assetId).name);
   };
   await poll(order).toEqual(["first.avi", "second.txt"]);
   await press(page, "Dismiss");
@@ -157,9 +168,15 @@ test("acceptance checks 10 and 7: low space blocks an export, and the yearly pla
   await poll(() => button(page, "Start export").isEnabled()).toBe(true);
   await press(page, "Back");
 
-  const billing = async () => JSON.parse(JSON.parse((await storedUnder(page, "indexedDB/video-editor/state/billing"))[0][1]).entitlement);
+  const billing = async () =>
+    JSON.parse(
+      JSON.parse((await storedUnder(page, "indexedDB/video-editor/state/billing"))[0][1]).entitlement,
+    );
   const locked = page.getByRole("button", { name: /, Pro$/ });
-  await page.getByRole("searchbox", { name: "Search tools" }).or(page.getByRole("textbox", { name: "Search tools" })).fill("pitch");
+  await page
+    .getByRole("searchbox", { name: "Search tools" })
+    .or(page.getByRole("textbox", { name: "Search tools" }))
+    .fill("pitch");
   await locked.first().click();
   await see(page, "This is a sandbox");
   await choose(page, /^Yearly/);

@@ -29,7 +29,8 @@ beforeAll(async () => void (app = await startApp()));
 afterAll(() => app.close());
 
 const MARK = "Zanzibar";
-const poll = <Value>(read: () => Promise<Value>) => expect.poll(read, { timeout: 90_000 });
+const poll = <Value>(read: () => Promise<Value>) =>
+  expect.poll(read, { timeout: Number(process.env.WAIT_MS ?? 90_000) });
 const clip = (durationS = 1) => numberedClip({ durationS });
 const clipCount = async (page: Page) => (await savedProjects(page))[0].clips.length;
 const openDevice = (profile?: string) => app.open("desktop", { serviceWorkers: "block", profile });
@@ -138,7 +139,9 @@ describe("work is never lost", () => {
 
     const other = await openDevice();
     await press(other.page, "Import");
-    await pick(other.page, "Choose files", [["cut short.tar", projectFile.subarray(0, projectFile.length / 2)]]);
+    await pick(other.page, "Choose files", [
+      ["cut short.tar", projectFile.subarray(0, projectFile.length / 2)],
+    ]);
     await see(other.page, "This project file is damaged");
     expect(await storedUnder(other.page, "opfs/media/")).toEqual([]);
     await press(other.page, "Dismiss: cut short.tar");
@@ -148,7 +151,9 @@ describe("work is never lost", () => {
     expect(frameNumbers((await exportProject(other.page, "720p")).path)).toEqual(expected);
 
     await other.page.goto(app.url);
-    await other.page.evaluate("navigator.storage.getDirectory().then((root) => root.removeEntry('media', { recursive: true }))");
+    await other.page.evaluate(
+      "navigator.storage.getDirectory().then((root) => root.removeEntry('media', { recursive: true }))",
+    );
     await press(other.page, "Harbour");
     await see(other.page, "Media not on this device");
     await pick(other.page, "Relink", [clip(0.5)]);
@@ -163,9 +168,18 @@ describe("work is never lost", () => {
     expect(await storedUnder(page, "opfs/media/")).toHaveLength(1);
     const [sound] = await savedProjects(page);
     await writeRecord(page, "projects", "torn", JSON.stringify(sound).slice(0, 99));
-    await writeRecord(page, "projects", "wrong", JSON.stringify({ ...sound, clips: [{ ...sound.clips[0], outMs: "x" }] }));
+    await writeRecord(
+      page,
+      "projects",
+      "wrong",
+      JSON.stringify({ ...sound, clips: [{ ...sound.clips[0], outMs: "x" }] }),
+    );
     await page.reload();
-    for (const [name, fault] of [["torn", "damaged at JSON"], ["wrong", "damaged at clips.0.outMs"], ["Harbour", "Export"]]) {
+    for (const [name, fault] of [
+      ["torn", "damaged at JSON"],
+      ["wrong", "damaged at clips.0.outMs"],
+      ["Harbour", "Export"],
+    ]) {
       await press(page, name);
       await see(page, fault);
       await press(page, "Back");
@@ -222,7 +236,11 @@ describe("deleting my data", () => {
     const places = Object.keys(await browserStores(page));
     expect(places.filter((place) => !RULES.test(place))).toEqual([]);
     const worker = readFileSync(join(WEB_ROOT, "service-worker.js"), "utf8");
-    expect(places.filter((place) => place.startsWith("caches/") && !worker.includes(place.slice("caches/app".length)))).toEqual([]);
+    expect(
+      places.filter(
+        (place) => place.startsWith("caches/") && !worker.includes(place.slice("caches/app".length)),
+      ),
+    ).toEqual([]);
     expect((await marked(page)).length).toBeGreaterThan(3);
 
     await page.bringToFront();
@@ -252,10 +270,12 @@ describe("deleting my data", () => {
     await startProject(page, [[`${MARK}.mp4`, markedClip()]]);
     await writeOpfs(page, "exports/old.mp4", MARK);
     await page.goto(`${app.url}/settings`);
-    await page.evaluate("FileSystemDirectoryHandle.prototype.removeEntry = () => new Promise(() => (window.stuck = true)); 0");
+    await page.evaluate(
+      "FileSystemDirectoryHandle.prototype.removeEntry = () => new Promise(() => (window.stuck = true)); 0",
+    );
     await press(page, "Delete my data");
     await press(page, "Delete everything");
-    await page.waitForFunction("window.stuck");
+    await page.waitForFunction(() => "stuck" in window);
     expect(await marked(page)).not.toEqual([]);
     await context.close();
 

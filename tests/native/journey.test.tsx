@@ -20,7 +20,9 @@ test("a guest imports, exports to the gallery and shares, and the project surviv
   await importFiles({ "Beach: day 1.mov": "waves", "empty.avi": "", "dunes.mkv": "sand" });
   await screen.findByText(/empty\.avi: This file couldn't be converted/);
   await waitFor(() => expect(store.getState().editor.document.clips).toHaveLength(2));
-  await waitFor(() => expect(Object.keys(appFiles()).filter((path) => path.startsWith("cache/"))).toEqual([]));
+  await waitFor(() =>
+    expect(Object.keys(appFiles()).filter((path) => path.startsWith("cache/"))).toEqual([]),
+  );
 
   await press("Export");
   await screen.findByText("4 MB");
@@ -28,8 +30,12 @@ test("a guest imports, exports to the gallery and shares, and the project surviv
   await press("Start export");
   await screen.findByText("Saved to your gallery");
   expect([...device.gallery]).toEqual([["Beach day 1.mp4", "waves+sand"]]);
-  expect(jest.mocked(deactivateKeepAwake).mock.calls.sort()).toEqual(jest.mocked(activateKeepAwakeAsync).mock.calls.sort());
-  const shown = jest.mocked(scheduleNotificationAsync).mock.calls.map(([{ content }]) => [content.title, content.body]);
+  expect(jest.mocked(deactivateKeepAwake).mock.calls.sort()).toEqual(
+    jest.mocked(activateKeepAwakeAsync).mock.calls.sort(),
+  );
+  const shown = jest
+    .mocked(scheduleNotificationAsync)
+    .mock.calls.map(([{ content }]) => [content.title, content.body]);
   expect(shown).toContainEqual(["Exporting “Beach: day 1”", "50%"]);
   expect(shown.at(-1)[0]).toBe("Exported “Beach: day 1”");
 
@@ -51,7 +57,9 @@ test("a refused gallery shows the reason and opens Settings, and works once allo
   expect(openSettings).toHaveBeenCalled();
 
   device.galleryAllowed = true;
-  jest.mocked(launchImageLibraryAsync).mockResolvedValueOnce({ canceled: false, assets: [pickersCopy("a.mov", "a")] });
+  jest
+    .mocked(launchImageLibraryAsync)
+    .mockResolvedValueOnce({ canceled: false, assets: [pickersCopy("a.mov", "a")] });
   await press("From gallery");
   await press("Export");
 
@@ -105,5 +113,9 @@ test("the yearly plan is bought in the sandbox and kept", async () => {
   await press("Buy Pro");
   await screen.findByText("Pro is unlocked.");
   await waitFor(() => expect(appFiles()["document/records/state/billing.json"]).toContain("yearly"));
-  expect(selectEntitlement((await launch()).getState())).toMatchObject({ tier: "pro", plan: "yearly", source: "local" });
+  expect(selectEntitlement((await launch()).getState())).toMatchObject({
+    tier: "pro",
+    plan: "yearly",
+    source: "local",
+  });
 });

@@ -42,9 +42,15 @@ test("a save that is killed at any step, twice over, leaves a whole version", as
       freshInstall();
       await save("version 1");
       let known = "version 1";
-      for (const [step, text] of [[first, "version 2"], [second, "version 3"]] as const) {
+      for (const [step, text] of [
+        [first, "version 2"],
+        [second, "version 3"],
+      ] as const) {
         dieAtStep(step);
-        const finished = await save(text).then(() => true, () => false);
+        const finished = await save(text).then(
+          () => true,
+          () => false,
+        );
         jest.restoreAllMocks();
         const found = await records.read("projects", "one");
         expect(finished ? [text] : [known, text]).toContain(found);

@@ -37,7 +37,18 @@ test("deleting leaves no mark in the app's folders, stores or memory, and spares
   await press("Back");
   await waitFor(() => expect(marked().join()).toContain("records/covers"));
   device.notifications.set("work", { title: MARK, body: "" });
-  const places = ["media/", "document/cache/", "scratch/", "exports/", "projects/", "summaries/", "state/", "outgoing/", "Picker/", "work"];
+  const places = [
+    "media/",
+    "document/cache/",
+    "scratch/",
+    "exports/",
+    "projects/",
+    "summaries/",
+    "state/",
+    "outgoing/",
+    "Picker/",
+    "work",
+  ];
   expect(places.filter((place) => !marked().join().includes(place))).toEqual([]);
 
   await press("Settings", "tab");

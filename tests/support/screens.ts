@@ -7,8 +7,10 @@ import type { ProjectDocument } from "@/packages/timeline/schema";
 
 export const button = (page: Page, name: string | RegExp) => page.getByRole("button", { name, exact: true });
 export const press = (page: Page, name: string | RegExp) => button(page, name).click();
-export const choose = (page: Page, name: string | RegExp) => page.getByRole("radio", { name, exact: true }).click();
-export const see = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true }).first().waitFor();
+export const choose = (page: Page, name: string | RegExp) =>
+  page.getByRole("radio", { name, exact: true }).click();
+export const see = (page: Page, text: string | RegExp) =>
+  page.getByText(text).filter({ visible: true }).first().waitFor();
 
 /** A path, or a name with a path or bytes. */
 export type TestFile = string | [name: string, content: string | Buffer];
@@ -91,7 +93,7 @@ export async function savedProjects(page: Page): Promise<ProjectDocument[]> {
 
 /** Once this settles, the app needs no network. */
 export async function installedForOffline(page: Page) {
-  await page.waitForFunction("navigator.serviceWorker.controller");
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
 }
 
 const axeSource = readFileSync(createRequire(import.meta.url).resolve("axe-core/axe.min.js"), "utf8");
@@ -100,7 +102,9 @@ const axeSource = readFileSync(createRequire(import.meta.url).resolve("axe-core/
 export async function accessibilityFaults(page: Page): Promise<string[]> {
   // A button that is still fading would be judged at the wrong contrast.
   await page.mouse.move(0, 0);
-  await page.evaluate("Promise.allSettled(document.getAnimations().filter((a) => a instanceof CSSTransition).map((a) => a.finished))");
+  await page.evaluate(
+    "Promise.allSettled(document.getAnimations().filter((a) => a instanceof CSSTransition).map((a) => a.finished))",
+  );
   if (!(await page.evaluate("window.axe !== undefined"))) await page.evaluate(axeSource);
   return page.evaluate(`axe.run({ resultTypes: ["violations"] }).then(({ violations }) => violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")

@@ -1,8 +1,8 @@
 import { clsx } from "clsx";
 import type { ReactElement } from "react";
-import type { PressableProps } from "react-native";
-import { ActivityIndicator } from "react-native-paper";
+import { ActivityIndicator, type PressableProps } from "react-native";
 import { haptics } from "@/packages/platform/haptics";
+import { useTooltip } from "@/packages/platform/tooltip";
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
 import { useColours, type Tone } from "./theme";
@@ -54,7 +54,7 @@ export function Button({
       {...rest}
     >
       {loading ? (
-        <ActivityIndicator aria-hidden size={18} color={colours[tone]} />
+        <ActivityIndicator aria-hidden size="small" color={colours[tone]} />
       ) : (
         icon && <Icon name={icon} size={18} tone={tone} />
       )}
@@ -84,6 +84,7 @@ export function IconButton({
 }: IconButtonProps): ReactElement {
   return (
     <Touchable
+      ref={useTooltip(label)}
       aria-label={label}
       {...(selected !== undefined && { "aria-pressed": selected, accessibilityState: { selected } })}
       className={clsx(

@@ -1,12 +1,11 @@
 import { clsx } from "clsx";
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
-import { ActivityIndicator } from "react-native-paper";
+import { ActivityIndicator, View } from "react-native";
 import { useTranslation } from "@/packages/i18n";
 import { clamp } from "@/packages/timeline/time";
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
-import type { Tint } from "./theme";
+import { useColours, type Tint } from "./theme";
 
 type StatusTone = Tint | "muted";
 
@@ -116,7 +115,11 @@ export function Spinner({ label }: { label?: string }): ReactElement {
   const { t } = useTranslation();
   return (
     <View className="grow items-center justify-center p-4">
-      <ActivityIndicator aria-label={label ?? t("common.loading")} />
+      <ActivityIndicator
+        size="large"
+        color={useColours().primary}
+        aria-label={label ?? t("common.loading")}
+      />
     </View>
   );
 }

@@ -1,9 +1,13 @@
 import { clsx } from "clsx";
-import type { ReactElement } from "react";
-import { Pressable, type PressableProps } from "react-native";
+import type { ReactElement, Ref } from "react";
+import { Pressable, type PressableProps, type View } from "react-native";
 
 /** Anything that can be pressed: it shows the press, and dims when disabled. */
-export function Touchable({ className, disabled, ...rest }: PressableProps): ReactElement {
+export function Touchable({
+  className,
+  disabled,
+  ...rest
+}: PressableProps & { ref?: Ref<View> }): ReactElement {
   return (
     <Pressable
       role="button"

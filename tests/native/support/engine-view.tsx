@@ -23,7 +23,15 @@ function createEngine(post) {
       const localUri = `media/file${++fileCount}.mp4` as const;
       await peer.call("copy", { source: file, file: localUri });
       await store(cacheFile(localUri, "waveform"), text);
-      return assetSchema.parse({ id: assetId, localUri, name: file.name, durationMs: 4000, width: 1080, height: 1920, fps: 30 });
+      return assetSchema.parse({
+        id: assetId,
+        localUri,
+        name: file.name,
+        durationMs: 4000,
+        width: 1080,
+        height: 1920,
+        fps: 30,
+      });
     },
     async exportVideo({ document }, { report }) {
       const uriOf = ({ assetId }) => document.assets.find(({ id }) => id === assetId).localUri;

@@ -10,14 +10,27 @@ jest.mock("react-native-safe-area-context", () => ({
   ...jest.requireActual("react-native-safe-area-context"),
   ...jest.requireActual("react-native-safe-area-context/jest/mock").default,
 }));
-jest.mock("@react-native-community/netinfo", () => jest.requireActual("@react-native-community/netinfo/jest/netinfo-mock"));
+jest.mock("@react-native-community/netinfo", () =>
+  jest.requireActual("@react-native-community/netinfo/jest/netinfo-mock"),
+);
 jest.mock("react-native-webview", () => jest.requireActual("./engine-view"));
 jest.mock("ffmpeg-kit-react-native", () => ({}));
-jest.mock("expo-asset", () => ({ Asset: { fromModule: () => ({ downloadAsync: async () => ({ localUri: "file:///engine.html" }) }) } }));
+jest.mock("expo-asset", () => ({
+  Asset: { fromModule: () => ({ downloadAsync: async () => ({ localUri: "file:///engine.html" }) }) },
+}));
 jest.mock("expo-font", () => ({ isLoaded: () => true }));
-jest.mock("expo-crypto", () => ({ ...jest.requireActual("expo-crypto"), randomUUID: jest.requireActual("node:crypto").randomUUID }));
-jest.mock("expo-linking", () => ({ createURL: (path: string) => `videoeditor://${path}`, openSettings: jest.fn(async () => {}) }));
-jest.mock("expo-keep-awake", () => ({ activateKeepAwakeAsync: jest.fn(async () => {}), deactivateKeepAwake: jest.fn(async () => {}) }));
+jest.mock("expo-crypto", () => ({
+  ...jest.requireActual("expo-crypto"),
+  randomUUID: jest.requireActual("node:crypto").randomUUID,
+}));
+jest.mock("expo-linking", () => ({
+  createURL: (path: string) => `videoeditor://${path}`,
+  openSettings: jest.fn(async () => {}),
+}));
+jest.mock("expo-keep-awake", () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+}));
 jest.mock("expo-video", () => ({ useVideoPlayer: (uri: string) => ({ uri }), VideoView: "VideoView" }));
 jest.mock("expo-audio", () => ({}));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => {}) }));
@@ -25,7 +38,10 @@ jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 
 jest.mock("expo-image-picker", () => {
   const { device } = jest.requireActual("./device");
-  const permission = async () => ({ granted: device.galleryAllowed, status: device.galleryAllowed ? "granted" : "denied" });
+  const permission = async () => ({
+    granted: device.galleryAllowed,
+    status: device.galleryAllowed ? "granted" : "denied",
+  });
   return {
     ...jest.requireActual("expo-image-picker"),
     getMediaLibraryPermissionsAsync: permission,
@@ -39,7 +55,10 @@ jest.mock("expo-media-library", () => {
   const { File } = jest.requireActual("expo-file-system");
   return {
     requestPermissionsAsync: async () => ({ granted: device.galleryAllowed }),
-    Asset: { create: async (uri: string) => device.gallery.set(decodeURI(new File(uri).name), new File(uri).textSync()) },
+    Asset: {
+      create: async (uri: string) =>
+        device.gallery.set(decodeURI(new File(uri).name), new File(uri).textSync()),
+    },
   };
 });
 
@@ -60,7 +79,9 @@ jest.mock("expo-notifications", () => {
     setNotificationHandler: () => {},
     setNotificationChannelAsync: async () => null,
     getPermissionsAsync: async () => ({ granted: true, status: "granted" }),
-    scheduleNotificationAsync: jest.fn(async ({ identifier, content }) => notifications.set(identifier, content)),
+    scheduleNotificationAsync: jest.fn(async ({ identifier, content }) =>
+      notifications.set(identifier, content),
+    ),
     dismissAllNotificationsAsync: async () => notifications.clear(),
   };
 });
