@@ -1,7 +1,6 @@
 // A figure with hair and a veil before an unevenly lit screen, drawn here so that its true composite is known.
-import { mkdirSync, writeFileSync } from "node:fs";
+import { mkdirSync, rmSync, writeFileSync } from "node:fs";
 import { createHash } from "node:crypto";
-import { rmSync } from "node:fs";
 import { join } from "node:path";
 import { PACKAGE_ROOT } from "@/apps/cli/paths";
 import { randomAt } from "@/packages/tools/hash";

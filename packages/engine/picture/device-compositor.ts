@@ -1,7 +1,7 @@
 import type { FramePlan, Layer } from "@/packages/tools/plan/layer";
 import { layersToDecode, mattesOf, untouchedLayer, visibleLayers } from "@/packages/tools/plan/visibility";
 import type { Compositor, SourcePictures } from "./compositor";
-import { OUTPUT_COLOUR_SPACE } from "./cpu/frames";
+import { BT709 } from "../decode/colour-space";
 import type { Heap } from "./cpu/heap";
 import type { Device } from "./device";
 import { drawFrame } from "./draw-frame";
@@ -18,7 +18,7 @@ export function finishedFrame(plan: FramePlan, pictures: SourcePictures): VideoF
   const sameSize =
     [visibleRect?.width, displayWidth].every((width) => width === plan.widthPx) &&
     [visibleRect?.height, displayHeight].every((height) => height === plan.heightPx);
-  const sameColour = Object.entries(OUTPUT_COLOUR_SPACE).every(
+  const sameColour = Object.entries(BT709).every(
     ([name, value]) => colorSpace[name as keyof VideoColorSpaceInit] === value,
   );
   return (format === "I420" || format === "NV12") && sameSize && sameColour ? picture.frame : undefined;

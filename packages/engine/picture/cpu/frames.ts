@@ -1,11 +1,6 @@
+import { BT709 } from "../../decode/colour-space";
 import type { Heap, HeapStore } from "./heap";
 
-export const OUTPUT_COLOUR_SPACE = {
-  matrix: "bt709",
-  primaries: "bt709",
-  transfer: "bt709",
-  fullRange: false,
-} as const satisfies VideoColorSpaceInit;
 
 function layoutOf(stores: HeapStore[], start = 0): PlaneLayout[] {
   return stores.map(({ address, stride }) => ({ offset: address - start, stride }));
@@ -26,7 +21,7 @@ export function frameOfStores(
     codedHeight,
     timestamp,
     layout: layoutOf(stores, start),
-    colorSpace: OUTPUT_COLOUR_SPACE,
+    colorSpace: BT709,
   });
 }
 

@@ -29,15 +29,15 @@ const repeated = (times: number, step: Step): Step[] => Array(times).fill(step);
 
 /** From one flat colour to the fall of the light: outwards by small changes, so that it stops at any edge. */
 const FIT: Step[] = [
-  ...repeated(2, [12, 0.5, 0.14]),
-  ...repeated(6, [6, 0.4, 0.08]),
-  ...repeated(6, [4, 0.3, 0.06]),
-  ...repeated(2, [2, 0.2, 0.04]),
+  ...repeated(2, [12, 0.4, 0.14]),
+  ...repeated(8, [8, 0.3, 0.08]),
+  ...repeated(6, [4, 0.25, 0.06]),
+  ...repeated(2, [2, 0.15, 0.04]),
 ];
 const FOLLOW: Step[] = [
-  [8, 0.4, 0.08],
-  [4, 0.3, 0.06],
-  [2, 0.2, 0.04],
+  [8, 0.3, 0.08],
+  [4, 0.25, 0.06],
+  [2, 0.15, 0.04],
 ];
 
 /** Replaces each of a line's values with their sum over a window, in time that does not grow with it. */
