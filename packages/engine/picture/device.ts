@@ -86,7 +86,7 @@ export interface Device {
   createTable(nodes: Float32Array): Store;
   free(store: Store): void;
   toFrame(picture: ColourPlanes, timestampUs: number): VideoFrame;
-  /** The levels of a small plane, row by row. */
+  /** The levels of a small plane that fills its store, row by row. */
   read(plane: Plane): Uint8Array;
   dispose(): void;
 
@@ -99,7 +99,7 @@ export interface Device {
   warp(target: Plane, source: Plane, map: Affine): void;
   /** `map` is from the target's samples to the shape's coordinates. */
   shape(target: Plane, shape: Shape, map: Affine): void;
-  /** Before it is clamped, the sum must stay within 2,000 levels of 0. */
+  /** At most five terms. Before it is clamped, the sum must stay within 2,000 levels of 0. */
   sum(target: Plane, terms: Term[], bias: number): void;
   over(target: Plane, source: Plane, how: Over): void;
   multiply(target: Plane, shares: Plane, zero: number): void;

@@ -12,7 +12,7 @@ export interface Encoding {
   blueShare: number;
   fullRange: boolean;
 }
-const BT709: Encoding = { redShare: 0.2126, blueShare: 0.0722, fullRange: false };
+const STANDARD: Encoding = { redShare: 0.2126, blueShare: 0.0722, fullRange: false };
 const BT601 = { redShare: 0.299, blueShare: 0.114 };
 const OTHER_MATRICES: Record<string, Partial<Encoding>> = {
   bt470bg: BT601,
@@ -29,23 +29,23 @@ export interface Source {
 }
 
 function encodingOf({ matrix, fullRange }: VideoColorSpace): Encoding {
-  return { ...BT709, ...OTHER_MATRICES[matrix ?? ""], fullRange: fullRange === true };
+  return { ...STANDARD, ...OTHER_MATRICES[matrix ?? ""], fullRange: fullRange === true };
 }
 
 /** Brings planes, in place, to BT.709 limited range. It is linear, so it can wait until after scaling. */
 export function standardise(work: Workspace, [y, cb, cr]: ColourPlanes, encoding: Encoding): void {
   const { redShare, blueShare, fullRange } = encoding;
-  if (redShare === BT709.redShare && !fullRange) return;
+  if (redShare === STANDARD.redShare && !fullRange) return;
   const [black, lumaLevels, chromaLevels] = fullRange ? [0, 255, 255] : [16, 219, 224];
   // Blue, red and the new luma, each less the old luma, for one level of Cb or of Cr.
   const blue = (2 * (1 - blueShare)) / chromaLevels;
   const red = (2 * (1 - redShare)) / chromaLevels;
-  const greenRatio = (1 - BT709.redShare - BT709.blueShare) / (1 - redShare - blueShare);
-  const lumaByCb = blue * (BT709.blueShare - greenRatio * blueShare);
-  const lumaByCr = red * (BT709.redShare - greenRatio * redShare);
+  const greenRatio = (1 - STANDARD.redShare - STANDARD.blueShare) / (1 - redShare - blueShare);
+  const lumaByCb = blue * (STANDARD.blueShare - greenRatio * blueShare);
+  const lumaByCr = red * (STANDARD.redShare - greenRatio * redShare);
   const mix = (target: Plane, byCb: number, byCr: number, zero: number, ...others: Term[]): void =>
     work.device.sum(target, [[cb, byCb], [cr, byCr], ...others], zero - 128 * (byCb + byCr));
-  const [cbLevels, crLevels] = [112 / (1 - BT709.blueShare), 112 / (1 - BT709.redShare)];
+  const [cbLevels, crLevels] = [112 / (1 - STANDARD.blueShare), 112 / (1 - STANDARD.redShare)];
   work.scope(() => {
     const newCb = work.like(cb);
     mix(y, 219 * lumaByCb, 219 * lumaByCr, 16 - (black * 219) / lumaLevels, [y, 219 / lumaLevels]);
@@ -105,7 +105,7 @@ export function createSourceLoader(work: Workspace): SourceLoader {
       const steps = chromaStepsOf(frame);
       if (!steps) {
         const planes = paint(width, height, (context) => context.drawImage(frame, 0, 0, width, height));
-        return keep(key, lifetime, planes, [luma], BT709);
+        return keep(key, lifetime, planes, [luma], STANDARD);
       }
       const chroma = chain([steps[0], 0, 0, steps[1], 0, (steps[1] - 1) / 2], luma);
       return keep(
@@ -123,7 +123,7 @@ export function createSourceLoader(work: Workspace): SourceLoader {
       if (known) return known;
       await raster.prepare?.();
       const planes = paint(raster.widthPx, raster.heightPx, (context) => raster.draw(context));
-      return keep(key, "whileRoom", planes, [evenGrid(planes[0].width, planes[0].height)], BT709);
+      return keep(key, "whileRoom", planes, [evenGrid(planes[0].width, planes[0].height)], STANDARD);
     },
   };
 }

@@ -1,3 +1,4 @@
+import { clamp } from "@/packages/timeline/time";
 import { choiceParam, numberParam, type ChoiceParam, type NumberParam, type Values } from "../params";
 import type { Region } from "../plan/layer";
 
@@ -24,5 +25,16 @@ export function regionOfArea({ x, y, width, height }: Values<AreaParams>): Regio
     top: (y - height / 2) / 100,
     width: width / 100,
     height: height / 100,
+  };
+}
+
+export function areaOfRegion({ left, top, width, height }: Region): Omit<Values<AreaParams>, "form"> {
+  const percent = (share: number, min: number, max: number): number =>
+    clamp(Math.round(share * 1000) / 10, min, max);
+  return {
+    x: percent(left + width / 2, 0, 100),
+    y: percent(top + height / 2, 0, 100),
+    width: percent(width, 1, 200),
+    height: percent(height, 1, 200),
   };
 }

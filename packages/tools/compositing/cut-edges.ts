@@ -17,6 +17,7 @@ const edge = numberParam({
 /** How much is cut from each side of the upright source, in percent. */
 export const cutEdgeParams = { left: edge, top: edge, right: edge, bottom: edge };
 export type CutEdges = Values<typeof cutEdgeParams>;
+export const CUT_EDGES = Object.keys(cutEdgeParams) as (keyof CutEdges)[];
 
 /** What the edges leave; with a ratio of width to height, the largest centred part of that with this shape. */
 export function keptRegion({ left, top, right, bottom }: CutEdges, ratio?: number): Region {

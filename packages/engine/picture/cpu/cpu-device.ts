@@ -2,7 +2,7 @@ import { mapPoint } from "@/packages/tools/plan/affine";
 import { BLEND_MODES } from "@/packages/tools/plan/layer";
 import { FILTERS, reachOf, type Axis, type Device, type Filter } from "../device";
 import type { Plane } from "../plane";
-import { frameOfStores } from "./frames";
+import { frameOfStores, levelsOf } from "./frames";
 import { roundUp, type Heap, type HeapStore } from "./heap";
 
 function strideOf(plane: Plane): number {
@@ -72,13 +72,7 @@ export function createCpuDevice(heap: Heap): Device {
       return frameOfStores(heap, stores, picture[0].width, picture[0].height, timestampUs);
     },
 
-    read(plane) {
-      const levels = new Uint8Array(plane.width * plane.height);
-      eachRow(plane, (row) =>
-        levels.set(heap.bytes().subarray(at(plane, row), at(plane, row) + plane.width), row * plane.width),
-      );
-      return levels;
-    },
+    read: (plane) => levelsOf(heap, { ...plane, store: plane.store as HeapStore }),
 
     fill(target, level) {
       eachRow(target, (row) =>

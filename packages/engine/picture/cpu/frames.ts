@@ -1,7 +1,6 @@
 import { BT709 } from "../../decode/colour-space";
 import type { Heap, HeapStore } from "./heap";
 
-
 function layoutOf(stores: HeapStore[], start = 0): PlaneLayout[] {
   return stores.map(({ address, stride }) => ({ offset: address - start, stride }));
 }
@@ -29,6 +28,14 @@ export interface HeapPlane {
   store: HeapStore;
   width: number;
   height: number;
+}
+
+export function levelsOf(heap: Heap, { store: { address, stride }, width, height }: HeapPlane): Uint8Array {
+  const levels = new Uint8Array(width * height);
+  for (let row = 0; row < height; row++) {
+    levels.set(heap.bytes().subarray(address + row * stride, address + row * stride + width), row * width);
+  }
+  return levels;
 }
 
 /** The pixels per chroma sample, across and down, of the formats that `readYuv` takes. */

@@ -3,6 +3,7 @@
  * screen, alpha is how far the pixel's chroma has gone from the plate's towards grey, and taking the plate's share
  * away leaves the subject with no fringe. Luma, which is twice as sharp, then shares alpha out within each block.
  */
+import { clamp } from "@/packages/timeline/time";
 import { IDENTITY, type Key } from "@/packages/tools/plan/layer";
 import { yuvOfRgb, type Yuv } from "@/packages/tools/plan/rgb";
 import type { KeySettings } from "../device";
@@ -42,7 +43,7 @@ function settingsOf({ tolerance, softness, spill }: Key, screen: Yuv, noise: num
   return {
     leftSlope,
     rightSlope,
-    noise: Math.max(1e-3, floor * Math.min(1, 5 * tolerance) * (0.5 + 2 * tolerance)),
+    noise: clamp(floor * Math.min(1, 5 * tolerance) * (0.5 + 2 * tolerance), 1e-3, solidAt / 2),
     clearBelow,
     keptFrom: Math.min(solidAt, 2 * clearBelow + 1e-3),
     solidFrom: solidAt - 0.1,

@@ -1,0 +1,18 @@
+import type { ComponentProps, ReactElement } from "react";
+import type { Clip, ProjectDocument } from "@/packages/timeline/schema";
+import type { Space } from "@/packages/tools/plan/layer";
+import { BoxHandles } from "./box-handles";
+import { useSpaceToFrame } from "./shown-clip";
+
+type ClipBoxProps = Omit<ComponentProps<typeof BoxHandles>, "toFrame"> & {
+  document: ProjectDocument;
+  /** As the preview shows it. */
+  clip: Clip;
+  space: Space | "outline";
+};
+
+/** Handles for a region of a clip, which follow the clip as it moves. */
+export function ClipBox({ document, clip, space, ...box }: ClipBoxProps): ReactElement | null {
+  const toFrame = useSpaceToFrame(document, clip, space);
+  return toFrame ? <BoxHandles {...box} toFrame={toFrame} /> : null;
+}

@@ -1,0 +1,111 @@
+// Each is the twin of a kernel in ../assembly, and works in levels from 0 to 255.
+
+export const DITHER = `
+float dither(ivec2 p) {
+  const float BAYER[16] = float[](0., 8., 2., 10., 12., 4., 14., 6., 3., 11., 1., 9., 15., 7., 13., 5.);
+  return (BAYER[(p.y & 3) * 4 + (p.x & 3)] - 7.5) / 16.;
+}`;
+
+/** Declares `<plane>Mean`, the mean of the 2 by 2 samples of a block. */
+export function blockMean(plane: string): string {
+  return `
+float ${plane}Mean(ivec2 block) {
+  ivec2 p = 2 * block;
+  return (${plane}(p) + ${plane}(p + ivec2(1, 0)) + ${plane}(p + ivec2(0, 1)) + ${plane}(p + 1)) / 4.;
+}`;
+}
+
+const CATMULL_ROM = `
+float catmullRom(float d) {
+  return d < 1. ? (1.5 * d - 2.5) * d * d + 1. : d < 2. ? ((2.5 - .5 * d) * d - 4.) * d + 2. : 0.;
+}`;
+
+const MAPPED = `vec2 mapped(ivec2 p) { return mat2(linear) * vec2(p) + offset; }`;
+
+export const FILL = `float level(ivec2 p) { return value; }`;
+export const COPY = `float level(ivec2 p) { return source(p); }`;
+export const TRANSPOSE = `float level(ivec2 p) { return source(p.yx); }`;
+
+/** Four samples to a pixel, since RGBA is the one form that can always be read back. */
+export const PACK = `
+vec4 level(ivec2 p) {
+  p.x *= 4;
+  return vec4(source(p), source(p + ivec2(1, 0)), source(p + ivec2(2, 0)), source(p + ivec2(3, 0)));
+}`;
+
+export const RESAMPLE = `${DITHER}${CATMULL_ROM}
+float weightAt(float away) {
+  float d = abs(away) / width;
+  if (kind == 0.) return catmullRom(d);
+  if (kind == 1.) { vec2 rest = max(vec2(2, 1) - d, 0.); return dot(rest * rest * rest, vec2(1, -4)); }
+  if (kind == 2.) return d < 3. ? exp(-.5 * d * d) : 0.;
+  return max(0., min(away + .5, width / 2.) - max(away - .5, -width / 2.));
+}
+float level(ivec2 p) {
+  bool across = isAcross > 0.;
+  float centre = stride * float(across ? p.x : p.y) + offset;
+  vec2 sums = vec2(0);
+  for (int tap = int(floor(centre - reach)) + 1; float(tap) < centre + reach; tap++) {
+    sums += weightAt(float(tap) - centre) * vec2(source(across ? ivec2(tap, p.y) : ivec2(p.x, tap)), 1);
+  }
+  return sums.x / sums.y + (across && kind == 1. ? dither(p) : 0.);
+}`;
+
+export const WARP = `${CATMULL_ROM}${MAPPED}
+float level(ivec2 p) {
+  vec2 at = clamp(mapped(p), vec2(1), vec2(box_source.zw) - 2.03125);
+  float sum = 0.;
+  for (int tap = 0; tap < 16; tap++) {
+    ivec2 q = ivec2(at) + ivec2(tap & 3, tap >> 2) - 1;
+    vec2 d = abs(vec2(q) - at);
+    sum += catmullRom(d.x) * catmullRom(d.y) * source(q);
+  }
+  return sum;
+}`;
+
+export const SHAPE = `${MAPPED}
+float distanceOutside(vec2 at) {
+  if (corner < 0.) {
+    vec2 share = abs(at) / halfSize + vec2(1e-5, 0);
+    return length(share) * (length(share) - 1.) / length(share / halfSize);
+  }
+  vec2 beyond = abs(at) + corner - halfSize;
+  return length(max(beyond, 0.)) + min(max(beyond.x, beyond.y), 0.) - corner;
+}
+float level(ivec2 p) { return 255. * smoothstep(0., 1., .5 - distanceOutside(mapped(p)) / edgeWidth); }`;
+
+export const TERM_NAMES = ["first", "second", "third", "fourth", "fifth"];
+
+/** Each term's `How` is its weight, and whether it is larger (1) or smaller (-1) than the target. */
+export const SUM = `${TERM_NAMES.map(blockMean).join("")}
+float level(ivec2 p) {
+  float sum = bias + 1. / 64.;
+  ${TERM_NAMES.map(
+    (name) =>
+      `if (has_${name}) sum += ${name}How.x * (${name}How.y > 0. ? ${name}Mean(p) : ${name}(${name}How.y < 0. ? p / 2 : p));`,
+  ).join("\n")}
+  return sum;
+}`;
+
+export const OVER = `
+float level(ivec2 p) {
+  float hidden = (below(p) - zero) * (has_alpha ? alpha(p) / 255. : 1.);
+  return below(p) + (source(p) - zero - hidden) * opacity * (has_coverage ? coverage(p) / 255. : 1.);
+}`;
+
+export const MULTIPLY = `float level(ivec2 p) { return zero + (source(p) - zero) * shares(p) / 255.; }`;
+export const DIVIDE = `float level(ivec2 p) { return zero + (source(p) - zero) * 255. / max(shares(p), 1.); }`;
+
+export const NOISE = `
+uint scrambled(uint value, uint factor) { return (value ^ (value >> 16)) * factor; }
+float level(ivec2 p) {
+  uint counter = (uint(seed.x) << 16 | uint(seed.y)) * 0x9e3779b9u + uint((p.y << 16) + p.x);
+  uint hash = scrambled(scrambled(scrambled(counter, 0x21f0aaadu), 0x735a2d97u), 1u);
+  return roundEven(dot(vec4(uvec4(hash) >> uvec4(0, 8, 16, 24) & 255u), vec4(.25)) + .5);
+}`;
+
+export const GRAIN = `
+float level(ivec2 p) {
+  float fromGrey = luma(p) / 128. - 1.;
+  return luma(p) + (noise(p) - 128.) * gain * (1. - .875 * fromGrey * fromGrey);
+}`;
