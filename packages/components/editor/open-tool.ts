@@ -12,29 +12,32 @@ import { openPaywall, toast } from "@/packages/store/notices";
 import type { AppThunk, RootState } from "@/packages/store/store";
 import { isClip, itemRange, requireTier, type Edit, type Item } from "@/packages/timeline/edits";
 import { SLOTS, type ProjectDocument } from "@/packages/timeline/schema";
+import { EDGE_TOLERANCE_MS } from "@/packages/timeline/time";
 import { addGraphic, entryOf, setEffect, toolFits } from "@/packages/tools/edits";
 import type { Values } from "@/packages/tools/params";
 import type { ActionContext, Tool } from "@/packages/tools/tool";
 import { customPanels } from "../panels/custom-panels";
-import { playhead, playRate, runWork, seekTo } from "../preview";
+import { extent, firstFrameFrom, playhead, playRate, seekTo } from "../preview/playback";
+import { runWork } from "../preview/work";
 
 export function isLocked(tool: Tool, state: RootState): boolean {
   return tool.tier === "pro" && selectTier(state) !== "pro";
 }
 
-export function covers(item: Item, timeMs: number): boolean {
+function covers(item: Item, timeMs: number): boolean {
   const { startMs, endMs } = itemRange(item);
-  return timeMs >= startMs - 1 && timeMs < endMs + 1;
+  const shownMs = Math.min(timeMs + EDGE_TOLERANCE_MS, extent.get().durationMs - EDGE_TOLERANCE_MS);
+  return shownMs >= startMs && shownMs < endMs;
 }
 
-/** What lies under a time and is not locked: the main track first, and at a cut the later clip. */
+/** What lies under a time and is not locked: the main track first. */
 export function itemsAt(document: ProjectDocument, timeMs: number): Item[] {
   const tracks = new Map(document.tracks.map((track) => [track.id, track]));
   const rank = (item: Item): number =>
     isClip(item) ? SLOTS.indexOf(tracks.get(item.trackId)!.slot) : SLOTS.length;
   return [...document.clips, ...document.graphics]
     .filter((item) => covers(item, timeMs) && !(isClip(item) && tracks.get(item.trackId)!.locked))
-    .sort((a, b) => rank(a) - rank(b) || b.startMs - a.startMs);
+    .sort((a, b) => rank(a) - rank(b));
 }
 
 /** Runs a one-off tool on the selection, under the progress bar. Gives whether its edit was made. */
@@ -80,7 +83,7 @@ export function openTool(tool: Tool, label: string): AppThunk {
       if (item !== active) dispatch(selected([item.id]));
       // So that the change is seen as it is made.
       if (tool.use === "effect" && playRate.get() === 0 && !covers(item, playhead.get()))
-        seekTo(item.startMs);
+        seekTo(firstFrameFrom(item.startMs));
       if (tool.startsOn && !entryOf(item, tool.key) && !dispatch(runEdit(setEffect(item.id, tool.key, {}))))
         return;
     }

@@ -22,7 +22,7 @@ import {
 import { trackInSlot } from "@/packages/timeline/queries";
 import { AUDIO_SLOTS, VIDEO_SLOTS, type Slot } from "@/packages/timeline/schema";
 import { frameToMs } from "@/packages/timeline/time";
-import { pause, playhead, seekTo } from "../preview/playback";
+import { firstFrameFrom, pause, playhead, seekTo } from "../preview/playback";
 import { landmarksOf } from "../timeline/snapping";
 import { itemsAt } from "./open-tool";
 
@@ -62,7 +62,7 @@ export function trimToPlayhead(edge: Edge): AppThunk {
       runEdit(trimItem(item.id, edge, playhead.get() - (edge === "start" ? startMs : endMs), ripple)),
     );
     // The frame that was chosen is now at the clip's start.
-    if (trimmed && ripple && edge === "start") seekTo(startMs);
+    if (trimmed && ripple && edge === "start") seekTo(firstFrameFrom(startMs));
   };
 }
 
@@ -126,9 +126,9 @@ export const closeGapsOnTrack: AppThunk = (dispatch, getState) => {
 export function goToCut(direction: 1 | -1): AppThunk {
   return (_dispatch, getState) => {
     const document = selectDocument(getState());
-    const isBeyond = (atMs: number): boolean =>
-      (atMs - playhead.get()) * direction > frameToMs(0.6, document.project.fps);
+    const isBeyond = (atMs: number): boolean => (atMs - playhead.get()) * direction > 0;
     const atMs = landmarksOf(document)
+      .map(firstFrameFrom)
       .filter(isBeyond)
       .at(direction > 0 ? 0 : -1);
     pause();

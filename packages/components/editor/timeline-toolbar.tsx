@@ -57,11 +57,11 @@ export function TimelineToolbar(): ReactElement {
     >
       {wide ? (
         <>
-          <View className="flex-row">
+          <View className="flex-row gap-1 py-0.5">
             {buttons(CUTTING)}
             {moreButton}
           </View>
-          <View className="flex-row">
+          <View className="flex-row gap-1 py-0.5">
             {showsLoop && <LoopControls />}
             {loopButton}
             {buttons(VIEWING)}

@@ -1,5 +1,12 @@
 import { engine, type EngineClient, type EngineEvents } from "@/packages/platform/engine";
-import { clamp, frameAtEdge, frameOnScreen, frameToMs, snapToFrame } from "@/packages/timeline/time";
+import {
+  clamp,
+  frameAtEdge,
+  frameOnScreen,
+  frameToMs,
+  snapToFrame,
+  type TimeRange,
+} from "@/packages/timeline/time";
 import { createSignal, useSignal } from "./signal";
 
 export const playhead = createSignal(0);
@@ -20,14 +27,24 @@ export function tellPreview(...[name, input]: Parameters<EngineClient["call"]>):
   });
 }
 
-function lastFrameMs(durationMs = extent.get().durationMs): number {
+/** A cut can lie between frames, and the nearest frame may then belong to the clip before. */
+export function firstFrameFrom(edgeMs: number): number {
   const { fps } = extent.get();
-  return Math.round(frameToMs(Math.max(0, frameAtEdge(durationMs, fps) - 1), fps));
+  return Math.round(frameToMs(frameAtEdge(edgeMs, fps), fps));
+}
+
+function lastFrameBefore(edgeMs: number): number {
+  const { fps } = extent.get();
+  return Math.round(frameToMs(Math.max(0, frameAtEdge(edgeMs, fps) - 1), fps));
+}
+
+export function frameAtSide({ startMs, endMs }: TimeRange, side: "start" | "end"): number {
+  return side === "start" ? firstFrameFrom(startMs) : lastFrameBefore(endMs);
 }
 
 /** Shows a frame and leaves the playhead where it is, as a trim handle does. */
-export function showFrame(timelineMs: number, durationMs?: number): void {
-  tellPreview("previewSeek", { timelineMs: clamp(timelineMs, 0, lastFrameMs(durationMs)) });
+export function showFrame(timelineMs: number, durationMs = extent.get().durationMs): void {
+  tellPreview("previewSeek", { timelineMs: clamp(timelineMs, 0, lastFrameBefore(durationMs)) });
 }
 
 /** To the nearest frame. The very end is allowed, and shows the last frame. */
@@ -41,7 +58,7 @@ export function seekTo(timelineMs: number): void {
 
 export function play(rate = 1): void {
   if (extent.get().durationMs === 0) return;
-  if (rate > 0 && playhead.get() >= lastFrameMs()) seekTo(0);
+  if (rate > 0 && playhead.get() >= lastFrameBefore(extent.get().durationMs)) seekTo(0);
   if (rate < 0 && playhead.get() <= 0) return;
   engineIsPlaying &&= playRate.get() !== 0;
   playRate.set(rate);

@@ -14,11 +14,11 @@ import {
 } from "@/packages/timeline/edits";
 import { projectDurationMs } from "@/packages/timeline/queries";
 import type { ProjectDocument, Slot } from "@/packages/timeline/schema";
-import { frameToMs, snapToFrame } from "@/packages/timeline/time";
+import { snapToFrame } from "@/packages/timeline/time";
 import { applyEdit } from "@/packages/tools/edits";
 import type { DragPoint } from "../controls";
 import { loopRange, moveLoopPoint, type LoopPoint } from "../preview/loop-points";
-import { extent, pause, playhead, seekTo, showFrame } from "../preview/playback";
+import { extent, frameAtSide, pause, playhead, seekTo, showFrame } from "../preview/playback";
 import { addPreviewOverride } from "../preview/preview-override";
 import { createSignal } from "../preview/signal";
 import { dropSlotAt, RULER_PT, type Lane, type Placed } from "./lanes";
@@ -109,10 +109,7 @@ export function startTrim(store: AppStore, lane: Lane, placed: Placed, edge: Edg
       const removeLast = removeOverride;
       removeOverride = addPreviewOverride(() => document);
       removeLast();
-      showFrame(
-        edge === "start" ? startMs : endMs - frameToMs(1, document.project.fps),
-        projectDurationMs(document),
-      );
+      showFrame(frameAtSide({ startMs, endMs }, edge), projectDurationMs(document));
     },
     end() {
       finish(store, edit);

@@ -5,7 +5,7 @@ import type { AppStore } from "@/packages/store/store";
 import { clamp } from "@/packages/timeline/time";
 import type { DragHandlers, DragPoint } from "../controls/drag-area";
 import { loopRange } from "../preview/loop-points";
-import { pause, seekTo } from "../preview/playback";
+import { firstFrameFrom, pause, seekTo } from "../preview/playback";
 import { startLoopDrag, startMove, startScrub, startTrim, type Drag } from "./drags";
 import { hitAt, type Hit } from "./hit-test";
 import { lanesHeight, RULER_PT, type Lane } from "./lanes";
@@ -34,7 +34,7 @@ export function selectItem(store: AppStore, id: string, extend: boolean): void {
 }
 
 export function openTransition(store: AppStore, { item, startMs }: Lane["items"][number]): void {
-  seekTo(startMs);
+  seekTo(firstFrameFrom(startMs));
   store.dispatch(selected([item.id]));
   store.dispatch(panelOpened("transitions"));
 }

@@ -32,6 +32,7 @@ import {
   scrollY,
   viewport,
   xOfTime,
+  zoomForOpening,
   type Page,
 } from "./viewport";
 
@@ -120,6 +121,7 @@ export function Timeline(): ReactElement {
     createTimelineGestures(store),
   );
   const [size, setSize] = useState({ width: 0, height: 0 });
+  const measured = size.width > 0;
   const wheelArea = useRef<View>(null);
   const headerWidth = wide ? WIDE_HEADER_PT : NARROW_HEADER_PT;
   const activeLane = lanes.find(({ slot, items }) =>
@@ -130,6 +132,11 @@ export function Timeline(): ReactElement {
   useLayoutEffect(() => {
     if (size.width > 0) resizeView(size.width, wide ? null : (size.width - headerWidth) / 2);
   }, [size.width, wide, headerWidth]);
+  // Again as a new project's files come in, until the first edit.
+  useLayoutEffect(() => {
+    const { past, future } = store.getState().editor.history;
+    if (measured && past.length + future.length === 0) zoomForOpening();
+  }, [store, measured, document.assets.length]);
   const { top = 0, height = 0 } = activeLane ?? {};
   useEffect(() => {
     if (size.height > 0) reveal({ top, height });

@@ -16,14 +16,9 @@ export interface Viewport {
 const WIDEST_FRAME_PT = 64;
 /** Room for a trim handle before the first clip. */
 const MARGIN_PT = 20;
-const OPENING_PT_PER_MS = 0.06;
+const UNMEASURED: Viewport = { leftMs: -Infinity, ptPerMs: 0.05, width: 0, fixedX: null };
 
-export const viewport = createSignal<Viewport>({
-  leftMs: 0,
-  ptPerMs: OPENING_PT_PER_MS,
-  width: 0,
-  fixedX: null,
-});
+export const viewport = createSignal(UNMEASURED);
 /** How far the lanes are scrolled up. */
 export const scrollY = createSignal(0);
 
@@ -90,16 +85,21 @@ export function zoomToFit(): void {
 
 export function resetView(): void {
   scrollY.set(0);
-  viewport.set({ leftMs: -Infinity, ptPerMs: OPENING_PT_PER_MS, width: 0, fixedX: null });
+  viewport.set(UNMEASURED);
 }
 
 export function resizeView(width: number, fixedX: number | null): void {
+  settleView({ ...viewport.get(), width, fixedX });
+}
+
+/** A desk opens on the whole project and a phone on a few seconds of it, but neither on a crowd of slivers. */
+export function zoomForOpening(): void {
   const view = viewport.get();
-  const opening = view.width === 0;
-  settleView({ ...view, width, fixedX });
-  // A desk shows the whole project; a phone a few seconds, unless the clips would then be very long.
-  const ptPerMs = wholeProjectScale() * (fixedX === null ? 0.9 : 20);
-  if (opening && ptPerMs < view.ptPerMs) zoomBy(Math.max(ptPerMs, 0.002) / view.ptPerMs);
+  const ptPerMs =
+    view.fixedX === null
+      ? clamp(wholeProjectScale() * 0.9, 0.005, 0.2)
+      : clamp(wholeProjectScale() * 20, 0.01, 0.06);
+  settleView({ ...view, ptPerMs, leftMs: -Infinity });
 }
 
 /** The part of the timeline that is drawn. It reaches past the view, and so seldom has to be drawn again. */

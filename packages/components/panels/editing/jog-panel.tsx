@@ -6,7 +6,7 @@ import { useAppStore } from "@/packages/store/store";
 import { getClip, itemRange, rollCut, slideClip, slipClip } from "@/packages/timeline/edits";
 import { frameToMs } from "@/packages/timeline/time";
 import { Slider } from "../../controls";
-import { pause, seekTo } from "../../preview";
+import { frameAtSide, pause, seekTo } from "../../preview";
 import { timecode } from "../../preview/timecode";
 import { ListRow } from "../../ui";
 import type { PanelProps } from "../panel";
@@ -30,7 +30,7 @@ export function JogPanel({ tool, document, clip, commit }: PanelProps): ReactEle
     if (!store.dispatch(runEdit(edit, { gesture: `${tool.key} ${id}`, fromStart: true }))) return;
     setFrames(count);
     const moved = itemRange(getClip(selectDocument(store.getState()), id));
-    seekTo(tool.key === "roll" ? moved.endMs : moved.startMs);
+    seekTo(frameAtSide(moved, tool.key === "roll" ? "end" : "start"));
   }
 
   return (

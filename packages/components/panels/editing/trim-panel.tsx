@@ -13,11 +13,11 @@ import {
   type Edit,
 } from "@/packages/timeline/edits";
 import { projectDurationMs } from "@/packages/timeline/queries";
-import { frameToMs, snapToFrame } from "@/packages/timeline/time";
+import { snapToFrame } from "@/packages/timeline/time";
 import { timeMapOf } from "@/packages/timeline/time-map";
 import { Slider } from "../../controls";
 import { ripples } from "../../editor/timeline-actions";
-import { pause, seekTo } from "../../preview";
+import { frameAtSide, pause, seekTo } from "../../preview";
 import type { PanelProps } from "../panel";
 
 const LONGEST_STILL_S = 600;
@@ -38,7 +38,7 @@ export function TrimPanel({ document, clip, asset, graphic, commit }: PanelProps
     dispatch(runEdit(edit, { gesture: `trim ${id}`, fromStart: true }));
     dispatch((_dispatch, getState) => {
       const range = itemRange(getItem(getState().editor.document!, id));
-      seekTo(edge === "start" ? range.startMs : range.endMs - frameToMs(1, fps));
+      seekTo(frameAtSide(range, edge));
     });
   }
 
