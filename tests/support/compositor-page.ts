@@ -14,14 +14,35 @@ export interface Request {
   size: Size;
   timelineMs?: number;
   choice?: CompositorChoice;
-  /** Results by kind of analysis. */
-  analysis?: Record<string, unknown>;
+  /** Mixes a quarter of the picture called "next" into the bottom layer. */
+  blendFrames?: boolean;
   /** Set on the top layer, for primitives that no tool makes. See `revive`. */
   top?: Record<string, unknown>;
 }
 
 const pictures = new Map<string, SourcePicture>();
 const compositors = new Map<CompositorChoice, Compositor>();
+
+const contexts: WebGL2RenderingContext[] = [];
+const memories: WebAssembly.Memory[] = [];
+
+const { getContext } = OffscreenCanvas.prototype;
+OffscreenCanvas.prototype.getContext = function (this: OffscreenCanvas, kind: "webgl2", options: object) {
+  const context = getContext.call(this, kind, options);
+  if (kind === "webgl2") contexts.push(context as WebGL2RenderingContext);
+  return context;
+} as typeof getContext;
+
+const { instantiate } = WebAssembly;
+WebAssembly.instantiate = (async (module: WebAssembly.Module) => {
+  const instance = await instantiate(module);
+  memories.push(instance.exports.memory as WebAssembly.Memory);
+  return instance;
+}) as typeof instantiate;
+
+export const kindOf = (choice: CompositorChoice) => compositors.get(choice)?.kind;
+export const loseGpu = () => contexts.forEach((gl) => gl.getExtension("WEBGL_lose_context")?.loseContext());
+export const heapBytes = () => memories.reduce((sum, memory) => sum + memory.buffer.byteLength, 0);
 
 const toBase64 = (bytes: Uint8Array | Uint8ClampedArray) =>
   Array.from({ length: Math.ceil(bytes.length / 6144) }, (_, index) =>
@@ -51,10 +72,11 @@ function revive(top: Request["top"], plan: ReturnType<typeof compilePlan>): Part
   });
 }
 
-function planOf({ document, size, timelineMs = 0, analysis = {}, top }: Request): FramePlan {
+function planOf({ document, size, timelineMs = 0, top, blendFrames }: Request): FramePlan {
   const plan = compilePlan(parseDocument(document));
-  const frame = planFrame(plan, timelineMs, size, ({ kind }) => analysis[kind] as never);
+  const frame = planFrame(plan, timelineMs, size, () => undefined);
   Object.assign(frame.layers.at(-1) ?? {}, revive(top, plan));
+  if (blendFrames) Object.assign(frame.layers[0].source, { blendFrames });
   return frame;
 }
 

@@ -20,15 +20,17 @@ export interface PictureForm {
   rotationDegrees?: number;
 }
 
-/** The first frame of an FFmpeg filter graph, in a decoder's form. */
-export function rawFrame(
+/** An FFmpeg filter graph, carried on into a decoder's form. */
+export function inForm(
   graph: string,
   { format = "I420", matrix = "bt709", fullRange = false }: PictureForm = {},
 ) {
   const convert = `scale=out_color_matrix=${matrix}:out_range=${fullRange ? "pc" : "tv"}:out_h_chr_pos=0:flags=bicubic+accurate_rnd+full_chroma_int`;
-  const graphInForm = `${graph},${format === "RGBA" ? "" : `${convert},`}format=${PIXEL_FORMATS[format]}`;
-  return ffmpeg("-filter_complex", graphInForm, "-frames:v", "1", "-f", "rawvideo", "-");
+  return `${graph},${format === "RGBA" ? "" : `${convert},`}format=${PIXEL_FORMATS[format]}`;
 }
+
+export const rawFrame = (graph: string, form?: PictureForm) =>
+  ffmpeg("-filter_complex", inForm(graph, form), "-frames:v", "1", "-f", "rawvideo", "-");
 
 export type LayerSketch = { asset: string; slot?: string; effects?: unknown[] } & Record<string, unknown>;
 
