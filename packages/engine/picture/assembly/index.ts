@@ -6,6 +6,7 @@ export * from "./key";
 export * from "./mix";
 export * from "./resample";
 export * from "./shape";
+export * from "./slant";
 export * from "./table";
 export * from "./warp";
 

@@ -128,9 +128,10 @@ export function createCpuDevice(heap: Heap): Device {
 
     warp(target, source, map) {
       const { width, height } = source;
+      const warpRow = kernels.planSlant(map[0], map[1], width) ? kernels.slantRow : kernels.warpRow;
       eachRow(target, (row) => {
         const [x, y] = mapPoint(map, [0, row]);
-        kernels.warpRow(
+        warpRow(
           at(target, row),
           target.width,
           at(source, 0),

@@ -14,6 +14,8 @@ export type Kernels = { memory: WebAssembly.Memory } & Record<
   | "filterRows"
   | "filterColumns"
   | "warpRow"
+  | "planSlant"
+  | "slantRow"
   | "shapeRow"
   | "overRow"
   | "multiplyRow"
