@@ -1,17 +1,15 @@
 import type { SlidingBuffer } from "./sliding-buffer";
 
 const BLOCK = 128;
-/** Ten seconds: more than any frame spans at the highest speed and lowest pitch. */
-const RING_MASK = 4095;
-/** An attack must stand out from this many blocks before it: more than a low voice's pitch period. */
-const BEFORE_BLOCKS = 8;
+/** Twenty seconds: more than any frame spans at the highest speed and lowest pitch. */
+const RING_MASK = 8191;
+/** An attack must stand out from this many blocks before it: more than the beat between two low notes. */
+const BEFORE_BLOCKS = 20;
 /** Of attacks this near each other, only the strongest counts. */
 const APART_BLOCKS = 16;
 const ATTACK_RISE = 5;
 /** About -70 dB. */
 const QUIET_ENERGY = BLOCK * 1e-7;
-/** Levels are compared over this many blocks, which evens out beating notes and low tones. */
-const SMOOTH_BLOCKS = 4;
 /** How far either side of a range the samples must be known. */
 export const ENVELOPE_REACH = (APART_BLOCKS + BEFORE_BLOCKS + 4) * BLOCK;
 
@@ -50,21 +48,19 @@ export class Envelope {
     }
   }
 
-  /** The loudest moment's energy over the quietest's. */
-  swing(fromSample: number, toSample: number): number {
+  /** Compares the loudest moment's energy with the quietest's. A longer moment evens out slower beats. */
+  isSteady(fromSample: number, toSample: number, momentSamples: number, maxSwing: number): boolean {
+    const momentBlocks = momentSamples / BLOCK;
     let lowest = Infinity;
     let highest = 0;
-    for (
-      let block = Math.floor(fromSample / BLOCK);
-      (block + SMOOTH_BLOCKS - 1) * BLOCK < toSample;
-      block++
-    ) {
+    for (let block = Math.floor(fromSample / BLOCK); (block + momentBlocks - 1) * BLOCK < toSample; block++) {
       let sum = QUIET_ENERGY / 100;
-      for (let i = 0; i < SMOOTH_BLOCKS; i++) sum += this.energy[(block + i) & RING_MASK];
+      for (let i = 0; i < momentBlocks; i++) sum += this.energy[(block + i) & RING_MASK];
       lowest = Math.min(lowest, sum);
       highest = Math.max(highest, sum);
+      if (highest > maxSwing * lowest) return false;
     }
-    return highest / lowest;
+    return true;
   }
 
   /** The first sample of each attack. */

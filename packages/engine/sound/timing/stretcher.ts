@@ -3,24 +3,25 @@ import type { Stereo } from "../contract";
 import { copyInto, partOf, silence } from "../samples";
 import { JOIN_SAMPLES } from "../splice";
 import { Envelope, ENVELOPE_REACH } from "./envelope";
+import { holdsLowChord } from "./low-chord";
 import type { Path } from "./path";
 import { SlidingBuffer } from "./sliding-buffer";
-import { Vocoder, type Frame } from "./vocoder";
+import { LONGEST_FRAME, Vocoder, type Frame } from "./vocoder";
 
 /**
  * Long frames tell a chord's notes apart, and short ones keep edges crisp. A frame is the longest within which
  * the level swings by no more than this, since a big swing means that nothing is sustained through it.
  */
 const FRAME_SIZES = [
-  { size: 4096, maxSwing: 30 },
-  { size: 2048, maxSwing: 10_000 },
-  { size: 1024, maxSwing: Infinity },
+  { size: LONGEST_FRAME, momentSamples: 2048, maxSwing: 4 },
+  { size: 4096, momentSamples: 512, maxSwing: 30 },
+  { size: 2048, momentSamples: 512, maxSwing: 10_000 },
 ];
-const LONGEST = FRAME_SIZES[0].size;
+const SHORTEST_FRAME = 1024;
 const OVERLAP = 4;
 /** A frame may be moved by half its length, and is compared with one a hop before it. */
-const MARGIN = LONGEST + ENVELOPE_REACH;
-const SUM_SAMPLES = 4 * LONGEST;
+const MARGIN = LONGEST_FRAME + ENVELOPE_REACH;
+const SUM_SAMPLES = 4 * LONGEST_FRAME;
 
 /** Plays a path at its speed with its pitch kept. Reads must follow each other. */
 export class Stretcher {
@@ -41,9 +42,9 @@ export class Stretcher {
     /** The shift that will follow, where formants are to stay in place; otherwise 1. */
     private readonly formantRatio: () => number,
   ) {
-    this.middle = firstSample - LONGEST / 4;
-    this.sumStart = this.middle - LONGEST / 2;
-    this.buffer = new SlidingBuffer(path.read, this.spanOf(LONGEST)[0] - MARGIN);
+    this.middle = firstSample - LONGEST_FRAME / 4;
+    this.sumStart = this.middle - LONGEST_FRAME / 2;
+    this.buffer = new SlidingBuffer(path.read, this.spanOf(LONGEST_FRAME)[0] - MARGIN);
     this.envelope = new Envelope(this.buffer);
     this.vocoder = new Vocoder(this.buffer);
   }
@@ -53,9 +54,9 @@ export class Stretcher {
     for (let done = 0; done < sampleCount;) {
       const sample = startSample + done;
       // No later frame reaches back before this.
-      const count = Math.min(sampleCount - done, this.middle - LONGEST / 2 - sample);
+      const count = Math.min(sampleCount - done, this.middle - LONGEST_FRAME / 2 - sample);
       if (count <= 0) {
-        const [from, to] = this.spanOf(LONGEST);
+        const [from, to] = this.spanOf(LONGEST_FRAME);
         // The extra length allows for a change of pitch, which moves the next span back.
         if (to + MARGIN > this.buffer.end) await this.buffer.cover(2 * from - to - MARGIN, to + MARGIN);
         this.addFrame();
@@ -83,15 +84,25 @@ export class Stretcher {
     ];
   }
 
+  private nextSize(): number {
+    const { envelope, buffer, path, middle } = this;
+    for (const { size, momentSamples, maxSwing } of FRAME_SIZES) {
+      const [from, to] = this.spanOf(size);
+      if (!envelope.isSteady(from, to, momentSamples, maxSwing)) continue;
+      if (size < LONGEST_FRAME) return size;
+      // The longest blurs all else, so it is kept for the sound that needs it.
+      if (envelope.attacksBetween(from, to).length === 0 && holdsLowChord(buffer, Math.round(path.positionAt(middle)))) return size;
+    }
+    return SHORTEST_FRAME;
+  }
+
   /**
    * An attack sounds once, sharply and on time, if every frame that covers its place in the output holds it just
    * there, and no other frame holds it at all.
    */
   private nextFrame(): Frame {
     const { envelope, path, middle, hop } = this;
-    const { size } =
-      FRAME_SIZES.find((each) => envelope.swing(...this.spanOf(each.size)) <= each.maxSwing) ??
-      FRAME_SIZES[0];
+    const size = this.nextSize();
     const position = path.positionAt(middle);
     const attacks = envelope.attacksBetween(...this.spanOf(size));
     const [nearest] = attacks.sort((a, b) => Math.abs(a - position) - Math.abs(b - position));
@@ -114,8 +125,8 @@ export class Stretcher {
   }
 
   private addFrame(): void {
-    if (this.middle + LONGEST / 2 - this.sumStart > SUM_SAMPLES) {
-      const dropped = this.middle - LONGEST / 2 - this.sumStart;
+    if (this.middle + LONGEST_FRAME / 2 - this.sumStart > SUM_SAMPLES) {
+      const dropped = this.middle - LONGEST_FRAME / 2 - this.sumStart;
       for (const samples of [...this.sum, this.weights])
         samples.copyWithin(0, dropped).fill(0, SUM_SAMPLES - dropped);
       this.sumStart += dropped;

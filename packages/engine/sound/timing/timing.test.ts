@@ -92,6 +92,12 @@ describe("pitch", () => {
     },
   );
 
+  test("a close chord in the bass keeps its notes too", async () => {
+    const notesHz = [110, 130.81, 164.81];
+    const left = await heardWith(sampled(chord(notesHz), 2), shiftedBy(7));
+    expectNotes(between(left, 0.4, 1.6), notesHz, 2 ** (7 / 12));
+  });
+
   test.each([
     [-12, 1],
     [7, 1],

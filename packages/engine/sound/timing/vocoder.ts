@@ -12,8 +12,8 @@ export interface Frame {
   holdsAttack: boolean;
 }
 
-const MAX_SIZE = 4096;
-const MAX_BINS = MAX_SIZE / 2 + 1;
+export const LONGEST_FRAME = 8192;
+const MAX_BINS = LONGEST_FRAME / 2 + 1;
 /** A partial that grows this much in power over one hop belongs to the attack. */
 const ATTACK_GROWTH = 2;
 
@@ -23,9 +23,9 @@ const ATTACK_GROWTH = 2;
  * pitch is exact at any speed. Both channels turn alike, which keeps the stereo image.
  */
 export class Vocoder {
-  private current = emptySpectrum(MAX_SIZE);
-  private last = emptySpectrum(MAX_SIZE);
-  private readonly spare = emptySpectrum(MAX_SIZE);
+  private current = emptySpectrum(LONGEST_FRAME);
+  private last = emptySpectrum(LONGEST_FRAME);
+  private readonly spare = emptySpectrum(LONGEST_FRAME);
   /** By how much each bin was turned. */
   private turns = emptySpectrum(MAX_BINS);
   private lastTurns = emptySpectrum(MAX_BINS);
