@@ -37,8 +37,8 @@ const SOUND_SHARE = 0.05;
 /** mediabunny makes a track's frame rate its clock. This one holds milliseconds and broadcast rates exactly. */
 const TICKS_PER_SECOND = 90_000;
 const AAC_FRAME_SAMPLES = 1024;
-/** Matroska rounds times to milliseconds. */
-const ROUNDING_S = 0.0011;
+/** Matroska rounds times to milliseconds. A packet this near the end of the last follows it exactly. */
+const ROUNDING_S = 0.01;
 
 async function* soundPackets({ track, originS }: SoundFeed): AsyncGenerator<EncodedPacket, void> {
   const isRoundedAac = (await track.getCodec()) === "aac" && (await track.getTimeResolution()) <= 1000;
@@ -107,13 +107,13 @@ export async function withScratchInput(
   host: EngineHost,
   file: StoredFile,
   written: Promise<void>,
-  use: (input: Input) => Promise<void>,
+  read: (input: Input) => Promise<void>,
 ): Promise<void> {
   let input: Input | undefined;
   try {
     await written;
     input = await openInput(host, file, "network");
-    await use(input);
+    await read(input);
   } finally {
     input?.dispose();
     await host.remove(file);
