@@ -3,8 +3,8 @@ import type { Rgb } from "@/packages/tools/plan/layer";
 import type { WideColour } from "../picture-rules";
 import { BT2020_LUMA, BT709_LUMA, dot, toneMap } from "./tone-map";
 
-/** The table has a point every 16 of the 1024 codes, and one past the last. */
-const STEP_BITS = 4;
+/** The table has a point every 8 of the 1024 codes, and one past the last. */
+const STEP_BITS = 3;
 const STEP = 1 << STEP_BITS;
 const POINTS = 1024 / STEP + 1;
 const V_STRIDE = 3;
@@ -12,7 +12,6 @@ const U_STRIDE = V_STRIDE * POINTS;
 const Y_STRIDE = U_STRIDE * POINTS;
 /** Entries are in sixteenths of an 8-bit code. */
 const FRACTION_BITS = 4;
-const UNSET = -32768;
 
 /** From 10-bit BT.2020 codes to 8-bit BT.709 codes, both of limited range. */
 function mapCodes(y: number, u: number, v: number, colour: WideColour): Rgb {
@@ -39,14 +38,15 @@ export type PlaneMapper = (planes: Uint16Array, size: Size) => Uint8Array;
 export function createPlaneMapper(colour: WideColour): PlaneMapper {
   const fixed = (code: number): number => Math.round(code * (1 << FRACTION_BITS));
   const greyCurve = Int32Array.from({ length: 1025 }, (_, y) => fixed(mapCodes(y, 512, 512, colour)[0]));
-  const table = new Int16Array(Y_STRIDE * POINTS).fill(UNSET);
+  const table = new Int16Array(Y_STRIDE * POINTS);
   const cellReady = new Uint8Array(table.length);
 
   function fillCell(y: number, u: number, v: number): void {
     for (let corner = 0; corner < 8; corner++) {
       const [atY, atU, atV] = [y + (corner & 1), u + ((corner >> 1) & 1), v + (corner >> 2)];
       const entry = atY * Y_STRIDE + atU * U_STRIDE + atV * V_STRIDE;
-      if (table[entry] !== UNSET) continue;
+      // No colour has a chroma of 0.
+      if (table[entry + 1] !== 0) continue;
       const [luma, blue, red] = mapCodes(atY * STEP, atU * STEP, atV * STEP, colour).map(fixed);
       table.set([luma - greyCurve[atY * STEP], blue, red], entry);
     }

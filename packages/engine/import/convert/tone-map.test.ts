@@ -40,7 +40,7 @@ describe("tone mapping", () => {
         );
         // Where a channel nears 0, at the edge of BT.709, the curve is too steep for a table to follow closely.
         const isAtEdge = Math.min(...toneMap(signal, colour)) < 0.2;
-        expect(Math.max(...errors)).toBeLessThan(isAtEdge ? 8 : 3);
+        expect(Math.max(...errors)).toBeLessThan(isAtEdge ? 6 : 3);
       }),
       SEEDED,
     );
