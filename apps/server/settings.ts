@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { aiSettingsSchema } from "./ai/engines/settings";
 
 export type Environment = Record<string, string | undefined>;
 
@@ -22,6 +23,13 @@ const settingsSchema = z
     SANDBOX_BILLING: z.stringbool().default(false),
     TRUSTED_PROXIES: z.coerce.number().int().min(0).max(10).default(0),
     ACCESS_TOKEN_SECONDS: z.coerce.number().int().min(2).max(3600).default(900),
+    ...aiSettingsSchema.shape,
+    AI_WORKERS: z.coerce.number().int().min(0).max(64).default(1),
+    AI_RETRY_SECONDS: z
+      .string()
+      .regex(/^\d{1,4}(,\d{1,4})*$/, "expected seconds such as 2,8,30")
+      .transform((list) => list.split(",").map(Number))
+      .prefault("2,8,30"),
     LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("warn"),
   })
   .refine((settings) => !settings.OIDC_ISSUER === !settings.OIDC_CLIENT_ID, {

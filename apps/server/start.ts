@@ -11,6 +11,7 @@ import { HANDLERS, SUBJECTS } from "./subjects";
 const UPKEEP_MS = 30_000;
 /** How long requests in progress get to finish at shutdown. */
 const DRAIN_MS = 5000;
+const UPLOAD_WITHIN_MS = 3_600_000;
 
 export interface ServerOptions {
   /** 0 takes any free port. */
@@ -62,7 +63,10 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     for (const subject of SUBJECTS) await subject.start?.(services);
     stops.push(startUpkeep(services));
     const rates = createRates();
-    const server = createServer(createApp(services, HANDLERS, rates, webRoot));
+    const server = createServer(
+      { requestTimeout: UPLOAD_WITHIN_MS },
+      createApp(services, HANDLERS, rates, webRoot),
+    );
     stops.push(() => drain(server));
     stops.push(await serveLiveEditing(server, services, rates));
     await once(server.listen(port, host), "listening");

@@ -1,4 +1,5 @@
 import { accounts } from "./accounts";
+import { ai } from "./ai";
 import { billing } from "./billing";
 import { deletionSubject } from "./deletion";
 import type { DeletionRule } from "./deletion/rule";
@@ -11,7 +12,17 @@ import { sharing } from "./sharing";
 import type { Handlers, Subject } from "./subject";
 
 /** In the order of the purge: a subject comes before those whose rows it refers to. */
-const STORING_SUBJECTS: Subject[] = [moderation, sharing, projects, billing, files, jobs, accounts, service];
+const STORING_SUBJECTS: Subject[] = [
+  moderation,
+  sharing,
+  projects,
+  billing,
+  files,
+  jobs,
+  ai,
+  accounts,
+  service,
+];
 
 const deletion = deletionSubject(STORING_SUBJECTS.flatMap((subject) => subject.deletionRules ?? []));
 

@@ -13,6 +13,7 @@ const WORDED_REASONS = [
   "forbidden",
   "notFound",
   "inviteInvalid",
+  "quotaExceeded",
 ];
 
 export class ApiError extends EditorError {
@@ -20,7 +21,9 @@ export class ApiError extends EditorError {
 
   constructor(readonly refusal?: RefusalBody) {
     const reason = !refusal || PASSING_REFUSALS.includes(refusal.error) ? "unreachable" : refusal.error;
-    super(`cloud.${WORDED_REASONS.includes(reason) ? reason : "refused"}`, { cause: refusal?.message ?? "" });
+    const code = `cloud.${WORDED_REASONS.includes(reason) ? reason : "refused"}`;
+    // That one is the app's own code too, and opens the Paywall.
+    super(reason === "proRequired" ? reason : code, { cause: refusal?.message ?? "" });
     this.reason = reason as FailureReason;
   }
 }

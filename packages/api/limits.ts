@@ -14,6 +14,10 @@ export const API_LIMITS = {
   selectedIds: 20,
   /** The most rows of a list of reports. */
   reportsListed: 500,
+  uploadBytes: 2 * 2 ** 30,
+  /** Uploads and AI results together. */
+  storedBytesPerUser: 20 * 2 ** 30,
+  unfinishedAiJobs: 50,
   socketsPerUser: 100,
   socketMessagesPerSecond: 200,
 } as const;
@@ -24,6 +28,7 @@ export const RATE_LIMITS = {
   signIns: { count: 600, seconds: 60 },
   inviteCodes: { count: 60, seconds: 60 },
   reports: { count: 60, seconds: 3_600 },
+  uploads: { count: 600, seconds: 3_600 },
   downloads: { count: 30, seconds: 3_600 },
 } as const;
 export type RateName = keyof typeof RATE_LIMITS;

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { idSchema } from "@/packages/timeline/schema";
+import { AI_ROUTES } from "./ai/jobs";
 import { API_LIMITS } from "./limits";
 import type { Route } from "./route";
 import {
@@ -188,6 +189,7 @@ export const ROUTES = {
   ...PROJECT_ROUTES,
   ...REPORT_ROUTES,
   ...DELETION_ROUTES,
+  ...AI_ROUTES,
   ...STAND_IN_ROUTES,
 } as const satisfies Record<string, Route>;
 

@@ -23,6 +23,39 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_authId_unique" UNIQUE("auth_id")
 );
 --> statement-breakpoint
+CREATE TABLE "ai_charges" (
+	"job_id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"cost_ms" integer NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "ai_jobs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"feature" text NOT NULL,
+	"project_id" text NOT NULL,
+	"input_range" text,
+	"input_ids" uuid[] NOT NULL,
+	"params" text,
+	"status" text DEFAULT 'queued' NOT NULL,
+	"progress" real DEFAULT 0 NOT NULL,
+	"attempts" integer DEFAULT 0 NOT NULL,
+	"status_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"result_asset_id" uuid,
+	"result_type" text,
+	"error" text,
+	"cause" text,
+	"has_voice_profile" boolean DEFAULT false NOT NULL,
+	"fails_on_purpose" boolean NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "ai_uploads" (
+	"file_id" uuid PRIMARY KEY NOT NULL,
+	"media" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "entitlements" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"plan" text NOT NULL,
@@ -109,6 +142,10 @@ CREATE TABLE "members" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ai_charges" ADD CONSTRAINT "ai_charges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ai_jobs" ADD CONSTRAINT "ai_jobs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ai_jobs" ADD CONSTRAINT "ai_jobs_result_asset_id_stored_files_id_fk" FOREIGN KEY ("result_asset_id") REFERENCES "public"."stored_files"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ai_uploads" ADD CONSTRAINT "ai_uploads_file_id_stored_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."stored_files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stored_files" ADD CONSTRAINT "stored_files_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -121,6 +158,11 @@ ALTER TABLE "members" ADD CONSTRAINT "members_project_id_projects_id_fk" FOREIGN
 ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_refreshed_at_index" ON "sessions" USING btree ("refreshed_at");--> statement-breakpoint
+CREATE INDEX "ai_charges_user_id_index" ON "ai_charges" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "ai_charges_created_at_index" ON "ai_charges" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "ai_jobs_user_id_index" ON "ai_jobs" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "ai_jobs_status_status_at_index" ON "ai_jobs" USING btree ("status","status_at");--> statement-breakpoint
+CREATE INDEX "ai_jobs_result_asset_id_index" ON "ai_jobs" USING btree ("result_asset_id");--> statement-breakpoint
 CREATE INDEX "deletions_requested_at_index" ON "deletions" USING btree ("requested_at") WHERE completed_at is null;--> statement-breakpoint
 CREATE INDEX "stored_files_user_id_index" ON "stored_files" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "stored_files_expires_at_index" ON "stored_files" USING btree ("expires_at");--> statement-breakpoint

@@ -1,0 +1,93 @@
+import { z } from "zod";
+import { idSchema } from "@/packages/timeline/schema";
+import { AI_FEATURE_TIERS, type AiFeature } from "../ai-features";
+import { API_LIMITS } from "../limits";
+import type { AiAvailability, AiRefusal } from "./results";
+
+export const AI_JOB_STATUSES = ["queued", "running", "succeeded", "failed", "cancelled"] as const;
+
+/** Minutes a calendar month, in UTC. */
+export const AI_QUOTA_MINUTES = { free: 30, pro: 200 } as const;
+/** What a feature costs when it works on text or on a still. */
+export const AI_FLAT_COST_MS = 15_000;
+export const AI_RESULT_DAYS = 7;
+
+/** `inputMs` is the upload's length: 0 for a still, or where nothing is uploaded. */
+export function aiCostMs(params: { seconds?: number }, inputMs: number): number {
+  return Math.round(inputMs || (params.seconds ? params.seconds * 1000 : AI_FLAT_COST_MS));
+}
+
+const featureSchema = z.enum(Object.keys(AI_FEATURE_TIERS) as AiFeature[]);
+/** The times say where in its source the upload came from. The whole upload is processed. */
+const inputRangeSchema = z.object({
+  mediaId: idSchema,
+  startMs: z.number().min(0),
+  endMs: z.number().min(0),
+});
+
+const jobSchema = z.object({
+  id: z.uuid(),
+  feature: featureSchema,
+  projectId: z.string(),
+  inputRange: inputRangeSchema.nullable(),
+  /** `queued` also while it waits for an automatic retry. */
+  status: z.enum(AI_JOB_STATUSES),
+  progress: z.number(),
+  /** How many tries have begun. */
+  attempts: z.int(),
+  /** For `GET /media/:id`. */
+  resultAssetId: z.uuid().nullable(),
+  resultType: z.string().nullable(),
+  error: z.custom<AiRefusal | "engineFailed">().nullable(),
+  /** The engine's own words, with `engineFailed`. */
+  cause: z.string().nullable(),
+  createdAt: z.iso.datetime(),
+});
+
+export type AiJob = z.infer<typeof jobSchema>;
+export type AiInputRange = z.infer<typeof inputRangeSchema>;
+
+export const AI_ROUTES = {
+  aiFeatures: {
+    method: "GET",
+    path: "/ai/features",
+    access: "user",
+    reply: z.record(featureSchema, z.custom<AiAvailability>()),
+  },
+  aiQuota: {
+    method: "GET",
+    path: "/ai/quota",
+    access: "user",
+    reply: z.object({ minutesLeft: z.number(), minutesPerMonth: z.number() }),
+  },
+  /** The body is the file's bytes. */
+  uploadMedia: {
+    method: "POST",
+    path: "/media/upload",
+    access: "user",
+    rate: "uploads",
+    reply: z.object({ id: z.uuid(), durationMs: z.number() }),
+  },
+  /** The reply is the file's bytes. */
+  media: { method: "GET", path: "/media/:id", access: "user" },
+  createAiJob: {
+    method: "POST",
+    path: "/ai/jobs",
+    access: "user",
+    maxBodyBytes: API_LIMITS.documentBytes,
+    body: z.object({
+      feature: featureSchema,
+      projectId: idSchema,
+      inputRange: inputRangeSchema.nullish(),
+      params: z.record(z.string(), z.unknown()).nullish(),
+    }),
+    reply: jobSchema,
+  },
+  aiJobs: { method: "GET", path: "/ai/jobs", access: "user", reply: z.array(jobSchema) },
+  aiJob: { method: "GET", path: "/ai/jobs/:id", access: "user", reply: jobSchema },
+  cancelAiJob: { method: "POST", path: "/ai/jobs/:id/cancel", access: "user", reply: jobSchema },
+  /** Cancels it if need be, and removes it with its result. */
+  removeAiJob: { method: "DELETE", path: "/ai/jobs/:id", access: "user" },
+  /** Only the stand-in answers this. Every try of the user's next job then fails. */
+  failNextAiJob: { method: "POST", path: "/stand-in/ai-failure", access: "user" },
+} as const;
