@@ -1,9 +1,11 @@
+import { readFileSync } from "node:fs";
 import { beforeAll, expect, test } from "vitest";
 import { pathOf } from "@/packages/api/client";
 import { clientMessageSchema } from "@/packages/api/live-messages";
 import { ROUTES, type RouteName } from "@/packages/api/routes";
 import { onEachDatabase, suspend, type Backend } from "../support/backend";
-import { saveNew, share, type TestUser } from "../support/cloud-users";
+import { saveNew, share, uploadMedia, type TestUser } from "../support/cloud-users";
+import { colourCard } from "../support/made-clips";
 
 const PEOPLE = ["guest", "stranger", "viewer", "editor", "owner", "moderator", "suspended"] as const;
 type Who = (typeof PEOPLE)[number];
@@ -40,6 +42,17 @@ const STATUSES: Record<RouteName, number[]> = {
   suspendAccount:   [401, 403, 403, 403, 403, 200, 403],
   heldData:         [401, 200, 200, 200, 200, 200, 403],
   downloadData:     [401, 200, 200, 200, 200, 200, 403],
+  aiFeatures:       [401, 200, 200, 200, 200, 200, 403],
+  aiQuota:          [401, 200, 200, 200, 200, 200, 403],
+  aiJobs:           [401, 200, 200, 200, 200, 200, 403],
+  uploadMedia:      [401, 200, 200, 200, 200, 200, 403],
+  // These name the owner's upload and job.
+  media:            [401, 404, 404, 404, 200, 404, 403],
+  createAiJob:      [401, 404, 404, 404, 200, 404, 403],
+  aiJob:            [401, 404, 404, 404, 200, 404, 403],
+  cancelAiJob:      [401, 404, 404, 404, 200, 404, 403],
+  removeAiJob:      [401, 404, 404, 404, 204, 404, 403],
+  failNextAiJob:    [401, 204, 204, 204, 204, 204, 403],
   refuseNextSave:   [401, 204, 204, 204, 204, 204, 403],
   signOut:          [401, 204, 204, 204, 204, 204, 403],
   receipt:          [200, 200, 200, 200, 200, 200, 200],
@@ -74,7 +87,14 @@ async function setScene(backend: Backend) {
 onEachDatabase((backend) => {
   let scene: Awaited<ReturnType<typeof setScene>>;
   let receiptCode: string;
+  let aiIds: { "/media": string; "/ai": string };
+  const aiJob = (mediaId: string) => ({
+    feature: "autoColour",
+    projectId: "any",
+    inputRange: { mediaId, startMs: 0, endMs: 1 },
+  });
   beforeAll(async () => {
+    await backend.start({ AI_WORKERS: "0" });
     scene = await setScene(backend);
     receiptCode = (await (await backend.signIn()).call("deleteAccount")).code;
   });
@@ -109,6 +129,12 @@ onEachDatabase((backend) => {
   test.each(Object.entries(STATUSES))("the route %s is answered by role", async (name, expected) => {
     const route = ROUTES[name as RouteName];
     const statuses = [];
+    if (name === "uploadMedia") {
+      for (const user of Object.values(scene.people))
+        await user.call("recordPurchase", { body: { plan: "yearly" } }).catch(() => {});
+      const { id } = await uploadMedia(scene.owner, colourCard("red"));
+      aiIds = { "/media": id, "/ai": (await scene.owner.call("createAiJob", { body: aiJob(id) })).id };
+    }
     for (const who of PEOPLE) {
       const { people, owner, viewer, id, document, code, target, report } = scene;
       const user = people[who];
@@ -118,11 +144,13 @@ onEachDatabase((backend) => {
         updateAccount: () => ({ locale: "de" }),
         recordPurchase: () => ({ plan: "yearly" }),
         saveProject: async () => ({ revision: (await owner.call("project", { id })).revision, document }),
+        uploadMedia: () => readFileSync(colourCard("red")),
+        createAiJob: () => aiJob(aiIds["/media"]),
         invite: () => ({ role: "editor" }),
         report: () => ({ targetUserId: target.id, reason: "other" }),
       }[name];
       const params = {
-        id: route.path.startsWith("/moderation") ? report.id : id,
+        id: { ...aiIds, "/moderation": report.id }[/^\/\w+/.exec(route.path)[0]] ?? id,
         userId: viewer.id,
         code: name === "receipt" ? receiptCode : code,
       };

@@ -6,7 +6,8 @@ import { DATABASE_FOLDER } from "@/apps/server/database/embedded";
 import { storeFile } from "@/apps/server/files/store";
 import { DELETION_RULES } from "@/apps/server/subjects";
 import { eventually, type Backend } from "../support/backend";
-import { editLive, saveNew, share, spacedClips, type TestUser } from "../support/cloud-users";
+import { editLive, saveNew, share, spacedClips, uploadMedia, type TestUser } from "../support/cloud-users";
+import { colourCard } from "../support/made-clips";
 
 /** Every table of every schema, as the database itself lists them. Partitions count as their parent. */
 export async function tableNames(backend: Backend): Promise<string[]> {
@@ -51,7 +52,7 @@ export async function* bytesOf(text: string) {
 export const upload = (backend: Backend, userId: string, source: AsyncIterable<Uint8Array>) =>
   storeFile(backend.services, { userId, contentType: "video/mp4", maxBytes: 1000, lifeS: 3600 }, source);
 
-/** Puts the user's mark in everything that the server can hold for them. A new feature adds its part here. */
+/** Puts the user's mark in everything that the server can hold for them. A new feature adds its part here. Start the server with AI_WORKERS=0, so that the job waits. */
 export async function markEverything(backend: Backend, friend: TestUser) {
   const mark = `MARK${crypto.randomUUID().slice(0, 8)}`;
   const user = await backend.signIn(`${mark} Jones`);
@@ -72,10 +73,19 @@ export async function markEverything(backend: Backend, friend: TestUser) {
     body: { targetUserId: user.id, projectId: id, reason: "other" },
   });
   await upload(backend, user.id, bytesOf(`${mark} footage`));
+  const inputRange = { mediaId: (await uploadMedia(user, colourCard("red"))).id, startMs: 0, endMs: 2000 };
+  const job = await user.call("createAiJob", { body: { feature: "autoColour", projectId: id, inputRange } });
   await backend.services.queue.send(
     "purge",
     { userId: user.id, mark },
     { startAfter: 3600, singletonKey: mark },
   );
-  return { user, id, document, friends, report, marks: [mark, user.id, id, code] };
+  return {
+    user,
+    id,
+    document,
+    friends,
+    report,
+    marks: [mark, user.id, id, code, job.id, inputRange.mediaId],
+  };
 }

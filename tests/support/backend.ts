@@ -33,7 +33,7 @@ async function copyEmptyDatabase(dataDir: string) {
 
 interface RawRequest {
   token?: string;
-  /** A string is sent as it is. */
+  /** Text and bytes are sent as they are. */
   body?: unknown;
   headers?: Record<string, string>;
 }
@@ -67,7 +67,7 @@ export function send(
       });
     })
       .on("error", reject)
-      .end(typeof body === "string" ? body : JSON.stringify(body));
+      .end(typeof body === "string" || Buffer.isBuffer(body) ? body : JSON.stringify(body));
   });
 }
 

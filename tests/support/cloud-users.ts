@@ -1,7 +1,8 @@
+import { readFile } from "node:fs/promises";
 import { WebSocket as NodeWebSocket } from "ws";
 import { callRoute, type Input } from "@/packages/api/client";
 import { LiveSession, type LiveHost } from "@/packages/api/live-session";
-import type { RouteName } from "@/packages/api/routes";
+import { ROUTES, type RouteName } from "@/packages/api/routes";
 import type { MemberRole } from "@/packages/api/shapes";
 import { applyChanges, type Change } from "@/packages/timeline/changes";
 import { parseDocument } from "@/packages/timeline/parse";
@@ -16,9 +17,20 @@ export async function signIn(baseUrl: string, code: string = crypto.randomUUID()
     ...session,
     id: session.user.id,
     code,
+    baseUrl,
     call: <Name extends RouteName>(name: Name, input = {} as Input<Name>) =>
       callRoute({ baseUrl, token: session.accessToken }, name, input),
   };
+}
+
+export async function uploadMedia({ baseUrl, accessToken }: TestUser, path: string) {
+  const headers = { authorization: `Bearer ${accessToken}` };
+  const response = await fetch(`${baseUrl}/media/upload`, {
+    method: "POST",
+    headers,
+    body: await readFile(path),
+  });
+  return ROUTES.uploadMedia.reply.parse(await response.json());
 }
 
 /** Clips of one second, two seconds apart. */

@@ -1,10 +1,10 @@
-import { createElement, lazy, Suspense, type ComponentType, type ReactElement } from "react";
+import type { ComponentType } from "react";
 import { JOIN_PATH, SIGNED_IN_PATH, type CloudRoutes } from "@/packages/components/cloud/routes";
-import { Spinner } from "@/packages/components/ui";
+import { lazyScreen } from "@/packages/components/navigation/lazy-screen";
 
 /** One script for them all, which a guest never loads. */
 const screen = (name: keyof typeof import("./screens")): ComponentType =>
-  lazy(async () => ({ default: (await import("./screens"))[name] as ComponentType }));
+  lazyScreen(async () => ({ default: (await import("./screens"))[name] as ComponentType }));
 
 export const CLOUD_PATHS: Record<keyof CloudRoutes, string> = {
   SignIn: "sign-in",
@@ -22,8 +22,4 @@ export const CLOUD_SCREENS = (Object.keys(CLOUD_PATHS) as (keyof CloudRoutes)[])
   component: screen(`${name}Screen`),
 }));
 
-const Queue = screen("ModerationQueueScreen");
-
-export function ModerationQueueScreen(): ReactElement {
-  return createElement(Suspense, { fallback: createElement(Spinner) }, createElement(Queue));
-}
+export const ModerationQueueScreen = screen("ModerationQueueScreen");

@@ -1,7 +1,7 @@
 import { createReadStream } from "node:fs";
 import { mkdir, rm, utimes } from "node:fs/promises";
 import { join } from "node:path";
-import { and, eq, lt, lte, ne, sql, type SQL } from "drizzle-orm";
+import { and, eq, lt, lte, ne, not, sql, type SQL } from "drizzle-orm";
 import { AI_RESULT_DAYS } from "@/packages/api/ai/jobs";
 import { API_LIMITS } from "@/packages/api/limits";
 import { isDeleted } from "../accounts/sessions";
@@ -10,7 +10,7 @@ import { removeFile, storeFile, userFolder } from "../files/store";
 import type { Services } from "../services";
 import { Refusal as NothingToGive } from "./engines/job";
 import { removeVoiceProfiles } from "./engines/model-server";
-import { endJob, forgetVoices, wakeWorker } from "./jobs";
+import { endJob, forgetVoices, IS_UNFINISHED, wakeWorker } from "./jobs";
 import { runFeature } from "./run-feature";
 import { abilitiesOf, aiSettingsOf } from "./server-abilities";
 import { aiJobs, type JobRow } from "./tables";
@@ -20,9 +20,11 @@ const HEARTBEAT_MS = 1000;
 /** A worker that has been silent for this long is taken to be dead. */
 const SILENCE_LIMIT_S = 20;
 
+const IS_OF_ACTIVE_USER = sql`exists (select from users where users.id = ai_jobs.user_id and users.status = 'active')`;
+
 /** True for as long as this try still has the job. */
 function isThisTry({ id, attempts }: JobRow): SQL {
-  return sql`${aiJobs.id} = ${id} and ${aiJobs.status} = 'running' and ${aiJobs.attempts} = ${attempts}`;
+  return sql`${aiJobs.id} = ${id} and ${aiJobs.status} = 'running' and ${aiJobs.attempts} = ${attempts} and ${IS_OF_ACTIVE_USER}`;
 }
 
 /** Inside the user's folder, so that deletion takes it too. */
@@ -87,7 +89,9 @@ export async function runJob(services: Services, jobId: string, shutdown: AbortS
       statusAt: NOW,
       hasVoiceProfile: eq(aiJobs.feature, "voiceClone"),
     })
-    .where(and(eq(aiJobs.id, jobId), eq(aiJobs.status, "queued"), lte(aiJobs.statusAt, NOW)))
+    .where(
+      and(eq(aiJobs.id, jobId), eq(aiJobs.status, "queued"), lte(aiJobs.statusAt, NOW), IS_OF_ACTIVE_USER),
+    )
     .returning();
   if (!job) return;
   const folder = workFolder(services, job);
@@ -95,7 +99,7 @@ export async function runJob(services: Services, jobId: string, shutdown: AbortS
   const onShutdown = (): void => stop.abort();
   shutdown.addEventListener("abort", onShutdown);
   let progress = 0;
-  // This is also how a cancel or a deletion in any process reaches the engine.
+  // This is also how a cancel, a suspension or a deletion in any process reaches the engine.
   const beat = async (): Promise<void> => {
     const alive = await db
       .update(aiJobs)
@@ -136,9 +140,12 @@ export async function runJob(services: Services, jobId: string, shutdown: AbortS
   }
 }
 
-/** Takes up the jobs of dead workers, and those whose wake-up was lost. */
+/** Takes up the jobs of dead workers, and those whose wake-up was lost. A closed account's are cancelled. */
 export async function recoverJobs(services: Services): Promise<void> {
   const { db } = services;
+  const isAbandoned = and(IS_UNFINISHED, not(IS_OF_ACTIVE_USER));
+  for (const job of await db.select().from(aiJobs).where(isAbandoned))
+    await endJob(services, job, { status: "cancelled" });
   const isSilent = and(eq(aiJobs.status, "running"), lt(aiJobs.statusAt, fromNow(-SILENCE_LIMIT_S)));
   for (const job of await db.select().from(aiJobs).where(isSilent)) {
     await rm(workFolder(services, job), { recursive: true, force: true });
