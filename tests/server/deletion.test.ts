@@ -1,6 +1,7 @@
 import { cp, mkdir, rename, rm } from "node:fs/promises";
 import { join } from "node:path";
 import { afterEach, beforeAll, expect, test, vi } from "vitest";
+import { accounts } from "@/apps/server/accounts";
 import { OPERATOR_COMMANDS } from "@/apps/server/commands";
 import { DATABASE_FOLDER } from "@/apps/server/database/embedded";
 import { purge } from "@/apps/server/deletion/purge";
@@ -239,7 +240,7 @@ onEachDatabase((backend) => {
     await backend.query("update sessions set refreshed_at = now() - interval '1 year' where user_id = $1", [
       user.id,
     ]);
-    await keepUp();
+    await accounts.upkeep(backend.services);
     const ask = () => backend.send("POST", "/account/deletion", { token: user.deletionToken });
     const [first, racing] = await Promise.all([ask(), ask()]);
     expect(racing.body.code).toBe(first.body.code);

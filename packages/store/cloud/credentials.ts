@@ -1,7 +1,7 @@
 import { decodeJwt } from "jose/jwt/decode";
 import type { Session } from "@/packages/api/shapes";
-import { secureStorage } from "@/packages/platform/secure-storage";
 import type { AppThunk } from "../store";
+import { readSecret, writeSecret } from "./secrets";
 import { accountChanged, signedOut, type Credentials, type SessionEnding } from "./slices";
 
 /** How much of an access token's life is used before it is refreshed. */
@@ -16,7 +16,7 @@ export function credentialsOf(baseUrl: string, session: Session): Credentials {
 /** The secure store is what all tabs share, so it is the truth. */
 export function loadCredentials(): AppThunk<Promise<Credentials | null>> {
   return async (dispatch) => {
-    const credentials: Credentials | null = JSON.parse((await secureStorage.get("session")) ?? "null");
+    const credentials = await readSecret<Credentials>("session");
     dispatch(accountChanged({ credentials }));
     return credentials;
   };
@@ -24,9 +24,7 @@ export function loadCredentials(): AppThunk<Promise<Credentials | null>> {
 
 export function keepCredentials(credentials: Credentials | null): AppThunk<Promise<void>> {
   return async (dispatch) => {
-    await (credentials
-      ? secureStorage.set("session", JSON.stringify(credentials))
-      : secureStorage.remove("session"));
+    await writeSecret("session", credentials);
     dispatch(accountChanged({ credentials }));
   };
 }

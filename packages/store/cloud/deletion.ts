@@ -1,15 +1,16 @@
 import { failedBecause } from "@/packages/api/api-error";
-import { DELETION_KEY, secureStorage } from "@/packages/platform/secure-storage";
+import { DELETION_KEY } from "@/packages/platform/secure-storage";
 import type { AppThunk } from "../store";
 import { loadCredentials } from "./credentials";
 import { endCloudWork } from "./lifetime";
 import { callApi, callServer } from "./requests";
+import { readSecret, writeSecret } from "./secrets";
 import { selectUser } from "./selectors";
 import { accountChanged, prompted, type DeletionRecord } from "./slices";
 
 export function loadDeletion(): AppThunk<Promise<DeletionRecord | null>> {
   return async (dispatch) => {
-    const deletion: DeletionRecord | null = JSON.parse((await secureStorage.get(DELETION_KEY)) ?? "null");
+    const deletion = await readSecret<DeletionRecord>(DELETION_KEY);
     dispatch(accountChanged({ deletion }));
     return deletion;
   };
@@ -17,9 +18,7 @@ export function loadDeletion(): AppThunk<Promise<DeletionRecord | null>> {
 
 export function keepDeletion(deletion: DeletionRecord | null): AppThunk<Promise<void>> {
   return async (dispatch) => {
-    await (deletion
-      ? secureStorage.set(DELETION_KEY, JSON.stringify(deletion))
-      : secureStorage.remove(DELETION_KEY));
+    await writeSecret(DELETION_KEY, deletion);
     dispatch(accountChanged({ deletion }));
   };
 }
