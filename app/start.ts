@@ -1,6 +1,9 @@
+import { AppState } from "react-native";
 import { notifyAboutExports } from "@/packages/components/export/notify";
 import { setLanguage } from "@/packages/i18n";
 import { keepAppOffline } from "@/packages/platform/offline";
+import { refreshEntitlement } from "@/packages/store/billing/actions";
+import { flushSaves } from "@/packages/store/library";
 import { startAppListening } from "@/packages/store/listeners";
 import { reportError } from "@/packages/store/notices";
 import { startStore } from "@/packages/store/start";
@@ -19,4 +22,6 @@ export async function startApp(store: AppStore): Promise<void> {
     effect: applyLanguage,
   });
   notifyAboutExports();
+  // The system may end an app that has left the screen, and a subscription may run out while it is away.
+  AppState.addEventListener("change", (state) => void store.dispatch(state === "active" ? refreshEntitlement() : flushSaves()));
 }

@@ -8,6 +8,7 @@ import {
   button,
   choose,
   download,
+  goToFrame,
   installedForOffline,
   pick,
   press,
@@ -44,7 +45,7 @@ test("acceptance checks 2 and 1: from an empty Home, with no network, an MKV is 
 
   const source = numberedClip({ durationS: 1, extension: "mkv" });
   await startProject(page, [["Día 1: <b>.mkv", source]]);
-  for (let frame = 0; frame < 12; frame++) await page.keyboard.press("ArrowRight");
+  await goToFrame(page, 12);
   await page.keyboard.press("q");
   await press(page, "Export");
   await see(page, /^\d+(\.\d)? kB$/);

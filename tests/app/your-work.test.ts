@@ -15,9 +15,11 @@ import {
   button,
   download,
   exportProject,
+  goToFrame,
   installedForOffline,
   pick,
   press,
+  projectCard,
   savedProjects,
   see,
   startProject,
@@ -35,9 +37,8 @@ const clip = (durationS = 1) => numberedClip({ durationS });
 const clipCount = async (page: Page) => (await savedProjects(page))[0].clips.length;
 const openDevice = (profile?: string) => app.open("desktop", { serviceWorkers: "block", profile });
 
-async function splitFurtherOn(page: Page, frames: number) {
-  await button(page, "Export").waitFor();
-  for (let frame = 0; frame < frames; frame++) await page.keyboard.press("ArrowRight");
+async function splitAt(page: Page, frame: number) {
+  await goToFrame(page, frame);
   await page.keyboard.press("s");
 }
 
@@ -67,13 +68,13 @@ describe("work is never lost", () => {
   test("through a reload, a full disk, a second tab and a crash", async () => {
     const { page, context } = await openDevice();
     await startProject(page, [["Beach.mp4", clip()]]);
-    await splitFurtherOn(page, 2);
+    await splitAt(page, 2);
     await page.reload();
     expect(await clipCount(page)).toBe(2);
 
     await page.evaluate(`window.put = IDBObjectStore.prototype.put;
       IDBObjectStore.prototype.put = () => { throw new DOMException("", "QuotaExceededError"); }; 0`);
-    await splitFurtherOn(page, 4);
+    await splitAt(page, 4);
     await see(page, "Your latest edits aren't saved yet. This device is out of space");
     expect(await clipCount(page)).toBe(2);
     await page.evaluate("IDBObjectStore.prototype.put = window.put; 0");
@@ -84,16 +85,15 @@ describe("work is never lost", () => {
     await writeOpfs(page, "media/importing.mp4", "");
     await second.goto(page.url());
     await see(second, "being edited in another tab");
-    await splitFurtherOn(second, 6);
+    await splitAt(second, 6);
     await page.bringToFront();
-    await splitFurtherOn(page, 4);
+    await splitAt(page, 8);
     await poll(() => clipCount(page)).toBe(4);
     await second.bringToFront();
     await press(second, "Edit here");
     await see(page, "being edited in another tab");
     await second.getByText("being edited in another tab").waitFor({ state: "detached" });
-    await second.keyboard.press("Home");
-    await splitFurtherOn(second, 12);
+    await splitAt(second, 12);
     await poll(() => clipCount(second)).toBe(5);
     expect(await storedUnder(second, "opfs/media/")).toHaveLength(2);
 
@@ -103,8 +103,8 @@ describe("work is never lost", () => {
     await second.waitForEvent("crash");
     const third = await context.newPage();
     await third.goto(app.url);
-    await press(third, "Beach");
-    await splitFurtherOn(third, 20);
+    await projectCard(third, "Beach").click();
+    await splitAt(third, 20);
     await poll(() => clipCount(third)).toBe(6);
     await poll(() => storedUnder(third, "opfs/media/")).toHaveLength(1);
     await poll(() => storedUnder(third, "opfs/scratch/")).toEqual([]);
@@ -114,9 +114,8 @@ describe("work is never lost", () => {
   test("Home manages projects, one moves to another device as a file, and damage is named", async () => {
     const { page, context, pageErrors } = await openDevice();
     await startProject(page, [["Café.mp4", clip()]]);
-    await splitFurtherOn(page, 20);
-    await page.keyboard.press("Home");
-    for (let frame = 0; frame < 15; frame++) await page.keyboard.press("ArrowRight");
+    await splitAt(page, 20);
+    await goToFrame(page, 15);
     await page.keyboard.press("q");
     await press(page, "Back");
     await page.locator("img[src^='data:image/jpeg']").waitFor({ state: "attached" });
@@ -125,10 +124,10 @@ describe("work is never lost", () => {
     await page.getByRole("textbox", { name: "Project name" }).fill("Harbour");
     expect(await accessibilityFaults(page)).toEqual([]);
     await page.keyboard.press("Enter");
-    await button(page, "Harbour").waitFor();
+    await projectCard(page, "Harbour").waitFor();
     expect(await accessibilityFaults(page)).toEqual([]);
     await page.getByLabel("Search projects").fill("CAFE");
-    await button(page, "Harbour").waitFor({ state: "detached" });
+    await projectCard(page, "Harbour").waitFor({ state: "detached" });
     await fromMenu(page, "Café", "Delete");
     await press(page, "Undo");
     await fromMenu(page, "Café", "Delete");
@@ -154,7 +153,7 @@ describe("work is never lost", () => {
     await other.page.evaluate(
       "navigator.storage.getDirectory().then((root) => root.removeEntry('media', { recursive: true }))",
     );
-    await press(other.page, "Harbour");
+    await projectCard(other.page, "Harbour").click();
     await see(other.page, "Media not on this device");
     await pick(other.page, "Relink", [clip(0.5)]);
     await see(other.page, "This file is shorter than the clips that use it");
@@ -180,7 +179,7 @@ describe("work is never lost", () => {
       ["wrong", "damaged at clips.0.outMs"],
       ["Harbour", "Export"],
     ]) {
-      await press(page, name);
+      await projectCard(page, name).click();
       await see(page, fault);
       await press(page, "Back");
     }
@@ -204,6 +203,7 @@ describe("deleting my data", () => {
   test("leaves no mark, although another tab is exporting", async () => {
     const { page, context, pageErrors } = await app.open("phone");
     await startProject(page, [[`${MARK}.mp4`, markedClip()]]);
+    await goToFrame(page, 1);
     await page.keyboard.press("t");
     await page.getByRole("textbox").first().fill(`${MARK} title`);
     await exportProject(page, "720p");
@@ -259,7 +259,7 @@ describe("deleting my data", () => {
       expect(await tab.content()).not.toContain(MARK);
     }
     await startProject(other, [["Afresh.mp4", clip()]]);
-    await button(page, "Afresh").waitFor();
+    await projectCard(page, "Afresh").waitFor();
     expect(await marked(page)).toEqual([]);
     expect(pageErrors).toEqual([]);
     await context.close();

@@ -21,7 +21,7 @@ test("a guest imports, exports to the gallery and shares, and the project surviv
   await screen.findByText(/empty\.avi: This file couldn't be converted/);
   await waitFor(() => expect(store.getState().editor.document.clips).toHaveLength(2));
   await waitFor(() =>
-    expect(Object.keys(appFiles()).filter((path) => path.startsWith("cache/"))).toEqual([]),
+    expect(Object.keys(appFiles()).filter((path) => path.startsWith("tmp/"))).toEqual([]),
   );
 
   await press("Export");
@@ -44,7 +44,7 @@ test("a guest imports, exports to the gallery and shares, and the project surviv
   expect(new File(jest.mocked(shareAsync).mock.calls[0][0]).textSync()).toBe("waves+sand");
 
   await launch();
-  await screen.findByRole("button", { name: "Beach: day 1" });
+  await screen.findByRole("button", { name: /^Beach: day 1/ });
   screen.getByText("0:08");
 });
 

@@ -46,7 +46,7 @@ test("deleting leaves no mark in the app's folders, stores or memory, and spares
     "summaries/",
     "state/",
     "outgoing/",
-    "Picker/",
+    "Inbox/",
     "work",
   ];
   expect(places.filter((place) => !marked().join().includes(place))).toEqual([]);
@@ -62,7 +62,7 @@ test("deleting leaves no mark in the app's folders, stores or memory, and spares
 
   await importFiles({ "after.mov": "new" });
   await launch();
-  await screen.findByRole("button", { name: "after" });
+  await screen.findByRole("button", { name: /^after/ });
 });
 
 test("a wipe that is killed at any store finishes at the next start, and keeps only the deletion request", async () => {
@@ -111,4 +111,15 @@ test("work that races the wipe, or wakes after it, writes nothing back", async (
   expect(JSON.stringify(store.getState())).not.toContain(MARK);
   await launch();
   expect(marked()).toEqual([]);
+});
+
+test("a store that fails is named, the rest are erased, and new work is not erased at the next start", async () => {
+  const store = await launch();
+  await importFiles({ [`${MARK}.mov`]: MARK });
+  jest.spyOn(DEVICE_STORES[0], "erase").mockRejectedValue(new Error("locked"));
+  await expect(store.dispatch(wipeDevice())).rejects.toMatchObject({ code: "wipeIncomplete", details: { stores: "secrets" } });
+  expect(marked()).toEqual([]);
+  await importFiles({ "after.mov": "new" });
+  await launch();
+  await screen.findByRole("button", { name: /^after/ });
 });

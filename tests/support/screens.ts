@@ -6,6 +6,9 @@ import type { Page } from "playwright-core";
 import type { ProjectDocument } from "@/packages/timeline/schema";
 
 export const button = (page: Page, name: string | RegExp) => page.getByRole("button", { name, exact: true });
+/** A card on Home, whose accessible name goes on with its date and length. */
+export const projectCard = (page: Page, name: string) =>
+  page.getByRole("button").filter({ has: page.getByText(name, { exact: true }) });
 export const press = (page: Page, name: string | RegExp) => button(page, name).click();
 export const choose = (page: Page, name: string | RegExp) =>
   page.getByRole("radio", { name, exact: true }).click();
@@ -33,6 +36,15 @@ export async function startProject(page: Page, files: TestFile[]) {
   await press(page, "Import");
   await pick(page, "Choose files", files);
   await button(page, "Export").waitFor();
+}
+
+/** By the keyboard, which the editor hears only from a moment after it shows. */
+export async function goToFrame(page: Page, frame: number) {
+  const playhead = page.getByRole("slider", { name: "Playhead" }).first();
+  for (let at = NaN; at !== frame; at = Number(await playhead.getAttribute("aria-valuenow"))) {
+    for (let step = 0; step < Math.abs(frame - at); step++) await page.keyboard.press(at < frame ? "ArrowRight" : "ArrowLeft");
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+  }
 }
 
 /** Presses a button and returns what it downloads. */

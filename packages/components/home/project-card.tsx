@@ -1,3 +1,4 @@
+import { clsx } from "clsx";
 import { memo, type ReactElement } from "react";
 import { Image, View } from "react-native";
 import { useFormat, useTranslation } from "@/packages/i18n";
@@ -29,48 +30,40 @@ export const ProjectCard = memo(function ProjectCard({
   const uri = useCover(id);
   return (
     <View className="flex-1 overflow-hidden rounded-lg bg-surface">
+      {/* Reversed, so that the name comes first for a screen reader. */}
       <Touchable
-        aria-label={name}
         onPress={() => onOpen(project)}
         onLongPress={cloudOnly ? undefined : () => onMore(project)}
-        className={isWide ? undefined : "flex-row items-center p-2"}
+        className={isWide ? "flex-col-reverse" : "flex-row-reverse items-center p-2"}
       >
-        <View
-          className={`items-center justify-center overflow-hidden bg-raised ${isWide ? "aspect-video" : "h-20 w-28 rounded-md"}`}
-        >
-          {uri ? (
-            <Image aria-hidden alt="" source={{ uri }} resizeMode="cover" className="absolute inset-0" />
-          ) : (
-            <Icon name={cloudOnly ? "cloud-queue" : "movie"} size={28} tone="muted" />
-          )}
-          <View className="absolute bottom-1 end-1 rounded bg-black/75 px-1.5">
-            <Text
-              variant="caption"
-              className="py-0.5"
-              style={{ color: "white", fontVariant: ["tabular-nums"] }}
-            >
-              {format.duration(durationMs)}
-            </Text>
-          </View>
-        </View>
-        <View className={`gap-1 pe-10 ps-3 ${isWide ? "py-3" : "flex-1"}`}>
+        <View className={clsx("gap-1 pe-10 ps-3", isWide ? "py-3" : "flex-1")}>
           <Text className="font-semibold" numberOfLines={1}>
             {name}
           </Text>
           <Text variant="caption" tone="muted" numberOfLines={1}>
             {format.date(updatedAtMs)} · {aspect}
           </Text>
-          {cloudOnly ? (
-            <Badge tone="primary" icon="cloud-queue" label={t("home.inCloud")} />
+          {cloudOnly ? <Badge tone="primary" icon="cloud-queue" label={t("home.inCloud")} /> : <SyncBadge projectId={id} />}
+        </View>
+        <View
+          className={clsx("items-center justify-center overflow-hidden bg-raised", isWide ? "aspect-video" : "h-20 w-28 rounded-md")}
+        >
+          {uri ? (
+            <Image aria-hidden alt="" source={{ uri }} resizeMode="cover" className="absolute inset-0" />
           ) : (
-            <SyncBadge projectId={id} />
+            <Icon name={cloudOnly ? "cloud-queue" : "movie"} size={28} tone="muted" />
           )}
+          <View className="absolute bottom-1 end-1 rounded bg-black/75 px-1.5 py-0.5">
+            <Text variant="caption" style={{ color: "white", fontVariant: ["tabular-nums"] }}>
+              {format.duration(durationMs)}
+            </Text>
+          </View>
         </View>
       </Touchable>
       {!cloudOnly && (
         <View
           pointerEvents="box-none"
-          className={`absolute bottom-0 end-0 justify-center ${isWide ? "h-24" : "top-0"}`}
+          className={clsx("absolute bottom-0 end-0 justify-center", isWide ? "h-24" : "top-0")}
         >
           <IconButton
             icon="more-vert"

@@ -1,3 +1,4 @@
+import { clsx } from "clsx";
 import { vars } from "nativewind";
 import type { ReactElement, ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
@@ -11,6 +12,7 @@ export type Tint = "primary" | "ai" | "success" | "warning" | "error";
 export type Tone = Tint | "text" | "muted" | "onPrimary";
 
 const WIDE_FROM_PT = 768;
+const SCROLL_BARS = { light: "web:[color-scheme:light]", dark: "web:[color-scheme:dark]" };
 
 function paperTheme(scheme: Scheme): MD3Theme {
   const colours = palettes[scheme];
@@ -74,9 +76,10 @@ interface ThemeScopeProps {
 
 export function ThemeScope({ scheme, className = "flex-1", children }: ThemeScopeProps): ReactElement {
   const inherited = useScheme();
+  const chosen = scheme ?? inherited;
   return (
-    <ThemeProvider theme={paperThemes[scheme ?? inherited]}>
-      <View className={className} style={variables[scheme ?? inherited]} pointerEvents="box-none">
+    <ThemeProvider theme={paperThemes[chosen]}>
+      <View className={clsx(className, SCROLL_BARS[chosen])} style={variables[chosen]} pointerEvents="box-none">
         {children}
       </View>
     </ThemeProvider>

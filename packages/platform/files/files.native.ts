@@ -2,7 +2,7 @@ import { Directory, File, FileMode, Paths } from "expo-file-system";
 import { EditorError } from "@/packages/timeline/errors";
 import { newId } from "../ids";
 import { assertWritable } from "../write-guard";
-import { phoneFile, removeIfThere, toFileError } from "./phone-files";
+import { phoneFile, removeIfThere, systemCacheFolders, toFileError } from "./phone-files";
 import type { Files } from "./types";
 
 /** The icon font and the engine's page are unpacked here and are in use; neither is the user's. */
@@ -57,7 +57,7 @@ export const files: Files = {
   remove: async (file) => removeIfThere(phoneFile(file)),
   eraseFolder: async (folder) => removeIfThere(new Directory(Paths.document, folder)),
   async eraseSystemCaches() {
-    for (const entry of Paths.cache.list()) {
+    for (const entry of systemCacheFolders().flatMap((folder) => (folder.exists ? folder.list() : []))) {
       try {
         if (!APP_ASSET.test(entry.name)) entry.delete();
       } catch {

@@ -14,12 +14,12 @@ async function folderHandle(folder: string): Promise<FileSystemDirectoryHandle> 
 }
 
 async function eraseFolder(folder: MediaFolder): Promise<void> {
-  const root = await navigator.storage.getDirectory();
   for (let retries = 0; ; retries++) {
     try {
-      return await root.removeEntry(folder, { recursive: true });
+      return await (await navigator.storage.getDirectory()).removeEntry(folder, { recursive: true });
     } catch (error) {
-      if ((error as Error).name === "NotFoundError") return;
+      // Where storage is refused, nothing was ever stored.
+      if (["NotFoundError", "SecurityError"].includes((error as Error).name)) return;
       // A worker that was just stopped holds its files a moment longer.
       if (retries === BUSY_RETRIES) throw error;
       await new Promise((resume) => setTimeout(resume, BUSY_RETRY_MS));

@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from "expo-file-system";
+import { Platform } from "react-native";
 import type { StoredFile } from "@/packages/engine/files";
 import { EditorError, toEditorError } from "@/packages/timeline/errors";
 
@@ -7,6 +8,11 @@ const NEARLY_FULL_BYTES = 32 * 2 ** 20;
 
 export function phoneFile(file: StoredFile): File {
   return new File(Paths.document, ...file.split("/"));
+}
+
+/** Where pickers, recorders and the share sheet leave copies. iOS puts picked documents in `tmp`. */
+export function systemCacheFolders(): Directory[] {
+  return Platform.OS === "ios" ? [Paths.cache, new Directory(Paths.document.parentDirectory, "tmp")] : [Paths.cache];
 }
 
 export function removeIfThere(entry: File | Directory): void {

@@ -2,15 +2,18 @@ import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
 import * as ImagePicker from "expo-image-picker";
 import { openSettings } from "expo-linking";
+import { Platform } from "react-native";
 import { EditorError } from "@/packages/timeline/errors";
-import { removeIfThere } from "../files/phone-files";
+import { removeIfThere, systemCacheFolders } from "../files/phone-files";
 import type { Picker } from "./types";
 
 export const picker: Picker = {
   async pickFiles(kinds, multiple) {
     // Systems do not know MKV, MTS and others as video, so a video may be any file; its content decides.
     const type = kinds.length === 0 || kinds.includes("video") ? "*/*" : kinds.map((kind) => `${kind}/*`);
-    const { assets } = await getDocumentAsync({ type, multiple, copyToCacheDirectory: true });
+    // iOS hands over a copy in any case. Android's content address is no path that FFmpeg could open.
+    const copyToCacheDirectory = Platform.OS !== "ios";
+    const { assets } = await getDocumentAsync({ type, multiple, copyToCacheDirectory });
     return (assets ?? []).map(({ name, uri }) => ({ name, handle: uri }));
   },
   async pickFromGallery() {
@@ -37,7 +40,10 @@ export const picker: Picker = {
   },
   openSettings: () => openSettings().then(() => true),
   release({ handle }) {
-    if ((handle as string).startsWith(Paths.cache.uri)) removeIfThere(new File(handle as string));
+    const uri = handle as string;
+    // iOS names one folder both with and without a leading /private.
+    const isCopy = systemCacheFolders().some((folder) => uri.includes(folder.uri.replace(/^file:\/\/(\/private)?/, "")));
+    if (isCopy) removeIfThere(new File(uri));
   },
   takesDrops: false,
   onDrop: () => () => {},

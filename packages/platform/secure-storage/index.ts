@@ -1,2 +1,2 @@
 export { secureStorage } from "./secure-storage";
-export { DELETION_KEY, SECRET_KEYS, type SecretKey } from "./types";
+export { DELETION_KEY, type SecretKey } from "./types";

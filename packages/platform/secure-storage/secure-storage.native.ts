@@ -1,6 +1,6 @@
 import * as SecureStore from "expo-secure-store";
 import { assertWritable } from "../write-guard";
-import type { SecureStorage } from "./types";
+import { DELETION_KEY, SECRET_KEYS, type SecureStorage } from "./types";
 
 /** Kept out of backups, where a wipe could not reach. */
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
@@ -12,4 +12,7 @@ export const secureStorage: SecureStorage = {
     await SecureStore.setItemAsync(key, value, OPTIONS);
   },
   remove: (key) => SecureStore.deleteItemAsync(key, OPTIONS),
+  async eraseAllButDeletion() {
+    for (const key of SECRET_KEYS) if (key !== DELETION_KEY) await SecureStore.deleteItemAsync(key, OPTIONS);
+  },
 };

@@ -10,4 +10,5 @@ export interface SecureStorage {
   get(key: SecretKey): Promise<string | null>;
   set(key: SecretKey, value: string): Promise<void>;
   remove(key: SecretKey): Promise<void>;
+  eraseAllButDeletion(): Promise<void>;
 }

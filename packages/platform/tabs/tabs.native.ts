@@ -1,8 +1,9 @@
 import { File, Paths } from "expo-file-system";
 import { removeIfThere } from "../files/phone-files";
+import { WIPE_MARK } from "../write-guard";
 import type { Tabs } from "./types";
 
-const wipeMark = (): File => new File(Paths.document, "wiping");
+const wipeMark = (): File => new File(Paths.document, WIPE_MARK);
 
 export const tabs: Tabs = {
   claim: async () => () => {},

@@ -1,8 +1,9 @@
+import { EditorError } from "@/packages/timeline/errors";
+import { WIPE_MARK } from "../write-guard";
 import type { TabMessage, Tabs } from "./types";
 
 /** Every tab holds it shared while it may write. A wipe holds it alone. */
 const STORAGE_LOCK = "storage";
-const WIPE_MARK = "wiping";
 const UNRESPONSIVE_TAB_MS = 3000;
 /** A page that is reloading holds its locks a moment longer. */
 const CLAIM_WAIT_MS = 400;
@@ -41,6 +42,8 @@ export const tabs: Tabs = {
     });
   },
   join({ pause, resume }) {
+    // Locks, like storage and codecs, exist only there.
+    if (!isSecureContext) throw new EditorError("insecureAddress");
     async function standAside(): Promise<void> {
       const leave = leaveStorage;
       if (!leave) return;

@@ -1,17 +1,17 @@
 import { engine, isStoredFile, type PickedFile } from "@/packages/platform/engine";
 import { newId } from "@/packages/platform/ids";
 import { picker, type PickKind } from "@/packages/platform/picker";
-import { hasPicture, insertAssets, relinkAsset as pointAssetAt } from "@/packages/timeline/edits/add";
+import { relinkAsset as pointAssetAt } from "@/packages/timeline/edits/add";
 import type { Edit } from "@/packages/timeline/edits/edit";
-import { adoptFormat, createProject } from "@/packages/timeline/edits/project";
+import { createProject } from "@/packages/timeline/edits/project";
 import { EditorError } from "@/packages/timeline/errors";
-import { clipEndMs } from "@/packages/timeline/queries";
 import type { MediaAsset } from "@/packages/timeline/schema";
 import { selectTier } from "../billing";
 import { removeMedia } from "../library/media";
 import { editProject, storeProject } from "../library/session";
 import { reportError } from "../notices";
 import type { AppThunk } from "../store";
+import { inChosenOrder } from "./chosen-order";
 import { runJobOn } from "./queue";
 
 /** Relinking a shorter file by more than this would leave clips past its end. */
@@ -75,25 +75,6 @@ export function relinkAsset(assetId: string): AppThunk<Promise<void>> {
         await dispatch(editProject(project.id, pointAssetAt(assetId, found)));
       }),
     );
-  };
-}
-
-/** Files finish in any order, and each goes where it would have gone had they finished in the chosen one. */
-function inChosenOrder(asset: MediaAsset, chosenIds: readonly string[], nearMs: number): Edit {
-  const index = chosenIds.indexOf(asset.id);
-  return (document, context) => {
-    const pictures = document.assets.filter(hasPicture).map(({ id }) => id);
-    const placed = document.clips.filter(({ assetId }) => pictures.includes(assetId));
-    const orderOf = (assetId: string): number => chosenIds.indexOf(assetId);
-    const laterMs = placed.filter(({ assetId }) => orderOf(assetId) > index).map(({ startMs }) => startMs);
-    const earlierMs = placed
-      .filter(({ assetId }) => orderOf(assetId) >= 0 && orderOf(assetId) < index)
-      .map(clipEndMs);
-    const atMs =
-      laterMs.length > 0 ? Math.min(...laterMs) : earlierMs.length > 0 ? Math.max(...earlierMs) : nearMs;
-    const edited = insertAssets([asset], atMs)(document, context);
-    const isFirstPicture = hasPicture(asset) && pictures.every((id) => orderOf(id) > index);
-    return isFirstPicture ? adoptFormat(asset)(edited, context) : edited;
   };
 }
 

@@ -2,7 +2,7 @@ import { MEDIA_FOLDERS, type MediaFolder } from "@/packages/platform/engine";
 import { files } from "@/packages/platform/files";
 import { notifications } from "@/packages/platform/notifications";
 import { records, type RecordTable } from "@/packages/platform/records";
-import { DELETION_KEY, SECRET_KEYS, secureStorage } from "@/packages/platform/secure-storage";
+import { secureStorage } from "@/packages/platform/secure-storage";
 
 /** How Your data groups what is held. Their words are `privacy.kinds.<kind>`. */
 export const DATA_KINDS = ["projects", "media", "caches", "exports", "settings"] as const;
@@ -25,17 +25,15 @@ export const TABLE_KINDS: Record<RecordTable, DataKind> = {
 export interface DeviceStore {
   name: string;
   /** Must be safe to run again, since a wipe that is cut short starts over. */
-  erase(): Promise<void> | void;
+  erase(): Promise<void>;
 }
 
 /** Everything that the app keeps on a device. Whatever stores data anywhere else joins this list. */
 export const DEVICE_STORES: DeviceStore[] = [
-  ...SECRET_KEYS.filter((key) => key !== DELETION_KEY).map((key) => ({
-    name: `secret/${key}`,
-    erase: () => secureStorage.remove(key),
-  })),
-  { name: "records", erase: records.eraseAll },
+  { name: "secrets", erase: secureStorage.eraseAllButDeletion },
   ...MEDIA_FOLDERS.map((folder) => ({ name: `folder/${folder}`, erase: () => files.eraseFolder(folder) })),
   { name: "systemCaches", erase: files.eraseSystemCaches },
   { name: "notifications", erase: notifications.clear },
+  // Last, because a browser makes it wait for a tab that has stopped answering.
+  { name: "records", erase: records.eraseAll },
 ];

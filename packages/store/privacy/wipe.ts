@@ -1,6 +1,7 @@
 import { engine } from "@/packages/platform/engine";
 import { tabs } from "@/packages/platform/tabs";
 import { setWritesBlocked } from "@/packages/platform/write-guard";
+import { EditorError } from "@/packages/timeline/errors";
 import { requestCloudDeletion, stopCloud } from "../cloud";
 import { projectClosed } from "../editor/slice";
 import { cancelExport } from "../exporting";
@@ -23,19 +24,16 @@ export function stopAllWork(): AppThunk<Promise<void>> {
   };
 }
 
-/** A store that fails does not spare the rest, and leaves the mark, so that the next start tries again. */
+/**
+ * A store that fails does not spare the rest, and the user is told. The mark goes even then: it would otherwise
+ * erase their new work at every start.
+ */
 export async function eraseStores(): Promise<void> {
   await tabs.whileOthersPause(async () => {
-    const failures: unknown[] = [];
-    for (const store of DEVICE_STORES) {
-      try {
-        await store.erase();
-      } catch (error) {
-        failures.push(error);
-      }
-    }
-    if (failures.length > 0) throw failures[0];
+    const failed: string[] = [];
+    for (const { name, erase } of DEVICE_STORES) await erase().catch(() => failed.push(name));
     tabs.markWipe(false);
+    if (failed.length > 0) throw new EditorError("wipeIncomplete", { stores: failed.join(", ") });
   });
 }
 

@@ -8,25 +8,29 @@ export const device = {
   notifications: new Map<string, { title: string; body: string }>(),
 };
 
+const temporary = new Directory("file:///mock/tmp");
+temporary.create({ intermediates: true });
+const APP_FOLDERS = [Paths.document, Paths.cache, temporary];
+
 function filesUnder(folder: Directory): File[] {
   return folder.list().flatMap((entry) => (entry instanceof File ? entry : filesUnder(entry)));
 }
 
 /** Every file in the app's folders, with its text. */
 export function appFiles(): Record<string, string> {
-  const found = [Paths.document, Paths.cache].flatMap(filesUnder);
+  const found = APP_FOLDERS.flatMap(filesUnder);
   return Object.fromEntries(found.map((file) => [file.uri.replace("file:///mock/", ""), file.textSync()]));
 }
 
 export function freshInstall() {
-  for (const entry of [...Paths.document.list(), ...Paths.cache.list()]) entry.delete();
+  for (const entry of APP_FOLDERS.flatMap((folder) => folder.list())) entry.delete();
   for (const store of [device.gallery, device.keychain, device.notifications]) store.clear();
   device.galleryAllowed = true;
 }
 
-/** The copy that a system picker leaves in the app's cache. */
+/** The copy that the picker of iOS leaves with the app. */
 export function pickersCopy(name: string, content: string) {
-  const file = new File(Paths.cache, "DocumentPicker", name);
+  const file = new File(temporary, "Inbox", name);
   file.create({ intermediates: true, overwrite: true });
   file.write(content);
   return { name, fileName: name, uri: file.uri };

@@ -1,0 +1,1 @@
+export { missingAbilities } from "./support";
