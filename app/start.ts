@@ -23,5 +23,8 @@ export async function startApp(store: AppStore): Promise<void> {
   });
   notifyAboutExports();
   // The system may end an app that has left the screen, and a subscription may run out while it is away.
-  AppState.addEventListener("change", (state) => void store.dispatch(state === "active" ? refreshEntitlement() : flushSaves()));
+  AppState.addEventListener(
+    "change",
+    (state) => void store.dispatch(state === "active" ? refreshEntitlement() : flushSaves()),
+  );
 }

@@ -16,12 +16,19 @@ test("a number that is shown can be typed back, in any locale", () => {
 
 test("either decimal mark is read, and what is no number is refused", () => {
   expect(["1,5", " 1.5 ", ",5", "-2,", "１２．５"].map(parseNumber)).toEqual([1.5, 1.5, 0.5, -2, 12.5]);
-  for (const text of ["", "-", "1,2,3", "1.234,5", "1e3", "0x10", "Infinity"]) expect(parseNumber(text)).toBeUndefined();
+  for (const text of ["", "-", "1,2,3", "1.234,5", "1e3", "0x10", "Infinity"])
+    expect(parseNumber(text)).toBeUndefined();
 });
 
 test("sizes, times and dates follow the locale", () => {
   const [british, german] = ["en-GB", "de"].map(createFormat);
-  expect([0, 1500, 4_900_000, 123_400_000, 5e9].map(british.bytes)).toEqual(["0 kB", "1.5 kB", "4.9 MB", "123 MB", "5 GB"]);
+  expect([0, 1500, 4_900_000, 123_400_000, 5e9].map(british.bytes)).toEqual([
+    "0 kB",
+    "1.5 kB",
+    "4.9 MB",
+    "123 MB",
+    "5 GB",
+  ]);
   expect(german.bytes(4_900_000)).toMatch(/^4,9\sMB$/);
   expect([0, 59_600, 3_723_000].map(british.duration)).toEqual(["0:00", "1:00", "1:02:03"]);
   expect([0.29, 0.999].map(british.percent)).toEqual(["29%", "99%"]);

@@ -14,13 +14,18 @@ function faultsOf(code: string, messages: Messages, source: Messages): string[] 
   const wanted = new Map(
     Object.entries(source).flatMap(([key, text]) => {
       if (!PLURAL.test(key)) return [[key, text] as const];
-      return key.endsWith("_other") ? pluralCategories.map((form) => [key.replace(PLURAL, `_${form}`), text] as const) : [];
+      return key.endsWith("_other")
+        ? pluralCategories.map((form) => [key.replace(PLURAL, `_${form}`), text] as const)
+        : [];
     }),
   );
   const faults = Object.keys(messages).flatMap((key) => (wanted.has(key) ? [] : `${key} is not in English`));
   for (const [key, text] of wanted) {
     // "One clip" needs no figure.
-    const compared = (words: string) => placeholders(words).filter((name) => name !== "{{count}}" || !/_(zero|one|two)$/.test(key)).join();
+    const compared = (words: string) =>
+      placeholders(words)
+        .filter((name) => name !== "{{count}}" || !/_(zero|one|two)$/.test(key))
+        .join();
     if (!messages[key]?.trim()) faults.push(`${key} is missing`);
     else if (compared(messages[key]) !== compared(text)) faults.push(`${key} has other placeholders`);
   }

@@ -32,8 +32,12 @@ const RULES = {
 
 test("whatever keeps data on the device has a rule in the wipe", () => {
   const keepers = ["app", "packages"]
-    .flatMap((folder) => readdirSync(folder, { recursive: true }).map((name) => `${folder}/${name}`.replaceAll("\\", "/")))
+    .flatMap((folder) =>
+      readdirSync(folder, { recursive: true }).map((name) => `${folder}/${name}`.replaceAll("\\", "/")),
+    )
     .filter((path) => /(?<!\.test)\.tsx?$/.test(path) && KEEPS_DATA.test(readFileSync(path, "utf8")));
   expect(keepers.sort()).toEqual(Object.keys(RULES).sort());
-  expect([...new Set(Object.values(RULES).flat())].sort()).toEqual(DEVICE_STORES.map(({ name }) => name).sort());
+  expect([...new Set(Object.values(RULES).flat())].sort()).toEqual(
+    DEVICE_STORES.map(({ name }) => name).sort(),
+  );
 });

@@ -4,7 +4,7 @@ import { shareAsync } from "expo-sharing";
 import { records } from "@/packages/platform/records";
 import { DELETION_KEY, secureStorage } from "@/packages/platform/secure-storage";
 import { renameProject, storeProject } from "@/packages/store/library";
-import { wipeDevice } from "@/packages/store/privacy";
+import { deleteEverything, wipeDevice } from "@/packages/store/privacy";
 import { DEVICE_STORES } from "@/packages/store/privacy/device-stores";
 import { remember } from "@/packages/store/settings";
 import { appFiles, device, freshInstall, pickersCopy } from "./support/device";
@@ -29,7 +29,6 @@ test("deleting leaves no mark in the app's folders, stores or memory, and spares
   await press("Share");
   await waitFor(() => expect(shareAsync).toHaveBeenCalled());
   store.dispatch(remember({ key: "brand", value: MARK }));
-  await secureStorage.set("session", MARK);
   pickersCopy("abandoned.mov", MARK);
   new File(Paths.document, "scratch", "unfinished.mp4").write(MARK);
 
@@ -117,9 +116,19 @@ test("a store that fails is named, the rest are erased, and new work is not eras
   const store = await launch();
   await importFiles({ [`${MARK}.mov`]: MARK });
   jest.spyOn(DEVICE_STORES[0], "erase").mockRejectedValue(new Error("locked"));
-  await expect(store.dispatch(wipeDevice())).rejects.toMatchObject({ code: "wipeIncomplete", details: { stores: "secrets" } });
+  await expect(store.dispatch(wipeDevice())).rejects.toMatchObject({
+    code: "wipeIncomplete",
+    details: { stores: "secrets" },
+  });
   expect(marked()).toEqual([]);
   await importFiles({ "after.mov": "new" });
   await launch();
   await screen.findByRole("button", { name: /^after/ });
+});
+
+test("a sign-in that cannot be read does not keep the device from being cleared", async () => {
+  const store = await launch();
+  await secureStorage.set("session", MARK);
+  await expect(store.dispatch(deleteEverything())).rejects.toMatchObject({ code: "accountNotDeleted" });
+  expect(marked()).toEqual([]);
 });

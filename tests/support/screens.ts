@@ -42,7 +42,8 @@ export async function startProject(page: Page, files: TestFile[]) {
 export async function goToFrame(page: Page, frame: number) {
   const playhead = page.getByRole("slider", { name: "Playhead" }).first();
   for (let at = NaN; at !== frame; at = Number(await playhead.getAttribute("aria-valuenow"))) {
-    for (let step = 0; step < Math.abs(frame - at); step++) await page.keyboard.press(at < frame ? "ArrowRight" : "ArrowLeft");
+    for (let step = 0; step < Math.abs(frame - at); step++)
+      await page.keyboard.press(at < frame ? "ArrowRight" : "ArrowLeft");
     await page.evaluate(() => new Promise(requestAnimationFrame));
   }
 }

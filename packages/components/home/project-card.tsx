@@ -43,10 +43,17 @@ export const ProjectCard = memo(function ProjectCard({
           <Text variant="caption" tone="muted" numberOfLines={1}>
             {format.date(updatedAtMs)} · {aspect}
           </Text>
-          {cloudOnly ? <Badge tone="primary" icon="cloud-queue" label={t("home.inCloud")} /> : <SyncBadge projectId={id} />}
+          {cloudOnly ? (
+            <Badge tone="primary" icon="cloud-queue" label={t("home.inCloud")} />
+          ) : (
+            <SyncBadge projectId={id} />
+          )}
         </View>
         <View
-          className={clsx("items-center justify-center overflow-hidden bg-raised", isWide ? "aspect-video" : "h-20 w-28 rounded-md")}
+          className={clsx(
+            "items-center justify-center overflow-hidden bg-raised",
+            isWide ? "aspect-video" : "h-20 w-28 rounded-md",
+          )}
         >
           {uri ? (
             <Image aria-hidden alt="" source={{ uri }} resizeMode="cover" className="absolute inset-0" />

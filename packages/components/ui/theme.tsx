@@ -79,7 +79,11 @@ export function ThemeScope({ scheme, className = "flex-1", children }: ThemeScop
   const chosen = scheme ?? inherited;
   return (
     <ThemeProvider theme={paperThemes[chosen]}>
-      <View className={clsx(className, SCROLL_BARS[chosen])} style={variables[chosen]} pointerEvents="box-none">
+      <View
+        className={clsx(className, SCROLL_BARS[chosen])}
+        style={variables[chosen]}
+        pointerEvents="box-none"
+      >
         {children}
       </View>
     </ThemeProvider>

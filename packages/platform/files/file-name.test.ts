@@ -12,5 +12,9 @@ test("any title gives one short, visible file name", () => {
     }),
     { seed: 1 },
   );
-  expect(["../../etc", "夏 🌊", "..."].map((title) => fileNameFor(title, "mp4"))).toEqual(["etc.mp4", "夏 🌊.mp4", "video.mp4"]);
+  expect(["../../etc", "夏 🌊", "..."].map((title) => fileNameFor(title, "mp4"))).toEqual([
+    "etc.mp4",
+    "夏 🌊.mp4",
+    "video.mp4",
+  ]);
 });

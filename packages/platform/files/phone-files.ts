@@ -12,7 +12,9 @@ export function phoneFile(file: StoredFile): File {
 
 /** Where pickers, recorders and the share sheet leave copies. iOS puts picked documents in `tmp`. */
 export function systemCacheFolders(): Directory[] {
-  return Platform.OS === "ios" ? [Paths.cache, new Directory(Paths.document.parentDirectory, "tmp")] : [Paths.cache];
+  return Platform.OS === "ios"
+    ? [Paths.cache, new Directory(Paths.document.parentDirectory, "tmp")]
+    : [Paths.cache];
 }
 
 export function removeIfThere(entry: File | Directory): void {

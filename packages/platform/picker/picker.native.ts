@@ -42,7 +42,9 @@ export const picker: Picker = {
   release({ handle }) {
     const uri = handle as string;
     // iOS names one folder both with and without a leading /private.
-    const isCopy = systemCacheFolders().some((folder) => uri.includes(folder.uri.replace(/^file:\/\/(\/private)?/, "")));
+    const isCopy = systemCacheFolders().some((folder) =>
+      uri.includes(folder.uri.replace(/^file:\/\/(\/private)?/, "")),
+    );
     if (isCopy) removeIfThere(new File(uri));
   },
   takesDrops: false,

@@ -15,7 +15,12 @@ function sandboxOn(date: string) {
 test("a subscription renews until it is cancelled, and then runs out", async () => {
   const { state, service } = sandboxOn("2027-01-31T12:00Z");
   await service.purchase("monthly");
-  expect(state.entitlement).toEqual({ tier: "pro", plan: "monthly", expiresAt: "2027-02-28T12:00:00.000Z", source: "local" });
+  expect(state.entitlement).toEqual({
+    tier: "pro",
+    plan: "monthly",
+    expiresAt: "2027-02-28T12:00:00.000Z",
+    source: "local",
+  });
   vi.setSystemTime("2027-03-01");
   expect((await service.restore()).expiresAt).toBe("2027-04-01T00:00:00.000Z");
   await service.manage();
@@ -36,5 +41,10 @@ test("a refusal changes nothing, a slow purchase waits, and a lifetime one never
   state.sandbox = "accept";
   await service.manage();
   vi.setSystemTime("2127-01-01");
-  expect(await service.restore()).toEqual({ tier: "pro", plan: "lifetime", expiresAt: null, source: "local" });
+  expect(await service.restore()).toEqual({
+    tier: "pro",
+    plan: "lifetime",
+    expiresAt: null,
+    source: "local",
+  });
 });

@@ -8,21 +8,35 @@ import { inChosenOrder } from "./chosen-order";
 
 let lastId = 0;
 const context = { newId: () => `id${++lastId}`, tier: "free" } as const;
-const video = (id: string, width = 1920, height = 1080) => assetSchema.parse({ id, durationMs: 2000, width, height, fps: 30 });
+const video = (id: string, width = 1920, height = 1080) =>
+  assetSchema.parse({ id, durationMs: 2000, width, height, fps: 30 });
 const song = (id: string) => assetSchema.parse({ id, kind: "audio", durationMs: 3000 });
-const idsOn = (document, slot) => clipsOnTrack(document, trackInSlot(document, slot).id).map(({ assetId }) => assetId);
+const idsOn = (document, slot) =>
+  clipsOnTrack(document, trackInSlot(document, slot).id).map(({ assetId }) => assetId);
 
 const chosen = [song("s"), video("a", 1080, 1920), video("b"), video("c", 1080, 1080), video("d")];
 const anyFinishingOrder = fc.shuffledSubarray(chosen, { minLength: chosen.length });
 const importInto = (document, finished, nearMs) =>
-  finished.reduce((edited, asset) => inChosenOrder(asset, chosen.map(({ id }) => id), nearMs)(edited, context), document);
+  finished.reduce(
+    (edited, asset) =>
+      inChosenOrder(
+        asset,
+        chosen.map(({ id }) => id),
+        nearMs,
+      )(edited, context),
+    document,
+  );
 
 test("however the files finish, a new project has their chosen order and the first one's shape", () => {
   fc.assert(
     fc.property(anyFinishingOrder, (finished) => {
       const document = importInto(createProject("New", context), finished, Infinity);
       checkDocument(document);
-      expect([idsOn(document, "V1"), idsOn(document, "A1"), document.project.aspect]).toEqual([[..."abcd"], ["s"], "9:16"]);
+      expect([idsOn(document, "V1"), idsOn(document, "A1"), document.project.aspect]).toEqual([
+        [..."abcd"],
+        ["s"],
+        "9:16",
+      ]);
     }),
     { seed: 1 },
   );

@@ -52,7 +52,11 @@ export function wipeDevice(): AppThunk<Promise<void>> {
 
 export function deleteEverything(): AppThunk<Promise<void>> {
   return async (dispatch) => {
-    await dispatch(requestCloudDeletion());
+    const isRequested = await dispatch(requestCloudDeletion()).then(
+      () => true,
+      () => false,
+    );
     await dispatch(wipeDevice());
+    if (!isRequested) throw new EditorError("accountNotDeleted");
   };
 }

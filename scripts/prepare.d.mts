@@ -1,0 +1,1 @@
+export function prepare(targetNames: ("engine" | "web")[]): Promise<void>;
