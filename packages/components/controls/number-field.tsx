@@ -36,7 +36,7 @@ export function NumberField({
     if (typeof number === "number" && Number.isFinite(number)) onSubmit(number);
   };
   return (
-    <View className="h-11 w-16 flex-row items-center">
+    <View className="h-11 w-[68px] flex-row items-center">
       <View className="absolute inset-x-0 inset-y-1.5 rounded-md bg-raised" />
       <TextInput
         aria-label={label}
@@ -51,7 +51,7 @@ export function NumberField({
         style={{ fontVariant: ["tabular-nums"] }}
       />
       {!!suffix && (
-        <Text variant="caption" tone="muted" numberOfLines={1} className="pe-1.5">
+        <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.1} className="-ms-0.5 shrink-0 pe-1.5">
           {suffix}
         </Text>
       )}

@@ -2,7 +2,8 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
 import { ScrollView, View } from "react-native";
 import { useTranslation } from "@/packages/i18n";
 import { engine } from "@/packages/platform/engine";
-import { itemRange } from "@/packages/timeline/edits";
+import { itemRange, nearestAspect } from "@/packages/timeline/edits";
+import { assetOf } from "@/packages/timeline/queries";
 import type { Clip, ProjectDocument } from "@/packages/timeline/schema";
 import { clamp } from "@/packages/timeline/time";
 import { entryOf } from "@/packages/tools/edits";
@@ -30,6 +31,7 @@ function documentWith(document: ProjectDocument, clip: Clip, type: string, param
   const effect = { type, params: { ...entryOf(clip, type)?.params, ...params }, enabled: true };
   return {
     ...document,
+    project: { ...document.project, aspect: nearestAspect(assetOf(document, clip)!) },
     clips: [{ ...clip, effects: [...kept, effect] }],
     graphics: [],
     captions: [],

@@ -5,6 +5,8 @@ import { PreviewSurface } from "@/packages/platform/engine";
 import { selectDocument } from "@/packages/store/editor";
 import { useAppSelector, useAppStore } from "@/packages/store/store";
 import { aspectRatio } from "@/packages/timeline/queries";
+import { findTool } from "@/packages/tools/catalogue";
+import type { ToolGroup } from "@/packages/tools/tool";
 import { Direction, ThemeScope } from "../ui";
 import { canvasSize, drivePreview } from "./drive-preview";
 import { LayerHandles } from "./layer-handles";
@@ -17,11 +19,18 @@ import { useSignal } from "./signal";
 /** Denser than this is not seen in moving pictures, and costs the engine by the pixel. */
 const MOST_PIXEL_RATIO = 2;
 
-function Handles(size: PictureSize): ReactElement {
+/** While these are adjusted, the picture is for looking at, and has no handles on it. */
+const JUDGED_GROUPS: (ToolGroup | undefined)[] = ["colour", "looks", "sound"];
+
+function Handles(size: PictureSize): ReactElement | null {
   const question = useSignal(pictureQuestion);
   const drawing = useSignal(panelDrawing);
+  const judging = useAppSelector((state) =>
+    JUDGED_GROUPS.includes(findTool(state.editor.openPanel ?? "")?.group),
+  );
   if (question) return <PicturePicker {...size} question={question} />;
-  return drawing ? <>{drawing.draw(size)}</> : <LayerHandles {...size} />;
+  if (drawing) return <>{drawing.draw(size)}</>;
+  return judging ? null : <LayerHandles {...size} />;
 }
 
 export function Preview({ fullScreen }: { fullScreen: boolean }): ReactElement {

@@ -1,6 +1,5 @@
 import { haptics } from "@/packages/platform/haptics";
-import { selectTier } from "@/packages/store/billing";
-import { runEdit, selectDocument } from "@/packages/store/editor";
+import { runEdit, selectDocument, tryEdit } from "@/packages/store/editor";
 import type { AppStore } from "@/packages/store/store";
 import {
   findItem,
@@ -15,7 +14,6 @@ import {
 import { projectDurationMs } from "@/packages/timeline/queries";
 import type { ProjectDocument, Slot } from "@/packages/timeline/schema";
 import { snapToFrame } from "@/packages/timeline/time";
-import { applyEdit } from "@/packages/tools/edits";
 import type { DragPoint } from "../controls";
 import { loopRange, moveLoopPoint, type LoopPoint } from "../preview/loop-points";
 import { extent, frameAtSide, pause, playhead, seekTo, showFrame } from "../preview/playback";
@@ -63,7 +61,7 @@ function showDraft(store: AppStore, edit: Edit): ProjectDocument {
   const state = store.getState();
   let document = selectDocument(state);
   try {
-    document = applyEdit(document, edit, { newId: () => "draft", tier: selectTier(state) }).document;
+    document = tryEdit(state, edit, document).document;
   } catch {}
   draft.set(document);
   return document;

@@ -1,12 +1,14 @@
 import { newId } from "@/packages/platform/ids";
 import { changesBetween } from "@/packages/timeline/changes";
 import type { Edit } from "@/packages/timeline/edits/edit";
+import { withFollowers } from "@/packages/timeline/edits/follow";
 import { revertStep } from "@/packages/timeline/edits/revert";
 import { EditorError } from "@/packages/timeline/errors";
+import type { ProjectDocument } from "@/packages/timeline/schema";
 import { applyEdit } from "@/packages/tools/edits";
 import { selectTier } from "../billing";
 import { reportError } from "../notices";
-import type { AppThunk } from "../store";
+import type { AppThunk, RootState } from "../store";
 import { documentEdited, selected, UNDO_LIMIT, type History } from "./slice";
 
 export interface EditOptions {
@@ -18,17 +20,29 @@ export interface EditOptions {
   selectAdded?: boolean;
 }
 
+/** What an edit would give, with nothing stored. Throws where it would be refused. */
+export function tryEdit(
+  state: RootState,
+  edit: Edit,
+  document: ProjectDocument,
+): ReturnType<typeof applyEdit> {
+  if (state.editor.readOnly) throw new EditorError("readOnly");
+  return applyEdit(document, state.editor.magnetic ? withFollowers(edit) : edit, {
+    newId,
+    tier: selectTier(state),
+  });
+}
+
 /** Returns whether the edit was accepted. A refusal has been shown to the user. */
 export function runEdit(edit: Edit, options: EditOptions = {}): AppThunk<boolean> {
   return (dispatch, getState) => {
-    const { document: current, history, readOnly } = getState().editor;
+    const { document: current, history } = getState().editor;
     if (!current) return false;
     const { gesture = null, fromStart, selectAdded } = options;
     const open = gesture !== null && gesture === history.gesture ? history.past.at(-1) : undefined;
     const base = open && fromStart ? open.before : current;
     try {
-      if (readOnly) throw new EditorError("readOnly");
-      const edited = applyEdit(base, edit, { newId, tier: selectTier(getState()) });
+      const edited = tryEdit(getState(), edit, base);
       const changes = base === current ? edited.changes : changesBetween(current, edited.document);
       if (changes.length === 0) return true;
       const step = { before: open?.before ?? current, after: edited.document };

@@ -22,7 +22,7 @@ export interface EditorState {
   clipboard: Clipboard | null;
   /** A tool's key, or one of the editor's own panels. */
   openPanel: string | null;
-  /** The main track closes up and makes room by itself. */
+  /** The main track closes up and makes room by itself, and takes along what lies on its clips. */
   magnetic: boolean;
   snapping: boolean;
   /** A tap adds to the selection, for where there is no Shift key. */

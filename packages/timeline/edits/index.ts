@@ -2,6 +2,7 @@ export * from "./add";
 export * from "./arrange";
 export * from "./cut";
 export * from "./edit";
+export * from "./follow";
 export * from "./items";
 export * from "./project";
 export * from "./tracks";

@@ -5,6 +5,7 @@ import {
   documentSchema,
   FORMAT_VERSION,
   FRAME_RATES,
+  type Aspect,
   type MediaAsset,
   type Project,
   type ProjectDocument,
@@ -40,9 +41,14 @@ function nearestByRatio<Option>(options: readonly Option[], ratioTo: (option: Op
   return options.reduce((best, option) => (distance(option) < distance(best) ? option : best));
 }
 
-export function adoptFormat({ width, height, fps }: MediaAsset): Edit {
+export function nearestAspect({ width, height }: MediaAsset): Aspect {
+  return nearestByRatio(ASPECTS, (aspect) => (aspectRatio(aspect) * height) / width);
+}
+
+export function adoptFormat(asset: MediaAsset): Edit {
+  const { fps } = asset;
   return updateProject({
-    aspect: nearestByRatio(ASPECTS, (aspect) => (aspectRatio(aspect) * height) / width),
+    aspect: nearestAspect(asset),
     ...(fps > 0 && { fps: nearestByRatio(FRAME_RATES, (rate) => rate / fps) }),
   });
 }

@@ -1,5 +1,6 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
+import { changesBetween } from "@/packages/timeline/changes";
 import * as edits from "@/packages/timeline/edits";
 import { parseDocument } from "@/packages/timeline/parse";
 import { clipEndMs, clipsOnTrack, projectDurationMs, trackInSlot } from "@/packages/timeline/queries";
@@ -165,6 +166,61 @@ describe("arranging", () => {
     expect(cut.graphics[0]).toMatchObject({ startMs: 500, durationMs: 2000 });
     expect(cut.captions[0].words).toEqual([{ text: "b", startMs: 4500, endMs: 5000 }]);
     expect(cut.markers.map(({ atMs }) => atMs)).toEqual([5500]);
+  });
+});
+
+describe("what lies on the main track", () => {
+  const words = [
+    { text: "one", startMs: 500, endMs: 900 },
+    { text: "two", startMs: 6000, endMs: 6400 },
+    { text: "three", startMs: 11_000, endMs: 11_400 },
+  ];
+  const dressed = edited(
+    { ...project, captions: [{ id: "c", language: "en", style: "plain", words }] },
+    edits.inSequence([
+      addGraphic("text", 0),
+      addGraphic("text", 10_500),
+      edits.addOverlay(ASSETS.still, 6000),
+      edits.moveItems([on(project, "A1")[0].id], { byMs: 3000, ripple: false }),
+    ]),
+  );
+  const after = (edit) => {
+    const document = edited(dressed, edits.withFollowers(edit));
+    return {
+      titles: document.graphics.map(({ startMs }) => startMs),
+      overlay: on(document, "V2")[0].startMs,
+      music: on(document, "A1")[0].startMs,
+      words: document.captions[0].words.map(({ text, startMs }) => `${text} ${startMs}`).join(),
+    };
+  };
+
+  it("keeps to its footage through a trim, a change of speed, a reordering and a deletion", () => {
+    expect(after(edits.trimItem(long, "start", 2000, true))).toEqual({
+      titles: [0, 8500],
+      overlay: 4000,
+      music: 3000,
+      words: "two 4000,three 9000",
+    });
+    expect(
+      after(edits.updateClip(long, (clip) => ({ ...clip, speedKeyframes: [{ atMs: 0, speed: 2 }] }))),
+    ).toEqual({ titles: [0, 5500], overlay: 3000, music: 3000, words: "one 250,two 3000,three 6000" });
+    expect(after(edits.moveItems([short], { byMs: -9000, ripple: true }))).toEqual({
+      titles: [0, 500],
+      overlay: 9030,
+      music: 3000,
+      words: "three 1000,one 3530,two 9030",
+    });
+    expect(after(edits.removeItems([long], true))).toMatchObject({ titles: [0, 500], words: "three 1000" });
+  });
+
+  it("stays through a split, and follows the second half when that is pushed along", () => {
+    const split = edited(dressed, edits.withFollowers(edits.splitItems([long], [3000])));
+    expect(changesBetween(dressed, split).map(({ list }) => list)).toEqual(["clips", "clips"]);
+    const parted = edits.inSequence([
+      edits.splitItems([long], [3000]),
+      edits.insertAssets([ASSETS.still], 3000),
+    ]);
+    expect(after(parted)).toMatchObject({ overlay: 9000, words: "one 500,two 9000,three 14000" });
   });
 });
 
