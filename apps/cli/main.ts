@@ -12,8 +12,7 @@ const COMMANDS: Record<string, () => Promise<Command>> = {
 async function main([name = "", ...args]: string[]): Promise<void> {
   const interruption = new AbortController();
   for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => interruption.abort());
-  if (!Object.hasOwn(COMMANDS, name))
-    throw new Error(`Usage: browser-video-editor ${Object.keys(COMMANDS).join("|")}`);
+  if (!Object.hasOwn(COMMANDS, name)) return (await import("./operate")).operate(name, args);
   await (
     await COMMANDS[name]()
   )(args, interruption.signal);

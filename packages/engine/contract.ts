@@ -3,8 +3,9 @@ import type { ExportTasks } from "./export/contract";
 import type { ImportTasks } from "./import/contract";
 import type { Caller } from "./peer";
 import type { PreviewEvents, PreviewTasks } from "./preview/contract";
+import type { StillTasks } from "./stills";
 
-export type EngineTasks = ImportTasks & ExportTasks & AnalysisTasks & PreviewTasks;
+export type EngineTasks = ImportTasks & ExportTasks & AnalysisTasks & PreviewTasks & StillTasks;
 
 export interface EngineEvents extends PreviewEvents {
   /** The engine was stopped or died. The next call starts a new one, in which no preview is open. */

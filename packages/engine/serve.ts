@@ -9,6 +9,7 @@ import { createPeer, dispatch, type Caller, type Message, type Peer } from "./pe
 import { pictureAnalysers } from "./picture/analysers";
 import { createPlayerTasks } from "./preview/tasks";
 import { soundAnalysers } from "./sound/analysers";
+import { stillTasks } from "./stills";
 
 type HostFactory<HostTasks> = (callPage: Caller<HostTasks>) => EngineHost | Promise<EngineHost>;
 
@@ -27,7 +28,13 @@ export function serveEngine<HostTasks>(createHost: HostFactory<HostTasks>): void
     const engine: Engine = { host, analysis, emit: peer.emit };
     return {
       engine,
-      handlers: { ...importTasks, ...exportTasks, ...analysisTasks, ...createPlayerTasks(engine) },
+      handlers: {
+        ...importTasks,
+        ...exportTasks,
+        ...analysisTasks,
+        ...stillTasks,
+        ...createPlayerTasks(engine),
+      },
     };
   });
 }

@@ -1,3 +1,4 @@
+import { aiTools } from "./ai";
 import { colourTools } from "./colour";
 import { compositingTools } from "./compositing";
 import { deliveryTools } from "./delivery";
@@ -20,6 +21,7 @@ export const ALL_TOOLS: readonly Tool[] = [
   ...compositingTools,
   ...graphicsTools,
   ...smartTools,
+  ...aiTools,
   ...tracksTools,
   ...deliveryTools,
 ];

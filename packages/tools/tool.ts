@@ -14,6 +14,7 @@ export const TOOL_GROUPS = [
   "compositing",
   "graphics",
   "smart",
+  "ai",
   "tracks",
   "delivery",
 ] as const;

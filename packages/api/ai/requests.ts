@@ -93,5 +93,20 @@ export const AI_REQUESTS = {
 
 export type AiParams<Feature extends AiFeature> = z.output<(typeof AI_REQUESTS)[Feature]["params"]>;
 
+/** Of the features that take video, these listen to it or hand its sound back. The rest get the picture alone. */
+const VIDEO_WITH_SOUND: AiFeature[] = [
+  "highlightReel",
+  "faceBlur",
+  "skinSmooth",
+  "eyeContact",
+  "objectRemoval",
+  "smoothSlowMotion",
+  "regenerateShot",
+];
+
+export function sendsSound(feature: AiFeature): boolean {
+  return VIDEO_WITH_SOUND.includes(feature);
+}
+
 export const UPSCALE_FACTOR = 4;
 export const UPSCALE_LONG_EDGE_PX = 8192;

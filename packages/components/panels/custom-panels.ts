@@ -1,3 +1,4 @@
+import { aiPanels } from "./ai";
 import { colourPanels } from "./colour";
 import { compositingPanels } from "./compositing";
 import { deliveryPanels } from "./delivery";
@@ -14,5 +15,6 @@ export const customPanels: CustomPanels = {
   ...compositingPanels,
   ...graphicsPanels,
   ...smartPanels,
+  ...aiPanels,
   ...deliveryPanels,
 };

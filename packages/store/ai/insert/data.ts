@@ -1,0 +1,163 @@
+import type { AiData } from "@/packages/api/ai/results";
+import {
+  addMarkers,
+  inSequence,
+  removeRanges,
+  updateClip,
+  updateProject,
+  type Edit,
+} from "@/packages/timeline/edits";
+import { EditorError } from "@/packages/timeline/errors";
+import { aspectRatio, assetOf, clipEndMs } from "@/packages/timeline/queries";
+import type { Clip, ProjectDocument } from "@/packages/timeline/schema";
+import { clamp, type TimeRange } from "@/packages/timeline/time";
+import { timeMapOf } from "@/packages/timeline/time-map";
+import { parseCube } from "@/packages/tools/colour/cube-file";
+import { setEffect } from "@/packages/tools/edits";
+import { setCaptionWords } from "@/packages/tools/graphics/caption-edits";
+import type { AnimatedNumber } from "@/packages/tools/params";
+import type { AiJob } from "../slice";
+import { placed } from "./placement";
+
+const DUCK = { gainDb: -14, fadeMs: 300 };
+/** A face is brought towards this share of the frame's height, within these zooms. */
+const FACE = { share: 0.45, leastZoom: 1.15, mostZoom: 2 };
+const RETIMING = ["loop", "reverse", "freezeFrame"];
+const MARKER_LABEL_LENGTH = 200;
+
+function markers(job: AiJob, marks: { atMs: number; label?: string }[]): Edit {
+  return placed(job, ({ times }) =>
+    inSequence(marks.map(({ atMs, label }) => addMarkers(times(atMs), label?.slice(0, MARKER_LABEL_LENGTH)))),
+  );
+}
+
+function grade(job: AiJob, { cube }: AiData["autoColour"]): Edit {
+  const lut = { name: job.resultName, ...parseCube(cube) };
+  return placed(job, ({ clips }) =>
+    inSequence(clips.map(({ id }) => setEffect(id, "lutImport", { lut, amount: 100 }))),
+  );
+}
+
+function duckingCurve(clip: Clip, speech: TimeRange[]): AnimatedNumber | undefined {
+  const during = speech.filter(({ startMs, endMs }) => endMs > clip.startMs && startMs < clipEndMs(clip));
+  const point = (timelineMs: number, value: number): AnimatedNumber["keyframes"][number] => ({
+    atMs: timeMapOf(clip).sourceAt(timelineMs - clip.startMs),
+    value,
+  });
+  const keyframes = during.flatMap(({ startMs, endMs }) => [
+    point(startMs - DUCK.fadeMs, 0),
+    point(startMs, DUCK.gainDb),
+    point(endMs, DUCK.gainDb),
+    point(endMs + DUCK.fadeMs, 0),
+  ]);
+  return keyframes.length > 0 ? { keyframes } : undefined;
+}
+
+function followFace(
+  document: ProjectDocument,
+  clip: Clip,
+  path: AiData["faceZoom"]["path"],
+  fromMs: number,
+): Edit {
+  const { width, height } = assetOf(document, clip)!;
+  const wider = width / height / aspectRatio(document.project.aspect);
+  const fitted = { x: Math.min(1, wider), y: Math.min(1, 1 / wider) };
+  const meanSize = path.reduce((sum, { size }) => sum + size, 0) / path.length;
+  const scale = clamp(FACE.share / (meanSize * fitted.y), FACE.leastZoom, FACE.mostZoom);
+  const towardsCentre = (axis: "x" | "y"): AnimatedNumber => {
+    // No further than leaves the frame covered.
+    const reach = Math.max(0, (fitted[axis] * scale - 1) / 2);
+    return {
+      keyframes: path.map((point) => ({
+        atMs: point.atMs + fromMs,
+        value: clamp((0.5 - point[axis]) * fitted[axis] * scale, -reach, reach),
+      })),
+    };
+  };
+  return setEffect(clip.id, "transform", { scale, x: towardsCentre("x"), y: towardsCentre("y") });
+}
+
+export const DATA_INSERTS: { [Feature in keyof AiData]: (job: AiJob, data: AiData[Feature]) => Edit } = {
+  autoCaptions: (job, { words, language }) =>
+    placed(job, ({ clips, ranges }, { captions }) => {
+      const elsewhere = (captions[0]?.words ?? []).filter((word) =>
+        clips.every((clip) => word.endMs <= clip.startMs || word.startMs >= clipEndMs(clip)),
+      );
+      // A clip and its detached sound would each give every word.
+      const heard = words.flatMap(({ text, ...range }) => [
+        ...new Map(ranges(range).map((at) => [at.startMs, { text, ...at }])).values(),
+      ]);
+      return setCaptionWords(
+        [...elsewhere, ...heard].sort((a, b) => a.startMs - b.startMs),
+        language,
+      );
+    }),
+  translateCaptions: (_job, { words, language }) => setCaptionWords(words, language),
+  voiceCoach: (job, { fillers, longPauses }) =>
+    markers(job, [
+      ...fillers.map(({ startMs, text }) => ({ atMs: startMs, label: text })),
+      ...longPauses.map(({ startMs }) => ({ atMs: startMs, label: "…" })),
+    ]),
+  chapters: (job, { chapters }) =>
+    markers(
+      job,
+      chapters.map(({ atMs, title }) => ({ atMs, label: title })),
+    ),
+  beatSync: (job, { beatsMs }) => placed(job, ({ times }) => addMarkers(beatsMs.flatMap(times))),
+  tagFootage(job, { tags }) {
+    const firstSeenAt = (atMs: number): string =>
+      tags.flatMap(({ firstMs, label }) => (firstMs === atMs ? label : [])).join(", ");
+    return markers(
+      job,
+      tags.map(({ firstMs }) => ({ atMs: firstMs, label: firstSeenAt(firstMs) })),
+    );
+  },
+  shotPlan({ atMs }, { shots }) {
+    const startOf = (index: number): number =>
+      shots.slice(0, index).reduce((sum, { seconds }) => sum + seconds * 1000, atMs);
+    return inSequence(
+      shots.map(({ description }, index) =>
+        addMarkers([startOf(index)], description.slice(0, MARKER_LABEL_LENGTH)),
+      ),
+    );
+  },
+  removeSilences: (job, { silences }) => placed(job, ({ ranges }) => removeRanges(silences.flatMap(ranges))),
+  highlightReel(job, { keep }) {
+    const edgesMs = [0, ...keep.flatMap(({ startMs, endMs }) => [startMs, endMs]), Infinity];
+    const dropped = edgesMs.flatMap((startMs, index) =>
+      index % 2 === 0 ? { startMs, endMs: edgesMs[index + 1] } : [],
+    );
+    // Slowed or repeated, the kept parts would run over the limit.
+    const atOwnSpeed = (clip: Clip): Clip => ({
+      ...clip,
+      speedKeyframes: [],
+      effects: clip.effects.filter(({ type }) => !RETIMING.includes(type)),
+    });
+    return inSequence([
+      placed(job, ({ clips }) => inSequence(clips.map(({ id }) => updateClip(id, atOwnSpeed)))),
+      placed(job, ({ ranges }) => removeRanges(dropped.flatMap(ranges))),
+    ]);
+  },
+  autoDuck: (job, { speech }) =>
+    placed(job, ({ clips, ranges }, document) => {
+      const spoken = speech.flatMap(ranges);
+      const musicTracks = document.tracks
+        .filter(({ slot, locked }) => slot.startsWith("A") && slot !== "A4" && !locked)
+        .map(({ id }) => id);
+      const edits = document.clips.flatMap((clip) => {
+        const gainDb =
+          musicTracks.includes(clip.trackId) && !clips.includes(clip) && duckingCurve(clip, spoken);
+        return gainDb ? setEffect(clip.id, "volumeCurve", { gainDb }) : [];
+      });
+      if (edits.length === 0) throw new EditorError("aiNoMusic");
+      return inSequence(edits);
+    }),
+  bestThumbnail: (job, { atMs }) =>
+    placed(job, ({ times, clips }) => updateProject({ coverMs: times(atMs)[0] ?? clips[0].startMs })),
+  faceZoom: (job, { path }) =>
+    placed(job, ({ clips, fromMs }, document) =>
+      inSequence(clips.map((clip) => followFace(document, clip, path, fromMs))),
+    ),
+  referenceGrade: grade,
+  autoColour: grade,
+};

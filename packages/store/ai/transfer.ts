@@ -1,0 +1,129 @@
+import { AI_REQUESTS, sendsSound, type AiInput } from "@/packages/api/ai/requests";
+import { ApiError } from "@/packages/api/api-error";
+import { pathOf } from "@/packages/api/client";
+import { refusalSchema } from "@/packages/api/refusals";
+import { ROUTES } from "@/packages/api/routes";
+import { engine, type PickedFile, type StoredFile } from "@/packages/platform/engine";
+import { files, readBytes } from "@/packages/platform/files";
+import { newId } from "@/packages/platform/ids";
+import { picker } from "@/packages/platform/picker";
+import { transfer } from "@/packages/platform/transfer";
+import { EditorError } from "@/packages/timeline/errors";
+import { assetSchema, type MediaAsset } from "@/packages/timeline/schema";
+import type { TimeRange } from "@/packages/timeline/time";
+import { freshSession } from "../cloud/requests";
+import { readProject } from "../library";
+import { removeMedia } from "../library/media";
+import type { AppThunk } from "../store";
+import { excerptFile, joinedVideo, whole } from "./excerpt";
+import type { AiJob } from "./slice";
+
+type Part = TimeRange & { asset: MediaAsset };
+
+function unreachable(): never {
+  throw new ApiError();
+}
+
+function partOf({ projectId, excerpt }: AiJob): AppThunk<Promise<Part>> {
+  return async (dispatch) => {
+    const asset = (await dispatch(readProject(projectId))).assets.find(({ id }) => id === excerpt!.assetId);
+    if (!asset) throw new EditorError("aiClipGone");
+    return { ...excerpt!, asset };
+  };
+}
+
+/** Returns the upload's id. */
+function upload(
+  job: AiJob,
+  part: Part,
+  input: AiInput,
+  signal: AbortSignal,
+  onProgress: (fraction: number) => void,
+): AppThunk<Promise<string>> {
+  return async (dispatch) => {
+    const { file, contentType } = await excerptFile(part, input, sendsSound(job.feature), signal);
+    try {
+      const { baseUrl, accessToken } = await dispatch(freshSession());
+      const headers = { Authorization: `Bearer ${accessToken}`, "Content-Type": contentType };
+      const url = baseUrl + ROUTES.uploadMedia.path;
+      const { status, body } = await transfer
+        .upload(file, { url, headers, signal }, onProgress)
+        .catch(unreachable);
+      // A proxy in front of the server may answer with a page.
+      const reply: unknown = body.startsWith("{") && JSON.parse(body);
+      if (status >= 300) throw new ApiError(refusalSchema.safeParse(reply).data);
+      return ROUTES.uploadMedia.reply.safeParse(reply).data?.id ?? unreachable();
+    } finally {
+      await files.remove(file);
+    }
+  };
+}
+
+export function uploadInputs(
+  job: AiJob,
+  signal: AbortSignal,
+  onProgress: (fraction: number) => void,
+): AppThunk<Promise<{ mediaId?: string; referenceMediaId?: string }>> {
+  return async (dispatch) => {
+    const { input, reference } = AI_REQUESTS[job.feature];
+    return {
+      referenceMediaId:
+        reference && (await dispatch(upload(job, whole(job.reference!), reference, signal, () => {}))),
+      mediaId:
+        job.excerpt && (await dispatch(upload(job, await dispatch(partOf(job)), input, signal, onProgress))),
+    };
+  };
+}
+
+/** These give a new sound for the clip, which is put under its picture so that the clip stays one clip. */
+const REPLACE_SOUND = ["voiceEnhance", "studioSound", "bleepWords", "dubbing"];
+
+function underPicture(job: AiJob, sound: MediaAsset, signal: AbortSignal): AppThunk<Promise<MediaAsset>> {
+  return async (dispatch) => {
+    const part = await dispatch(partOf(job));
+    if (part.asset.kind !== "video") return sound;
+    const exported = await joinedVideo(
+      part,
+      { asset: sound, startMs: 0, endMs: part.endMs - part.startMs },
+      signal,
+    );
+    try {
+      const file = await transfer.asPicked(exported, sound.name);
+      return await engine.call("importMedia", { file, assetId: sound.id }, { signal });
+    } finally {
+      await Promise.all([files.remove(exported), removeMedia([sound.localUri as StoredFile])]);
+    }
+  };
+}
+
+async function storeData(file: PickedFile): Promise<MediaAsset> {
+  const id = newId();
+  const localUri = `media/${id}.json` as const;
+  await files.write(localUri, async (append) => append(await readBytes(file)));
+  return assetSchema.parse({ id, localUri, kind: "data", name: file.name });
+}
+
+/** Brings a result onto the device as an asset. */
+export function fetchResult(
+  job: AiJob,
+  mediaId: string,
+  contentType: string,
+  signal: AbortSignal,
+): AppThunk<Promise<MediaAsset>> {
+  return async (dispatch) => {
+    const { baseUrl, accessToken } = await dispatch(freshSession());
+    const request = {
+      url: baseUrl + pathOf(ROUTES.media, { id: mediaId }),
+      headers: { Authorization: `Bearer ${accessToken}` },
+      signal,
+    };
+    const file = await transfer.download(job.resultName, request).catch(unreachable);
+    try {
+      if (contentType === "application/json") return await storeData(file);
+      const asset = await engine.call("importMedia", { file, assetId: newId() }, { signal });
+      return REPLACE_SOUND.includes(job.feature) ? await dispatch(underPicture(job, asset, signal)) : asset;
+    } finally {
+      picker.release(file);
+    }
+  };
+}
