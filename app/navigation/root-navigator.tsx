@@ -39,7 +39,7 @@ const linking: LinkingOptions<Routes> = {
   config: {
     initialRouteName: "Tabs",
     screens: {
-      Tabs: { screens: { Projects: "", Settings: "settings", Moderation: "reported" } },
+      Tabs: { screens: { Projects: "", AiJobs: "jobs", Settings: "settings", Moderation: "reported" } },
       Import: "import",
       Editor: "edit/:projectId",
       Export: "export/:projectId",

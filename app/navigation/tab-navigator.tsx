@@ -1,11 +1,12 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { lazyScreen } from "@/packages/components/navigation/lazy-screen";
 import type { ParamsOf, TabRoutes } from "@/packages/components/navigation/routes";
 import { TabBar } from "@/packages/components/navigation/tab-bar";
 import { WorkBar } from "@/packages/components/navigation/work-bar";
 import { Icon, useIsWide, type IconName } from "@/packages/components/ui";
-import { useIsRightToLeft, useTranslation } from "@/packages/i18n";
+import { useTranslation } from "@/packages/i18n";
 import { selectIsModerator } from "@/packages/store/cloud";
 import { useAppSelector } from "@/packages/store/store";
 import { ModerationQueueScreen } from "../screens/cloud";
@@ -13,6 +14,8 @@ import { HomeScreen } from "../screens/home";
 import { SettingsScreen } from "../screens/settings";
 
 const Tabs = createBottomTabNavigator<ParamsOf<TabRoutes>>();
+
+const AiJobsScreen = lazyScreen(() => import("../screens/ai-jobs"));
 
 function iconOf(name: IconName): (props: { focused: boolean }) => ReactElement {
   return function TabIcon({ focused }: { focused: boolean }): ReactElement {
@@ -32,8 +35,7 @@ function withWorkBar({ children }: { children: ReactElement }): ReactElement {
 export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
   const isModerator = useAppSelector(selectIsModerator);
-  const side = useIsRightToLeft() ? "right" : "left";
-  const tabBarPosition = useIsWide() ? side : "bottom";
+  const tabBarPosition = useIsWide() ? "left" : "bottom";
   return (
     <Tabs.Navigator
       tabBar={(props) => <TabBar {...props} />}
@@ -44,6 +46,11 @@ export function TabNavigator(): ReactElement {
         name="Projects"
         component={HomeScreen}
         options={{ title: t("home.title"), tabBarIcon: iconOf("video-library") }}
+      />
+      <Tabs.Screen
+        name="AiJobs"
+        component={AiJobsScreen}
+        options={{ title: t("ai.jobs"), tabBarIcon: iconOf("auto-awesome") }}
       />
       {isModerator && (
         <Tabs.Screen

@@ -1,13 +1,15 @@
 import { persistStore, type Persistor, type PersistorOptions } from "redux-persist";
 import { tabs } from "@/packages/platform/tabs";
 import { setWritesBlocked } from "@/packages/platform/write-guard";
+import { resumeAiJobs } from "./ai/start";
 import { refreshEntitlement } from "./billing/actions";
 import { startCloud } from "./cloud";
 import { endGesture, projectOpened } from "./editor/slice";
-import { isActive } from "./importing";
+import { cancelExport } from "./exporting";
+import { cancelImport, isActive } from "./importing";
 import { loadLibrary, noteChangeElsewhere, restoreProject } from "./library/manage";
 import { flushSaves, saveEdited } from "./library/saving";
-import { restoreRequested } from "./library/slice";
+import { projectRemoved, restoreRequested } from "./library/slice";
 import { findLeftovers } from "./library/tidy";
 import { startAppListening } from "./listeners";
 import { reportError } from "./notices";
@@ -46,6 +48,18 @@ function saveAfterEveryEdit({ dispatch }: AppStore): void {
   startAppListening({ actionCreator: endGesture, effect: () => dispatch(flushSaves()) });
 }
 
+/** A file that arrived later would bring a deleted project back. */
+function stopWorkOnDeletedProjects(): void {
+  startAppListening({
+    actionCreator: projectRemoved,
+    effect({ payload: projectId }, { getState }) {
+      const { imports, exporting } = getState();
+      for (const job of imports) if (job.projectId === projectId) cancelImport(job.id);
+      if (exporting.job?.projectId === projectId) cancelExport();
+    },
+  });
+}
+
 /** Brings the store up from what the device holds. The app shows nothing until it settles. */
 export async function startStore(store: AppStore): Promise<void> {
   const { dispatch, getState } = store;
@@ -56,11 +70,12 @@ export async function startStore(store: AppStore): Promise<void> {
     setWritesBlocked(false);
     await Promise.all([rehydrate(persistor), dispatch(loadLibrary())]);
     dispatch(refreshEntitlement());
-    void dispatch(startCloud());
+    void dispatch(startCloud()).then(() => dispatch(resumeAiJobs()));
   }
   const finishCutWipe = async (): Promise<void> => void (tabs.isWipeMarked() && (await eraseStores()));
 
   saveAfterEveryEdit(store);
+  stopWorkOnDeletedProjects();
   startAppListening({ actionCreator: deviceWiped, effect: () => load().catch(report) });
   startAppListening({
     actionCreator: restoreRequested,

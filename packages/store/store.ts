@@ -7,6 +7,7 @@ import {
   type UnknownAction,
 } from "@reduxjs/toolkit";
 import { useDispatch, useSelector, useStore } from "react-redux";
+import { aiReducer } from "./ai/slice";
 import { billingReducer } from "./billing/slice";
 import { cloudReducers } from "./cloud";
 import { editorReducer } from "./editor/slice";
@@ -22,6 +23,7 @@ import { settingsReducer } from "./settings";
 const slices = combineReducers({
   ...cloudReducers,
   cloud: persistSlice("cloud", cloudReducers.cloud),
+  ai: persistSlice("ai", aiReducer),
   billing: persistSlice("billing", billingReducer),
   settings: persistSlice("settings", settingsReducer),
   editor: editorReducer,

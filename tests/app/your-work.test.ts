@@ -217,7 +217,7 @@ describe("deleting my data", () => {
     expect(JSON.stringify(saved.graphics)).toContain(`${MARK} title`);
     expect(JSON.parse(unpacked(`project-${saved.project.id}.json`).toString())).toEqual(saved);
     expect(unpacked(saved.assets[0].localUri).length).toBeGreaterThan(1000);
-    expect(JSON.parse(unpacked("settings.json").toString()).entitlement.tier).toBe("free");
+    expect(JSON.parse(unpacked("device/billing.json").toString()).entitlement.tier).toBe("free");
 
     await poll(() => storedUnder(page, "opfs/cache/")).not.toEqual([]);
     await press(page, "Clear caches");

@@ -62,17 +62,19 @@ export async function exportProject(page: Page, ...choices: string[]) {
 }
 
 /** Everything that the site has stored, as text by its place. Of the app's own files, only the places. */
-export function browserStores(page: Page): Promise<Record<string, string>> {
+export function browserStores(page: Page, start = ""): Promise<Record<string, string>> {
   return page.evaluate(`(async () => {
     const found = {};
     const settled = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
     async function walk(folder, path) {
       for await (const [name, entry] of folder.entries()) {
+        if (!wanted(path + name)) continue;
         if (entry.kind === "directory") await walk(entry, path + name + "/");
         else found[path + name] = await entry.getFile().then((file) => file.text()).catch(() => "");
       }
     }
-    await walk(await navigator.storage.getDirectory(), "opfs/");
+    const wanted = (place) => place.startsWith("${start}") || "${start}".startsWith(place);
+    if (wanted("opfs/")) await walk(await navigator.storage.getDirectory(), "opfs/");
     for (const { name } of await indexedDB.databases()) {
       const database = await settled(indexedDB.open(name));
       for (const table of database.objectStoreNames) {
@@ -85,7 +87,7 @@ export function browserStores(page: Page): Promise<Record<string, string>> {
       }
       database.close();
     }
-    for (const name of await caches.keys()) {
+    for (const name of wanted("caches/") ? await caches.keys() : []) {
       for (const { url } of await (await caches.open(name)).keys()) found["caches/" + name + new URL(url).pathname] = "";
     }
     for (const area of ["localStorage", "sessionStorage"]) {
@@ -97,7 +99,7 @@ export function browserStores(page: Page): Promise<Record<string, string>> {
 }
 
 export async function storedUnder(page: Page, start: string) {
-  return Object.entries(await browserStores(page)).filter(([place]) => place.startsWith(start));
+  return Object.entries(await browserStores(page, start)).filter(([place]) => place.startsWith(start));
 }
 
 export async function savedProjects(page: Page): Promise<ProjectDocument[]> {
@@ -112,14 +114,14 @@ export async function installedForOffline(page: Page) {
 const axeSource = readFileSync(createRequire(import.meta.url).resolve("axe-core/axe.min.js"), "utf8");
 
 /** The serious and critical findings of axe on what is showing. */
-export async function accessibilityFaults(page: Page): Promise<string[]> {
+export async function accessibilityFaults(page: Page, within = "html"): Promise<string[]> {
   // A button that is still fading would be judged at the wrong contrast.
   await page.mouse.move(0, 0);
   await page.evaluate(
     "Promise.allSettled(document.getAnimations().filter((a) => a instanceof CSSTransition).map((a) => a.finished))",
   );
   if (!(await page.evaluate("window.axe !== undefined"))) await page.evaluate(axeSource);
-  return page.evaluate(`axe.run({ resultTypes: ["violations"] }).then(({ violations }) => violations
+  return page.evaluate(`axe.run(${JSON.stringify(within)}, { resultTypes: ["violations"] }).then(({ violations }) => violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")
     .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => id + ": " + html.slice(0, 200) + failureSummary)))`);
 }

@@ -26,7 +26,7 @@ export function ExportForm({ document, failed }: ExportFormProps): ReactElement 
     job?.status === "running" ? job.name : null,
   );
   const isImporting = useAppSelector(({ imports }) =>
-    imports.some((job) => job.direction === "in" && isActive(job)),
+    imports.some((job) => job.projectId === document.project.id && isActive(job)),
   );
   const [settings, setSettings] = useState(failed?.settings ?? defaultSettings(document));
   const change = (changed: Partial<ExportSettings>): void => setSettings({ ...settings, ...changed });

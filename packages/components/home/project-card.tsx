@@ -1,6 +1,6 @@
 import { clsx } from "clsx";
 import { memo, type ReactElement } from "react";
-import { Image, View } from "react-native";
+import { Image, StyleSheet, View } from "react-native";
 import { useFormat, useTranslation } from "@/packages/i18n";
 import type { ProjectSummary } from "@/packages/store/library";
 import { SyncBadge } from "../cloud";
@@ -10,6 +10,17 @@ import { useCover } from "./use-cover";
 export interface ListedProject extends ProjectSummary {
   /** It is fetched when it is opened. */
   cloudOnly?: boolean;
+}
+
+/** A tall picture that is shown whole lies on a blur of itself. */
+function Cover({ uri, isWhole }: { uri: string; isWhole: boolean }): ReactElement {
+  const shared = { "aria-hidden": true, source: { uri }, style: StyleSheet.absoluteFill };
+  return (
+    <>
+      <Image {...shared} resizeMode="cover" blurRadius={isWhole ? 24 : undefined} />
+      {isWhole && <Image {...shared} resizeMode="contain" />}
+    </>
+  );
 }
 
 interface ProjectCardProps {
@@ -56,7 +67,7 @@ export const ProjectCard = memo(function ProjectCard({
           )}
         >
           {uri ? (
-            <Image aria-hidden alt="" source={{ uri }} resizeMode="cover" className="absolute inset-0" />
+            <Cover uri={uri} isWhole={isWide && aspect !== "16:9"} />
           ) : (
             <Icon name={cloudOnly ? "cloud-queue" : "movie"} size={28} tone="muted" />
           )}

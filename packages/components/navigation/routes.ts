@@ -4,6 +4,7 @@ import type { CloudRoutes } from "../cloud/routes";
 
 export interface TabRoutes {
   Projects: undefined;
+  AiJobs: undefined;
   Moderation: undefined;
   Settings: undefined;
 }

@@ -1,7 +1,7 @@
 import MaterialIcons from "@expo/vector-icons/MaterialIcons";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { useIsRightToLeft } from "@/packages/i18n";
+import { useIsMirrored } from "./direction";
 import { useColours, type Tone } from "./theme";
 
 export type IconName = keyof typeof MaterialIcons.glyphMap;
@@ -20,7 +20,7 @@ interface IconProps {
 /** Decoration: the control around it carries the name. */
 export function Icon({ name, size = 22, tone = "text", colour }: IconProps): ReactElement {
   const colours = useColours();
-  const mirrored = useIsRightToLeft() && MIRRORED.has(name);
+  const mirrored = useIsMirrored() && MIRRORED.has(name);
   return (
     <View aria-hidden style={[{ width: size, height: size }, mirrored && { transform: [{ scaleX: -1 }] }]}>
       <MaterialIcons name={name} size={size} color={colour ?? colours[tone]} />

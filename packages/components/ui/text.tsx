@@ -1,6 +1,7 @@
 import { clsx } from "clsx";
 import type { ReactElement } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import { useIsMirrored } from "./direction";
 import { useColours, type Tone } from "./theme";
 
 const VARIANTS = {
@@ -31,10 +32,12 @@ export function Text({
 }: TextProps): ReactElement {
   const colours = useColours();
   const level = HEADING_LEVELS[variant];
+  // Text would follow its own script, and leave a Latin name at the far side. A phone mirrors `left` by itself.
+  const alignsToStart = useIsMirrored() && !/\btext-(left|center|right|end)\b/.test(className ?? "");
   return (
     <NativeText
       {...(level && { role: "heading", "aria-level": level })}
-      className={clsx(VARIANTS[variant], className)}
+      className={clsx(VARIANTS[variant], alignsToStart && "text-left web:text-right", className)}
       style={[{ color: colours[tone] }, variant === "time" && { fontVariant: ["tabular-nums"] }, style]}
       {...rest}
     />

@@ -12,7 +12,8 @@ import { editProject, storeProject } from "../library/session";
 import { reportError } from "../notices";
 import type { AppThunk } from "../store";
 import { inChosenOrder } from "./chosen-order";
-import { runJobOn } from "./queue";
+import { runJobOn, type JobTask } from "./queue";
+import { jobsBound } from "./slice";
 
 /** Relinking a shorter file by more than this would leave clips past its end. */
 const RELINK_SLACK_MS = 100;
@@ -20,10 +21,10 @@ const RELINK_SLACK_MS = 100;
 /** Imports a file and hands its asset to `place`. If that throws, the copy is removed again. */
 function importAnd(
   file: PickedFile,
-  assetId: string,
   place?: (asset: MediaAsset) => Promise<void>,
+  assetId = newId(),
 ): AppThunk<Promise<MediaAsset | undefined>> {
-  return runJobOn(file, async (task) => {
+  async function work(task: JobTask): Promise<MediaAsset> {
     const asset = await engine.call("importMedia", { file, assetId }, task);
     try {
       if (task.signal.aborted) throw new EditorError("cancelled");
@@ -33,12 +34,13 @@ function importAnd(
       if (isStoredFile(asset.localUri)) await removeMedia([asset.localUri]);
       throw error;
     }
-  });
+  }
+  return runJobOn(file, work, assetId);
 }
 
 /** Undefined where it failed, which the user is shown, or was cancelled. */
 export function importAsset(file: PickedFile): AppThunk<Promise<MediaAsset | undefined>> {
-  return importAnd(file, newId());
+  return importAnd(file);
 }
 
 function pickOne(kinds: readonly PickKind[]): AppThunk<Promise<PickedFile | undefined>> {
@@ -68,7 +70,7 @@ export function relinkAsset(assetId: string): AppThunk<Promise<void>> {
     const file = await dispatch(pickOne(kind === "data" ? [] : [kind]));
     if (!file) return;
     await dispatch(
-      importAnd(file, assetId, async (found) => {
+      importAnd(file, async (found) => {
         if (found.kind === kind && kind !== "image" && found.durationMs < neededMs - RELINK_SLACK_MS) {
           throw new EditorError("relinkTooShort");
         }
@@ -100,6 +102,7 @@ export function importFiles(request: ImportRequest): AppThunk<Promise<void>> {
       const context = { newId, tier: selectTier(getState()) };
       const document = edit(createProject(fileName.replace(/\.\w{1,5}$/, ""), context), context);
       await dispatch(storeProject(document));
+      dispatch(jobsBound({ ids: assetIds, projectId: document.project.id }));
       return document.project.id;
     }
 
@@ -112,10 +115,12 @@ export function importFiles(request: ImportRequest): AppThunk<Promise<void>> {
       announced = true;
     }
 
-    await Promise.all(
+    const imported = Promise.all(
       files.map((file, index) =>
-        dispatch(importAnd(file, assetIds[index], (asset) => place(asset, file.name))),
+        dispatch(importAnd(file, (asset) => place(asset, file.name), assetIds[index])),
       ),
     );
+    if (request.projectId) dispatch(jobsBound({ ids: assetIds, projectId: request.projectId }));
+    await imported;
   };
 }

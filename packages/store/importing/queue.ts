@@ -45,9 +45,9 @@ export function cancelImport(id?: string): void {
 export function runJob<Result>(
   subject: Pick<ImportJob, "name" | "direction">,
   work: (task: JobTask) => Promise<Result>,
+  id = newId(),
 ): AppThunk<Promise<Result | undefined>> {
   return async (dispatch) => {
-    const id = newId();
     const controller = new AbortController();
     const { signal } = controller;
     dispatch(jobsQueued([{ id, ...subject }]));
@@ -82,7 +82,8 @@ export function runJob<Result>(
 export function runJobOn<Result>(
   file: PickedFile,
   work: (task: JobTask) => Promise<Result>,
+  id = newId(),
 ): AppThunk<Promise<Result | undefined>> {
   return (dispatch) =>
-    dispatch(runJob({ name: file.name, direction: "in" }, work)).finally(() => picker.release(file));
+    dispatch(runJob({ name: file.name, direction: "in" }, work, id)).finally(() => picker.release(file));
 }

@@ -7,6 +7,8 @@ export interface ImportJob {
   name: string;
   /** `out` packs a project, or all of the user's data, into a file. */
   direction: "in" | "out";
+  /** The project that its media goes into, once there is one. */
+  projectId?: string;
   status: "waiting" | "running" | "done" | "failed";
   progress: Progress;
   failure?: Failure;
@@ -29,6 +31,10 @@ const slice = createSlice({
     ],
     jobChanged: (jobs, { payload }: PayloadAction<Pick<ImportJob, "id"> & Partial<ImportJob>>) =>
       settled(jobs.map((job) => (job.id === payload.id ? { ...job, ...payload } : job))),
+    jobsBound(jobs, { payload }: PayloadAction<{ ids: string[]; projectId: string }>) {
+      const ids = new Set(payload.ids);
+      for (const job of jobs) if (ids.has(job.id)) job.projectId = payload.projectId;
+    },
     jobRemoved: (jobs, { payload }: PayloadAction<string>) =>
       settled(jobs.filter(({ id }) => id !== payload)),
     failuresDismissed: (jobs) => jobs.filter(({ status }) => status !== "failed"),
@@ -36,4 +42,4 @@ const slice = createSlice({
 });
 
 export const importsReducer = slice.reducer;
-export const { jobsQueued, jobChanged, jobRemoved, failuresDismissed } = slice.actions;
+export const { jobsQueued, jobsBound, jobChanged, jobRemoved, failuresDismissed } = slice.actions;

@@ -53,13 +53,13 @@ export function downloadMyData(title: string): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     await dispatch(flushSaves());
     await removeOldExports();
-    const { settings, billing } = getState();
     const asJson = (name: string, value: unknown): ArchiveEntry => ({
       name,
       text: JSON.stringify(value, null, 2),
     });
-    const withoutBookkeeping = { ...settings, _persist: undefined };
-    const entries = [asJson("settings.json", { ...withoutBookkeeping, entitlement: billing.entitlement })];
+    const entries = Object.entries(getState())
+      .filter(([, slice]) => "_persist" in slice)
+      .map(([key, slice]) => asJson(`device/${key}.json`, { ...slice, _persist: undefined }));
     // Without the cloud, the user still gets what the device holds, and is told what is missing.
     const cloud = await dispatch(fetchCloudData()).catch(() => void dispatch(toast("privacy.cloudLeftOut")));
     if (cloud) entries.push(asJson("cloud.json", cloud));

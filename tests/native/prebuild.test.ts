@@ -1,0 +1,51 @@
+import { execFileSync } from "node:child_process";
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join, resolve } from "node:path";
+
+const folder = mkdtempSync(join(tmpdir(), "browser-video-editor-prebuild-"));
+afterAll(() => rmSync(folder, { recursive: true }));
+
+test("expo prebuild makes both native projects, asking for no more than the app uses", () => {
+  // In a copy, because prebuild rewrites package.json.
+  for (const name of [
+    "package.json",
+    "app.config.ts",
+    "theme.config.js",
+    "assets",
+    "packages/i18n/locales",
+  ]) {
+    cpSync(name, join(folder, name), { recursive: true });
+  }
+  symlinkSync(resolve("node_modules"), join(folder, "node_modules"), "junction");
+  execFileSync(process.execPath, ["node_modules/expo/bin/cli", "prebuild", "--no-install"], {
+    cwd: folder,
+    stdio: "pipe",
+    env: { ...process.env, CI: "1", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+  });
+
+  const plist = readFileSync(join(folder, "ios/VideoEditor/Info.plist"), "utf8");
+  expect(plist.match(/NS\w+(?=UsageDescription)/g).sort()).toEqual([
+    "NSMicrophone",
+    "NSPhotoLibrary",
+    "NSPhotoLibraryAdd",
+  ]);
+  expect(plist).toContain("<string>videoeditor</string>");
+  expect(plist).not.toContain("UIBackgroundModes");
+
+  const manifest = readFileSync(join(folder, "android/app/src/main/AndroidManifest.xml"), "utf8");
+  const asked = [
+    ...manifest.matchAll(/<uses-permission android:name="android\.permission\.(\w+)"(?![^>]*"remove")/g),
+  ];
+  expect(asked.map(([, name]) => name).sort()).toEqual([
+    "INTERNET",
+    "MODIFY_AUDIO_SETTINGS",
+    "READ_EXTERNAL_STORAGE",
+    "READ_MEDIA_VISUAL_USER_SELECTED",
+    "RECORD_AUDIO",
+    "VIBRATE",
+    "WRITE_EXTERNAL_STORAGE",
+  ]);
+  expect(manifest).toContain('android:allowBackup="false"');
+  expect(manifest).toContain('android:scheme="videoeditor"');
+});
