@@ -30,11 +30,6 @@ export const fade = defineTool({
   appliesTo: ["video", "image", "sound", "graphic"],
   use: "effect",
   params,
-  presets: {
-    in: { inMs: 1000, inSkipMs: 0 },
-    out: { outMs: 1000, outSkipMs: 0 },
-    both: { inMs: 1000, outMs: 1000 },
-  },
   split({ inMs, outMs, inSkipMs, outSkipMs }, { atMs, durationMs }) {
     const beyondLeftMs = outSkipMs + durationMs - atMs;
     const beforeRightMs = inSkipMs + atMs;

@@ -1,6 +1,6 @@
 import { LIMITS } from "@/packages/timeline/limits";
 import type { Clip } from "@/packages/timeline/schema";
-import { EDGE_TOLERANCE_MS, type TimeRange } from "@/packages/timeline/time";
+import { EDGE_TOLERANCE_MS, frameToMs, type TimeRange } from "@/packages/timeline/time";
 import { timeMapOf } from "@/packages/timeline/time-map";
 import { LOOP_DIRECTIONS, MAX_LOOP_COUNT, MIN_LOOP_COUNT } from "@/packages/timeline/time-map-path";
 import { choiceParam, numberParam, type NumberParam } from "../params";
@@ -42,13 +42,17 @@ export const loop = defineTool({
 export function sourceRangeUnder(
   clip: Clip,
   { startMs, endMs }: TimeRange,
+  fps: number,
 ): { aMs: number; bMs: number } | undefined {
   const map = timeMapOf(clip);
-  const edgesMs = map.legs.flatMap((leg) => {
-    const fromMs = Math.max(leg.startMs, startMs - clip.startMs);
-    const toMs = Math.min(leg.endMs, endMs - clip.startMs);
-    if (toMs - fromMs <= EDGE_TOLERANCE_MS) return [];
-    return [map.sourceAt(fromMs), toMs === leg.endMs ? leg.toMs : map.sourceAt(toMs)];
-  });
+  // The stretch lies on frames, and a clip's edges need not.
+  const nearMs = frameToMs(0.5, fps) + EDGE_TOLERANCE_MS;
+  const [fromMs, toMs] = [startMs - clip.startMs, endMs - clip.startMs];
+  const edgesMs = map.legs
+    .filter((leg) => Math.min(leg.endMs, toMs) - Math.max(leg.startMs, fromMs) > nearMs)
+    .flatMap((leg) => [
+      fromMs < leg.startMs + nearMs ? leg.fromMs : map.sourceAt(fromMs),
+      toMs > leg.endMs - nearMs ? leg.toMs : map.sourceAt(toMs),
+    ]);
   return edgesMs.length > 0 ? { aMs: Math.min(...edgesMs), bMs: Math.max(...edgesMs) } : undefined;
 }

@@ -37,6 +37,7 @@ function moveExactly(clipId: string, startMs: number): Edit {
   return (document) => {
     const clip = getClip(document, clipId);
     const { durationMs } = timeMapOf(clip);
+    if (startMs + durationMs <= 0) throw new EditorError("syncNoRoom");
     const moved = sliceClip({ ...clip, startMs }, Math.max(0, -startMs), durationMs);
     const { slot } = document.tracks.find(({ id }) => id === clip.trackId)!;
     const roomMs = roomAt(withoutItems(document, [clip]), slot, moved.startMs);

@@ -18,7 +18,7 @@ const GRID_HZ = [50, 100, 200, 500, 1000, 2000, 5000, 10_000];
 const NAMED_HZ = [100, 1000, 10_000];
 const CATCH_DB = 0.5;
 const KEY_STEPS = 5;
-const SPECTRUM = { min: -84, max: -12 };
+const SPECTRUM = { min: -78, max: 0 };
 /** Music falls away towards the treble, so the spectrum is tilted by this much from end to end. */
 const TILT_DB = 24;
 

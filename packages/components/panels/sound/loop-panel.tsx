@@ -40,7 +40,7 @@ export function LoopPanel(props: PanelProps<typeof loop.params>): ReactElement {
   const repeat = loopOf(clip);
   const values = repeat ? (bindTool(repeat.effect).stored as LoopValues) : props.values;
   const { aMs, bMs } = repeat ??
-    (playbackRange && sourceRangeUnder(clip, playbackRange)) ?? { aMs: clip.inMs, bMs: clip.outMs };
+    (playbackRange && sourceRangeUnder(clip, playbackRange, fps)) ?? { aMs: clip.inMs, bMs: clip.outMs };
   if (entryOf(clip, "freezeFrame")) return <Text tone="muted">{t("speed.frozen")}</Text>;
 
   function change(changes: Partial<LoopValues>): void {

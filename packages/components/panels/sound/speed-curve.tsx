@@ -4,7 +4,7 @@ import Svg, { Path } from "react-native-svg";
 import { useFormat, useTranslation } from "@/packages/i18n";
 import { haptics } from "@/packages/platform/haptics";
 import { MAX_SPEED, MIN_SPEED } from "@/packages/timeline/limits";
-import { EASES, type Clip, type MediaAsset, type SpeedKeyframe } from "@/packages/timeline/schema";
+import { type Clip, type MediaAsset, type SpeedKeyframe } from "@/packages/timeline/schema";
 import { clamp, frameToMs } from "@/packages/timeline/time";
 import { timeMapOf } from "@/packages/timeline/time-map";
 import { speedClockOf } from "@/packages/timeline/time-map-speed";
@@ -19,13 +19,14 @@ import {
 import { OptionTiles, Slider } from "../../controls";
 import { fractionOf, stepped, valueAt } from "../../controls/slider-scale";
 import { playhead, seekTo, useIsPlaying } from "../../preview";
-import { Button, ChoiceChips, useColours, useIsWide } from "../../ui";
+import { Button, IconButton, useColours, useIsWide } from "../../ui";
 import { linePath } from "../colour/chart";
+import { EasePicker } from "./ease-picker";
 import { ChartLabel, PointChart, type Place, type Plot } from "./point-chart";
 import { fractionOfClip, sourceOfFraction, SourcePlayhead, SourceStrip } from "./source-strip";
 
 export const SPEED_SCALE = { min: MIN_SPEED, max: MAX_SPEED, step: 0.01, logarithmic: true };
-const GRID_SPEEDS = [0.1, 0.25, 1, 4, 16];
+const GRID_SPEEDS = [0.25, 1, 4, 16];
 const STRIP_PT = 36;
 /** In fractions of the plot's height: where a drag catches on normal speed, and where a tap is on the curve. */
 const CATCH = 0.025;
@@ -62,9 +63,7 @@ function Backdrop({
       </View>
       <Svg width={width} height={height} style={{ position: "absolute" }}>
         <Path
-          d={GRID_SPEEDS.slice(1)
-            .map((speed) => `M0 ${yOf(speed)}H${width}`)
-            .join("")}
+          d={GRID_SPEEDS.map((speed) => `M0 ${yOf(speed)}H${width}`).join("")}
           stroke={colours.border}
           strokeDasharray="2 4"
         />
@@ -72,7 +71,7 @@ function Backdrop({
         <Path d={`${curve}V${yOf(1)}H${xAt(0)}Z`} fill={colours.primary} fillOpacity={0.16} />
         <Path d={curve} stroke={colours.primary} strokeWidth={2.5} strokeLinejoin="round" fill="none" />
       </Svg>
-      {GRID_SPEEDS.slice(1).map((speed) => (
+      {GRID_SPEEDS.map((speed) => (
         <ChartLabel key={speed} left={xAt(0) + 10} top={yOf(speed) - 13}>
           {format.number(speed) + t("units.times")}
         </ChartLabel>
@@ -186,15 +185,20 @@ export function SpeedCurve({ clip, asset, onChange, onCommit }: SpeedCurveProps)
             onChange={(speed) => change(selected!, { speed })}
             onCommit={onCommit}
           />
-          <ChoiceChips
-            hideLabel
-            label={t("speed.ease")}
-            options={EASES.map((value) => ({ value, label: t(`speed.ease.${value}`) }))}
-            value={current.ease ?? "linear"}
-            onChange={(ease) =>
-              replace(withSpeedKeyframeChanged(keyframes, first + selected!, { ease }, clip), selected)
-            }
-          />
+          <View className="flex-row items-center justify-between">
+            <EasePicker
+              value={current.ease ?? "linear"}
+              onChange={(ease) =>
+                replace(withSpeedKeyframeChanged(keyframes, first + selected!, { ease }, clip), selected)
+              }
+            />
+            <IconButton
+              icon="delete-outline"
+              label={t("speed.removePoint")}
+              disabled={keyframes.length <= 2}
+              onPress={() => replace(keyframes.filter((keyframe) => keyframe !== current))}
+            />
+          </View>
         </>
       )}
       <OptionTiles
@@ -217,23 +221,12 @@ export function SpeedCurve({ clip, asset, onChange, onCommit }: SpeedCurveProps)
         value={chosenPreset}
         onChange={(preset) => replace(presetKeyframes(preset, clip))}
       />
-      <View className="flex-row gap-2">
-        <Button
-          variant="secondary"
-          icon="add"
-          className="flex-1"
-          label={t("speed.addPoint")}
-          onPress={() => add(timeMapOf(clip).sourceAt(playhead.get() - clip.startMs))}
-        />
-        <Button
-          variant="secondary"
-          icon="remove"
-          className="flex-1"
-          label={t("speed.removePoint")}
-          disabled={!current || keyframes.length <= 2}
-          onPress={() => replace(keyframes.filter((keyframe) => keyframe !== current))}
-        />
-      </View>
+      <Button
+        variant="secondary"
+        icon="add"
+        label={t("speed.addPoint")}
+        onPress={() => add(timeMapOf(clip).sourceAt(playhead.get() - clip.startMs))}
+      />
     </>
   );
 }
