@@ -1,10 +1,20 @@
 import { randomBytes, randomUUID } from "node:crypto";
 import { copyFileSync, existsSync, readdirSync, readFileSync, writeFileSync } from "node:fs";
+import { availableParallelism } from "node:os";
 import { join } from "node:path";
 import { afterAll, beforeAll, describe, expect, it } from "vitest";
 import { PLATFORMS, projectOf, startEngine, type TestEngine } from "../support/engine";
-import { colourAt, largestDifference, readFrames } from "../support/judge";
-import { madeFile, madeSound, numberOn, patchColours, PATCHES } from "../support/made-clips";
+import { frameTimesMs } from "../support/import-judge";
+import { colourAt, ffmpegLog, largestDifference, readFrames } from "../support/judge";
+import {
+  frameNumbers,
+  madeFile,
+  madeSound,
+  numberedClip,
+  numberOn,
+  patchColours,
+  PATCHES,
+} from "../support/made-clips";
 import { altered, cutShort, masterClip, savedAs } from "../support/media-kinds";
 
 const made = (extension: string, graph: string, args: string) =>
@@ -166,6 +176,32 @@ describe.each(PLATFORMS)("importing on the %s", (platform) => {
       expect(Math.max(...patches[7]) - Math.min(...patches[7])).toBeLessThanOrEqual(2);
     }
   });
+
+  it.runIf(platform === "browser" && availableParallelism() > 1)(
+    "converts long footage in stretches that join exactly",
+    async () => {
+      const numbered = numberedClip({ fps: 60, durationS: 12, width: 192, height: 108, sound: false });
+      const x265 =
+        "-c:v libx265 -preset ultrafast -x265-params log-level=none:keyint=47:scenecut=0:open-gop=1";
+      const stored = join(engine.workFolder, "stored.mp4");
+      await engine.save(
+        (await engine.importFile(savedAs("mp4", x265, "", numbered))).localUri as never,
+        stored,
+      );
+      const counting = Array.from({ length: 720 }, (_, index) => index);
+      expect(frameNumbers(stored)).toEqual(counting);
+      expect(
+        largestDifference(
+          frameTimesMs(stored),
+          counting.map((index) => (index * 1000) / 60),
+        ),
+      ).toBeLessThan(0.02);
+      // A single run would have key frames only at multiples of 30.
+      expect(ffmpegLog("-skip_frame", "nokey", "-i", stored, "-vf", "showinfo")).toContain(
+        `pts_time:${(329 / 60).toFixed(3)}`,
+      );
+    },
+  );
 
   it("leaves nothing when it is cancelled", async () => {
     const before = await storedFiles();

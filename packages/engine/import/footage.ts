@@ -52,7 +52,9 @@ export async function storeConverted(job: ImportJob, way: Way): Promise<StoredMe
 export async function importFootage(job: ImportJob, kind: FileKind | undefined): Promise<StoredMedia> {
   const survey =
     kind?.family === "indexed"
-      ? await surveyFile(job.host, job.original).catch((error: unknown) => void throwIfFinal(job, error))
+      ? await surveyFile(job.host, job.original, job.host.ffmpegBuild === "wasm").catch(
+          (error: unknown) => void throwIfFinal(job, error),
+        )
       : undefined;
   try {
     const container = kind?.container ?? "";

@@ -7,7 +7,7 @@ import { createCompositor } from "../../picture/create-compositor";
 import type { SurveyedPicture } from "../inspect/survey";
 import type { WideColour } from "../picture-rules";
 import type { FrameFeed } from "./encode";
-import { createPlaneMapper, type PlaneMapper } from "./tone-map-planes";
+import { planeMapperFor, type PlaneMapper } from "./tone-map-planes";
 
 /** In any form that the compositor reads. Whoever takes it closes the frame. */
 export interface DevicePicture {
@@ -74,7 +74,7 @@ export async function* decodedPictures(
   // The track gives this same object to every decoder.
   (await track.getDecoderConfig())!.colorSpace = await colourSpaceOf(track);
   const rotationDegrees = await track.getRotation();
-  const mapPlanes = wideColour && createPlaneMapper(wideColour);
+  const mapPlanes = wideColour && planeMapperFor(wideColour);
   for await (const sample of new VideoSampleSink(track).samples(leadS + SAME_FRAME_S, leadS + endS)) {
     const timeS = Math.max(0, sample.timestamp - leadS - originS);
     const frame = sample.toVideoFrame();

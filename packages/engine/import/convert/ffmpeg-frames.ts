@@ -3,8 +3,9 @@ import type { ImportJob } from "../job";
 import { encodedSize } from "../picture-rules";
 import type { FrameFeed } from "./encode";
 import { alsoReading, runOnOriginal } from "./ffmpeg";
+import type { Stretch } from "./parallel";
 import { plainFilters, wideFilters } from "./picture-filters";
-import { createPlaneMapper } from "./tone-map-planes";
+import { planeMapperFor } from "./tone-map-planes";
 
 /** Raw frames carry no times, so a filter prints each one's, in microseconds, just before it is written. */
 const PRINT_TIMES = [
@@ -13,10 +14,23 @@ const PRINT_TIMES = [
   "metadata=mode=print:direct=1:file={times}",
 ];
 
+/** Less than any frame lasts, and more than readers differ over a frame's time. */
+const MARGIN_S = 0.001;
+
+function trimTo({ startS, endS }: Stretch): string {
+  const start = `trim=start=${(startS - MARGIN_S).toFixed(6)}`;
+  return endS === undefined ? start : `${start}:end=${(endS - MARGIN_S).toFixed(6)}`;
+}
+
 /** Frames that FFmpeg decodes in its own worker, for WebCodecs to encode meanwhile. */
-export function framesFromFfmpeg(job: ImportJob, probe: Probe, picture: ProbedPicture): FrameFeed {
+export function framesFromFfmpeg(
+  job: ImportJob,
+  probe: Probe,
+  picture: ProbedPicture,
+  stretch?: Stretch,
+): FrameFeed {
   const size = encodedSize(picture.uprightSize);
-  const toneMap = picture.wideColour && createPlaneMapper(picture.wideColour);
+  const toneMap = picture.wideColour && planeMapperFor(picture.wideColour);
   const { filters, colour } = (toneMap ? wideFilters : plainFilters)(picture, size);
   const frameBytes = size.widthPx * size.heightPx * (toneMap ? 3 : 1.5);
 
@@ -55,7 +69,12 @@ export function framesFromFfmpeg(job: ImportJob, probe: Probe, picture: ProbedPi
         }
       }
 
-      const graph = [...filters, `format=${toneMap ? "yuv420p10le" : "yuv420p"}`, ...PRINT_TIMES].join();
+      const graph = [
+        ...(stretch ? [trimTo(stretch)] : []),
+        ...filters,
+        `format=${toneMap ? "yuv420p10le" : "yuv420p"}`,
+        ...PRINT_TIMES,
+      ].join();
       const args = [
         ...[
           "-map",
@@ -67,10 +86,11 @@ export function framesFromFfmpeg(job: ImportJob, probe: Probe, picture: ProbedPi
           "-enc_time_base",
           "1:90000",
         ],
-        ...["-f", "rawvideo", "{frames}", ...alsoReading(probe.sound)],
+        ...["-f", "rawvideo", "{frames}", ...(stretch ? [] : alsoReading(probe.sound))],
       ];
+      const seekS = stretch?.startS && stretch.startS + MARGIN_S;
       // The muxer reports progress, since it is the last in line.
-      await runOnOriginal({ ...job, report() {} }, probe, { args, streams: { times, frames } });
+      await runOnOriginal({ ...job, report() {} }, probe, { args, seekS, streams: { times, frames } });
     },
   };
 }

@@ -54,17 +54,25 @@ function failureOf(log: string, { picture, sound }: Probe): EditorError {
     : new EditorError("convertDamaged");
 }
 
-/** Runs FFmpeg on the original, with `args` for what follows the input. Returns its log. */
+interface FfmpegRun extends Partial<FfmpegJob> {
+  /** What follows the input. */
+  args: string[];
+  /** Starts reading at the key frame before this time. Times stay as they are. */
+  seekS?: number;
+}
+
+/** Runs FFmpeg on the original, and returns its log. */
 export async function runOnOriginal(
   job: ImportJob,
   probe: Probe,
-  { args, inputs, outputs = {}, streams }: Partial<FfmpegJob> & Pick<FfmpegJob, "args">,
+  { args, inputs, outputs = {}, streams, seekS = 0 }: FfmpegRun,
 ): Promise<string> {
+  const seek = seekS > 0 ? ["-noaccurate_seek", "-ss", seekS.toFixed(6)] : [];
   // A start before 0 is only an encoder's priming. FFmpeg would delay everything to make room for it.
-  const offset = probe.startS < 0 ? ["-itsoffset", probe.startS.toFixed(6)] : [];
+  const offset = ["-itsoffset", (Math.min(0, probe.startS) + seekS).toFixed(6)];
   const { succeeded, log } = await job.host.ffmpeg(
     {
-      args: [...offset, ...INPUT, ...args],
+      args: [...seek, ...offset, ...INPUT, ...args],
       inputs: { ...inputs, original: job.original },
       outputs,
       streams,

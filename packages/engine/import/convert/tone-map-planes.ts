@@ -35,7 +35,7 @@ export type PlaneMapper = (planes: Uint16Array, size: Size) => Uint8Array;
  * Each pixel's luma goes through the curve for grey. What colour adds to that, and the new chroma, are looked
  * up once for each block of four pixels, in a table that is filled only where the footage has colours.
  */
-export function createPlaneMapper(colour: WideColour): PlaneMapper {
+function createPlaneMapper(colour: WideColour): PlaneMapper {
   const fixed = (code: number): number => Math.round(code * (1 << FRACTION_BITS));
   const greyCurve = Int32Array.from({ length: 1025 }, (_, y) => fixed(mapCodes(y, 512, 512, colour)[0]));
   const table = new Int16Array(Y_STRIDE * POINTS);
@@ -103,4 +103,13 @@ export function createPlaneMapper(colour: WideColour): PlaneMapper {
     for (let row = 0; row < size.heightPx; row += 2) mapRowPair(planes, mapped, row, size);
     return new Uint8Array(mapped.buffer);
   };
+}
+
+const mappers = new Map<WideColour, WeakRef<PlaneMapper>>();
+
+/** Shared while it is in use, so that its table is filled once. */
+export function planeMapperFor(colour: WideColour): PlaneMapper {
+  const mapper = mappers.get(colour)?.deref() ?? createPlaneMapper(colour);
+  mappers.set(colour, new WeakRef(mapper));
+  return mapper;
 }

@@ -9,6 +9,7 @@ import { soundArguments } from "./ffmpeg";
 import { framesFromFfmpeg } from "./ffmpeg-frames";
 import { JPEG_ENCODER, transcodeInFfmpeg } from "./ffmpeg-transcode";
 import { muxWithFfmpegSound, withScratchInput } from "./mux";
+import { inParallel, laneCount, stretchesOf } from "./parallel";
 
 export interface Transcode {
   probe: Probe;
@@ -26,6 +27,7 @@ export async function transcodeWays(
   { probe, picture, surveyed, copySound }: Transcode,
 ): Promise<Write[]> {
   const size = encodedSize(picture.uprightSize);
+  const originS = Math.max(0, probe.startS);
   const encodeFeed = (part: ImportJob, file: StoredFile, feed: FrameFeed): Promise<void> =>
     muxWithFfmpegSound(part, probe, { copySound, file }, encodedPicture(feed, part));
 
@@ -38,16 +40,25 @@ export async function transcodeWays(
   // The device's decoders neither deinterlace nor mirror.
   const deviceDecodes = surveyed?.decodable && !picture.interlaced && !(await surveyed.track.getFlip());
   const deviceAlone: Write = (file) => {
-    const pictures = decodedPictures(surveyed!, Math.max(0, probe.startS), picture.wideColour);
+    const pictures = decodedPictures(surveyed!, originS, picture.wideColour);
     return encodeFeed(job, file, framesFromDevice(pictures, size, picture.shownSize));
   };
   const byDevice = deviceDecodes ? [deviceAlone] : [];
   if (job.host.ffmpegBuild === "wasm") {
-    return [
-      ...byDevice,
-      (file) => encodeFeed(job, file, framesFromFfmpeg(job, probe, picture)),
-      ...ffmpegAlone,
-    ];
+    const lanes = laneCount(picture.storedSize);
+    const stretches =
+      surveyed?.seeksExactly && !picture.interlaced && lanes > 1
+        ? await stretchesOf(surveyed, originS, picture.storedSize)
+        : [];
+    const inStretches: Write = (file) => {
+      const feed = inParallel(stretches, lanes, job.signal, (stretch, signal) => {
+        const part = { ...job, signal };
+        return encodedPicture(framesFromFfmpeg(part, probe, picture, stretch), part);
+      });
+      return muxWithFfmpegSound(job, probe, { copySound, file }, feed);
+    };
+    const inOneRun: Write = (file) => encodeFeed(job, file, framesFromFfmpeg(job, probe, picture));
+    return [...byDevice, ...(stretches.length > 1 ? [inStretches] : []), inOneRun, ...ffmpegAlone];
   }
 
   // On some phones FFmpeg's H.264 encoder fails. JPEG is then the way to get its frames to the web view's.

@@ -29,6 +29,8 @@ interface SurveyedTrack<Track> {
 export interface SurveyedPicture extends SurveyedTrack<InputVideoTrack> {
   /** This device can decode it, in whatever form. */
   decodable: boolean;
+  /** It has a whole index, by which FFmpeg can start on any key frame. */
+  seeksExactly: boolean;
   /** As shown. */
   size: Size;
   /** How far its packets' times are ahead of the file's clock. */
@@ -101,6 +103,7 @@ async function surveyPicture(track: InputVideoTrack, layout?: Mp4Layout): Promis
   return {
     track,
     decodable: coded !== undefined,
+    seeksExactly: layout !== undefined && plainEdit && !layout.fragmented && !layout.truncated,
     suits:
       coded !== undefined &&
       format?.plain === true &&
@@ -149,8 +152,8 @@ async function primaryOf<Track extends InputVideoTrack | InputAudioTrack>(
   return filled[0];
 }
 
-export async function surveyFile(host: EngineHost, source: MediaSource): Promise<Survey> {
-  const input = await openInput(host, source);
+export async function surveyFile(host: EngineHost, source: MediaSource, willRepack = false): Promise<Survey> {
+  const input = await openInput(host, source, willRepack ? "network" : "fileSystem");
   try {
     const isMp4 = (await input.getFormat()) instanceof IsobmffInputFormat;
     const layout = isMp4 ? await readMp4Layout(await host.open(source)) : undefined;

@@ -4,9 +4,9 @@ import { INPUT_FOLDER, OUTPUT_FOLDER, type FfmpegMessage, type FfmpegRequest } f
 
 declare const FileReaderSync: new () => { readAsArrayBuffer(blob: Blob): ArrayBuffer };
 
-const READ_BLOCK_BYTES = 2 ** 20;
+const READ_BLOCK_BYTES = 4 * 2 ** 20;
 /** Enough for streams that lie far apart in the file. */
-const READ_BLOCKS_KEPT = 8;
+const READ_BLOCKS_KEPT = 4;
 /** A damaged file can log without end. The start describes the input, and the end says what went wrong. */
 const LOG_HEAD_LINES = 2000;
 const LOG_TAIL_LINES = 100;

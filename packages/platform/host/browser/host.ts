@@ -6,8 +6,6 @@ import { EditorError } from "@/packages/timeline/errors";
 import { runFfmpeg } from "./ffmpeg";
 import { clearScratch, createFile, findFile, removeFile } from "./opfs";
 
-const COPY_CHUNK_BYTES = 8 * 2 ** 20;
-
 export function createBrowserHost(): EngineHost {
   const cleared = clearScratch().catch(() => {});
 
@@ -34,24 +32,24 @@ export function createBrowserHost(): EngineHost {
     };
   }
 
+  /** As a stream, which the browser reads ahead of the writing. */
   async function copy(source: MediaSource, file: StoredFile, task: Task): Promise<void> {
-    const { sizeBytes, read } = await open(source);
-    const readChunk = (startByte: number): Promise<Uint8Array> => {
-      const reading = read(startByte, startByte + COPY_CHUNK_BYTES);
-      // It is read ahead, and so may fail after the copy has ended for another reason.
-      reading.catch(() => {});
-      return reading;
-    };
-    await writeFile(host, file, async (writer) => {
-      let next = readChunk(0);
-      for (let startByte = 0; startByte < sizeBytes; startByte += COPY_CHUNK_BYTES) {
-        const bytes = await next;
-        task.signal.throwIfAborted();
-        next = readChunk(startByte + COPY_CHUNK_BYTES);
-        await writer.write(bytes, startByte);
-        task.report({ fraction: (startByte + bytes.length) / sizeBytes });
-      }
-    });
+    const blob = await blobOf(source);
+    const chunks = blob.stream().getReader();
+    try {
+      await writeFile(host, file, async (writer) => {
+        for (let doneBytes = 0; doneBytes < blob.size;) {
+          const { value: bytes } = await chunks.read().catch(() => ({ value: undefined }));
+          if (!bytes) throw missing(source);
+          task.signal.throwIfAborted();
+          await writer.write(bytes, doneBytes);
+          doneBytes += bytes.length;
+          task.report({ fraction: doneBytes / blob.size });
+        }
+      });
+    } finally {
+      chunks.cancel().catch(() => {});
+    }
   }
 
   const host: EngineHost = {
