@@ -144,7 +144,11 @@ export function SideDrawer({ folded, onUnfold }: { folded: boolean; onUnfold(): 
         </View>
       </ScrollView>
       {!folded && (
-        <View className="w-[264px] gap-2 rounded-s-lg bg-surface px-2 pt-2">
+        <View
+          role="tabpanel"
+          aria-label={t(`groups.${tab}`)}
+          className="w-[264px] gap-2 rounded-s-lg bg-surface px-2 pt-2"
+        >
           <SearchField query={query} onChange={setQuery} />
           {tab === "add" && !query ? (
             <MediaList

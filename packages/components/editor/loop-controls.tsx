@@ -12,20 +12,22 @@ function PointControls({ point, atMs }: { point: LoopPoint; atMs: number | undef
   return (
     <View className="flex-row items-center">
       <CommandButton name={`${point}Earlier`} />
-      <Touchable
-        aria-label={t(point === "a" ? "commands.setA" : "commands.setB")}
-        onPress={() => setLoopPoint(point, playhead.get())}
-        className="h-11 min-w-14 justify-center"
-      >
-        <View className="items-center rounded-md bg-primarySoft px-1.5 py-0.5">
-          <Text variant="caption" tone="primary" className="font-bold">
+      <View>
+        <Touchable
+          aria-label={t(point === "a" ? "commands.setA" : "commands.setB")}
+          onPress={() => setLoopPoint(point, playhead.get())}
+          className="absolute inset-0 items-center rounded-md bg-primarySoft pt-1"
+        >
+          <Text variant="caption" tone="primary" maxFontSizeMultiplier={1.2} className="font-bold">
             {point.toUpperCase()}
           </Text>
-          <Text variant="caption" style={{ fontVariant: ["tabular-nums"] }}>
+        </Touchable>
+        <View pointerEvents="none" className="h-11 min-w-14 items-center justify-end px-1.5 pb-1.5">
+          <Text variant="caption" maxFontSizeMultiplier={1.2} style={{ fontVariant: ["tabular-nums"] }}>
             {atMs === undefined ? "–" : timecode(atMs)}
           </Text>
         </View>
-      </Touchable>
+      </View>
       <CommandButton name={`${point}Later`} />
     </View>
   );

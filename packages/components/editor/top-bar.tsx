@@ -21,7 +21,7 @@ export function TopBar({ wide }: { wide: boolean }): ReactElement {
       <IconButton icon="arrow-back" label={t("common.back")} onPress={goBack} />
       <View className="min-w-0 flex-1 flex-row">
         <Touchable
-          aria-label={`${t("tools.projectFormat.name")}: ${name}`}
+          accessibilityHint={t("tools.projectFormat.name")}
           onPress={() => dispatch(panelOpened("projectFormat"))}
           className="min-h-11 shrink justify-center"
         >

@@ -3,17 +3,15 @@ import type { Desktop } from "./types";
 const LINE_PT = 16;
 
 let extendsSelection = false;
-/** A button that was clicked keeps the focus, but Space should still play rather than press it again. */
-let focusedByKeyboard = false;
+/** What was clicked keeps the focus, but Space should still play and the arrows still step. */
+let clicked: Element | null = null;
 
 window.addEventListener(
   "pointerdown",
-  (event) => {
-    extendsSelection = event.shiftKey || event.ctrlKey || event.metaKey;
-    focusedByKeyboard = false;
-  },
+  (event) => void (extendsSelection = event.shiftKey || event.ctrlKey || event.metaKey),
   true,
 );
+window.addEventListener("mouseup", () => void (clicked = document.activeElement), true);
 
 function chordOf(event: KeyboardEvent): string {
   // On a layout without Latin letters, a shortcut is the key in that letter's place.
@@ -35,15 +33,16 @@ function belongsToTarget({ target, key }: KeyboardEvent): boolean {
   if (document.querySelector("[aria-modal=true]")) return true;
   if (!(target instanceof HTMLElement) || target === document.body) return false;
   if (target.matches("textarea, input:not([type=checkbox])")) return true;
-  if (target.matches("[role=slider]")) return /^(Arrow|Page)/.test(key);
-  return focusedByKeyboard && (key === " " || key === "Enter");
+  if (!target.matches("[role=slider]")) return target !== clicked && (key === " " || key === "Enter");
+  // A slider of a panel is fine-tuned with the arrows straight after a drag.
+  return /^(Arrow|Page)/.test(key) && (target !== clicked || !!target.closest("[role=region]"));
 }
 
 export const desktop: Desktop = {
   modifierName: /Mac|iPad/.test(navigator.userAgent) ? "⌘" : "Ctrl",
   onKey(listener) {
     const onKeyDown = (event: KeyboardEvent): void => {
-      if (event.key === "Tab") focusedByKeyboard = true;
+      if (event.key === "Tab") clicked = null;
       if (belongsToTarget(event) || !listener({ chord: chordOf(event), repeat: event.repeat })) return;
       event.preventDefault();
       event.stopPropagation();
