@@ -43,7 +43,7 @@ test("acceptance checks 2 and 1: from an empty Home, with no network, an MKV is 
   context.on("requestfailed", (request) => request.url().startsWith("http") && asked.push(request.url()));
   await page.reload();
 
-  const source = numberedClip({ durationS: 1, extension: "mkv" });
+  const source = numberedClip({ durationS: 1, extension: "mkv", extra: ["-c:a", "flac"] });
   await startProject(page, [["Día 1: <b>.mkv", source]]);
   await goToFrame(page, 12);
   await page.keyboard.press("q");

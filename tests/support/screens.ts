@@ -38,7 +38,7 @@ export async function startProject(page: Page, files: TestFile[]) {
   await button(page, "Export").waitFor();
 }
 
-/** By the keyboard, which the editor hears only from a moment after it shows. */
+/** By the keyboard, until the playhead says that it is there. */
 export async function goToFrame(page: Page, frame: number) {
   const playhead = page.getByRole("slider", { name: "Playhead" }).first();
   for (let at = NaN; at !== frame; at = Number(await playhead.getAttribute("aria-valuenow"))) {
