@@ -91,7 +91,7 @@ async function cutReel(editor: EditorOn) {
   await (byTouch ? press("More actions").then(() => press("Go to start")) : page.keyboard.press("Home"));
   await tab("Add");
   await pick(page, "Add music", [
-    ["song.wav", madeSound("0.3*sin(2*PI*220*t)", { durationS: 44, sampleRate: 8000 })],
+    ["song.wav", madeSound("0.3*sin(2*PI*220*t)", { durationS: 60, sampleRate: 8000 })],
   ]);
   await item("song.wav").waitFor();
   await goTo(5000);
@@ -112,7 +112,9 @@ async function cutReel(editor: EditorOn) {
     startMs: 10_000,
     effects: [{ params: { x: 0, y: expect.closeTo(-0.35, 1) } }],
   });
-  expect(trackOf(document, "A1")).toMatchObject([{ name: "song.wav", startMs: 0 }]);
+  expect(trackOf(document, "A1")).toMatchObject([
+    { name: "song.wav", startMs: 0, endMs: (await main())[5].endMs },
+  ]);
   expect((await main()).map(({ effects }) => effects[0]?.params.style)).toEqual([
     undefined,
     ...Array(5).fill("dipToWhite"),

@@ -8,7 +8,7 @@ import { clipEndMs, clipsOnTrack, trackInSlot } from "@/packages/timeline/querie
 import type { ProjectDocument, Slot } from "@/packages/timeline/schema";
 import type { ScreenSize, TestApp } from "./app";
 import { readFrames } from "./judge";
-import { button } from "./screens";
+import { button, savedProjects } from "./screens";
 
 type Point = { x: number; y: number };
 
@@ -118,16 +118,7 @@ export async function openEditorOn(app: TestApp, size: ScreenSize) {
     },
 
     /** The project as it is saved on the device. */
-    saved(): Promise<ProjectDocument> {
-      return page.evaluate(`new Promise((resolve) => {
-        indexedDB.open("video-editor").onsuccess = ({ target: { result: database } }) => {
-          database.transaction("projects").objectStore("projects").getAll().onsuccess = ({ target }) => {
-            database.close();
-            resolve(JSON.parse(target.result[0]));
-          };
-        };
-      })`);
-    },
+    saved: async () => (await savedProjects(page))[0],
 
     /** What the preview shows now, as FFmpeg reads it from a screenshot. */
     async shown() {

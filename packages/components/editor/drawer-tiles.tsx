@@ -12,7 +12,6 @@ import { isLocked, openTool } from "./open-tool";
 import { Tile, type TileProps } from "./tile";
 import { useCommand } from "./use-command";
 
-/** A further drawer, such as one of AI features, is a tab here and a case in `DrawerTiles`. */
 export const DRAWER_TABS = ["add", ...TOOL_GROUPS] as const;
 export type DrawerTab = (typeof DRAWER_TABS)[number];
 
@@ -21,11 +20,12 @@ export const TAB_ICONS: Record<DrawerTab, IconName> = {
   editing: "content-cut",
   sound: "graphic-eq",
   colour: "palette",
-  looks: "auto-awesome",
+  looks: "flare",
   compositing: "layers",
   graphics: "title",
   smart: "bolt",
   tracks: "view-agenda",
+  ai: "auto-awesome",
   delivery: "ios-share",
 };
 
@@ -51,6 +51,7 @@ export function ToolTile({ tool, columns, onOpened }: Layout & { tool: Tool }): 
     <Tile
       icon={tool.icon as IconName}
       selected={open || undefined}
+      ai={tool.group === "ai"}
       {...{ label, locked, inUse, columns, onPress }}
     />
   );

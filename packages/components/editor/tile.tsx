@@ -13,6 +13,7 @@ export interface TileProps {
   /** Switched on, or its panel is open. */
   selected?: boolean;
   locked?: boolean;
+  ai?: boolean;
   /** The selected clip has this tool's effect. */
   inUse?: boolean;
   /** In a grid. In a row, a tile is as wide as its label. */
@@ -26,6 +27,7 @@ export function Tile({
   disabled,
   selected,
   locked,
+  ai,
   inUse,
   columns,
 }: TileProps): ReactElement {
@@ -49,7 +51,7 @@ export function Tile({
       style={columns && { width: `${100 / columns}%` }}
     >
       <View>
-        <Icon name={icon} size={24} tone={tone} />
+        <Icon name={icon} size={24} tone={ai ? "ai" : tone} />
         {locked && (
           <View className="absolute -end-3 -top-1">
             <Icon name="lock" size={12} tone="warning" />

@@ -73,16 +73,18 @@ export const ItemView = memo(function ItemView(props: ItemViewProps): ReactEleme
   const caption = [
     isPicture && !missing ? selected && timecode(endMs - startMs) : name,
     isClip(item) && speedLabel(item),
-  ].filter(Boolean);
+  ]
+    .filter(Boolean)
+    .join("  ");
   const hasEffects = item.effects.some(({ enabled, type }) => enabled && type !== "transform");
   const ground = isPicture ? "bg-raised" : slot ? "bg-successSoft" : "bg-warningSoft";
   const times = { start: timecode(startMs), end: timecode(endMs) };
+  const place = t("timeline.item", { name, slot: slot ?? t("groups.graphics"), ...times });
+  const label = caption && caption !== name ? `${place}, ${caption}` : place;
 
   return (
     <View
-      {...activatable(t("timeline.item", { name, slot: slot ?? t("groups.graphics"), ...times }), (extend) =>
-        selectItem(store, item.id, extend),
-      )}
+      {...activatable(label, (extend) => selectItem(store, item.id, extend))}
       {...{ "aria-pressed": !!selected }}
       accessibilityState={{ selected }}
       className={clsx(
@@ -127,7 +129,7 @@ export const ItemView = memo(function ItemView(props: ItemViewProps): ReactEleme
                   className="shrink"
                   style={{ fontVariant: ["tabular-nums"] }}
                 >
-                  {caption.join("  ")}
+                  {caption}
                 </Text>
               )}
               {hasEffects && <Icon name="auto-fix-high" size={14} />}

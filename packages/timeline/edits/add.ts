@@ -4,6 +4,7 @@ import { trackInSlot } from "../queries";
 import type { Clip, MediaAsset, ProjectDocument, Slot } from "../schema";
 import { EDGE_TOLERANCE_MS } from "../time";
 import { inSequence, requireTier, type Edit, type EditContext } from "./edit";
+import { pictureEndMs, withMusicFitted } from "./fit-music";
 import { getClip, withItems } from "./items";
 import { gapsOnTrack, rippleIn } from "./place";
 import { adoptFormat } from "./project";
@@ -54,13 +55,29 @@ function insertOn(slot: Slot, assets: readonly MediaAsset[], nearMs: number): Ed
   };
 }
 
+/** Cuts the sound that an edit adds where the main track ends. Its handle can draw it out again. */
+function endingWithPicture(edit: Edit): Edit {
+  return (document, context) => {
+    const edited = edit(document, context);
+    const endMs = pictureEndMs(edited);
+    const known = new Set(document.clips.map(({ id }) => id));
+    const cut = edited.clips
+      .filter(
+        ({ id, startMs, outMs }) =>
+          !known.has(id) && startMs + MIN_ROOM_MS < endMs && startMs + outMs > endMs,
+      )
+      .map((clip) => ({ ...clip, outMs: endMs - clip.startMs }));
+    return withItems(edited, cut);
+  };
+}
+
 /** Pictures go into the main track at the cut nearest to a time, and sound at the end of A1. */
 export function insertAssets(assets: readonly MediaAsset[], nearMs: number): Edit {
   const sounds = assets.filter(({ kind }) => kind === "audio");
   return inSequence([
     addAssets(assets),
-    insertOn(MAIN_SLOT, assets.filter(hasPicture), nearMs),
-    insertOn("A1", sounds, Infinity),
+    withMusicFitted(insertOn(MAIN_SLOT, assets.filter(hasPicture), nearMs)),
+    endingWithPicture(insertOn("A1", sounds, Infinity)),
   ]);
 }
 
@@ -115,7 +132,7 @@ export function addOverlay(asset: MediaAsset, atMs: number, slots: readonly Slot
 }
 
 export function addSound(asset: MediaAsset, atMs: number, slots: readonly Slot[] = MUSIC_SLOTS): Edit {
-  return placeAsset(asset, slots, atMs);
+  return endingWithPicture(placeAsset(asset, slots, atMs));
 }
 
 /** Other media in the clip's place, with its effects and, where the new media is long enough, its length. */

@@ -3,6 +3,7 @@ import type { Clip, ProjectDocument, Word } from "../schema";
 import { clamp, countLeading, EDGE_TOLERANCE_MS } from "../time";
 import { timeMapOf } from "../time-map";
 import type { Edit } from "./edit";
+import { withMusicFitted } from "./fit-music";
 import { isClip, startingAt, withItems, type Item } from "./items";
 import { MAIN_SLOT } from "./tracks";
 
@@ -50,7 +51,7 @@ function traceOf(before: ProjectDocument, after: ProjectDocument, trackId: strin
  */
 export function withFollowers(edit: Edit): Edit {
   return (before, context) => {
-    const after = edit(before, context);
+    const after = withMusicFitted(edit)(before, context);
     const main = trackInSlot(before, MAIN_SLOT);
     if (!main || after.clips === before.clips) return after;
     const tracks = new Map(after.tracks.map((track) => [track.id, track]));

@@ -42,6 +42,33 @@ describe("a new project", () => {
   );
 });
 
+describe("music", () => {
+  const musicEndMs = (document) => layout(document, "A1")[0][2];
+  const empty = edits.createProject("A", { newId });
+
+  it("ends with the picture, in whatever order the files come in", () => {
+    const { music, short, still } = ASSETS;
+    for (const order of [
+      [music, short, still],
+      [short, music, still],
+      [short, still, music],
+    ]) {
+      expect(
+        musicEndMs(edited(empty, edits.inSequence(order.map((asset) => edits.appendAssets([asset]))))),
+      ).toBe(6030);
+    }
+  });
+
+  it("goes on doing so as the picture is cut, unless it was drawn out past it", () => {
+    const shortened = edited(project, edits.withFollowers(edits.removeItems([long], true)));
+    expect(musicEndMs(shortened)).toBe(6030);
+    const lengthen = edits.withFollowers(edits.trimItem(still, "end", 500, true));
+    expect(musicEndMs(edited(shortened, lengthen))).toBe(6530);
+    const drawnOut = edited(shortened, edits.trimItem(on(shortened, "A1")[0].id, "end", 1500, false));
+    expect(musicEndMs(edited(drawnOut, lengthen))).toBe(7530);
+  });
+});
+
 describe("trimming", () => {
   it("ripples, and stops at the source's ends and at one frame", () => {
     const trimmed = edited(project, edits.trimItem(long, "start", 2000, true));

@@ -19,7 +19,11 @@ import { toolFits } from "./subjects";
 
 /** Whether an effect means the same on other footage. One that changes time, or follows a region, does not. */
 export function isShareable(tool: Tool): boolean {
-  return tool.use === "effect" && !["reverse", "motionTracking", "regionBlur", "reframe"].includes(tool.key);
+  return (
+    tool.use === "effect" &&
+    tool.group !== "ai" &&
+    !["reverse", "motionTracking", "regionBlur", "reframe"].includes(tool.key)
+  );
 }
 
 /** Keyframes are in source time, so they are moved to lie as far into the other clip. */
