@@ -39,7 +39,7 @@ function tracksOf(item: Item): Track[] {
   );
 }
 
-export function KeyframesPanel({ document, clip, graphic }: PanelProps): ReactElement {
+export function KeyframesPanel({ clip, graphic }: PanelProps): ReactElement {
   const item = (clip ?? graphic)!;
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -89,7 +89,7 @@ export function KeyframesPanel({ document, clip, graphic }: PanelProps): ReactEl
               label={t("tools.keyframes.name")}
               options={stops.map(({ atMs, timelineMs }) => ({
                 value: atMs,
-                label: timecode(timelineMs, document.project.fps),
+                label: timecode(timelineMs),
               }))}
               value={hereMs}
               onChange={(atMs) => seekTo(timelineTimeOfKeyframe(item, atMs))}
