@@ -10,23 +10,28 @@ import { madeFile, TO_BT709, X264 } from "./made-clips";
 export const SCENE = {
   width: 1280,
   height: 720,
-  frames: 6,
+  frames: 3,
   screen: [0, 177, 64],
   hair: [92, 62, 36],
   veil: [236, 232, 236],
   shirt: [40, 70, 160],
   /** The standard deviation of the camera's noise, in levels. */
   noise: 2,
-  /** How much brighter each frame is than the last. */
+  veilOpacity: 0.42,
+  /** The light on the screen, in each of red, green and blue. */
+  lightAt: (x: number, y: number, _channel: number) => 1.08 - 0.22 * y - 0.5 * (x - 0.35) ** 2 + 0.03 * Math.sin(7 * x + 3 * y),
+  /** How much brighter the screen is in each frame than the last. */
   exposureDrift: 0,
 };
 export type Scene = typeof SCENE;
+
+export const TO_RGB = "scale=in_color_matrix=bt709:flags=bicubic+accurate_rnd+full_chroma_int,format=rgb24";
 
 const SKIN = [224, 172, 140];
 const unit = (value: number) => Math.min(1, Math.max(0, value));
 
 /** Premultiplied RGBA, with alpha from 0 to 1. */
-function drawSubject({ width, height, hair, veil, shirt }: Scene, frame: number): Float32Array {
+function drawSubject({ width, height, hair, veil, shirt, veilOpacity }: Scene, frame: number): Float32Array {
   const pixels = new Float32Array(width * height * 4);
   const lay = (x: number, y: number, colour: number[], alpha: number, shade = 1) => {
     const at = (y * width + x) * 4;
@@ -63,7 +68,7 @@ function drawSubject({ width, height, hair, veil, shirt }: Scene, frame: number)
     for (let x = 0; x < width; x++) {
       const [across, down] = [(x - centreX) / height, y / height];
       const hem = Math.min(across - 0.15, 0.72 - across, down - 0.5 + 0.25 * across, 0.95 - down);
-      lay(x, y, veil, unit(hem * 120) * (0.42 + 0.16 * Math.sin(34 * across + 9 * down + frame / 3)));
+      lay(x, y, veil, unit(hem * 120) * veilOpacity * (1 + 0.38 * Math.sin(34 * across + 9 * down + frame / 3)));
       lay(
         x,
         y,
@@ -90,8 +95,6 @@ const backgroundAt = (x: number, y: number) => [
   70 + 90 * y + 20 * Math.sin(9 * x),
   200 - 130 * y,
 ];
-const lightAt = (x: number, y: number) =>
-  1.08 - 0.22 * y - 0.5 * (x - 0.35) ** 2 + 0.03 * Math.sin(7 * x + 3 * y);
 
 function encode(frames: Uint8ClampedArray[], { width, height }: Scene): string {
   const bytes = Buffer.concat(frames.map((frame) => new Uint8Array(frame.buffer)));
@@ -104,62 +107,58 @@ function encode(frames: Uint8ClampedArray[], { width, height }: Scene): string {
   return path;
 }
 
-export type Errors = Record<"screen" | "solid" | "hair" | "veil", number>;
+/** `sheer` is all that is partly clear, and `hair` that without the veil. */
+export type Errors = Record<"screen" | "solid" | "hair" | "sheer", number>;
 
 export function screenScene(changes: Partial<Scene> = {}) {
   const scene = { ...SCENE, ...changes };
   const { width, height, screen, noise, exposureDrift } = scene;
   const subjects = Array.from({ length: scene.frames }, (_, frame) => drawSubject(scene, frame));
-  const over = (
-    subject: Float32Array | undefined,
-    behind: (x: number, y: number) => number[],
-    seed?: number,
-  ) => {
-    const rgb = new Uint8ClampedArray(width * height * 3);
+  const painted = (colourAt: (x: number, y: number) => number[]) => {
+    const rgb = new Float32Array(width * height * 3);
+    for (let at = 0; at < width * height; at++) rgb.set(colourAt((at % width) / width, Math.floor(at / width) / height), at * 3);
+    return rgb;
+  };
+  const litScreen = painted((x, y) => screen.map((level, channel) => level * scene.lightAt(x, y, channel)));
+  const backdrop = painted(backgroundAt);
+  const over = (subject: Float32Array, behind: Float32Array, gain = 1, seed?: number) => {
+    const rgb = new Uint8ClampedArray(behind.length);
     for (let at = 0; at < width * height; at++) {
-      const colour = behind((at % width) / width, Math.floor(at / width) / height);
       for (let c = 0; c < 3; c++) {
         const speck = seed === undefined ? 0 : noise * Math.sqrt(12) * (randomAt(seed, at * 3 + c) - 0.5);
-        rgb[at * 3 + c] =
-          (subject?.[at * 4 + c] ?? 0) + colour[c] * (1 - (subject?.[at * 4 + 3] ?? 0)) + speck;
+        rgb[at * 3 + c] = subject[at * 4 + c] + gain * behind[at * 3 + c] * (1 - subject[at * 4 + 3]) + speck;
       }
     }
     return rgb;
   };
-  const filmed = subjects.map((subject, frame) =>
-    over(
-      subject,
-      (x, y) => screen.map((level) => level * lightAt(x, y) * (1 + exposureDrift * frame)),
-      frame,
-    ),
-  );
+  const filmed = subjects.map((subject, frame) => over(subject, litScreen, 1 + exposureDrift * frame, frame));
   const judged = scene.frames - 1;
-  const truth = over(subjects[judged], backgroundAt);
+  const truth = over(subjects[judged], backdrop);
   const alphaAt = (at: number) => subjects[judged][at * 4 + 3];
   const around = [-6, 0, 6].flatMap((down) => [-6, 0, 6].map((across) => down * width + across));
-  const zones = Array.from({ length: width * height }, (_, at): keyof Errors | undefined => {
-    if (alphaAt(at) > 0.02 && alphaAt(at) < 0.98)
-      return at < 0.3 * height * width || at % width < 0.5 * width ? "hair" : "veil";
-    if (around.every((step) => !(alphaAt(at + step) > 0))) return "screen";
-    return around.every((step) => alphaAt(at + step) > 0.999) ? "solid" : undefined;
-  });
+  const zones: Record<keyof Errors, number[]> = { screen: [], solid: [], hair: [], sheer: [] };
+  for (let at = 0; at < width * height; at++) {
+    
+    if (alphaAt(at) > 0.02 && alphaAt(at) < 0.98) zones.sheer.push(at);
+    else if (around.every((step) => !(alphaAt(at + step) > 0))) zones.screen.push(at);
+    else if (around.every((step) => alphaAt(at + step) > 0.999)) zones.solid.push(at);
+  }
+
+  zones.hair = zones.sheer.filter((at) => at < 0.3 * height * width || at % width < 0.5 * width);
 
   /** The mean error, in levels of RGB, of the last frame of a composite. */
   function errorsOf(rgb: Uint8Array): Errors {
-    const sums = { screen: [0, 0], solid: [0, 0], hair: [0, 0], veil: [0, 0] };
-    zones.forEach((zone, at) => {
-      if (!zone) return;
-      for (let c = at * 3; c < at * 3 + 3; c++) sums[zone][0] += Math.abs(rgb[c] - truth[c]);
-      sums[zone][1] += 3;
-    });
-    return Object.fromEntries(
-      Object.entries(sums).map(([zone, [sum, count]]) => [zone, sum / count]),
-    ) as Errors;
+    const meanError = (pixels: number[]) => {
+      let sum = 0;
+      for (const at of pixels) for (let c = at * 3; c < at * 3 + 3; c++) sum += Math.abs(rgb[c] - truth[c]);
+      return sum / pixels.length / 3;
+    };
+    return Object.fromEntries(Object.entries(zones).map(([zone, pixels]) => [zone, meanError(pixels)])) as Errors;
   }
 
   const keyColour = `#${Buffer.from(screen).toString("hex")}`;
   const foreground = encode(filmed, scene);
-  const background = encode(Array(scene.frames).fill(over(undefined, backgroundAt)), scene);
+  const background = encode(Array(scene.frames).fill(Uint8ClampedArray.from(backdrop)), scene);
 
   /** FFmpeg's `chromakey` at each of 36 settings, in one run, with no encoder after it. */
   function ffmpegComposites(): Uint8Array[] {
@@ -187,7 +186,7 @@ export function screenScene(changes: Partial<Scene> = {}) {
       ...settings.map(
         (setting, i) => `[f${i}]chromakey=${colour}:${setting}:yuv=1[k${i}];[b${i}][k${i}]overlay[o${i}]`,
       ),
-      `${labels("o")}vstack=${settings.length},scale=in_color_matrix=bt709:flags=accurate_rnd+full_chroma_int,format=rgb24`,
+      `${labels("o")}vstack=${settings.length},${TO_RGB}`,
     ];
     const all = ffmpeg(
       "-i",

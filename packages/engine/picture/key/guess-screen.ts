@@ -1,5 +1,5 @@
 import type { Yuv } from "@/packages/tools/plan/rgb";
-import { chromaOf, coloursOf, hueOf, LEAST_CHROMA, medianColour, type Cells } from "./plate";
+import { chromaOf, coloursOf, hueOf, LEAST_CHROMA, medianColour, type Cells } from "./grid";
 
 const HUES = 36;
 /** Colours within about 20 degrees of a hue count for it. */

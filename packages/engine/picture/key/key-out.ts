@@ -12,11 +12,13 @@ import { BLACK, shareOf, type ColourPlanes, type Image, type Plane } from "../pl
 import { blur, project, stretchLevels } from "../project";
 import { evenGrid, type Source } from "../sources";
 import type { Stage } from "../stage";
-import { meanCells, middleCells } from "./cells";
-import { bareness, chromaOf, flatPlate, followPlate, LEAST_CHROMA, type Cells } from "./plate";
+import { meanCells, middleCells } from "./read-cells";
+import { chromaOf, flatCells, LEAST_CHROMA, likeness, type Cells, type Leeway } from "./grid";
+import { BARE_LEEWAY, followPlate } from "./plate";
 import { studyScreen } from "./study-screen";
 import { learnReaches, meanColourOf, REACH_SIDE, wedgeSlopes } from "./wedge";
 
+const NOISY_LEEWAY: Leeway = [0.5, 0.3, 0.2];
 const LEAST_NOISE = 0.015;
 const MOST_NOISE = 0.2;
 /** The reach of the neighbourhood that decides what is noise and what is solid, but at least a block. */
@@ -27,7 +29,7 @@ function noiseOf(plate: Cells, means: Cells, middles: Cells, screen: Yuv): numbe
   const isGrey = chromaOf(screen) < LEAST_CHROMA;
   let [sum, total] = [0, 1e-6];
   for (let cell = 0; cell < plate.columns * plate.rows; cell++) {
-    const weight = bareness(means, plate, cell, 0.2, 0.04) * bareness(middles, plate, cell, 0.6, 0.2);
+    const weight = likeness(means, cell, plate, cell, BARE_LEEWAY) * likeness(middles, cell, plate, cell, NOISY_LEEWAY);
     const [y, cb, cr] = [0, 1, 2].map((index) => middles.planes[index][cell] - plate.planes[index][cell]);
     sum += weight * (isGrey ? Math.hypot(y / 60, cb / 24, cr / 24) : Math.hypot(cb, cr) / chromaOf(screen));
     total += weight;
@@ -58,8 +60,9 @@ function trimEdge({ work, unitPx }: Stage, image: Image, { shrink, feather }: Ke
   work.device.copy(kept, image.alpha![0]);
   stretchLevels(work, kept, 16, 80);
   if (shrink > 0) {
+    // One deviation inside an edge, its blur has risen to level 215.
     blur(work, kept, shrink * unitPx);
-    stretchLevels(work, kept, 180, 245);
+    stretchLevels(work, kept, 195, 235);
   }
   if (feather > 0) {
     blur(work, kept, feather * unitPx);
@@ -75,7 +78,7 @@ export function keyOut(stage: Stage, image: Image, source: Source, key: Key): vo
   const named = yuvOfRgb(key.colour);
   const means = meanCells(work, source);
   const known = key.plate ?? studyScreen([means], named);
-  const plate = known ? followPlate(known, means) : flatPlate(means, named);
+  const plate = known ? followPlate(known, means) : flatCells(means, named);
   const screen = meanColourOf(known ?? plate);
   const settings = settingsOf(key, screen, noiseOf(plate, means, middleCells(work, source), screen));
 

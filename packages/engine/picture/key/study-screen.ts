@@ -1,6 +1,7 @@
 import type { Plate } from "@/packages/tools/plan/layer";
 import type { Yuv } from "@/packages/tools/plan/rgb";
-import { fitPlate, type Cells } from "./plate";
+import type { Cells } from "./grid";
+import { fitPlate } from "./plate";
 import { learnReaches } from "./wedge";
 
 /** What some frames tell of their screen and their subject. Undefined where they show no screen of that colour. */

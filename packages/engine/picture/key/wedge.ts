@@ -1,5 +1,5 @@
 import { yuvOfRgb, type Yuv } from "@/packages/tools/plan/rgb";
-import { chromaOf, hueOf, LEAST_CHROMA, type Cells } from "./plate";
+import { chromaOf, hueOf, LEAST_CHROMA, type Cells } from "./grid";
 
 const DEGREE = Math.PI / 180;
 /** Hues further than this from the screen's are solid. The limit comes in to spare skin, or a pure cyan nearby. */

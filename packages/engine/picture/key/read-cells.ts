@@ -4,7 +4,7 @@ import type { ColourPlanes, Plane } from "../plane";
 import { project } from "../project";
 import { evenGrid, standardise, type Source } from "../sources";
 import type { Workspace } from "../workspace";
-import type { Cells } from "./plate";
+import type { Cells } from "./grid";
 
 const SIDE_CELLS = 36;
 
