@@ -29,6 +29,6 @@ function strongEffect({ key, startsOn, presets = {} }: Tool): PictureEffect {
 
 /** One effect for each tool of the catalogue that changes a clip's picture. */
 export const PICTURE_EFFECTS = ALL_TOOLS.filter(
-  ({ key, use, picture, appliesTo }) =>
-    use === "effect" && picture && appliesTo.includes("video") && !NOT_ALONE.includes(key),
+  ({ key, use, group, picture, appliesTo }) =>
+    use === "effect" && group !== "ai" && picture && appliesTo.includes("video") && !NOT_ALONE.includes(key),
 ).map(strongEffect);

@@ -19,7 +19,8 @@ export const SCENE = {
   noise: 2,
   veilOpacity: 0.42,
   /** The light on the screen, in each of red, green and blue. */
-  lightAt: (x: number, y: number, _channel: number) => 1.08 - 0.22 * y - 0.5 * (x - 0.35) ** 2 + 0.03 * Math.sin(7 * x + 3 * y),
+  lightAt: (x: number, y: number, _channel: number) =>
+    1.08 - 0.22 * y - 0.5 * (x - 0.35) ** 2 + 0.03 * Math.sin(7 * x + 3 * y),
   /** How much brighter the screen is in each frame than the last. */
   exposureDrift: 0,
 };
@@ -68,7 +69,12 @@ function drawSubject({ width, height, hair, veil, shirt, veilOpacity }: Scene, f
     for (let x = 0; x < width; x++) {
       const [across, down] = [(x - centreX) / height, y / height];
       const hem = Math.min(across - 0.15, 0.72 - across, down - 0.5 + 0.25 * across, 0.95 - down);
-      lay(x, y, veil, unit(hem * 120) * veilOpacity * (1 + 0.38 * Math.sin(34 * across + 9 * down + frame / 3)));
+      lay(
+        x,
+        y,
+        veil,
+        unit(hem * 120) * veilOpacity * (1 + 0.38 * Math.sin(34 * across + 9 * down + frame / 3)),
+      );
       lay(
         x,
         y,
@@ -116,7 +122,8 @@ export function screenScene(changes: Partial<Scene> = {}) {
   const subjects = Array.from({ length: scene.frames }, (_, frame) => drawSubject(scene, frame));
   const painted = (colourAt: (x: number, y: number) => number[]) => {
     const rgb = new Float32Array(width * height * 3);
-    for (let at = 0; at < width * height; at++) rgb.set(colourAt((at % width) / width, Math.floor(at / width) / height), at * 3);
+    for (let at = 0; at < width * height; at++)
+      rgb.set(colourAt((at % width) / width, Math.floor(at / width) / height), at * 3);
     return rgb;
   };
   const litScreen = painted((x, y) => screen.map((level, channel) => level * scene.lightAt(x, y, channel)));
@@ -138,7 +145,6 @@ export function screenScene(changes: Partial<Scene> = {}) {
   const around = [-6, 0, 6].flatMap((down) => [-6, 0, 6].map((across) => down * width + across));
   const zones: Record<keyof Errors, number[]> = { screen: [], solid: [], hair: [], sheer: [] };
   for (let at = 0; at < width * height; at++) {
-    
     if (alphaAt(at) > 0.02 && alphaAt(at) < 0.98) zones.sheer.push(at);
     else if (around.every((step) => !(alphaAt(at + step) > 0))) zones.screen.push(at);
     else if (around.every((step) => alphaAt(at + step) > 0.999)) zones.solid.push(at);
@@ -153,7 +159,9 @@ export function screenScene(changes: Partial<Scene> = {}) {
       for (const at of pixels) for (let c = at * 3; c < at * 3 + 3; c++) sum += Math.abs(rgb[c] - truth[c]);
       return sum / pixels.length / 3;
     };
-    return Object.fromEntries(Object.entries(zones).map(([zone, pixels]) => [zone, meanError(pixels)])) as Errors;
+    return Object.fromEntries(
+      Object.entries(zones).map(([zone, pixels]) => [zone, meanError(pixels)]),
+    ) as Errors;
   }
 
   const keyColour = `#${Buffer.from(screen).toString("hex")}`;

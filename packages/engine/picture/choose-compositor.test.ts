@@ -18,7 +18,8 @@ function race(cpuMs: number, gpuMs: number | "fails") {
   const openGpu = vi.fn(() => gpu);
   const chooser = chooseByTiming(fake("cpu", cpuMs), openGpu, () => clockMs);
   async function run(frames: number) {
-    for (let frame = 0; frame < frames; frame++) expect(await chooser.compose(undefined!, undefined!, 0)).toBeDefined();
+    for (let frame = 0; frame < frames; frame++)
+      expect(await chooser.compose(undefined!, undefined!, 0)).toBeDefined();
     return chooser.kind;
   }
   return { run, openGpu, gpu };

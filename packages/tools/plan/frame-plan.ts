@@ -66,6 +66,12 @@ function graphicLayers(frame: FrameContext): Layer[] {
     });
 }
 
+function partInFront({ inFront, ...layer }: Layer): Layer[] {
+  return inFront
+    ? [{ ...layer, backdrop: undefined, takeover: undefined, mattes: [...layer.mattes, inFront] }]
+    : [];
+}
+
 /** What the frame at `timelineMs` shows. A media layer shows the source frame on screen 1 ms after its `sourceMs`. */
 export function planFrame(
   plan: RenderPlan,
@@ -74,9 +80,12 @@ export function planFrame(
   analysis: AnalysisLookup,
 ): FramePlan {
   const frame = { document: plan.document, output, timelineMs, analysis };
+  const clips = plan.tracks.flatMap((track) => trackLayers(track, frame));
+  const graphics = graphicLayers(frame);
   const layers = [
-    ...plan.tracks.flatMap((track) => trackLayers(track, frame)),
-    ...graphicLayers(frame),
+    ...clips,
+    ...graphics,
+    ...(graphics.length > 0 ? clips.flatMap(partInFront) : []),
     ...captionLayers(frame),
   ];
   return { widthPx: output.widthPx, heightPx: output.heightPx, timelineMs, layers };

@@ -175,6 +175,8 @@ export interface Layer {
   showMatte?: boolean;
   /** A blurred and dimmed (0 to 1) copy that fills the cell behind the picture. */
   backdrop?: { radius: number; dim: number };
+  /** The part that also shows in front of the graphics. */
+  inFront?: Matte;
   /** A transition: the frame with the layer before this one is mixed into the frame with this one instead. */
   takeover?: { share: number; within?: Matte };
 }

@@ -4,6 +4,7 @@ import { ChromaKeyPanel } from "./chroma-key-panel";
 import { CropPanel } from "./crop-panel";
 import { KeyframesPanel } from "./keyframes-panel";
 import { RotatePanel } from "./rotate-panel";
+import { TransformPanel } from "./transform-panel";
 import { TransitionsPanel } from "./transitions-panel";
 
 export const compositingPanels: CustomPanels = {
@@ -13,5 +14,6 @@ export const compositingPanels: CustomPanels = {
   regionBlur: AreaPanel,
   rotate: RotatePanel,
   shapeMask: AreaPanel,
+  transform: TransformPanel,
   transitions: TransitionsPanel,
 };

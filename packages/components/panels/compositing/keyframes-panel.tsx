@@ -15,13 +15,14 @@ import {
 } from "@/packages/tools/edits";
 import { isAnimated, type AnimatedNumber } from "@/packages/tools/params";
 import type { Tool } from "@/packages/tools/tool";
-import { GeneratedControls } from "../../controls";
+
 import { playhead, seekTo } from "../../preview";
 import { useDerived } from "../../preview/signal";
 import { timecode } from "../../preview/timecode";
 import { ChoiceChips, IconButton, Text } from "../../ui";
 import type { PanelProps } from "../panel";
 import { usePanelProps } from "../use-panel-props";
+import { TransformPanel } from "./transform-panel";
 
 interface Track {
   type: string;
@@ -103,7 +104,7 @@ export function KeyframesPanel({ clip, graphic }: PanelProps): ReactElement {
           />
         </View>
       )}
-      <GeneratedControls {...placing} />
+      <TransformPanel {...placing} />
       {here.length > 0 && (
         <ChoiceChips
           label={t("speed.ease")}

@@ -24,7 +24,8 @@ export function screenColour(frames: readonly Cells[], key: Yuv): Yuv | undefine
   const all = coloursOf(frames);
   const keyChroma = chromaOf(key);
   const alike = all.filter((colour) => {
-    if (keyChroma < LEAST_CHROMA) return chromaOf(colour) < LEAST_CHROMA && Math.abs(colour[0] - key[0]) < GREY_LUMA_REACH;
+    if (keyChroma < LEAST_CHROMA)
+      return chromaOf(colour) < LEAST_CHROMA && Math.abs(colour[0] - key[0]) < GREY_LUMA_REACH;
     const along = ((colour[1] - 128) * (key[1] - 128) + (colour[2] - 128) * (key[2] - 128)) / keyChroma;
     return along > Math.max(0.25 * keyChroma, Math.cos(HUE_REACH_RADIANS) * chromaOf(colour));
   });
@@ -51,9 +52,13 @@ function evenPatches(frame: Cells, flat: Cells): number[][] {
   const [usual] = coloursOf([flat]);
   const leeway = chromaOf(usual) < LEAST_CHROMA ? ANYWHERE_GREY : ANYWHERE;
   const scores = Array.from(frame.planes[0], (_, cell) => {
-    const isEven = around(frame, cell, 1).every((other) => likeness(frame, other, frame, cell, NEIGHBOURS) > 0);
+    const isEven = around(frame, cell, 1).every(
+      (other) => likeness(frame, other, frame, cell, NEIGHBOURS) > 0,
+    );
     // Measured against the cell itself, so that a dark colour is not forgiven for being dark.
-    return isEven ? likeness(frame, cell, flat, cell, leeway) * Math.sign(likeness(flat, cell, frame, cell, [4, 4, 0.5])) : 0;
+    return isEven
+      ? likeness(frame, cell, flat, cell, leeway) * Math.sign(likeness(flat, cell, frame, cell, [4, 4, 0.5]))
+      : 0;
   });
   const open = new Set([...scores.keys()].filter((cell) => scores[cell] > 0));
   const patches = [];
@@ -78,7 +83,9 @@ export function bareCells(frame: Cells, flat: Cells): Uint8Array {
         .filter((other) => bare[other])
         .map((other) => likeness(frame, cell, frame, other, ACROSS_GAP) > 0),
     );
-    const standsAlone = patch.length >= LEAST_INNER_SHARE * bare.length || patch.some((cell) => around(frame, cell, 1).length < 4);
+    const standsAlone =
+      patch.length >= LEAST_INNER_SHARE * bare.length ||
+      patch.some((cell) => around(frame, cell, 1).length < 4);
     const isVouchedFor = votes.length === 0 ? standsAlone : votes.filter(Boolean).length > votes.length / 2;
     if (isVouchedFor) for (const cell of patch) bare[cell] = 1;
   }

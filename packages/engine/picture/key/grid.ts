@@ -22,11 +22,15 @@ export function hueOf([, cb, cr]: Yuv): number {
 }
 
 export function coloursOf(frames: readonly Cells[]): Yuv[] {
-  return frames.flatMap(({ planes: [y, cb, cr] }) => Array.from(y, (luma, cell): Yuv => [luma, cb[cell], cr[cell]]));
+  return frames.flatMap(({ planes: [y, cb, cr] }) =>
+    Array.from(y, (luma, cell): Yuv => [luma, cb[cell], cr[cell]]),
+  );
 }
 
 export function medianColour(colours: readonly Yuv[]): Yuv {
-  return [0, 1, 2].map((index) => Float32Array.from(colours, (colour) => colour[index]).sort()[colours.length >> 1]) as Yuv;
+  return [0, 1, 2].map(
+    (index) => Float32Array.from(colours, (colour) => colour[index]).sort()[colours.length >> 1],
+  ) as Yuv;
 }
 
 export function flatCells({ columns, rows }: Cells, colour: Yuv): Cells {
@@ -37,7 +41,13 @@ export function flatCells({ columns, rows }: Cells, colour: Yuv): Cells {
 export type Leeway = readonly [brighter: number, darker: number, tint: number];
 
 /** 1 where two cells have the same colour, falling smoothly to 0 at the end of the leeway. */
-export function likeness({ planes: seen }: Cells, seenCell: number, { planes }: Cells, cell: number, leeway: Leeway): number {
+export function likeness(
+  { planes: seen }: Cells,
+  seenCell: number,
+  { planes }: Cells,
+  cell: number,
+  leeway: Leeway,
+): number {
   const y = planes[0][cell] - BLACK[0];
   const cb = planes[1][cell] - BLACK[1];
   const cr = planes[2][cell] - BLACK[2];

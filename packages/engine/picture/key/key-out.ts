@@ -29,7 +29,8 @@ function noiseOf(plate: Cells, means: Cells, middles: Cells, screen: Yuv): numbe
   const isGrey = chromaOf(screen) < LEAST_CHROMA;
   let [sum, total] = [0, 1e-6];
   for (let cell = 0; cell < plate.columns * plate.rows; cell++) {
-    const weight = likeness(means, cell, plate, cell, BARE_LEEWAY) * likeness(middles, cell, plate, cell, NOISY_LEEWAY);
+    const weight =
+      likeness(means, cell, plate, cell, BARE_LEEWAY) * likeness(middles, cell, plate, cell, NOISY_LEEWAY);
     const [y, cb, cr] = [0, 1, 2].map((index) => middles.planes[index][cell] - plate.planes[index][cell]);
     sum += weight * (isGrey ? Math.hypot(y / 60, cb / 24, cr / 24) : Math.hypot(cb, cr) / chromaOf(screen));
     total += weight;

@@ -53,14 +53,16 @@ function settle(
       for (let cell = 0; cell < count; cell++) {
         const weight = bareness(frame, cell, plate);
         weights[cell] += weight;
-        for (let index = 0; index < 3; index++) changes[index][cell] += weight * (seen[index][cell] - planes[index][cell]);
+        for (let index = 0; index < 3; index++)
+          changes[index][cell] += weight * (seen[index][cell] - planes[index][cell]);
       }
     });
     for (const sums of [weights, ...changes]) spread(sums, plate, radius);
     // One stray cell must not drag the plate of a whole hidden stretch with it.
     const doubt = 0.006 * (radius + 1) ** 4;
     for (let index = 0; index < 3; index++) {
-      for (let cell = 0; cell < count; cell++) planes[index][cell] += changes[index][cell] / (weights[cell] + doubt);
+      for (let cell = 0; cell < count; cell++)
+        planes[index][cell] += changes[index][cell] / (weights[cell] + doubt);
     }
   }
   return plate;
@@ -92,6 +94,10 @@ function exposureOf(frame: Cells, plate: Cells): number {
  */
 export function followPlate(plate: Cells, frame: Cells): Cells {
   const gain = exposureOf(frame, plate);
-  const planes = plate.planes.map((levels, index) => Float32Array.from(levels).map((level) => BLACK[index] + gain * (level - BLACK[index])));
-  return settle({ ...plate, planes }, [frame], FOLLOW_RADII, (_, cell, sofar) => likeness(frame, cell, sofar, cell, FOLLOW_LEEWAY));
+  const planes = plate.planes.map((levels, index) =>
+    Float32Array.from(levels).map((level) => BLACK[index] + gain * (level - BLACK[index])),
+  );
+  return settle({ ...plate, planes }, [frame], FOLLOW_RADII, (_, cell, sofar) =>
+    likeness(frame, cell, sofar, cell, FOLLOW_LEEWAY),
+  );
 }
