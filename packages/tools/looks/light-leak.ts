@@ -25,7 +25,7 @@ export const lightLeak = defineTool({
   key: "lightLeak",
   icon: "flare",
   params: {
-    amount: percentParam(60, { animatable: true }),
+    amount: percentParam(50, { animatable: true }),
     // The style is chosen from the presets' thumbnails, so it needs no control of its own.
     style: dataParam(z.enum(STYLE_NAMES), "glow"),
     colour: colourParam("#ff8a3d"),

@@ -18,21 +18,23 @@ export function LutPanel(props: PanelProps<typeof lutImport.params>): ReactEleme
     try {
       const [file] = await picker.pickFiles([], false);
       if (!file) return;
+      setFailure(undefined);
       if ((await files.open(file)).sizeBytes > MAX_CUBE_FILE_BYTES) throw new EditorError("lutTooLarge");
-      const table = parseCube(new TextDecoder().decode(await readBytes(file)));
-      picker.release(file);
+      const bytes = await readBytes(file).finally(() => picker.release(file));
+      const table = parseCube(new TextDecoder().decode(bytes));
       props.change({ lut: { name: file.name.slice(0, 255), ...table } });
       props.commit();
-      setFailure(undefined);
     } catch (error) {
       setFailure(error);
     }
   };
   return (
     <View className="gap-2">
-      <Text variant="small" tone={lut ? "text" : "muted"} numberOfLines={2}>
-        {lut ? lut.name : t("tools.lutImport.about")}
-      </Text>
+      {lut && (
+        <Text variant="small" numberOfLines={2}>
+          {lut.name}
+        </Text>
+      )}
       <Button variant="secondary" icon="folder-open" label={t("lut.choose")} onPress={choose} />
       {failure !== undefined && <Notice tone="error" message={describeError(t, failure)} />}
       {lut && <GeneratedControls {...props} />}

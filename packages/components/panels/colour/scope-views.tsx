@@ -6,6 +6,7 @@ import { histogramsOf, traceOf, vectorscopePlace, type ScopePicture } from "@/pa
 import { hexOfRgb, rgbOfHex } from "@/packages/tools/plan/rgb";
 import { useEngineEvent } from "../../preview";
 import { CHANNEL_COLOURS, Chart, linePath } from "./chart";
+import { hueColour } from "./colour-wheel";
 
 const HISTOGRAM_BINS = 64;
 const TRACE_CELLS = 72;
@@ -80,15 +81,7 @@ function VectorscopeMarks({ side }: { side: number }): ReactElement {
       {[0, 60, 120, 180, 240, 300].map((hue) => {
         const [x, y] = place(rgbOfHue(hue));
         return (
-          <Rect
-            key={hue}
-            x={x - 3}
-            y={y - 3}
-            width={6}
-            height={6}
-            stroke={hexOfRgb(rgbOfHue(hue))}
-            fill="none"
-          />
+          <Rect key={hue} x={x - 3} y={y - 3} width={6} height={6} stroke={hueColour(hue, 65)} fill="none" />
         );
       })}
     </>
