@@ -15,3 +15,7 @@ export async function readBytes(source: MediaSource): Promise<Uint8Array> {
 export function writeText(file: StoredFile, text: string): Promise<void> {
   return files.write(file, (append) => append(new TextEncoder().encode(text)));
 }
+
+export async function copyFile(source: MediaSource, file: StoredFile): Promise<void> {
+  await files.write(file, async (append) => append(await readBytes(source)));
+}
