@@ -15,6 +15,7 @@ import {
 } from "./contract";
 import { copiedFrameCount, findCopyRuns } from "./copy-runs";
 import { formatFor, presetFormat, SOUND_BITS_PER_SECOND, turned } from "./format";
+import { readingAhead } from "./read-ahead";
 import { measureFor, planOf } from "./readiness";
 import type { VideoTrackJob } from "./video-track";
 import { encoderConfigFor } from "./webcodecs-encoder";
@@ -58,7 +59,7 @@ export async function exportVideo(
   const video = await jobFor(context, plan, settings, task.signal);
   const durationS = video.frameCount / video.format.fps;
   const file = newFile("exports", "mp4");
-  await writeMp4(context, file, { plan, durationS, video }, task);
+  await writeMp4({ ...context, host: readingAhead(context.host) }, file, { plan, durationS, video }, task);
   return exportedFile(context.host, file, durationS * 1000);
 }
 

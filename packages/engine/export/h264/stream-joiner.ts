@@ -83,8 +83,12 @@ export class StreamJoiner {
     };
     this.spsList.push(...record.spsList.flatMap(adaptUnit));
     this.ppsList.push(...record.ppsList.flatMap(adaptUnit));
-    const adapter: SampleAdapter = (sample) =>
-      sampleOf(unitsOf(sample, record.lengthBytes).flatMap(adaptUnit));
+    const adapter: SampleAdapter = (sample) => {
+      const units = unitsOf(sample, record.lengthBytes);
+      const adapted = units.flatMap(adaptUnit);
+      const unchanged = record.lengthBytes === 4 && units.every((unit, index) => unit === adapted[index]);
+      return unchanged ? sample : sampleOf(adapted);
+    };
     this.adapters.set(signatureOf(record), adapter);
     return adapter;
   }

@@ -1,0 +1,39 @@
+import type { ByteReader, EngineHost } from "../host";
+import { joined } from "./h264/bits";
+
+/** One message of the phone's bridge. */
+const BLOCK_BYTES = 768 * 1024;
+const KEPT_BLOCKS = 3;
+
+function inBlocks({ sizeBytes, read }: ByteReader): ByteReader {
+  const blocks = new Map<number, Promise<Uint8Array>>();
+
+  function block(index: number): Promise<Uint8Array> {
+    const reading =
+      blocks.get(index) ?? read(index * BLOCK_BYTES, Math.min(sizeBytes, (index + 1) * BLOCK_BYTES));
+    blocks.set(index, reading);
+    if (blocks.size > KEPT_BLOCKS) blocks.delete(blocks.keys().next().value!);
+    return reading;
+  }
+
+  return {
+    sizeBytes,
+    async read(startByte, endByte) {
+      const parts: Uint8Array[] = [];
+      for (let index = Math.floor(startByte / BLOCK_BYTES); index * BLOCK_BYTES < endByte; index++) {
+        const isSequential = blocks.has(index - 1);
+        const reading = block(index);
+        // A failure is met by the read that needs the block.
+        if (isSequential && (index + 1) * BLOCK_BYTES < sizeBytes) block(index + 1).catch(() => {});
+        const offset = index * BLOCK_BYTES;
+        parts.push((await reading).subarray(Math.max(0, startByte - offset), endByte - offset));
+      }
+      return parts.length === 1 ? parts[0] : joined(parts);
+    },
+  };
+}
+
+/** An export goes through its files in order, and a few large reads made early cost far less than many small ones. */
+export function readingAhead(host: EngineHost): EngineHost {
+  return { ...host, open: async (source) => inBlocks(await host.open(source)) };
+}
