@@ -17,9 +17,13 @@ test("files are converted for free, and Pro saves a frame, the sound and a GIF o
 
   await press(page, "Convert to MP4");
   const converting = page.waitForEvent("download");
-  await pick(page, "Choose videos", [["broken.avi", Buffer.from("not a video")], ["Old.film.avi", madeFile("avi", ["-i", clip, "-c:v", "mpeg4", "-q:v", "2", "-c:a", "pcm_s16le"])]]);
+  await pick(page, "Choose videos", [
+    ["broken.avi", Buffer.from("not a video")],
+    ["Old.film.avi", madeFile("avi", ["-i", clip, "-c:v", "mpeg4", "-q:v", "2", "-c:a", "pcm_s16le"])],
+  ]);
   const converted = await converting;
   expect(converted.suggestedFilename()).toBe("Old.film.mp4");
+  await see(page, /^broken\.avi\s+This file couldn't be converted/);
   await expectStandardForm(await converted.path());
   expect(frameNumbers(await converted.path()).slice(0, 30)).toEqual(frameNumbers(clip));
 
@@ -40,7 +44,9 @@ test("files are converted for free, and Pro saves a frame, the sound and a GIF o
   await page.keyboard.press("i");
   await press(page, "Save GIF");
   await see(page, /^From .* Set an A-B loop/);
-  expect(frameNumbers((await download(page, "Save")).path)).toEqual(Array.from({ length: 12 }, (_, index) => 6 + 2 * index));
+  expect(frameNumbers((await download(page, "Save")).path)).toEqual(
+    Array.from({ length: 12 }, (_, index) => 6 + 2 * index),
+  );
 
   await press(page, "Export video");
   await press(page, "Choose size and quality");

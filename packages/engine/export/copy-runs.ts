@@ -1,7 +1,5 @@
 import type { EncodedPacket } from "mediabunny";
 import type { MediaAsset } from "@/packages/timeline/schema";
-import { frameToMs } from "@/packages/timeline/time";
-import type { FramePlan } from "@/packages/tools/plan/layer";
 import { untouchedLayer } from "@/packages/tools/plan/visibility";
 import { BT709 } from "../decode/colour-space";
 import { DecoderPool } from "../decode/decoder-pool";
@@ -10,6 +8,7 @@ import { INDEX_ONLY, type VideoFile } from "../decode/video-file";
 import type { EngineHost } from "../host";
 import { fileOf } from "../storage";
 import type { VideoFormat } from "./format";
+import { planOfFrame, type FrameSequence } from "./frame-maker";
 import { isIdr, readRecord, type AvcRecord } from "./h264/stream-joiner";
 
 /** H.264 holds back at most 16 frames, so a run that has been incomplete for longer never will be complete. */
@@ -29,12 +28,6 @@ export interface CopyRun {
   firstFrame: number;
   /** The export's frame number for each packet, in decoding order. */
   frameNumbers: number[];
-}
-
-export interface FrameSequence {
-  format: VideoFormat;
-  frameCount: number;
-  planAt(timelineMs: number): FramePlan;
 }
 
 interface Shown {
@@ -59,14 +52,15 @@ function matches({ config, rotationDegrees }: VideoFile, format: VideoFormat): b
 /** Reads the index, and of the pictures only the first of each run. */
 export async function findCopyRuns(
   host: EngineHost,
-  { format, frameCount, planAt }: FrameSequence,
+  sequence: FrameSequence,
   signal: AbortSignal,
 ): Promise<CopyRun[]> {
+  const { format, frameCount } = sequence;
   const files = new DecoderPool(host);
 
   async function shownAt(frame: number): Promise<Shown | undefined> {
     signal.throwIfAborted();
-    const source = frame < frameCount && untouchedLayer(planAt(frameToMs(frame, format.fps)))?.source;
+    const source = frame < frameCount && untouchedLayer(planOfFrame(sequence, frame))?.source;
     if (!source) return undefined;
     const { asset, sourceMs } = source;
     try {

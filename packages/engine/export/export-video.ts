@@ -1,6 +1,5 @@
 import type { ProjectDocument } from "@/packages/timeline/schema";
 import { frameAtEdge } from "@/packages/timeline/time";
-import { planFrame } from "@/packages/tools/plan/frame-plan";
 import { compilePlan, type RenderPlan } from "@/packages/tools/plan/render-plan";
 import type { Engine, TaskContext } from "../context";
 import { newFile, type StoredFile } from "../files";
@@ -14,7 +13,7 @@ import {
   type Resolution,
 } from "./contract";
 import { copiedFrameCount, findCopyRuns } from "./copy-runs";
-import { formatFor, presetFormat, SOUND_BITS_PER_SECOND, turned } from "./format";
+import { formatFor, presetFormat, SOUND_BITS_PER_SECOND } from "./format";
 import { readingAhead } from "./read-ahead";
 import { measureFor, planOf } from "./readiness";
 import type { VideoTrackJob } from "./video-track";
@@ -32,14 +31,15 @@ async function jobFor(
   signal: AbortSignal,
 ): Promise<VideoTrackJob> {
   const format = await formatFor(host, plan, settings);
-  const upright = turned(format, format.rotationDegrees);
   const sequence = {
     format,
     frameCount: Math.max(1, frameAtEdge(plan.durationMs, format.fps)),
-    planAt: (timelineMs: number) => planFrame(plan, timelineMs, upright, analysis.lookup),
+    plan,
+    analysis: analysis.lookup,
+    compositor: settings.compositor,
   };
   const runs = format.copiedBitsPerSecond ? await findCopyRuns(host, sequence, signal) : [];
-  return { ...sequence, runs, compositor: settings.compositor };
+  return { ...sequence, runs };
 }
 
 export async function exportedFile(

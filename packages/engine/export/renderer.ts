@@ -1,24 +1,22 @@
 import type { Size } from "@/packages/timeline/queries";
 import { assetSchema } from "@/packages/timeline/schema";
-import { plainLayer, type FramePlan } from "@/packages/tools/plan/layer";
+import { plainLayer, type FramePlan, type Layer } from "@/packages/tools/plan/layer";
 import { layersToDecode, type MediaLayer } from "@/packages/tools/plan/visibility";
-import { closePicture, Footage, type PictureRequest, type ReadOptions } from "../decode/footage";
+import {
+  closePicture,
+  Footage,
+  type DecodedPicture,
+  type PictureRequest,
+  type ReadOptions,
+} from "../decode/footage";
 import type { EngineHost } from "../host";
 import type { Compositor, CompositorChoice, SourcePicture } from "../picture/compositor";
 import { createCompositor } from "../picture/create-compositor";
 import { toRgba } from "../picture/rgba";
 
 export interface RenderOptions extends ReadOptions {
-  timestampUs?: number;
   /** Decides what is read for a layer, or with undefined leaves it out. */
   requestFor?(layer: MediaLayer): PictureRequest | undefined;
-}
-
-export interface RenderedFrame {
-  /** The caller's to close. */
-  frame: VideoFrame;
-  /** False where a near frame was allowed, and some layer shows one. */
-  exact: boolean;
 }
 
 export function plainRequest({ id, source: { asset, sourceMs, blendFrames } }: MediaLayer): PictureRequest {
@@ -53,8 +51,9 @@ export class Renderer {
     return new Renderer(host, await createCompositor(choice));
   }
 
-  async render(plan: FramePlan, options: RenderOptions = {}): Promise<RenderedFrame> {
-    const { timestampUs = 0, requestFor = plainRequest } = options;
+  /** The decoded picture of each layer that needs one, for the caller to close. */
+  async picturesFor(plan: FramePlan, options: RenderOptions): Promise<Map<Layer, DecodedPicture>> {
+    const { requestFor = plainRequest } = options;
     const wanted = layersToDecode(plan).flatMap((layer) => {
       const request = requestFor(layer);
       return request ? [{ layer, request }] : [];
@@ -63,21 +62,21 @@ export class Renderer {
       wanted.map(({ request }) => request),
       options,
     );
-    try {
-      const byLayer = new Map(wanted.map(({ layer }, index) => [layer, pictures[index]]));
-      const frame = await this.compositor.compose(plan, byLayer, timestampUs);
-      return { frame, exact: pictures.every((picture) => picture.exact) };
-    } finally {
-      pictures.forEach(closePicture);
-    }
+    return new Map(wanted.map(({ layer }, index) => [layer, pictures[index]]));
   }
 
-  /** The same, as exact RGB. */
-  async pixels(plan: FramePlan, options?: RenderOptions): Promise<{ pixels: ImageData; exact: boolean }> {
-    const { frame, exact } = await this.render(plan, options);
+  /** The frame as exact RGB. It is not `exact` where a near frame was allowed, and some layer shows one. */
+  async pixels(plan: FramePlan, options: RenderOptions): Promise<{ pixels: ImageData; exact: boolean }> {
+    const pictures = await this.picturesFor(plan, options);
+    const frame = await this.compositor
+      .compose(plan, pictures, 0)
+      .finally(() => pictures.forEach(closePicture));
     try {
       const { data, width } = await toRgba(frame);
-      return { pixels: new ImageData(data.slice(), width), exact };
+      return {
+        pixels: new ImageData(data.slice(), width),
+        exact: [...pictures.values()].every(({ exact }) => exact),
+      };
     } finally {
       frame.close();
     }

@@ -1,19 +1,16 @@
-import { EncodedPacket, type Rotation } from "mediabunny";
-import { frameToMs } from "@/packages/timeline/time";
-import type { FramePlan } from "@/packages/tools/plan/layer";
+import { EncodedPacket } from "mediabunny";
 import { BT709 } from "../decode/colour-space";
 import { DecoderPool } from "../decode/decoder-pool";
 import { readFailure } from "../decode/footage";
 import type { EngineHost } from "../host";
-import type { CompositorChoice } from "../picture/compositor";
 import { fileOf } from "../storage";
 import type { Task } from "../task";
-import { copiedFrameCount, type CopyRun, type FrameSequence } from "./copy-runs";
-import { isCut } from "./cuts";
+import { copiedFrameCount, type CopyRun } from "./copy-runs";
 import { encodeFailure, type H264Encoder, type PacketListener } from "./encoder";
 import { createFfmpegEncoder } from "./ffmpeg-encoder";
+import { FrameMaker, type FrameSequence } from "./frame-maker";
 import { isIdr, StreamJoiner, type AvcRecord, type SampleAdapter } from "./h264/stream-joiner";
-import { Renderer, stretchPicture } from "./renderer";
+import { Renderer } from "./renderer";
 import { createWebCodecsEncoder, encoderConfigFor } from "./webcodecs-encoder";
 
 const KEY_FRAME_INTERVAL_S = 2;
@@ -22,7 +19,6 @@ const COPY_EFFORT = 0.03;
 
 export interface VideoTrackJob extends FrameSequence {
   runs: CopyRun[];
-  compositor: CompositorChoice;
 }
 
 /** Takes the track's packets in decoding order. */
@@ -48,7 +44,7 @@ class VideoTrackWriter {
   private joiner = new StreamJoiner();
   private config?: VideoDecoderConfig;
   private encoder?: H264Encoder;
-  private renderer?: Renderer;
+  private maker?: FrameMaker;
   private encoded?: { record: AvcRecord; adapt: SampleAdapter };
   private effortLeft = 0;
   private totalEffort = 0;
@@ -76,7 +72,7 @@ class VideoTrackWriter {
 
   async close(): Promise<void> {
     this.files.close();
-    this.renderer?.close();
+    this.maker?.close();
     await this.encoder?.close();
   }
 
@@ -127,13 +123,12 @@ class VideoTrackWriter {
       this.onEncoded(packet, record),
     ));
     const keyFrameInterval = Math.ceil(KEY_FRAME_INTERVAL_S * fps);
-    let previous: FramePlan | undefined;
-    for (let frame = firstFrame, keyFrame = frame; frame < endFrame; frame++) {
-      this.task.signal.throwIfAborted();
-      const plan = this.job.planAt(frameToMs(frame, fps));
-      if (frame - keyFrame >= keyFrameInterval || (previous && isCut(previous, plan))) keyFrame = frame;
-      previous = plan;
-      await encoder.encode(await this.render(plan), frame === keyFrame);
+    const { signal } = this.task;
+    this.maker ??= new FrameMaker(await Renderer.open(this.host, this.job.compositor), this.job, signal);
+    let sinceKeyFrame = 0;
+    for await (const { frame, followsCut } of this.maker.frames(firstFrame, endFrame)) {
+      if (followsCut || sinceKeyFrame === keyFrameInterval) sinceKeyFrame = 0;
+      await encoder.encode(frame, sinceKeyFrame++ === 0);
     }
     await encoder.flush();
   }
@@ -145,21 +140,6 @@ class VideoTrackWriter {
       this.encoded = { record, adapt };
     }
     return this.emit(this.encoded.adapt(data), type, Math.round(timestamp * this.job.format.fps), 1);
-  }
-
-  /** As encoded: a source that lies on its side is matched by frames that do too. */
-  private async render(plan: FramePlan): Promise<VideoFrame> {
-    const { format, compositor } = this.job;
-    const renderer = (this.renderer ??= await Renderer.open(this.host, compositor));
-    const timestampUs = Math.round(plan.timelineMs * 1000);
-    const { frame } = await renderer.render(plan, { timestampUs, signal: this.task.signal });
-    if (format.rotationDegrees === 0) return frame;
-    const picture = {
-      key: `upright ${timestampUs}`,
-      frame,
-      rotationDegrees: (360 - format.rotationDegrees) as Rotation,
-    };
-    return stretchPicture(renderer.compositor, picture, format, timestampUs).finally(() => frame.close());
   }
 
   private async copy({ asset, record, startS, frameNumbers }: CopyRun): Promise<void> {

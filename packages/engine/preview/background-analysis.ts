@@ -1,5 +1,6 @@
 import type { AnalysisRequest } from "@/packages/tools/analysis";
 import type { Engine } from "../context";
+import { analysisKey } from "../export/composer-worker";
 import type { PreviewEvents } from "./contract";
 
 export type BackgroundJob = PreviewEvents["background"]["jobs"][number];
@@ -8,10 +9,6 @@ export interface BackgroundAnalysisSetup {
   onProgress(job: BackgroundJob | undefined): void;
   onMeasured(): void;
   onFailure(error: unknown): void;
-}
-
-function keyOf({ kind, asset, range, options }: AnalysisRequest): string {
-  return JSON.stringify([kind, asset.localUri, range, options]);
 }
 
 /** Measures what the open project's tools need, one thing at a time. */
@@ -27,7 +24,7 @@ export class BackgroundAnalysis {
   ) {}
 
   want(requests: AnalysisRequest[]): void {
-    this.wanted = new Map(requests.map((request) => [keyOf(request), request]));
+    this.wanted = new Map(requests.map((request) => [analysisKey(request), request]));
     for (const [key, controller] of this.tried) {
       if (this.wanted.has(key)) continue;
       controller.abort();

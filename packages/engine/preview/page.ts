@@ -22,7 +22,7 @@ export interface PreviewPage {
 /** The part of the preview that a worker cannot hold: the canvas's element and the audio device. */
 export function createPreviewPage({ stage, callWorker, emit }: PreviewPageSetup): PreviewPage {
   const element = document.createElement("canvas");
-  element.style.cssText = "position:absolute;inset:0;width:100%;height:100%;object-fit:contain";
+  element.style.cssText = "position:absolute;inset:0;width:100%;height:100%";
   const { port1: workerPort, port2: speakerPort } = new MessageChannel();
   // These two calls fail only with the engine itself, which the call beside them reports.
   const speaker = createSpeaker(speakerPort, (latencyMs) => {

@@ -15,7 +15,7 @@ export const transcode = defineTool({
   ...DELIVERY,
   key: "transcode",
   tier: "free",
-  icon: "transform",
+  icon: "sync-alt",
   params: {},
 });
 

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement, ReactNode } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
-import { useFormat, useTranslation } from "@/packages/i18n";
+import { describeError, useFormat, useTranslation } from "@/packages/i18n";
 import { engine } from "@/packages/platform/engine";
 import { saveToFiles, saveToGallery } from "@/packages/platform/gallery";
 import { picker } from "@/packages/platform/picker";
@@ -12,7 +12,7 @@ import type { audioExport, gifExport, stillExport } from "@/packages/tools/deliv
 import type { Params } from "@/packages/tools/params";
 import { GeneratedControls } from "../../controls";
 import { playhead, useLoopRange } from "../../preview";
-import { Button, Text, type IconName } from "../../ui";
+import { Button, Notice, Text } from "../../ui";
 import type { PanelProps } from "../panel";
 import { deliver, type Delivery } from "./deliver";
 
@@ -20,44 +20,25 @@ function lowerCase<Word extends string>(word: Word): Lowercase<Word> {
   return word.toLowerCase() as Lowercase<Word>;
 }
 
-interface FormProps {
-  hint: string;
-  button: string;
-  icon: IconName;
-  onPress(): void;
-  children?: ReactNode;
-}
-
-function Form({ hint, button, icon, onPress, children }: FormProps): ReactElement {
-  return (
-    <View className="gap-3">
-      {children}
-      <Text variant="small" tone="muted">
-        {hint}
-      </Text>
-      <Button label={button} icon={icon} onPress={onPress} />
-    </View>
-  );
-}
-
 /** A tool's own controls, and the button that saves what they describe under the project's name. */
 function SaveForm<Specs extends Params>(
-  props: { panel: PanelProps<Specs>; hint?: string } & Pick<Delivery, "make" | "save">,
+  props: { panel: PanelProps<Specs>; children?: ReactNode } & Pick<Delivery, "make" | "save">,
 ): ReactElement {
-  const { panel, make, save } = props;
+  const { panel, make, save, children } = props;
   const { tool, document } = panel;
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const label = t(`tools.${tool.key}.name`);
   return (
-    <Form
-      hint={props.hint ?? t(`tools.${tool.key}.about`)}
-      button={t("common.save")}
-      icon="save-alt"
-      onPress={() => void dispatch(deliver({ tool, label, title: document.project.name, make, save }))}
-    >
+    <View className="gap-3">
       <GeneratedControls {...panel} />
-    </Form>
+      {children}
+      <Button
+        label={t("common.save")}
+        icon="save-alt"
+        onPress={() => void dispatch(deliver({ tool, label, title: document.project.name, make, save }))}
+      />
+    </View>
   );
 }
 
@@ -68,35 +49,41 @@ export function ExportPanel({ document, close }: PanelProps): ReactElement {
     close();
     navigation.navigate("Export", { projectId: document.project.id });
   }
-  return (
-    <Form
-      hint={t("tools.export.about")}
-      button={t("delivery.chooseSettings")}
-      icon="tune"
-      onPress={openExport}
-    />
-  );
+  return <Button label={t("delivery.chooseSettings")} icon="tune" onPress={openExport} />;
 }
 
 export function TranscodePanel({ tool }: PanelProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  // Listed, because in a batch the next file's toast would replace a failure's.
+  const [failures, setFailures] = useState<{ name: string; error: unknown }[]>([]);
+
   async function convertChosen(): Promise<void> {
     const chosen = await picker.pickFiles(["video"], true);
+    setFailures([]);
     for (const file of chosen) {
-      const make: Delivery["make"] = (task) => engine.call("convertVideo", { file }, task);
+      const make: Delivery["make"] = (task) =>
+        engine.call("convertVideo", { file }, task).catch((error: unknown) => {
+          if (!task.signal.aborted) setFailures((earlier) => [...earlier, { name: file.name, error }]);
+          throw error;
+        });
       const title = file.name.replace(/\.[^.]*$/, "");
       if (!(await dispatch(deliver({ tool, label: file.name, title, make, save: saveToGallery })))) break;
     }
     chosen.forEach((file) => picker.release(file));
   }
+
   return (
-    <Form
-      hint={t("tools.transcode.about")}
-      button={t("delivery.chooseVideos")}
-      icon="folder-open"
-      onPress={() => void convertChosen().catch((error: unknown) => dispatch(reportError(error)))}
-    />
+    <View className="gap-3">
+      <Button
+        label={t("delivery.chooseVideos")}
+        icon="folder-open"
+        onPress={() => void convertChosen().catch((error: unknown) => dispatch(reportError(error)))}
+      />
+      {failures.map(({ name, error }, index) => (
+        <Notice key={index} tone="error" message={`${name}\n${describeError(t, error)}`} />
+      ))}
+    </View>
   );
 }
 
@@ -122,11 +109,10 @@ export function GifPanel(panel: PanelProps<typeof gifExport.params>): ReactEleme
   const range = useLoopRange() ?? { startMs: 0, endMs: projectDurationMs(document) };
   const settings = { document, range, shortSidePx: parseInt(values.size, 10), fps: values.fps };
   return (
-    <SaveForm
-      panel={panel}
-      hint={t("delivery.gifRange", { start: duration(range.startMs), end: duration(range.endMs) })}
-      make={(task) => engine.call("exportGif", settings, task)}
-      save={saveToGallery}
-    />
+    <SaveForm panel={panel} make={(task) => engine.call("exportGif", settings, task)} save={saveToGallery}>
+      <Text variant="small" tone="muted">
+        {t("delivery.gifRange", { start: duration(range.startMs), end: duration(range.endMs) })}
+      </Text>
+    </SaveForm>
   );
 }

@@ -1,0 +1,66 @@
+import type { Size } from "@/packages/timeline/queries";
+import type { ProjectDocument } from "@/packages/timeline/schema";
+import type { AnalysisLookup, AnalysisRequest } from "@/packages/tools/analysis";
+import { planFrame } from "@/packages/tools/plan/frame-plan";
+import { compilePlan, type RenderPlan } from "@/packages/tools/plan/render-plan";
+import { layersToDecode } from "@/packages/tools/plan/visibility";
+import { closePicture } from "../decode/footage";
+import { loadFontsFor } from "../fonts";
+import { createPeer, dispatch, type Handlers, type Message } from "../peer";
+import type { Compositor, CompositorChoice, SourcePicture } from "../picture/compositor";
+import { createCompositor } from "../picture/create-compositor";
+
+/** A worker of this name runs the engine's script only to compose frames for an export. */
+export const COMPOSER_NAME = "composer";
+
+/** A plan holds functions and cannot be sent, so a composer makes its own from the same document and analysis. */
+export interface ComposerTasks {
+  open(input: { document: ProjectDocument; size: Size; compositor: CompositorChoice }): void;
+  /** One call at a time. */
+  compose(input: {
+    timelineMs: number;
+    /** One for each layer to decode, in order. */
+    pictures: SourcePicture[];
+    /** What it has not been told yet, or was told differently, by `analysisKey`. */
+    analysis: [key: string, result: unknown][];
+  }): VideoFrame;
+}
+
+export function analysisKey({ kind, asset, range, options }: AnalysisRequest): string {
+  return JSON.stringify([kind, asset.localUri, range, options]);
+}
+
+export function serveComposer(): void {
+  const results = new Map<string, unknown>();
+  const lookup: AnalysisLookup = (request) => {
+    if (!results.has(analysisKey(request)))
+      throw new Error("A tool asked for analysis that it did not ask for before.");
+    return results.get(analysisKey(request)) as never;
+  };
+  let job: { plan: RenderPlan; size: Size; compositor: Compositor };
+
+  const handlers: Handlers<ComposerTasks> = {
+    async open({ document, size, compositor }) {
+      await loadFontsFor(document);
+      job = { plan: compilePlan(document), size, compositor: await createCompositor(compositor) };
+    },
+    async compose({ timelineMs, pictures, analysis }) {
+      try {
+        for (const [key, result] of analysis) results.set(key, result);
+        const plan = planFrame(job.plan, timelineMs, job.size, lookup);
+        const byLayer = new Map(layersToDecode(plan).map((layer, index) => [layer, pictures[index]]));
+        return await job.compositor.compose(plan, byLayer, Math.round(timelineMs * 1000));
+      } finally {
+        pictures.forEach(closePicture);
+      }
+    },
+  };
+  const peer = createPeer({
+    post(message) {
+      const frame = message.type === "result" && message.output instanceof VideoFrame && message.output;
+      self.postMessage(message, { transfer: frame ? [frame] : [] });
+    },
+    onCall: (name, input, task) => dispatch(handlers, name, input, task),
+  });
+  self.addEventListener("message", (event: MessageEvent<Message>) => peer.receive(event.data));
+}

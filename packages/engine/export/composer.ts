@@ -1,0 +1,57 @@
+import { EditorError } from "@/packages/timeline/errors";
+import { patiently } from "../decode/patience";
+import { createPeer, type InputOf, type Message, type Peer } from "../peer";
+import type { SourcePicture } from "../picture/compositor";
+import { COMPOSER_NAME, type ComposerTasks } from "./composer-worker";
+
+const MAX_COMPOSERS = 4;
+
+/** Half the cores are left to the codecs. A single composer would be no faster than the engine's own thread. */
+export function composerCount(): number {
+  const count = Math.min(MAX_COMPOSERS, Math.floor((navigator.hardwareConcurrency ?? 1) / 2));
+  return count > 1 ? count : 0;
+}
+
+/** A further worker that composes frames, so that heavy effects use more than one core. */
+export class Composer {
+  readonly opened: Promise<void>;
+  private readonly worker: Worker;
+  private readonly peer: Peer<ComposerTasks>;
+  private readonly told = new Map<string, unknown>();
+  private turn: Promise<unknown>;
+
+  constructor(job: InputOf<ComposerTasks["open"]>) {
+    // A phone's engine is one plain script in a blob, and a browser's is a module.
+    const type = location.protocol === "blob:" ? "classic" : "module";
+    this.worker = new Worker(location.href, { type, name: COMPOSER_NAME });
+    this.peer = createPeer({ post: (message) => this.worker.postMessage(message), onCall: () => undefined });
+    this.worker.onmessage = (event: MessageEvent<Message>) => this.peer.receive(event.data);
+    this.worker.onerror = (event) => {
+      // Left alone, it would go on to the page, which would take the whole engine for dead.
+      event.preventDefault();
+      this.close();
+    };
+    this.turn = this.opened = this.peer.call("open", job);
+  }
+
+  /** The pictures stay the caller's, and must stay open until it settles. */
+  compose(timelineMs: number, pictures: SourcePicture[], used: Map<string, unknown>): Promise<VideoFrame> {
+    const analysis = [...used].filter(
+      ([key, result]) => !this.told.has(key) || this.told.get(key) !== result,
+    );
+    for (const [key, result] of analysis) this.told.set(key, result);
+    // After one failure, every later frame fails at once.
+    const composed = this.turn.then(() =>
+      patiently(this.peer.call("compose", { timelineMs, pictures, analysis })),
+    );
+    this.turn = composed;
+    return composed;
+  }
+
+  close(): void {
+    this.worker.terminate();
+    this.peer.abandon(new EditorError("cancelled"));
+    this.turn = Promise.reject(new EditorError("cancelled"));
+    this.turn.catch(() => {});
+  }
+}
