@@ -8,6 +8,8 @@ const MAX_COMPOSERS = 4;
 
 /** Half the cores are left to the codecs. A single composer would be no faster than the engine's own thread. */
 export function composerCount(): number {
+  // A phone's engine runs from a blob, which a worker may not start again. There the GPU does the heavy work.
+  if (location.protocol === "blob:") return 0;
   const count = Math.min(MAX_COMPOSERS, Math.floor((navigator.hardwareConcurrency ?? 1) / 2));
   return count > 1 ? count : 0;
 }
@@ -21,9 +23,7 @@ export class Composer {
   private turn: Promise<unknown>;
 
   constructor(job: InputOf<ComposerTasks["open"]>) {
-    // A phone's engine is one plain script in a blob, and a browser's is a module.
-    const type = location.protocol === "blob:" ? "classic" : "module";
-    this.worker = new Worker(location.href, { type, name: COMPOSER_NAME });
+    this.worker = new Worker(location.href, { type: "module", name: COMPOSER_NAME });
     this.peer = createPeer({ post: (message) => this.worker.postMessage(message), onCall: () => undefined });
     this.worker.onmessage = (event: MessageEvent<Message>) => this.peer.receive(event.data);
     this.worker.onerror = (event) => {
