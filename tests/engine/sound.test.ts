@@ -29,6 +29,7 @@ const range = (from: number, to: number) => Array.from({ length: to - from }, (_
 /** It never repeats, so being one sample out shows. */
 const SWEEP = "0.3*sin(2*PI*(400+40*t)*t)";
 const sweep = (timeS: number) => 0.3 * Math.sin(2 * Math.PI * (400 + 40 * timeS) * timeS);
+const PICTURE = ["-f", "lavfi", "-i", "color=s=64x36:r=10:d=22", "-pix_fmt", "yuv420p"];
 const sweepFile = (extension: string, expression: string, rateHz: number, ...args: string[]) =>
   madeFile(extension, ["-f", "lavfi", "-i", `aevalsrc='${expression}':s=${rateHz}:d=22`, ...args]);
 
@@ -45,7 +46,12 @@ describe.each(PLATFORMS)("sound on the %s", (platform) => {
   }
 
   it.each([
-    ["mono AAC at 44.1 kHz", () => sweepFile("m4a", SWEEP, 44_100, "-b:a", "160k"), 1, -40],
+    [
+      "a video's mono AAC at 44.1 kHz",
+      () => sweepFile("mp4", SWEEP, 44_100, ...PICTURE, "-b:a", "160k"),
+      1,
+      -40,
+    ],
     ["PCM at 16 kHz", () => sweepFile("wav", SWEEP, 16_000), 1, -70],
     ["FLAC at 96 kHz", () => sweepFile("flac", `${SWEEP}|0`, 96_000, "-sample_fmt", "s16"), 1, -70],
     ["the centre of 5.1", () => sweepFile("m4a", `0|0|${SWEEP}|0|0|0`, 48_000), Math.SQRT1_2, -40],
@@ -210,8 +216,11 @@ describe.each(PLATFORMS)("sound on the %s", (platform) => {
     expect(peak(left)).toBeLessThan(1);
   });
 
-  it("lands within 1 LU of a loudness", async () => {
-    const path = madeSound("0.02*sin(2*PI*200*t)*(1+sin(5*t))|0.03*(random(0)-0.5)", { durationS: 5 });
+  it("lands within 1 LU of a loudness, also where its peaks must be limited", async () => {
+    const path = madeSound(
+      "0.02*sin(2*PI*200*t)*(1+sin(5*t))+0.5*lt(mod(t,0.25),0.0003)|0.03*(random(0)-0.5)",
+      { durationS: 5 },
+    );
     const exported = await exportSound([{ path, effects: [effect("loudness", { targetLufs: -16 })] }], "m4a");
     const [, lufs] = ffmpegLog("-i", exported, "-af", "ebur128").match(/I:\s+(\S+) LUFS\s+Threshold/)!;
     expect(Math.abs(Number(lufs) + 16)).toBeLessThan(1);

@@ -23,7 +23,7 @@ async function withSound<Result>(
 
 export const soundAnalysers: Analyser[] = [
   defineAnalyser(loudnessAnalysis, ({ asset, range }, host, task) =>
-    withSound(host, asset, async (read) => ({ lufs: await measureLoudness({ read, range }, task) })),
+    withSound(host, asset, (read) => measureLoudness({ read, range }, task)),
   ),
   defineAnalyser(beatsAnalysis, async ({ asset, range }, host, task) =>
     asset.hasAudio

@@ -152,6 +152,43 @@ describe("splits and joins", () => {
 });
 
 describe("playback", () => {
+  test("any timing, seeked into and changed while it plays, gives sound at about its own level", async () => {
+    const speed = fc.constantFrom(0.1, 0.3, 1, 2, 16);
+    const semitones = fc.constantFrom(-12, -0.01, 0, 12);
+    const anyCase = fc.record({
+      outMs: fc.constantFrom(3, 40, 2000),
+      speeds: fc.tuple(speed, speed),
+      shifts: fc.tuple(semitones, semitones),
+      keepPitch: fc.boolean(),
+      keepFormants: fc.boolean(),
+      loopMs: fc.constantFrom(2, 33, 700),
+      percent: fc.integer({ min: 0, max: 99 }),
+    });
+    const property = fc.asyncProperty(
+      anyCase,
+      async ({ outMs, speeds, shifts, keepPitch, keepFormants, loopMs, percent }) => {
+        const [before, after] = shifts.map((semitones) => {
+          const effects = [
+            effect("loop", { bMs: loopMs, count: 30 }),
+            effect("speed", { keepPitch }),
+            effect("pitch", { semitones, keepFormants }),
+          ];
+          const speedKeyframes = speeds.map((speed, index) => ({ atMs: 600 * index, speed }));
+          return compilePlan(soundProject([{ sound: low, outMs, speedKeyframes, effects }]));
+        });
+        const mixer = mixerOf(before.document);
+        const startSample = Math.floor(before.durationMs * 0.48 * percent);
+        const first = await mixer.read(startSample, 4000);
+        mixer.setPlan(after);
+        const [left] = joined([first, await mixer.read(startSample + 4000, 12_000)]);
+        expect(peak(left)).toBeLessThanOrEqual(1);
+        if (loopMs > 2 && outMs > 3 && startSample + 16_000 < before.durationMs * 48)
+          expect(peak(left.subarray(12_000))).toBeGreaterThan(0.2);
+      },
+    );
+    await fc.assert(property, { seed: 3, numRuns: 40 });
+  });
+
   test("a seek gives what playing from the start gives", async () => {
     const project = soundProject([{ sound: hiss, effects: [boost(9), effect("limiter", { ceilingDb: 0 })] }]);
     const [whole] = await mixDown(project);

@@ -1,6 +1,6 @@
 import { toEditorError, type EditorError } from "@/packages/timeline/errors";
 import type { MediaAsset } from "@/packages/timeline/schema";
-import { countLeading } from "@/packages/timeline/time";
+import { clamp, countLeading } from "@/packages/timeline/time";
 import type { RenderPlan } from "@/packages/tools/plan/render-plan";
 import type { Engine } from "../context";
 import { SAMPLE_RATE_HZ, type Mixer, type ReadSamples, type SoundSource, type Stereo } from "./contract";
@@ -134,9 +134,12 @@ export function createMixer(
       if (!carriesOn) await restart(startSample, joined || follows);
       const block = await sum(startSample + LOOKAHEAD_SAMPLES, sampleCount);
       guard.process(block);
-      if (splice) {
+      if (splice && startSample < splice.atSample + SPLICE_SAMPLES) {
         fade(block, "in", splice.atSample - startSample, SPLICE_SAMPLES);
         addInto(block, splice.tail, splice.atSample - startSample);
+        // The guard has not seen the prediction, which can overshoot.
+        for (const channel of partOf(block, 0, SPLICE_SAMPLES))
+          channel.set(channel.map((sample) => clamp(sample, -1, 1)));
       }
       // Nothing can ring out past the end of the file.
       const endOffset = sampleAt(compiled.plan.durationMs) - startSample;

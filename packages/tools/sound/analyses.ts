@@ -2,8 +2,13 @@ import type { MediaAsset } from "@/packages/timeline/schema";
 import type { TimeRange } from "@/packages/timeline/time";
 import { defineAnalysis } from "../analysis";
 
-/** Integrated loudness by ITU-R BS.1770; null for silence. */
-export const loudnessAnalysis = defineAnalysis<null, { lufs: number | null }>("loudness");
+/**
+ * Integrated loudness by ITU-R BS.1770 at each of a rising series of gains, once the peaks that would clip have
+ * been limited. Empty for silence.
+ */
+export type Loudness = { gainDb: number; lufs: number }[];
+
+export const loudnessAnalysis = defineAnalysis<null, Loudness>("loudness");
 
 export interface Beats {
   /** In source time. Empty where there is no steady pulse. */

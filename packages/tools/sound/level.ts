@@ -2,12 +2,10 @@ import type { Clip, MediaAsset } from "@/packages/timeline/schema";
 import { numberParam, switchParam } from "../params";
 import { gainOfDb, type SoundStep } from "../plan/sound-step";
 import { defineTool } from "../tool";
-import { loudnessAnalysis } from "./analyses";
+import { loudnessAnalysis, type Loudness } from "./analyses";
 import { PRO_SOUND_EFFECT } from "./sound-effect";
 
 const GAIN = { min: -60, max: 24, step: 0.1, initial: 0, unit: "dB" } as const;
-/** Beyond this, a clip is noise and no more. */
-const MAX_LOUDNESS_GAIN_DB = 40;
 
 function steadyLevel(gain: number): SoundStep[] {
   return gain === 1 ? [] : [{ kind: "level", gainAt: () => gain }];
@@ -42,6 +40,14 @@ function loudnessOf({ inMs, outMs }: Clip, asset: MediaAsset): ReturnType<typeof
   return loudnessAnalysis.request(asset, { startMs: inMs, endMs: outMs }, null);
 }
 
+function gainDbToReach(targetLufs: number, measured: Loudness): number {
+  const enough = measured.findIndex(({ lufs }) => lufs >= targetLufs);
+  if (enough < 0) return measured[measured.length - 1]?.gainDb ?? 0;
+  const [below, above] = [measured[enough - 1], measured[enough]];
+  const dbPerLu = below ? (above.gainDb - below.gainDb) / (above.lufs - below.lufs) : 1;
+  return above.gainDb - (above.lufs - targetLufs) * dbPerLu;
+}
+
 export const loudness = defineTool({
   ...PRO_SOUND_EFFECT,
   key: "loudness",
@@ -54,9 +60,8 @@ export const loudness = defineTool({
     let gain: number | undefined;
     // The preview may start to play before the measurement is in.
     const gainAt = (): number => {
-      const lufs = gain === undefined ? analysis(loudnessOf(clip, asset))?.lufs : undefined;
-      if (lufs !== undefined)
-        gain = gainOfDb(Math.min(MAX_LOUDNESS_GAIN_DB, targetLufs - (lufs ?? targetLufs)));
+      const measured = gain === undefined ? analysis(loudnessOf(clip, asset)) : undefined;
+      if (measured) gain = gainOfDb(gainDbToReach(targetLufs, measured));
       return gain ?? 1;
     };
     return [{ kind: "level", gainAt }];

@@ -24,8 +24,9 @@ beforeAll(loadKernels);
 test("loudness agrees with FFmpeg's ebur128, gates and all", async () => {
   const path = madeSound("0.3*sin(2*PI*60*t)*lt(t,3)|(0.2*lt(t,2)+0.002)*sin(2*PI*5000*t)", { durationS: 6 });
   const expected = Number(ffmpegLog("-i", path, "-af", "ebur128").match(/I:\s+(\S+) LUFS\s+Threshold/)[1]);
-  expect(Math.abs((await measureLoudness(excerptOf(readSound(path)), task)) - expected)).toBeLessThan(0.1);
-  expect(await measureLoudness(excerptOf(new Float32Array(48_000)), task)).toBeNull();
+  const measured = await measureLoudness(excerptOf(readSound(path)), task);
+  expect(Math.abs(measured.find(({ gainDb }) => gainDb === 0).lufs - expected)).toBeLessThan(0.1);
+  expect(await measureLoudness(excerptOf(new Float32Array(48_000)), task)).toEqual([]);
 });
 
 test.each([84, 127, 150])("the beats of a drum at %i a minute are found over a chord", async (perMinute) => {

@@ -4,7 +4,7 @@ import { GLIDE, type Processor, type StepOf } from "./processor";
 
 const GLIDE_SAMPLES = Math.ceil(14 / GLIDE);
 /** Keeps a dying state out of the denormal range, where arithmetic is slow. */
-const TINY = 1e-30;
+const TINY = 1e-60;
 
 /** One trapezoidal state-variable filter, for both channels. */
 class Section {
@@ -36,28 +36,34 @@ class Section {
     this.filter(block, at, count);
   }
 
-  private filter(block: Stereo, from: number, to: number): void {
+  private filter([left, right]: Stereo, from: number, to: number): void {
     const { design, state } = this;
     const cutoff = design[0];
     const inputMix = design[2];
     const bandMix = design[3];
     const lowMix = design[4];
     const scale = 1 / (1 + cutoff * (cutoff + design[1]));
-    for (let channel = 0; channel < 2; channel++) {
-      const samples = block[channel];
-      let first = state[2 * channel];
-      let second = state[2 * channel + 1];
-      for (let i = from; i < to; i++) {
-        const input = samples[i];
-        const band = scale * (first + cutoff * (input - second));
-        const low = second + cutoff * band;
-        first = 2 * band - first;
-        second = 2 * low - second;
-        samples[i] = inputMix * input + bandMix * band + lowMix * low;
-      }
-      state[2 * channel] = Math.abs(first) < TINY ? 0 : first;
-      state[2 * channel + 1] = Math.abs(second) < TINY ? 0 : second;
+    let leftFirst = state[0];
+    let leftSecond = state[1];
+    let rightFirst = state[2];
+    let rightSecond = state[3];
+    // Each sample waits on the last, so doing both channels together costs little more than one.
+    for (let i = from; i < to; i++) {
+      const leftBand = scale * (leftFirst + cutoff * (left[i] - leftSecond));
+      const rightBand = scale * (rightFirst + cutoff * (right[i] - rightSecond));
+      const leftLow = leftSecond + cutoff * leftBand;
+      const rightLow = rightSecond + cutoff * rightBand;
+      leftFirst = 2 * leftBand - leftFirst;
+      rightFirst = 2 * rightBand - rightFirst;
+      leftSecond = 2 * leftLow - leftSecond + TINY;
+      rightSecond = 2 * rightLow - rightSecond + TINY;
+      left[i] = inputMix * left[i] + bandMix * leftBand + lowMix * leftLow;
+      right[i] = inputMix * right[i] + bandMix * rightBand + lowMix * rightLow;
     }
+    state[0] = leftFirst;
+    state[1] = leftSecond;
+    state[2] = rightFirst;
+    state[3] = rightSecond;
   }
 }
 

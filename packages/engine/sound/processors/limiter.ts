@@ -1,6 +1,6 @@
 import { gainOfDb } from "@/packages/tools/plan/sound-step";
 import type { Stereo } from "../contract";
-import { copyInto, peakOf, remember, sampleAt, silence } from "../samples";
+import { copyInto, partOf, peakOf, remember, sampleAt, silence } from "../samples";
 import { GLIDE, smoothing, type Processor, type StepOf } from "./processor";
 
 export const LOOKAHEAD_SAMPLES = 240;
@@ -30,12 +30,14 @@ export class PeakLimiter {
   ) {}
 
   process(block: Stereo): void {
-    const input: Stereo = [block[0].slice(), block[1].slice()];
+    const isIdle = this.idleSamples >= LOOKAHEAD_SAMPLES && Math.max(...block.map(peakOf)) <= this.threshold;
+    // While idle, only the end of the block has to be set aside.
+    const [left, right] = partOf(block, isIdle ? -LOOKAHEAD_SAMPLES : 0);
+    const ahead: Stereo = [left.slice(), right.slice()];
+    for (const channel of block) channel.copyWithin(LOOKAHEAD_SAMPLES, 0);
     copyInto(block, this.waiting, 0);
-    copyInto(block, input, LOOKAHEAD_SAMPLES);
-    remember(this.waiting, input);
-    const isIdle = this.idleSamples >= LOOKAHEAD_SAMPLES;
-    if (!isIdle || Math.max(peakOf(input[0]), peakOf(input[1])) > this.threshold) this.limit(input, block);
+    remember(this.waiting, ahead);
+    if (!isIdle) this.limit(ahead, block);
   }
 
   private limit([aheadLeft, aheadRight]: Stereo, [left, right]: Stereo): void {
@@ -59,9 +61,26 @@ export class PeakLimiter {
   }
 }
 
+function guardCeiling(peak: number): number {
+  return Math.max(GUARD_CEILING, 1 - 4 * (peak - 1));
+}
+
 /** For the whole mix: it touches only peaks that would clip. */
 export function clipGuard(): PeakLimiter {
-  return new PeakLimiter(1, (peak) => Math.max(GUARD_CEILING, 1 - 4 * (peak - 1)));
+  return new PeakLimiter(1, guardCeiling);
+}
+
+/** Roughly the gain that `clipGuard` applies, from the peak of each stretch of `LOOKAHEAD_SAMPLES` in turn. */
+export function clipGuardEstimate(): (peak: number) => number {
+  const kept = (1 - RELEASE) ** LOOKAHEAD_SAMPLES;
+  let cut = 0;
+  let holdLeft = 0;
+  return (peak) => {
+    const needed = peak > 1 ? 1 - guardCeiling(peak) / peak : 0;
+    holdLeft = needed > cut * kept ? HOLD_SAMPLES : holdLeft - LOOKAHEAD_SAMPLES;
+    cut = Math.max(needed, holdLeft < 0 ? cut * kept : cut);
+    return 1 - cut;
+  };
 }
 
 export function limiterOf(first: StepOf<"limiter">): Processor<StepOf<"limiter">> {

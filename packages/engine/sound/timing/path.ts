@@ -34,13 +34,15 @@ export function pathOf({ legs, clock }: Run, source: ReadSamples): Path {
     joins: edges.slice(1, -1),
     async read(start, count) {
       const end = start + count;
-      const block = silence(count);
       const first = Math.max(0, countLeading(edges, (edge) => edge + JOIN_SAMPLES <= start) - 1);
       const last =
         Math.min(
           legs.length,
           countLeading(edges, (edge) => edge < end),
         ) - 1;
+      if (start >= edges[first] + JOIN_SAMPLES && end <= edges[first + 1])
+        return readLeg(first, start, count);
+      const block = silence(count);
       for (let index = first; index <= last; index++) {
         const from = Math.max(start, edges[index]);
         const to = Math.min(end, edges[index + 1]);
