@@ -15,10 +15,10 @@ export type ScreenSize = keyof typeof SCREENS;
 export type TestApp = Awaited<ReturnType<typeof startApp>>;
 
 /** The built web app on the real server, with empty data. Start one per file, and close it in `afterAll`. */
-export async function startApp() {
+export async function startApp(environment = process.env) {
   const workFolder = await mkdtemp(join(tmpdir(), "browser-video-editor-test-"));
   const dataDir = join(workFolder, "data");
-  const server = await startServer({ port: 0, host: "127.0.0.1", dataDir, webRoot: WEB_ROOT });
+  const server = await startServer({ port: 0, host: "127.0.0.1", dataDir, webRoot: WEB_ROOT, environment });
   const contexts: BrowserContext[] = [];
   return {
     url: server.url,

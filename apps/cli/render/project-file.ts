@@ -30,9 +30,13 @@ export async function readProjectFile(path: string): Promise<unknown> {
  */
 export function parseProject(written: unknown, imported?: ReadonlyMap<string, MediaAsset>): ProjectDocument {
   const loose = openEndedSchema.safeParse(written);
-  const clips = loose.data?.clips.map((clip) => {
+  const clips = loose.data?.clips.map((clip, index) => {
     const asset = imported?.get(clip.assetId);
     const inMs = clip.inMs ?? 0;
+    if (asset && asset.kind !== "image" && inMs >= asset.durationMs) {
+      const cause = `it is past the end of ${asset.name}, which lasts ${asset.durationMs} ms`;
+      throw new EditorError("invalidProject", { path: `clips.${index}.inMs`, cause });
+    }
     const endMs = !asset ? inMs + 0.01 : asset.kind === "image" ? inMs + STILL_DURATION_MS : asset.durationMs;
     return { ...clip, outMs: clip.outMs ?? endMs };
   });

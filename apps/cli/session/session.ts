@@ -53,18 +53,21 @@ export async function startSession(platform: Platform): Promise<EngineSession> {
     closers.push(() => browser.close());
     const [page] = browser.pages();
     const devtools = await browser.newCDPSession(page);
+    let executionContextId: number | undefined;
+    // As an argument, since text inside a script would be compiled.
     const post = (text: string): void => {
-      const expression = `window.dispatchEvent(new MessageEvent("message", { data: ${JSON.stringify(text)} }))`;
+      const functionDeclaration = `(data) => void dispatchEvent(new MessageEvent("message", { data }))`;
       devtools
-        .send("Runtime.evaluate", { expression })
+        .send("Runtime.callFunctionOn", { functionDeclaration, executionContextId, arguments: [{ value: text }] })
         .catch((error: Error) => host.bridge.pageLost(error.message));
     };
     const host = await (platform === "phone" ? startPhoneHost : startBrowserHost)({ page, workFolder, post });
     closers.push(host.close);
-    devtools.on(
-      "Runtime.bindingCalled",
-      ({ name, payload }) => name === "toApp" && host.bridge.receive(payload),
-    );
+    devtools.on("Runtime.bindingCalled", (call) => {
+      if (call.name !== "toApp") return;
+      executionContextId = call.executionContextId;
+      host.bridge.receive(call.payload);
+    });
     page.on("crash", () => host.bridge.pageLost("the browser's page crashed"));
     page.on("close", () => host.bridge.pageLost("the browser was closed"));
     await Promise.all([

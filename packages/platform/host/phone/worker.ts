@@ -1,4 +1,3 @@
-import { fromByteArray, toByteArray } from "base64-js";
 import type { MediaSource, PickedFile } from "@/packages/engine/files";
 import type { ByteReader, EngineHost } from "@/packages/engine/host";
 import type { Caller } from "@/packages/engine/peer";
@@ -8,6 +7,23 @@ import type { PhoneHostTasks } from "./contract";
 
 /** Small enough that one message never stalls React Native's thread. */
 const PIECE_BYTES = 768 * 1024;
+
+/** As many arguments as any engine takes in one call. */
+const CALL_BYTES = 8192;
+
+// Every byte of a video passes through these two, and the web view's own coders are the fastest that all have.
+function toBase64(bytes: Uint8Array): string {
+  let text = "";
+  for (let at = 0; at < bytes.length; at += CALL_BYTES) {
+    text += Reflect.apply(String.fromCharCode, null, bytes.subarray(at, at + CALL_BYTES));
+  }
+  return btoa(text);
+}
+
+function decodeInto(bytes: Uint8Array, offset: number, base64: string): void {
+  const text = atob(base64);
+  for (let at = 0; at < text.length; at++) bytes[offset + at] = text.charCodeAt(at);
+}
 
 function pieceOffsets(lengthBytes: number): number[] {
   return Array.from({ length: Math.ceil(lengthBytes / PIECE_BYTES) }, (_, index) => index * PIECE_BYTES);
@@ -22,10 +38,7 @@ async function open(call: Caller<PhoneHostTasks>, source: MediaSource): Promise<
     const bytes = new Uint8Array(Math.max(0, Math.min(endByte, sizeBytes!) - startByte));
     for (const offset of pieceOffsets(bytes.length)) {
       const lengthBytes = Math.min(PIECE_BYTES, bytes.length - offset);
-      bytes.set(
-        toByteArray(await call("read", { source, startByte: startByte + offset, lengthBytes })),
-        offset,
-      );
+      decodeInto(bytes, offset, await call("read", { source, startByte: startByte + offset, lengthBytes }));
     }
     return bytes;
   }
@@ -45,7 +58,7 @@ async function createPhoneHost(call: Caller<PhoneHostTasks>): Promise<EngineHost
       return {
         async write(bytes, positionByte) {
           for (const offset of pieceOffsets(bytes.length)) {
-            const base64 = fromByteArray(bytes.subarray(offset, offset + PIECE_BYTES));
+            const base64 = toBase64(bytes.subarray(offset, offset + PIECE_BYTES));
             await call("write", { draft, positionByte: positionByte + offset, base64 });
           }
         },

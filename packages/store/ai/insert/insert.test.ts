@@ -1,0 +1,167 @@
+import { describe, expect, it } from "vitest";
+import { AI_FEATURE_TIERS } from "@/packages/api/ai-features";
+import { splitItems } from "@/packages/timeline/edits";
+import { parseDocument } from "@/packages/timeline/parse";
+import { clipsOnTrack, projectDurationMs } from "@/packages/timeline/queries";
+import { assetSchema } from "@/packages/timeline/schema";
+import { timeMapOf } from "@/packages/timeline/time-map";
+import { aiTools } from "@/packages/tools/ai";
+import { checkTools } from "@/packages/tools/bind";
+import { applyEdit } from "@/packages/tools/edits";
+import { numberAt } from "@/packages/tools/params";
+import { planFrame } from "@/packages/tools/plan/frame-plan";
+import { compilePlan } from "@/packages/tools/plan/render-plan";
+import { DATA_INSERTS } from "./data";
+import { MEDIA_INSERTS } from "./media";
+
+/** Source 10 s to 18 s, at twice the speed, from 1 s on the timeline, over music. */
+const project = (clip = {}) =>
+  parseDocument({
+    formatVersion: 1,
+    project: { id: "p" },
+    assets: [
+      { id: "talk", durationMs: 60_000, width: 1920, height: 1080, hasAudio: true },
+      { id: "song", kind: "audio", durationMs: 60_000, hasAudio: true },
+    ],
+    tracks: ["V1", "A1"].map((slot) => ({ id: slot, slot })),
+    clips: [
+      {
+        id: "talk",
+        trackId: "V1",
+        assetId: "talk",
+        inMs: 10_000,
+        outMs: 18_000,
+        startMs: 1000,
+        speedKeyframes: [{ atMs: 0, speed: 2 }],
+        ...clip,
+      },
+      { id: "song", trackId: "A1", assetId: "song", outMs: 5000 },
+    ],
+  });
+const job = {
+  excerpt: { assetId: "talk", startMs: 10_000, endMs: 18_000 },
+  atMs: 2000,
+  params: { factor: 4 },
+  resultName: "Result",
+};
+const video = assetSchema.parse({
+  id: "result",
+  durationMs: 8000,
+  width: 1920,
+  height: 1080,
+  hasAudio: true,
+});
+
+let lastId = 0;
+function after(edit, document = project(), tier = "pro") {
+  const edited = applyEdit(document, edit, { tier, newId: () => `id${++lastId}` }).document;
+  checkTools(parseDocument(edited));
+  return edited;
+}
+const withData = (feature, data, document?) => after(DATA_INSERTS[feature](job, data), document);
+const effectOf = (document, id, type) =>
+  document.clips.find((clip) => clip.id === id).effects.find((effect) => effect.type === type).params;
+
+it("has a drawer tile, of the same tier, and an insertion for every feature", () => {
+  expect(Object.fromEntries(aiTools.map(({ key, tier }) => [key, tier]))).toEqual(AI_FEATURE_TIERS);
+  expect(Object.keys({ ...DATA_INSERTS, ...MEDIA_INSERTS }).sort()).toEqual(
+    Object.keys(AI_FEATURE_TIERS).sort(),
+  );
+});
+
+describe("inserting data", () => {
+  it("puts words where the clip plays them, for a free user too", () => {
+    const edit = DATA_INSERTS.autoCaptions(job, {
+      language: "de",
+      words: [{ text: "Tag", startMs: 2000, endMs: 3000 }],
+    });
+    expect(after(edit, project(), "free").captions).toMatchObject([
+      { language: "de", words: [{ text: "Tag", startMs: 2000, endMs: 2500 }] },
+    ]);
+  });
+
+  it("marks beats and chapters, and sets the cover", () => {
+    expect(withData("beatSync", { beatsMs: [0, 1000, 9000] }).markers.map(({ atMs }) => atMs)).toEqual([
+      1000, 1500,
+    ]);
+    expect(withData("chapters", { chapters: [{ atMs: 4000, title: "Bread" }] }).markers).toMatchObject([
+      { atMs: 3000, label: "Bread" },
+    ]);
+    expect(withData("bestThumbnail", { atMs: 6000 }).project.coverMs).toBe(4000);
+  });
+
+  it("cuts silences from every track", () => {
+    expect(
+      projectDurationMs(withData("removeSilences", { silences: [{ startMs: 2000, endMs: 4000 }] })),
+    ).toBe(4000);
+  });
+
+  it("leaves only a reel's parts, at their own speed", () => {
+    const reel = withData("highlightReel", {
+      keep: [
+        { startMs: 1000, endMs: 2000 },
+        { startMs: 5000, endMs: 7000 },
+      ],
+    });
+    expect(clipsOnTrack(reel, "V1").map((clip) => [clip.inMs, timeMapOf(clip).durationMs])).toEqual([
+      [11_000, 1000],
+      [15_000, 2000],
+    ]);
+  });
+
+  it("lowers the music only under speech", () => {
+    const { gainDb } = effectOf(
+      withData("autoDuck", { speech: [{ startMs: 2000, endMs: 4000 }] }),
+      "song",
+      "volumeCurve",
+    );
+    expect([1000, 2500, 4000].map((atMs) => numberAt(gainDb, atMs))).toEqual([0, -14, 0]);
+  });
+
+  it("zooms towards a face without showing an edge", () => {
+    const { scale, x } = effectOf(
+      withData("faceZoom", { path: [{ atMs: 0, x: 0.95, y: 0.5, size: 0.3 }] }),
+      "talk",
+      "transform",
+    );
+    expect([scale, numberAt(x, 10_000)]).toEqual([1.5, -0.25]);
+  });
+});
+
+describe("inserting media", () => {
+  it("replaces both halves of a clip split since, and keeps its ramp", () => {
+    const ramp = [
+      { atMs: 8000, speed: 1 },
+      { atMs: 16_000, speed: 3 },
+    ];
+    const before = after(splitItems(["talk"], [2500]), project({ speedKeyframes: ramp }));
+    const [originals, replaced] = [before, after(MEDIA_INSERTS.faceBlur(job, video), before)].map(
+      (document) => clipsOnTrack(document, "V1"),
+    );
+    expect(replaced.map(({ assetId }) => assetId)).toEqual(["result", "result"]);
+    replaced.forEach((clip, index) => {
+      expect(clip.startMs).toBeCloseTo(originals[index].startMs, 3);
+      expect(timeMapOf(clip).sourceAt(700) + 10_000).toBeCloseTo(
+        timeMapOf(originals[index]).sourceAt(700),
+        3,
+      );
+    });
+  });
+
+  it("refuses a clip that has grown past what was processed", () => {
+    expect(() => after(MEDIA_INSERTS.faceBlur(job, video), project({ outMs: 19_000 }))).toThrow("aiClipGone");
+  });
+
+  it("slows an interpolated clip by its factor", () => {
+    expect(projectDurationMs(after(MEDIA_INSERTS.smoothSlowMotion(job, video)))).toBe(33_000);
+  });
+
+  it("keeps a mask in step with its clip", () => {
+    const plan = compilePlan(after(MEDIA_INSERTS.magicMask({ ...job, feature: "magicMask" }, video)));
+    const [layer] = planFrame(plan, 2000, { widthPx: 1280, heightPx: 720 }, () => undefined).layers;
+    expect(layer.mattes[0].mask.source).toMatchObject({
+      asset: { id: "result" },
+      sourceMs: expect.closeTo(2000, -1),
+    });
+  });
+});
