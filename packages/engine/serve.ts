@@ -2,6 +2,7 @@ import { footageAnalysers } from "./analysis/analysers";
 import { createAnalysisStore } from "./analysis/store";
 import { analysisTasks } from "./analysis/tasks";
 import type { Engine } from "./context";
+import { COMPOSER_NAME, serveComposer } from "./export/composer-worker";
 import { exportTasks } from "./export/tasks";
 import type { EngineHost } from "./host";
 import { importTasks } from "./import/tasks";
@@ -15,6 +16,7 @@ type HostFactory<HostTasks> = (callPage: Caller<HostTasks>) => EngineHost | Prom
 
 /** Makes this worker the engine. `createHost` may call back to whatever started the worker. */
 export function serveEngine<HostTasks>(createHost: HostFactory<HostTasks>): void {
+  if (self.name === COMPOSER_NAME) return serveComposer();
   const peer: Peer<HostTasks> = createPeer<HostTasks>({
     post: (message, transfer) => self.postMessage(message, { transfer }),
     async onCall(name, input, task) {

@@ -58,7 +58,11 @@ export async function startSession(platform: Platform): Promise<EngineSession> {
     const post = (text: string): void => {
       const functionDeclaration = `(data) => void dispatchEvent(new MessageEvent("message", { data }))`;
       devtools
-        .send("Runtime.callFunctionOn", { functionDeclaration, executionContextId, arguments: [{ value: text }] })
+        .send("Runtime.callFunctionOn", {
+          functionDeclaration,
+          executionContextId,
+          arguments: [{ value: text }],
+        })
         .catch((error: Error) => host.bridge.pageLost(error.message));
     };
     const host = await (platform === "phone" ? startPhoneHost : startBrowserHost)({ page, workFolder, post });

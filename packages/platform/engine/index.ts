@@ -7,7 +7,7 @@ export * from "@/packages/engine/export/contract";
 export * from "@/packages/engine/files";
 export type { Waveform } from "@/packages/engine/import/contract";
 export type { LayerOutline } from "@/packages/engine/preview/contract";
-export type { Progress } from "@/packages/engine/task";
+export { subtask, type Progress, type Task } from "@/packages/engine/task";
 export { EngineView, PreviewSurface } from "./engine";
 
 /** A call would start the engine again, so none is made while the device is being wiped. */

@@ -4,7 +4,7 @@ import { pathOf } from "@/packages/api/client";
 import { refusalSchema } from "@/packages/api/refusals";
 import { ROUTES } from "@/packages/api/routes";
 import { engine, type PickedFile, type StoredFile } from "@/packages/platform/engine";
-import { files, readBytes } from "@/packages/platform/files";
+import { copyFile, files } from "@/packages/platform/files";
 import { newId } from "@/packages/platform/ids";
 import { picker } from "@/packages/platform/picker";
 import { transfer } from "@/packages/platform/transfer";
@@ -99,7 +99,7 @@ function underPicture(job: AiJob, sound: MediaAsset, signal: AbortSignal): AppTh
 async function storeData(file: PickedFile): Promise<MediaAsset> {
   const id = newId();
   const localUri = `media/${id}.json` as const;
-  await files.write(localUri, async (append) => append(await readBytes(file)));
+  await copyFile(file, localUri);
   return assetSchema.parse({ id, localUri, kind: "data", name: file.name });
 }
 
