@@ -1,6 +1,6 @@
 import type { PictureRequest } from "../decode/footage";
 import type { Course } from "./course";
-import type { Scene } from "./scene";
+import type { Scene, SceneOptions } from "./scene";
 
 const LEAD_S = 1;
 /** A decoder gets over a gap of this size without help. */
@@ -23,7 +23,7 @@ export class LookAhead {
     private readonly course: Course,
   ) {}
 
-  advance(playingTick: number): void {
+  advance(playingTick: number, proxies: SceneOptions["proxies"]): void {
     const lastTick = playingTick + LEAD_S * this.scene.fps;
     // Backwards, frames come from stretches that are kept, not from running decoders.
     for (
@@ -35,7 +35,7 @@ export class LookAhead {
       if (frame === undefined) return;
       const earlier = this.readings;
       this.readings = this.scene
-        .requestsAt(frame)
+        .requestsAt(frame, proxies)
         .map((request) => this.follow(request, earlier, playingTick));
     }
   }

@@ -10,7 +10,7 @@ const AHEAD_WHILE_EDITING_MS = 45;
 const EDITING_LASTS_MS = 1000;
 /** Above this rate there is no time to decode every frame, so the nearest will do. */
 const EXACT_UP_TO_RATE = 2;
-/** Where more than this share of a second's frames is dropped, the picture is made smaller. */
+/** Where more than this share of a second's frames is dropped, it turns to proxies, then to a smaller picture. */
 const TOLERATED_DROP_SHARE = 0.1;
 const SHRINK = 0.75;
 const SMALLEST_SCALE = 0.4;
@@ -20,6 +20,8 @@ export interface PlaybackSetup {
   course: Course;
   /** Without it, time is told by the system's clock. */
   sound?: SoundFeed;
+  /** What earlier runs have found out. */
+  device: { needsProxies: boolean };
   onPicture(picture: Picture, frame: number, droppedFrames: number): void;
 }
 
@@ -73,7 +75,7 @@ export class Playback {
   }
 
   private async play(): Promise<void> {
-    const { scene, course, sound } = this.setup;
+    const { scene, course, sound, device } = this.setup;
     const { signal } = this.stopper;
     const primed = sound?.prime();
     const near = Math.abs(course.rate) > EXACT_UP_TO_RATE;
@@ -82,10 +84,11 @@ export class Playback {
       const frame = course.frameAt(tick);
       if (frame !== undefined) {
         this.nextTick = tick + 1;
-        const picture = await scene.picture(frame, { proxies: "any", near, scale: this.scale, signal });
+        const proxies = course.rate === 1 && scene.outgrowsProxies && !device.needsProxies ? "large" : "any";
+        const picture = await scene.picture(frame, { proxies, near, scale: this.scale, signal });
         signal.throwIfAborted();
         this.ready.push({ tick, frame, picture });
-        if (!near) this.lookAhead.advance(tick);
+        if (!near) this.lookAhead.advance(tick, proxies);
       }
       const aheadMs = Date.now() - this.editedAtMs < EDITING_LASTS_MS ? AHEAD_WHILE_EDITING_MS : AHEAD_MS;
       const restUntilMs = frame === undefined ? tick * this.tickMs : this.nextTick * this.tickMs - aheadMs;
@@ -128,18 +131,23 @@ export class Playback {
       this.droppedFrames += tick - this.shownTick - 1;
       this.shownTick = tick;
       this.setup.onPicture(picture, frame, this.droppedFrames);
-      this.shrinkIfBehind();
+      this.easeIfBehind();
     }
     if (this.ready.length === 0) return;
     const waitMs = Math.max(this.tickMs / 4, (this.ready[0].tick - nowTick) * this.tickMs + 1);
     this.showTimer = setTimeout(() => this.showDue(), waitMs);
   }
 
-  private shrinkIfBehind(): void {
+  private easeIfBehind(): void {
     const tickCount = this.shownTick - this.judged.tick;
     if (tickCount < this.setup.scene.fps) return;
     const droppedShare = (this.droppedFrames - this.judged.droppedFrames) / tickCount;
-    if (droppedShare > TOLERATED_DROP_SHARE) this.scale = Math.max(SMALLEST_SCALE, this.scale * SHRINK);
+    if (droppedShare > TOLERATED_DROP_SHARE) {
+      const { device, scene } = this.setup;
+      if (device.needsProxies || !scene.outgrowsProxies)
+        this.scale = Math.max(SMALLEST_SCALE, this.scale * SHRINK);
+      else device.needsProxies = true;
+    }
     this.judged = { tick: this.shownTick, droppedFrames: this.droppedFrames };
   }
 }

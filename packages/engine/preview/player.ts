@@ -41,6 +41,7 @@ export class Player {
   private readonly paused: PausedView;
   /** One for all runs of playback, so that its files stay open. */
   private readonly mixer: Mixer;
+  private readonly device = { needsProxies: false };
   private playback?: Playback;
   private sound?: SoundFeed;
   private playheadMs = 0;
@@ -162,6 +163,7 @@ export class Player {
       scene,
       course,
       sound,
+      device: this.device,
       onPicture: (picture, frame, droppedFrames) => {
         this.playheadMs = frameToMs(frame, scene.fps);
         this.droppedFrames = droppedFrames;

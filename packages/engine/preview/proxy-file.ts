@@ -17,12 +17,12 @@ import type { EngineHost } from "../host";
 import { createCompositor } from "../picture/create-compositor";
 import type { Task } from "../task";
 
-const PROXY_PIXELS = 960 * 540;
+export const PROXY_PIXELS = 960 * 540;
 const KEY_FRAME_INTERVAL = 10;
 /** Larger footage is slow to play at all. */
 const LARGEST_PLAYED_PIXELS = 2048 * 1152;
-/** A seek that decodes more than this, a second of 1080p30 and a little, takes too long without hardware. */
-const LONGEST_SEEK_PIXELS = 1920 * 1080 * 34;
+/** The most that a seek may have to decode, as frames of 1080p. */
+const LONGEST_SEEK_FRAMES = { hardware: 70, software: 12 };
 const GOPS_LOOKED_AT = 6;
 
 function proxySettings({ width, height, fps }: MediaAsset): EncoderSettings {
@@ -32,18 +32,27 @@ function proxySettings({ width, height, fps }: MediaAsset): EncoderSettings {
   return { ...size, fps, bitsPerSecond: bitsPerSecondFor(size, fps, "standard") };
 }
 
+export function isTooLargeToPlay({ width, height }: MediaAsset): boolean {
+  return width * height > LARGEST_PLAYED_PIXELS;
+}
+
 /** Whether the footage is slow to seek, and this device can make something better. */
 export async function needsProxy(host: EngineHost, asset: MediaAsset): Promise<boolean> {
   if (!(await encoderConfigFor(proxySettings(asset)))) return false;
-  const pixels = asset.width * asset.height;
-  if (pixels > LARGEST_PLAYED_PIXELS) return true;
-  const { packets, close } = await openAssetVideo(host, asset);
+  if (isTooLargeToPlay(asset)) return true;
+  const { packets, config, close } = await openAssetVideo(host, asset);
   try {
+    const hardware = await VideoDecoder.isConfigSupported({
+      ...config,
+      hardwareAcceleration: "prefer-hardware",
+    });
+    const longestFrames = LONGEST_SEEK_FRAMES[hardware.supported ? "hardware" : "software"];
+    const longestS = (longestFrames * 1920 * 1080) / (asset.width * asset.height * asset.fps);
     let keyFrame = await packets.getFirstKeyPacket(INDEX_ONLY);
     for (let count = 0; keyFrame && count < GOPS_LOOKED_AT; count++) {
       const next = await packets.getNextKeyPacket(keyFrame, { verifyKeyPackets: true });
       const gapS = (next?.timestamp ?? asset.durationMs / 1000) - keyFrame.timestamp;
-      if (gapS * asset.fps * pixels > LONGEST_SEEK_PIXELS) return true;
+      if (gapS > longestS) return true;
       keyFrame = next;
     }
     return false;

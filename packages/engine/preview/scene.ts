@@ -11,15 +11,18 @@ import { isOnDevice } from "../export/readiness";
 import { plainRequest, Renderer } from "../export/renderer";
 import { loadFontsFor } from "../fonts";
 import type { Proxies } from "./proxies";
+import { isTooLargeToPlay, PROXY_PIXELS } from "./proxy-file";
 import type { Picture } from "./screen";
 
 const SHORT_SIDE_PX = { least: 64, most: 1080 };
 /** A layer that was just read from its own file stays with that file for steps of up to this. */
 const SHARP_STEP_MS = 100;
+/** A proxy looks soft on a canvas with more than this many times its pixels. */
+const PROXY_STRETCH = 1.8;
 
 export interface SceneOptions extends ReadOptions {
-  /** `any`: proxies where there are some. `handy`: unless the original is at hand. */
-  proxies: "any" | "handy" | "none";
+  /** `any`: wherever there is one. `handy`: unless the original is at hand. `large`: for footage too large to play. */
+  proxies: "any" | "handy" | "large" | "none";
   /** Of the canvas's size. */
   scale?: number;
   /** Changes what is drawn. */
@@ -55,6 +58,12 @@ export class Scene {
     return frameAtEdge(this.plan.durationMs, this.fps);
   }
 
+  /** Whether the canvas can show more detail than a proxy has. */
+  get outgrowsProxies(): boolean {
+    const { widthPx, heightPx } = this.sizeAt(1);
+    return widthPx * heightPx > PROXY_STRETCH * PROXY_PIXELS;
+  }
+
   setDocument(document: ProjectDocument): void {
     this.plan = compilePlan(document);
     this.ready = this.prepare();
@@ -78,8 +87,8 @@ export class Scene {
   }
 
   /** What playback will read for a frame. */
-  requestsAt(frame: number): PictureRequest[] {
-    return layersToDecode(this.planAt(frame, 1)).flatMap((layer) => this.requestFor(layer, "any") ?? []);
+  requestsAt(frame: number, proxies: SceneOptions["proxies"]): PictureRequest[] {
+    return layersToDecode(this.planAt(frame, 1)).flatMap((layer) => this.requestFor(layer, proxies) ?? []);
   }
 
   async prepareRead(request: PictureRequest): Promise<void> {
@@ -117,7 +126,7 @@ export class Scene {
     this.setup.onMissing(assetIds);
   }
 
-  private planAt(frame: number, scale: number): FramePlan {
+  private sizeAt(scale: number): Size {
     const { aspect } = this.plan.document.project;
     const { widthPx, heightPx } = this.setup.canvasSize();
     const ratio = aspectRatio(aspect);
@@ -126,9 +135,12 @@ export class Scene {
       heightPx * Math.min(ratio, 1),
       SHORT_SIDE_PX.most,
     );
-    const size = frameSize(aspect, Math.max(SHORT_SIDE_PX.least, fittedPx * scale));
+    return frameSize(aspect, Math.max(SHORT_SIDE_PX.least, fittedPx * scale));
+  }
+
+  private planAt(frame: number, scale: number): FramePlan {
     const timelineMs = frameToMs(clamp(frame, 0, Math.max(0, this.frameCount - 1)), this.fps);
-    return planFrame(this.plan, timelineMs, size, this.engine.analysis.lookup);
+    return planFrame(this.plan, timelineMs, this.sizeAt(scale), this.engine.analysis.lookup);
   }
 
   private requestFor(layer: MediaLayer, proxies: SceneOptions["proxies"]): PictureRequest | undefined {
@@ -136,7 +148,12 @@ export class Scene {
     const { asset, sourceMs } = request;
     if (this.isMissing(asset)) return undefined;
     const stepMs = sourceMs - (this.sharpAtMs.get(layer.id) ?? -Infinity);
-    const original = proxies === "none" || (proxies === "handy" && stepMs >= 0 && stepMs <= SHARP_STEP_MS);
+    const original = {
+      any: false,
+      handy: stepMs >= 0 && stepMs <= SHARP_STEP_MS,
+      large: !isTooLargeToPlay(asset),
+      none: true,
+    }[proxies];
     return original ? request : { ...request, proxy: this.setup.proxies.find(asset, sourceMs) };
   }
 

@@ -8,7 +8,7 @@ const STEP_SAMPLES = 400;
 /** Enough to ride out a slow frame, or the opening of the next clip's file. */
 const QUEUED_MS = 400;
 /** While the sound is being edited, so that each change is heard at once. */
-const QUEUED_WHILE_EDITING_MS = 56;
+const QUEUED_WHILE_EDITING_MS = 48;
 const EDITING_LASTS_MS = 1500;
 /** After a seek the mixer fades in, so it is started this early and that part is not used. */
 const RUN_UP_SAMPLES = 2 * STEP_SAMPLES;
