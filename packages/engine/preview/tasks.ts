@@ -24,6 +24,7 @@ export function createPlayerTasks(engine: Engine): Handlers<PlayerTasks, TaskCon
   return {
     playerAttach({ canvas, speaker }) {
       screen.attach(canvas);
+      canvas.addEventListener("contextrestored", () => player?.refresh());
       outlets.speaker = speaker;
     },
     playerLatency({ latencyMs }) {
