@@ -6,16 +6,16 @@ import { MAIN_SLOT } from "@/packages/timeline/edits";
 import { addMediaTo, addMainMedia } from "../editor/add-media";
 import { useDerived } from "../preview/signal";
 import { Icon, Text, Touchable } from "../ui";
-import type { Lane } from "./lanes";
+import type { LaneFrame } from "./lanes";
 import { viewport } from "./viewport";
 
 /** An invitation on each empty track, and a plus at the end of the main one. */
-export function AddButtons({ lanes }: { lanes: readonly Lane[] }): ReactElement[] {
+export function AddButtons({ lanes }: { lanes: readonly LaneFrame[] }): ReactElement[] {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const readOnly = useAppSelector((state) => state.editor.readOnly);
   const left = useDerived(viewport, ({ fixedX }) => fixedX ?? 20);
-  return lanes.flatMap(({ slot, items, top, height, track }) => {
+  return lanes.flatMap(({ slot, isEmpty, top, height, track }) => {
     if (!slot || slot === "CAP" || readOnly || track?.locked) return [];
     if (slot === MAIN_SLOT) {
       return (
@@ -32,7 +32,7 @@ export function AddButtons({ lanes }: { lanes: readonly Lane[] }): ReactElement[
         </Touchable>
       );
     }
-    if (items.length > 0) return [];
+    if (!isEmpty) return [];
     const label = t(slot.startsWith("V") ? "timeline.emptyOverlay" : "timeline.emptySound");
     return (
       <Touchable

@@ -8,7 +8,7 @@ import { loopRange } from "../preview/loop-points";
 import { firstFrameFrom, pause, seekTo } from "../preview/playback";
 import { startLoopDrag, startMove, startScrub, startTrim, type Drag } from "./drags";
 import { hitAt, type Hit } from "./hit-test";
-import { lanesHeight, RULER_PT, type Lane } from "./lanes";
+import { lanesHeight, RULER_PT, selectLanes, type Lane } from "./lanes";
 import { scrollTo, scrollY, setLeftMs, timeAtX, viewport, zoomBy } from "./viewport";
 
 const HOLD_MS = 350;
@@ -20,8 +20,8 @@ const FLICK_PT_PER_S = 250;
 
 export interface TimelineGestures extends DragHandlers {
   onWheel(wheel: Wheel): void;
-  /** The lanes as they are drawn, and the height that shows them. */
-  setLayout(lanes: readonly Lane[], height: number): void;
+  /** Also to be called when the lanes change, which may leave them scrolled too far. */
+  setHeight(height: number): void;
   reveal(lane: Pick<Lane, "top" | "height">): void;
   stop(): void;
 }
@@ -41,7 +41,7 @@ export function openTransition(store: AppStore, { item, startMs }: Lane["items"]
 
 /** Decides what each press on the timeline means. One surface takes them all, however many clips there are. */
 export function createTimelineGestures(store: AppStore): TimelineGestures {
-  let lanes: readonly Lane[] = [];
+  const lanes = (): Lane[] => selectLanes(store.getState());
   let height = 0;
   let hit: Hit = { kind: "empty" };
   let drag: Drag | undefined;
@@ -50,7 +50,7 @@ export function createTimelineGestures(store: AppStore): TimelineGestures {
   let holdTimer: ReturnType<typeof setTimeout> | undefined;
   let frameRequest: number | undefined;
 
-  const mostScroll = (): number => Math.max(0, lanesHeight(lanes) - (height - RULER_PT));
+  const mostScroll = (): number => Math.max(0, lanesHeight(lanes()) - (height - RULER_PT));
   const scrollLanesTo = (y: number): void => scrollY.set(clamp(y, 0, mostScroll()));
 
   function stopAnimating(): void {
@@ -109,7 +109,7 @@ export function createTimelineGestures(store: AppStore): TimelineGestures {
     if (hit.kind !== "item" || hit.lane.track?.locked || store.getState().editor.readOnly) return;
     const { id } = hit.placed.item;
     if (!store.getState().editor.selectedIds.includes(id)) selectItem(store, id, false);
-    return startMove(store, lanes, hit.lane, hit.placed, point);
+    return startMove(store, lanes(), hit.lane, hit.placed, point);
   }
 
   function dragFor(point: DragPoint): Drag {
@@ -137,7 +137,11 @@ export function createTimelineGestures(store: AppStore): TimelineGestures {
       held = frameRequest !== undefined;
       stopAnimating();
       last = point;
-      const scene = { lanes, selectedIds: store.getState().editor.selectedIds, loop: loopRange.get() };
+      const scene = {
+        lanes: lanes(),
+        selectedIds: store.getState().editor.selectedIds,
+        loop: loopRange.get(),
+      };
       hit = hitAt(scene, point.x, point.y, point.touch, viewport.get().ptPerMs);
       if (!point.touch && viewport.get().fixedX === null) return;
       holdTimer = setTimeout(() => {
@@ -179,8 +183,8 @@ export function createTimelineGestures(store: AppStore): TimelineGestures {
       else if (Math.abs(dy) > Math.abs(dx) && mostScroll() > 0) scrollLanesTo(scrollY.get() + dy / 2);
       else scrollTo(leftMs + (Math.abs(dx) > Math.abs(dy) ? dx : dy) / ptPerMs);
     },
-    setLayout(nextLanes, nextHeight) {
-      [lanes, height] = [nextLanes, nextHeight];
+    setHeight(nextHeight) {
+      height = nextHeight;
       scrollLanesTo(scrollY.get());
     },
     reveal(lane) {

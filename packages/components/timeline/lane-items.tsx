@@ -1,6 +1,7 @@
 import { clsx } from "clsx";
 import { useMemo, type ReactElement } from "react";
 import { View } from "react-native";
+import Svg, { Path } from "react-native-svg";
 import { useTranslation } from "@/packages/i18n";
 import { selectPeopleHere } from "@/packages/store/cloud";
 import { selectDocument } from "@/packages/store/editor";
@@ -18,7 +19,7 @@ import { carried, draft } from "./drags";
 import { openTransition } from "./gestures";
 import { hasTransitionButton } from "./hit-test";
 import { INSET_PT, ItemView } from "./item-view";
-import { layOutLanes, type Lane } from "./lanes";
+import { layOutLanes, selectLanes, type Lane } from "./lanes";
 import { TrimHandles } from "./trim-handles";
 import type { Page } from "./viewport";
 
@@ -59,15 +60,30 @@ function boxOf(
   };
 }
 
-function blockViews(blocks: TimeRange[], lane: Lane, page: Page): ReactElement[] {
-  return blocks.map((block, index) => (
-    <View
-      key={`${lane.key} ${index}`}
-      pointerEvents="none"
-      className="absolute rounded-sm bg-muted/50"
-      style={boxOf(block, lane, page)}
-    />
-  ));
+function Blocks({
+  blocks,
+  lane,
+  page,
+}: {
+  blocks: TimeRange[];
+  lane: Lane;
+  page: Page;
+}): ReactElement | null {
+  const colours = useColours();
+  if (blocks.length === 0) return null;
+  const path = blocks
+    .map((block) => boxOf(block, lane, page))
+    .map(
+      ({ left, width, height }) =>
+        `M${left.toFixed(1)} ${INSET_PT}h${width.toFixed(1)}v${height}h-${width.toFixed(1)}z`,
+    );
+  return (
+    <View pointerEvents="none" className="absolute" style={{ top: lane.top }}>
+      <Svg width={(page.endMs - page.startMs) * page.ptPerMs} height={lane.height}>
+        <Path d={path.join("")} fill={colours.muted} fillOpacity={0.5} />
+      </Svg>
+    </View>
+  );
 }
 
 function CaptionCues({
@@ -82,7 +98,7 @@ function CaptionCues({
   const { drawn, blocks } = onPage(document.captions.flatMap(cuesOf), page);
   return (
     <>
-      {blockViews(blocks, lane, page)}
+      <Blocks blocks={blocks} lane={lane} page={page} />
       {drawn.map((cue, index) => (
         <View
           key={index}
@@ -98,6 +114,9 @@ function CaptionCues({
     </>
   );
 }
+
+const TRANSITION_ICON = <Icon name="animation" size={16} tone="onPrimary" />;
+const PLAIN_CUT_ICON = <View className="h-3 w-0.5 rounded-full bg-onPrimary" />;
 
 function TransitionButtons({ lane, page }: { lane: Lane; page: Page }): ReactElement[] {
   const { t } = useTranslation();
@@ -120,20 +139,15 @@ function TransitionButtons({ lane, page }: { lane: Lane; page: Page }): ReactEle
         )}
         style={{ left: (startMs - page.startMs) * page.ptPerMs - 12, top: lane.top + lane.height / 2 - 12 }}
       >
-        <Icon name={isSet ? "compare" : "more-vert"} size={16} tone="onPrimary" />
+        {isSet ? TRANSITION_ICON : PLAIN_CUT_ICON}
       </View>
     );
   });
 }
 
 /** Everything on the lanes within a page. It does not render while the page merely scrolls or plays. */
-export function LaneItems({
-  lanes: restingLanes,
-  page,
-}: {
-  lanes: readonly Lane[];
-  page: Page;
-}): ReactElement {
+export function LaneItems({ page }: { page: Page }): ReactElement {
+  const restingLanes = useAppSelector(selectLanes);
   const colours = useColours();
   const saved = useAppSelector(selectDocument);
   const selectedIds = useAppSelector((state) => state.editor.selectedIds);
@@ -163,7 +177,7 @@ export function LaneItems({
         if (slot === "CAP") return [<CaptionCues key={slot} document={document} lane={lane} page={page} />];
         const { drawn, blocks } = onPage(lane.items, page, ({ item }) => item.id === selectedIds.at(-1));
         return [
-          ...blockViews(blocks, lane, page),
+          <Blocks key={lane.key} blocks={blocks} lane={lane} page={page} />,
           ...drawn.map(({ item }) => (
             <ItemView
               key={item.id}

@@ -1,3 +1,7 @@
+import { createSelector, lruMemoize } from "@reduxjs/toolkit";
+import { shallowEqual } from "react-redux";
+import { selectDocument } from "@/packages/store/editor";
+import type { RootState } from "@/packages/store/store";
 import { groupByTrack, itemRange, MAIN_SLOT, type Item } from "@/packages/timeline/edits";
 import { trackInSlot } from "@/packages/timeline/queries";
 import {
@@ -20,13 +24,18 @@ export interface Placed extends TimeRange {
   item: Item;
 }
 
-export interface Lane {
+/** A lane without its contents, which most edits leave as it is. */
+export interface LaneFrame {
   key: string;
   /** Absent for a row of graphics. */
   slot?: Slot;
   track?: Track;
   top: number;
   height: number;
+  isEmpty: boolean;
+}
+
+export interface Lane extends Omit<LaneFrame, "isEmpty"> {
   /** In timeline order. */
   items: Placed[];
 }
@@ -70,7 +79,20 @@ export function layOutLanes(document: ProjectDocument, kept?: readonly Lane[]): 
   ].map((lane) => ({ ...lane, top: (top += lane.height) - lane.height }));
 }
 
-export function lanesHeight(lanes: readonly Lane[]): number {
+export const selectLanes = createSelector([selectDocument], (document) => layOutLanes(document), {
+  memoize: lruMemoize,
+  argsMemoize: lruMemoize,
+});
+
+export function selectLaneFrames(state: RootState): LaneFrame[] {
+  return selectLanes(state).map(({ items, ...frame }) => ({ ...frame, isEmpty: items.length === 0 }));
+}
+
+export function sameFrames(a: readonly LaneFrame[], b: readonly LaneFrame[]): boolean {
+  return a.length === b.length && a.every((frame, index) => shallowEqual(frame, b[index]));
+}
+
+export function lanesHeight(lanes: readonly Pick<Lane, "top" | "height">[]): number {
   const last = lanes.at(-1)!;
   return last.top + last.height;
 }

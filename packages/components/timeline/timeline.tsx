@@ -21,7 +21,7 @@ import { AddButtons } from "./add-buttons";
 import { snapLine } from "./drags";
 import { createTimelineGestures } from "./gestures";
 import { LaneItems } from "./lane-items";
-import { lanesHeight, layOutLanes, RULER_PT, type Lane } from "./lanes";
+import { lanesHeight, RULER_PT, sameFrames, selectLaneFrames, selectLanes, type LaneFrame } from "./lanes";
 import { Ruler } from "./ruler";
 import { NARROW_HEADER_PT, TrackHeader, WIDE_HEADER_PT } from "./track-header";
 import {
@@ -46,7 +46,7 @@ function ScrolledSideways({ page, children }: { page: Page; children: ReactNode 
   return <View style={{ flex: 1, width, transform: [{ translateX }] }}>{children}</View>;
 }
 
-function ScrolledUp({ lanes, children }: { lanes: readonly Lane[]; children: ReactNode }): ReactElement {
+function ScrolledUp({ lanes, children }: { lanes: readonly LaneFrame[]; children: ReactNode }): ReactElement {
   const translateY = -useSignal(scrollY);
   return (
     <View pointerEvents="box-none" className={`min-h-0 flex-1 ${CLIPPED}`}>
@@ -79,7 +79,7 @@ function Lines(): ReactElement {
   );
 }
 
-function Pages({ lanes }: { lanes: readonly Lane[] }): ReactElement | null {
+function Pages({ lanes }: { lanes: readonly LaneFrame[] }): ReactElement | null {
   const index = useDerived(viewport, pageIndexOf);
   const ptPerMs = useDerived(viewport, (view) => view.ptPerMs);
   const width = useDerived(viewport, (view) => view.width);
@@ -101,7 +101,7 @@ function Pages({ lanes }: { lanes: readonly Lane[] }): ReactElement | null {
           />
         ))}
         <ScrolledSideways page={page}>
-          <LaneItems lanes={lanes} page={page} />
+          <LaneItems page={page} />
         </ScrolledSideways>
       </ScrolledUp>
       <Lines />
@@ -114,30 +114,33 @@ export function Timeline(): ReactElement {
   const { t } = useTranslation();
   const store = useAppStore();
   const wide = useIsWide();
-  const document = useAppSelector(selectDocument);
+  const assetCount = useAppSelector((state) => selectDocument(state).assets.length);
   const activeId = useAppSelector((state) => state.editor.selectedIds.at(-1));
-  const lanes = useMemo(() => layOutLanes(document), [document]);
-  const [{ onWheel, setLayout, reveal, stop, ...dragHandlers }] = useState(() =>
+  const lanes = useAppSelector(selectLaneFrames, sameFrames);
+  const [{ onWheel, setHeight, reveal, stop, ...dragHandlers }] = useState(() =>
     createTimelineGestures(store),
   );
   const [size, setSize] = useState({ width: 0, height: 0 });
   const measured = size.width > 0;
   const wheelArea = useRef<View>(null);
   const headerWidth = wide ? WIDE_HEADER_PT : NARROW_HEADER_PT;
-  const activeLane = lanes.find(({ slot, items }) =>
-    activeId ? items.some(({ item }) => item.id === activeId) : slot === MAIN_SLOT,
+  const activeKey = useAppSelector(
+    (state) =>
+      selectLanes(state).find(({ items }) => items.some(({ item }) => item.id === activeId))?.key ??
+      MAIN_SLOT,
   );
 
-  useLayoutEffect(() => setLayout(lanes, size.height), [setLayout, lanes, size.height]);
+  useLayoutEffect(() => setHeight(size.height), [setHeight, lanes, size.height]);
   useLayoutEffect(() => {
     if (size.width > 0) resizeView(size.width, wide ? null : (size.width - headerWidth) / 2);
   }, [size.width, wide, headerWidth]);
   // Again as a new project's files come in, until the first edit.
   useLayoutEffect(() => {
     const { past, future } = store.getState().editor.history;
-    if (measured && past.length + future.length === 0) zoomForOpening();
-  }, [store, measured, document.assets.length]);
-  const { top = 0, height = 0 } = activeLane ?? {};
+    if (measured && past.length + future.length === 0)
+      zoomForOpening(selectLanes(store.getState()).find(({ slot }) => slot === MAIN_SLOT)!.items.length);
+  }, [store, measured, assetCount]);
+  const { top = 0, height = 0 } = lanes.find(({ key }) => key === activeKey) ?? {};
   useEffect(() => {
     if (size.height > 0) reveal({ top, height });
   }, [reveal, top, height, activeId, size.height]);

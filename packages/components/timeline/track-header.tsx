@@ -5,13 +5,13 @@ import { runEdit } from "@/packages/store/editor";
 import { useAppDispatch } from "@/packages/store/store";
 import { closeGaps, updateTrack } from "@/packages/timeline/edits";
 import { Dialog, Icon, IconButton, ListRow, SwitchRow, Text, Touchable } from "../ui";
-import type { Lane } from "./lanes";
+import type { LaneFrame } from "./lanes";
 
 export const NARROW_HEADER_PT = 44;
 export const WIDE_HEADER_PT = 136;
 
 /** A track's name, which opens its menu. Where there is room, mute and lock stand beside it. */
-export function TrackHeader({ lane, wide }: { lane: Lane; wide: boolean }): ReactElement {
+export function TrackHeader({ lane, wide }: { lane: LaneFrame; wide: boolean }): ReactElement {
   const { slot, track, height } = lane;
   const { t } = useTranslation();
   const dispatch = useAppDispatch();

@@ -16,6 +16,7 @@ export interface Viewport {
 const WIDEST_FRAME_PT = 64;
 /** Room for a trim handle before the first clip. */
 const MARGIN_PT = 20;
+const TYPICAL_CLIP_PT = 90;
 const UNMEASURED: Viewport = { leftMs: -Infinity, ptPerMs: 0.05, width: 0, fixedX: null };
 
 export const viewport = createSignal(UNMEASURED);
@@ -93,13 +94,14 @@ export function resizeView(width: number, fixedX: number | null): void {
 }
 
 /** A desk opens on the whole project and a phone on a few seconds of it, but neither on a crowd of slivers. */
-export function zoomForOpening(): void {
+export function zoomForOpening(clipCount: number): void {
   const view = viewport.get();
-  const ptPerMs =
+  const wanted =
     view.fixedX === null
-      ? clamp(wholeProjectScale() * 0.9, 0.005, 0.2)
-      : clamp(wholeProjectScale() * 20, 0.01, 0.06);
-  settleView({ ...view, ptPerMs, leftMs: -Infinity });
+      ? Math.min(wholeProjectScale() * 0.9, 0.2)
+      : Math.min(wholeProjectScale() * 20, 0.06);
+  const legible = (TYPICAL_CLIP_PT * clipCount) / Math.max(1000, extent.get().durationMs);
+  settleView({ ...view, ptPerMs: Math.max(wanted, Math.min(legible, 0.2)), leftMs: -Infinity });
 }
 
 /** The part of the timeline that is drawn. It reaches past the view, and so seldom has to be drawn again. */

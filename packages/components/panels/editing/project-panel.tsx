@@ -1,7 +1,7 @@
-import { useState, type ReactElement } from "react";
+import { memo, useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { useTranslation } from "@/packages/i18n";
-import { runEdit } from "@/packages/store/editor";
+import { endGesture, runEdit } from "@/packages/store/editor";
 import { useAppDispatch } from "@/packages/store/store";
 import { updateProject } from "@/packages/timeline/edits";
 import { LIMITS } from "@/packages/timeline/limits";
@@ -19,7 +19,7 @@ const ASPECT_ICONS: Record<Aspect, IconName> = {
   "4:5": "crop-portrait",
 };
 
-export function ProjectPanel({ document: { project }, commit }: PanelProps): ReactElement {
+const ProjectControls = memo(function ProjectControls({ project }: { project: Project }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [typed, setTyped] = useState<string | null>(null);
@@ -66,9 +66,14 @@ export function ProjectPanel({ document: { project }, commit }: PanelProps): Rea
         }}
         onBlur={() => {
           setTyped(null);
-          commit();
+          dispatch(endGesture());
         }}
       />
     </View>
   );
+});
+
+/** It stands beside the picture on a wide screen, so it must not render again with every edit. */
+export function ProjectPanel({ document }: PanelProps): ReactElement {
+  return <ProjectControls project={document.project} />;
 }

@@ -1,0 +1,117 @@
+import { clsx } from "clsx";
+import { memo, type ReactElement } from "react";
+import { shallowEqual } from "react-redux";
+import { View } from "react-native";
+import { isClip, type Item } from "@/packages/timeline/edits";
+import type { MediaAsset, Slot } from "@/packages/timeline/schema";
+import { timeMapOf } from "@/packages/timeline/time-map";
+import { findTool } from "@/packages/tools/catalogue";
+import { timelineTimeOfKeyframe } from "@/packages/tools/edits";
+import { isAnimated } from "@/packages/tools/params";
+import { Filmstrip } from "../preview";
+import { Icon, Text, useColours, type IconName } from "../ui";
+import { WaveformStrip } from "./waveform-strip";
+
+const LABEL_NEEDS_PT = 44;
+const SOUND_PT = 10;
+
+interface ItemFaceProps {
+  item: Item;
+  asset?: MediaAsset;
+  slot?: Slot;
+  /** The part that is drawn, in points from the item's start. */
+  fromX: number;
+  toX: number;
+  ptPerMs: number;
+  height: number;
+  caption: string;
+  missing: boolean;
+  outline?: string;
+  selected?: boolean;
+  silenced?: boolean;
+}
+
+function keyframeTimesMs(item: Item): number[] {
+  const values = [...(isClip(item) ? [] : [item]), ...item.effects].flatMap(({ params }) =>
+    Object.values(params),
+  );
+  const timesMs = values.filter(isAnimated).flatMap(({ keyframes }) => keyframes.map(({ atMs }) => atMs));
+  return [...new Set(timesMs)].map((atMs) => timelineTimeOfKeyframe(item, atMs));
+}
+
+/** A ripple moves every later clip but changes the face of none. */
+function looksTheSame(
+  { item: was, ...before }: ItemFaceProps,
+  { item: now, ...after }: ItemFaceProps,
+): boolean {
+  return shallowEqual(before, after) && shallowEqual({ ...was, startMs: 0 }, { ...now, startMs: 0 });
+}
+
+/** An item's frames, waveform, label and keyframes. */
+export const ItemFace = memo(function ItemFace(props: ItemFaceProps): ReactElement {
+  const { item, asset, slot, fromX, toX, ptPerMs, height, caption, missing, outline, selected, silenced } =
+    props;
+  const colours = useColours();
+  const isPicture = !!slot?.startsWith("V");
+  const strip = isClip(item) &&
+    asset &&
+    !missing && { asset, fromX, toX, sourceAt: (x: number) => timeMapOf(item).sourceAt(x / ptPerMs) };
+  const ownIcon = isClip(item) ? (isPicture ? undefined : "music-note") : findTool(item.type)?.icon;
+  const icon = (missing ? "link-off" : ownIcon) as IconName | undefined;
+  const hasEffects = item.effects.some(
+    ({ enabled, type }) => enabled && !["transform", "transitions"].includes(type),
+  );
+  return (
+    <View aria-hidden pointerEvents="none" className="flex-1">
+      {strip && isPicture && <Filmstrip {...strip} height={height} />}
+      {strip && isPicture && strip.asset.hasAudio && !silenced && (
+        <View className="absolute inset-x-0 bottom-0 bg-black/50">
+          <WaveformStrip {...strip} height={SOUND_PT} colour={colours.muted} from="bottom" />
+        </View>
+      )}
+      {strip && !isPicture && (
+        <View className="absolute bottom-0.5">
+          <WaveformStrip
+            {...strip}
+            height={height - 20}
+            colour={silenced ? colours.muted : colours.success}
+            from="middle"
+          />
+        </View>
+      )}
+      {toX - fromX >= LABEL_NEEDS_PT && (caption.length > 0 || hasEffects) && (
+        <View className={clsx("absolute inset-x-1 flex-row", slot ? "top-0.5" : "inset-y-0 items-center")}>
+          <View
+            className={clsx("shrink flex-row items-center gap-1 rounded px-1", isPicture && "bg-black/70")}
+          >
+            {icon && <Icon name={icon} size={14} tone={missing ? "error" : slot ? "success" : "warning"} />}
+            {caption.length > 0 && (
+              <Text
+                variant="caption"
+                numberOfLines={1}
+                className="shrink"
+                style={{ fontVariant: ["tabular-nums"] }}
+              >
+                {caption}
+              </Text>
+            )}
+            {hasEffects && <Icon name="auto-fix-high" size={14} />}
+          </View>
+        </View>
+      )}
+      {selected &&
+        keyframeTimesMs(item).map((atMs) => (
+          <View
+            key={atMs}
+            className="absolute h-2.5 w-2.5 border border-background bg-text"
+            style={{
+              left: (atMs - item.startMs) * ptPerMs - fromX - 5,
+              top: height / 2 - 5,
+              transform: [{ rotate: "45deg" }],
+            }}
+          />
+        ))}
+      {outline && <View className="absolute inset-0 rounded-md border-2" style={{ borderColor: outline }} />}
+    </View>
+  );
+}, looksTheSame);
