@@ -10,6 +10,8 @@ interface WorkerEvent extends Event {
 }
 declare const self: {
   addEventListener(name: string, listener: (event: WorkerEvent) => void): void;
+  registration: ServiceWorkerRegistration;
+  skipWaiting(): Promise<void>;
   clients: { claim(): Promise<void>; matchAll(): Promise<{ focus(): Promise<unknown> }[]> };
 };
 
@@ -43,7 +45,15 @@ async function stored(path: string, request: Request): Promise<Response> {
   return (await caches.match(keyOf(path), { ignoreVary: true })) ?? fetch(request);
 }
 
-// An update waits until every tab has closed, so a running app never meets a newer engine.
+/** An update waits until the last tab closes or reloads, so a running app never meets a newer engine. */
+async function page(request: Request): Promise<Response> {
+  const { waiting } = self.registration;
+  if (!waiting || (await self.clients.matchAll()).length > 1) return stored(PAGE, request);
+  waiting.postMessage("take over");
+  return new Response("", { headers: { Refresh: "0" } });
+}
+
+self.addEventListener("message", () => void self.skipWaiting());
 self.addEventListener("install", (event) => event.waitUntil(storeSite()));
 self.addEventListener("activate", (event) =>
   event.waitUntil(dropOtherVersions().then(() => self.clients.claim())),
@@ -56,7 +66,7 @@ self.addEventListener("fetch", (event) => {
   if (pathname in SITE_FILES) event.respondWith(stored(pathname, request));
   // Signing in is the one place where the browser goes to a page of the backend.
   else if (request.mode === "navigate" && !pathname.startsWith("/auth/"))
-    event.respondWith(stored(PAGE, request));
+    event.respondWith(page(request));
 });
 
 self.addEventListener("notificationclick", (event) => {

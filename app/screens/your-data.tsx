@@ -15,6 +15,7 @@ import {
   type IconName,
 } from "@/packages/components/ui";
 import { describeError, useFormat, useTranslation } from "@/packages/i18n";
+import { SAVES_AS_DOWNLOAD } from "@/packages/platform/gallery";
 import { selectUser } from "@/packages/store/cloud";
 import { reportError } from "@/packages/store/notices";
 import { DATA_KINDS, type DataKind } from "@/packages/store/privacy/device-stores";
@@ -43,6 +44,8 @@ export default function YourDataScreen({ navigation }: ScreenProps<"YourData">):
   const { busy, error, run } = useAction();
   const [holdings, setHoldings] = useState<Holdings>();
   const [confirming, setConfirming] = useState(false);
+  // A browser reads the download from the app's storage, and does not say when it has finished.
+  const [isDownloading, setIsDownloading] = useState(false);
 
   useEffect(() => {
     if (!busy) measureHoldings().then(setHoldings, (failure: unknown) => dispatch(reportError(failure)));
@@ -70,7 +73,7 @@ export default function YourDataScreen({ navigation }: ScreenProps<"YourData">):
             label={t("privacy.download")}
             loading={busy === "download"}
             disabled={!!busy}
-            onPress={() => run("download", () => dispatch(downloadMyData(t("privacy.title"))))}
+            onPress={() => run("download", () => dispatch(downloadMyData(t("privacy.title"))).then(() => setIsDownloading(SAVES_AS_DOWNLOAD)))}
           />
           <Button
             variant="secondary"
@@ -83,6 +86,7 @@ export default function YourDataScreen({ navigation }: ScreenProps<"YourData">):
           />
         </View>
         <ImportJobs />
+        {isDownloading && <Notice tone="warning" message={t("privacy.waitForDownload")} />}
       </View>
       <CloudDataSummary />
       <View className="gap-3">

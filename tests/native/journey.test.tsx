@@ -117,3 +117,21 @@ test("the yearly plan is bought in the sandbox and kept", async () => {
     source: "local",
   });
 });
+
+test("on a full disk, a project can still be deleted to make room", async () => {
+  await launch();
+  await importFiles({ "a.mov": "a" });
+  await press("Back");
+  const freeSpace = jest.spyOn(Paths, "availableDiskSpace", "get").mockReturnValue(0);
+  const write = jest.spyOn(File.prototype, "write").mockImplementation(() => {
+    throw new Error("ENOSPC");
+  });
+  await press("Options for a");
+  jest.useFakeTimers();
+  await press(/Delete/);
+  await screen.findByText("Deleted “a”");
+  await jest.advanceTimersByTimeAsync(10_000);
+  jest.useRealTimers();
+  await waitFor(() => expect(Object.keys(appFiles()).filter((path) => !path.includes("/state/"))).toEqual([]));
+  [freeSpace, write].forEach((spy) => spy.mockRestore());
+});

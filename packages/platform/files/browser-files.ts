@@ -1,6 +1,7 @@
-import type { StoredFile } from "@/packages/engine/files";
+import type { MediaSource, StoredFile } from "@/packages/engine/files";
 import { EditorError } from "@/packages/timeline/errors";
 import { findFile } from "../host/browser/opfs";
+import type { FilePart } from "./types";
 
 const MIME_TYPES: Record<string, string> = {
   mp4: "video/mp4",
@@ -16,4 +17,14 @@ export async function namedFile(file: StoredFile, name: string = file): Promise<
   const found = await findFile(file);
   if (!found) throw new EditorError("mediaMissing", { name });
   return new File([found], name, { type: MIME_TYPES[file.split(".").pop()!] ?? "application/octet-stream" });
+}
+
+export async function blobOf(source: MediaSource): Promise<Blob> {
+  return typeof source === "string" ? namedFile(source) : (source.handle as Blob);
+}
+
+/** A range stays on the disk: the browser reads it when it is needed. */
+export async function blobPartOf(part: FilePart): Promise<Blob | Uint8Array<ArrayBuffer>> {
+  if (!("source" in part)) return part as Uint8Array<ArrayBuffer>;
+  return (await blobOf(part.source)).slice(part.startByte, part.endByte);
 }

@@ -2,9 +2,11 @@ import { Directory, File, FileMode, Paths } from "expo-file-system";
 import { EditorError } from "@/packages/timeline/errors";
 import { newId } from "../ids";
 import { assertWritable } from "../write-guard";
+import { appendParts } from "./parts";
 import { phoneFile, removeIfThere, systemCacheFolders, toFileError } from "./phone-files";
 import type { Files } from "./types";
 
+const PIECE_BYTES = 4 * 2 ** 20;
 /** The icon font and the engine's page are unpacked here and are in use; neither is the user's. */
 const APP_ASSET = /^ExponentAsset-/;
 
@@ -33,19 +35,17 @@ export const files: Files = {
       },
     };
   },
-  async write(file, fill) {
+  async write(file, parts, task) {
     assertWritable();
     const draft = phoneFile(`scratch/${newId()}.part`);
     try {
       draft.create({ intermediates: true });
       const handle = draft.open(FileMode.WriteOnly);
-      await fill(async (bytes) => {
-        assertWritable();
-        handle.writeBytes(bytes);
-        // The calls above block, so the interface gets a turn between chunks.
+      await appendParts(parts, PIECE_BYTES, task, async (piece) => {
+        handle.writeBytes("source" in piece ? await (await files.open(piece.source)).read(piece.startByte, piece.endByte) : piece);
+        // The calls above block, so the interface gets a turn between pieces.
         await new Promise((resume) => setTimeout(resume));
       }).finally(() => handle.close());
-      assertWritable();
       phoneFile(file).parentDirectory.create({ idempotent: true });
       draft.moveSync(phoneFile(file), { overwrite: true });
     } catch (error) {

@@ -1,9 +1,11 @@
 import type { MediaFolder, StoredFile } from "@/packages/engine/files";
 import { findFile, removeFile } from "../host/browser/opfs";
 import { assertWritable } from "../write-guard";
-import { namedFile } from "./browser-files";
+import { blobOf, blobPartOf, namedFile } from "./browser-files";
+import { appendParts } from "./parts";
 import type { Files } from "./types";
 
+const PIECE_BYTES = 64 * 2 ** 20;
 const BUSY_RETRY_MS = 50;
 const BUSY_RETRIES = 200;
 /** Chromium never reports more free space than this, whatever the disk holds. */
@@ -49,23 +51,20 @@ export const files: Files = {
     return found && { sizeBytes: found.size, modifiedAtMs: found.lastModified };
   },
   async open(source) {
-    const blob = typeof source === "string" ? await namedFile(source) : (source.handle as Blob);
+    const blob = await blobOf(source);
     return {
       sizeBytes: blob.size,
       read: async (startByte, endByte) => new Uint8Array(await blob.slice(startByte, endByte).arrayBuffer()),
     };
   },
-  async write(file, fill) {
+  async write(file, parts, task) {
     assertWritable();
     const [folder, name] = file.split("/");
     const handle = await (await folderHandle(folder)).getFileHandle(name, { create: true });
     // The bytes go to a swap file, which takes the file's place on close.
     const stream = await handle.createWritable();
     try {
-      await fill(async (bytes) => {
-        assertWritable();
-        await stream.write(bytes as Uint8Array<ArrayBuffer>);
-      });
+      await appendParts(parts, PIECE_BYTES, task, async (piece) => stream.write(await blobPartOf(piece)));
       await stream.close();
     } catch (error) {
       await stream.abort().catch(() => {});

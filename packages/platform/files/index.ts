@@ -3,8 +3,7 @@ import { files } from "./files";
 
 export { files };
 export { fileNameFor } from "./file-name";
-export type { ByteReader } from "@/packages/engine/host";
-export type { Append } from "./types";
+export type { FilePart, FileRange } from "./types";
 
 /** For small files only, such as subtitles and colour tables. */
 export async function readBytes(source: MediaSource): Promise<Uint8Array> {
@@ -13,9 +12,9 @@ export async function readBytes(source: MediaSource): Promise<Uint8Array> {
 }
 
 export function writeText(file: StoredFile, text: string): Promise<void> {
-  return files.write(file, (append) => append(new TextEncoder().encode(text)));
+  return files.write(file, [new TextEncoder().encode(text)]);
 }
 
 export async function copyFile(source: MediaSource, file: StoredFile): Promise<void> {
-  await files.write(file, async (append) => append(await readBytes(source)));
+  await files.write(file, [{ source, startByte: 0, endByte: (await files.open(source)).sizeBytes }]);
 }

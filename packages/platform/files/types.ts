@@ -1,7 +1,15 @@
 import type { MediaFolder, MediaSource, StoredFile } from "@/packages/engine/files";
 import type { ByteReader } from "@/packages/engine/host";
+import type { Task } from "@/packages/engine/task";
 
-export type Append = (bytes: Uint8Array) => Promise<void>;
+export interface FileRange {
+  source: MediaSource;
+  startByte: number;
+  /** Exclusive. */
+  endByte: number;
+}
+
+export type FilePart = Uint8Array | FileRange;
 
 /** The media store, from the app's side. The engine reaches the same files through its host. */
 export interface Files {
@@ -9,8 +17,8 @@ export interface Files {
   /** Undefined where there is no such file. */
   describe(file: StoredFile): Promise<{ sizeBytes: number; modifiedAtMs: number } | undefined>;
   open(source: MediaSource): Promise<ByteReader>;
-  /** The file appears, whole, only if `fill` succeeds. */
-  write(file: StoredFile, fill: (append: Append) => Promise<void>): Promise<void>;
+  /** Joins the parts. A failure leaves no file. */
+  write(file: StoredFile, parts: readonly FilePart[], task?: Task): Promise<void>;
   /** A file that is not there is no error. */
   remove(file: StoredFile): Promise<void>;
   eraseFolder(folder: MediaFolder): Promise<void>;

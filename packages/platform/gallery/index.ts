@@ -1,1 +1,1 @@
-export { SAVES_AS_DOWNLOAD, saveToFiles, saveToGallery } from "./gallery";
+export { SAVES_AS_DOWNLOAD, saveJoined, saveToFiles, saveToGallery } from "./gallery";

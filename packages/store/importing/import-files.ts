@@ -1,4 +1,4 @@
-import { engine, isStoredFile, type PickedFile } from "@/packages/platform/engine";
+import { engine, isStoredFile, type PickedFile, type Task } from "@/packages/platform/engine";
 import { newId } from "@/packages/platform/ids";
 import { picker, type PickKind } from "@/packages/platform/picker";
 import { relinkAsset as pointAssetAt } from "@/packages/timeline/edits/add";
@@ -12,7 +12,7 @@ import { editProject, storeProject } from "../library/session";
 import { reportError } from "../notices";
 import type { AppThunk } from "../store";
 import { inChosenOrder } from "./chosen-order";
-import { runJobOn, type JobTask } from "./queue";
+import { runJobOn } from "./queue";
 import { jobsBound } from "./slice";
 
 /** Relinking a shorter file by more than this would leave clips past its end. */
@@ -24,7 +24,7 @@ function importAnd(
   place?: (asset: MediaAsset) => Promise<void>,
   assetId = newId(),
 ): AppThunk<Promise<MediaAsset | undefined>> {
-  async function work(task: JobTask): Promise<MediaAsset> {
+  async function work(task: Task): Promise<MediaAsset> {
     const asset = await engine.call("importMedia", { file, assetId }, task);
     try {
       if (task.signal.aborted) throw new EditorError("cancelled");

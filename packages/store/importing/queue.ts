@@ -1,5 +1,5 @@
 import { whileAwake } from "@/packages/platform/awake";
-import type { PickedFile, Progress } from "@/packages/platform/engine";
+import type { PickedFile, Progress, Task } from "@/packages/platform/engine";
 import { files } from "@/packages/platform/files";
 import { newId } from "@/packages/platform/ids";
 import { picker } from "@/packages/platform/picker";
@@ -9,11 +9,6 @@ import { jobChanged, jobRemoved, jobsQueued, type ImportJob } from "./slice";
 
 /** One file at a time, but a slow conversion lets the next file past it. */
 const MAX_RUNNING = 2;
-
-export interface JobTask {
-  signal: AbortSignal;
-  report(progress: Progress): void;
-}
 
 interface Entry {
   controller: AbortController;
@@ -44,7 +39,7 @@ export function cancelImport(id?: string): void {
 /** Runs work in its turn, shown as a job. Undefined where it failed or was cancelled. */
 export function runJob<Result>(
   subject: Pick<ImportJob, "name" | "direction">,
-  work: (task: JobTask) => Promise<Result>,
+  work: (task: Task) => Promise<Result>,
   id = newId(),
 ): AppThunk<Promise<Result | undefined>> {
   return async (dispatch) => {
@@ -81,7 +76,7 @@ export function runJob<Result>(
 
 export function runJobOn<Result>(
   file: PickedFile,
-  work: (task: JobTask) => Promise<Result>,
+  work: (task: Task) => Promise<Result>,
   id = newId(),
 ): AppThunk<Promise<Result | undefined>> {
   return (dispatch) =>

@@ -1,6 +1,7 @@
 import { newId } from "@/packages/platform/ids";
 import { records } from "@/packages/platform/records";
 import { updateProject } from "@/packages/timeline/edits/project";
+import { toEditorError } from "@/packages/timeline/errors";
 import { toast, TOAST_DURATION_MS } from "../notices";
 import type { AppThunk } from "../store";
 import { mediaNamedIn, removeMedia, unusedAmong } from "./media";
@@ -11,27 +12,35 @@ import { libraryLoaded, projectRemoved, projectSaved, restoreRequested } from ".
 
 const UNDO_WINDOW_MS = TOAST_DURATION_MS + 1000;
 
-/** Removes a deleted project for good, with the media that no other project uses. */
-function purge(id: string): Promise<void> {
-  return inTurn(async () => {
-    const deletedAtMs = (await readSummary(id))?.deletedAtMs;
-    if (deletedAtMs === undefined || Math.abs(Date.now() - deletedAtMs) < TOAST_DURATION_MS) return;
-    await removeMedia(await unusedAmong(mediaNamedIn((await records.read("projects", id)) ?? ""), id));
-    const tables = ["covers", "projects", "summaries"] as const;
-    await records.write(tables.map((table) => ({ table, key: id, text: null })));
-  });
+/** Removes a project for good, with the media that no other project uses. */
+async function purge(id: string): Promise<void> {
+  await removeMedia(await unusedAmong(mediaNamedIn((await records.read("projects", id)) ?? ""), id));
+  const tables = ["covers", "projects", "summaries"] as const;
+  await records.write(tables.map((table) => ({ table, key: id, text: null })));
 }
 
-function purgeLater(id: string): void {
-  // A purge that fails is tried again at the next start.
-  setTimeout(() => void purge(id).catch(() => {}), UNDO_WINDOW_MS);
+const purgeTimers = new Map<string, ReturnType<typeof setTimeout>>();
+
+/** Unless by then it is back on Home, in this tab or from another. */
+function purgeLater(id: string): AppThunk {
+  return (_dispatch, getState) => {
+    const purgeIfStillGone = async (): Promise<void> => void (getState().library.projects[id] ?? (await purge(id)));
+    clearTimeout(purgeTimers.get(id));
+    // A purge that fails is tried again at the next start.
+    purgeTimers.set(id, setTimeout(() => void inTurn(purgeIfStillGone).catch(() => {}), UNDO_WINDOW_MS));
+  };
+}
+
+/** Deleting is how room is made, so it must not need any. */
+function unlessDiskFull(error: unknown): void {
+  if (toEditorError(error).code !== "diskFull") throw error;
 }
 
 export function loadLibrary(): AppThunk<Promise<void>> {
   return async (dispatch) => {
     const summaries = await readSummaries();
     dispatch(libraryLoaded(summaries.filter(({ deletedAtMs }) => deletedAtMs === undefined)));
-    for (const { id, deletedAtMs } of summaries) if (deletedAtMs !== undefined) purgeLater(id);
+    for (const { id, deletedAtMs } of summaries) if (deletedAtMs !== undefined) dispatch(purgeLater(id));
   };
 }
 
@@ -59,7 +68,8 @@ export function duplicateProject(id: string, name: string): AppThunk<Promise<voi
 export function deleteProject(id: string): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const summary = getState().library.projects[id];
-    await inTurn(() => withProjectLock(id, () => writeSummary({ ...summary, deletedAtMs: Date.now() })));
+    const mark = (): Promise<void> => writeSummary({ ...summary, deletedAtMs: Date.now() }).catch(unlessDiskFull);
+    await inTurn(() => withProjectLock(id, mark));
     forgetUnsaved(id);
     dispatch(projectRemoved(id));
     dispatch(
@@ -69,7 +79,7 @@ export function deleteProject(id: string): AppThunk<Promise<void>> {
         { labelKey: "common.undo", action: restoreRequested(id) },
       ),
     );
-    purgeLater(id);
+    dispatch(purgeLater(id));
   };
 }
 
@@ -79,7 +89,7 @@ export function restoreProject(id: string): AppThunk<Promise<void>> {
       const deleted = await readSummary(id);
       if (!deleted) return;
       const summary = { ...deleted, deletedAtMs: undefined };
-      await writeSummary(summary);
       dispatch(projectSaved(summary));
+      if (deleted.deletedAtMs !== undefined) await writeSummary(summary);
     });
 }

@@ -6,10 +6,8 @@ import { fetchCloudData } from "../cloud";
 import { exportDismissed } from "../exporting";
 import { isActive, runJob } from "../importing";
 import { flushSaves } from "../library/saving";
-import { removeOldExports } from "../library/tidy";
 import { toast } from "../notices";
-import type { ArchiveEntry } from "../project-file/archive";
-import { saveArchive } from "../project-file/pack";
+import { saveArchive, type ArchiveEntry } from "../project-file/archive";
 import type { AppThunk } from "../store";
 import { DATA_KINDS, FOLDER_KINDS, TABLE_KINDS, type DataKind } from "./device-stores";
 
@@ -52,7 +50,6 @@ export function clearCaches(): AppThunk<Promise<void>> {
 export function downloadMyData(title: string): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     await dispatch(flushSaves());
-    await removeOldExports();
     const asJson = (name: string, value: unknown): ArchiveEntry => ({
       name,
       text: JSON.stringify(value, null, 2),
@@ -66,10 +63,7 @@ export function downloadMyData(title: string): AppThunk<Promise<void>> {
     for (const id of await records.keys("projects")) {
       entries.push({ name: `project-${id}.json`, text: (await records.read("projects", id)) ?? "" });
     }
-    for (const folder of ["media", "exports"] as const) {
-      const stored = (await files.list(folder)).filter((file) => !file.endsWith(".tar"));
-      entries.push(...stored.map((file) => ({ name: file, file })));
-    }
+    entries.push(...(await files.list("media")), ...(await files.list("exports")));
     await dispatch(
       runJob({ name: title, direction: "out" }, (task) => saveArchive("my-data.tar", entries, task)),
     );

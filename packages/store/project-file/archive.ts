@@ -1,99 +1,42 @@
-import { createTarDecoder, createTarPacker } from "modern-tar";
-import type { MediaSource, StoredFile } from "@/packages/platform/engine";
-import { files, type Append, type ByteReader } from "@/packages/platform/files";
-import { EditorError } from "@/packages/timeline/errors";
-import type { JobTask } from "../importing/queue";
+import type { MediaSource, StoredFile, Task } from "@/packages/platform/engine";
+import { files, type FilePart, type FileRange } from "@/packages/platform/files";
+import { saveJoined } from "@/packages/platform/gallery";
+import { BLOCK_BYTES, decodeHeader, encodeHeader, paddingAfter } from "./tar";
 
-const CHUNK_BYTES = 4 * 2 ** 20;
+/** A stored file keeps its own name. */
+export type ArchiveEntry = StoredFile | { name: string; text: string };
 
-export type ArchiveEntry = { name: string } & ({ text: string } | { file: StoredFile });
-
-async function openEntry(entry: ArchiveEntry): Promise<ByteReader> {
-  if ("file" in entry) return files.open(entry.file);
-  const bytes = new TextEncoder().encode(entry.text);
-  return { sizeBytes: bytes.length, read: async (startByte, endByte) => bytes.subarray(startByte, endByte) };
+function framed(name: string, sizeBytes: number, content: FilePart): FilePart[] {
+  return [encodeHeader({ name, sizeBytes }), content, new Uint8Array(paddingAfter(sizeBytes))];
 }
 
-function streamOf(
-  { sizeBytes, read }: ByteReader,
-  signal: AbortSignal,
-  onRead: (lengthBytes: number) => void,
-): ReadableStream<Uint8Array> {
-  let positionByte = 0;
-  return new ReadableStream({
-    async pull(controller) {
-      if (signal.aborted) throw new EditorError("cancelled");
-      if (positionByte === sizeBytes) return controller.close();
-      const endByte = Math.min(sizeBytes, positionByte + CHUNK_BYTES);
-      controller.enqueue(await read(positionByte, endByte));
-      onRead(endByte - positionByte);
-      positionByte = endByte;
-    },
-  });
-}
-
-function progressOver(totalBytes: number, { report }: JobTask): (lengthBytes: number) => void {
-  let doneBytes = 0;
-  return (lengthBytes) => report({ fraction: (doneBytes += lengthBytes) / totalBytes, stage: "copying" });
-}
-
-const sinkFor = (append: Append): WritableStream<Uint8Array> => new WritableStream({ write: append });
-
-/** A tar file, which any system can unpack. It is streamed, so memory does not grow with the media. */
-export async function writeArchive(
-  target: StoredFile,
-  entries: readonly ArchiveEntry[],
-  task: JobTask,
-): Promise<void> {
-  const readers = await Promise.all(entries.map(openEntry));
-  const onRead = progressOver(
-    readers.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0),
-    task,
-  );
-  const { readable, controller } = createTarPacker();
-  async function pack(): Promise<void> {
-    for (const [index, reader] of readers.entries()) {
-      const body = controller.add({ name: entries[index].name, size: reader.sizeBytes, type: "file" });
-      await streamOf(reader, task.signal, onRead).pipeTo(body);
-    }
-    controller.finalize();
+async function partsOf(entry: ArchiveEntry): Promise<FilePart[]> {
+  if (typeof entry !== "string") {
+    const bytes = new TextEncoder().encode(entry.text);
+    return framed(entry.name, bytes.length, bytes);
   }
-  await files.write(target, async (append) => {
-    // A failure on either side ends the stream with that error.
-    await Promise.all([
-      readable.pipeTo(sinkFor(append)),
-      pack().catch((error: unknown) => controller.error(error)),
-    ]);
-  });
+  const sizeBytes = (await files.describe(entry))?.sizeBytes;
+  return sizeBytes === undefined ? [] : framed(entry, sizeBytes, { source: entry, startByte: 0, endByte: sizeBytes });
 }
 
-export interface UnpackedEntry {
-  name: string;
-  sizeBytes: number;
-  /** An entry that is not copied is skipped. */
-  copyTo(append: Append): Promise<void>;
+/** Hands the user a tar file, which any system can unpack. A file that is not on this device is left out. */
+export async function saveArchive(name: string, entries: readonly ArchiveEntry[], task: Task): Promise<void> {
+  const parts = (await Promise.all(entries.map(partsOf))).flat();
+  await saveJoined([...parts, new Uint8Array(2 * BLOCK_BYTES)], name, task);
 }
 
-export async function readArchive(
-  source: MediaSource,
-  task: JobTask,
-  onEntry: (entry: UnpackedEntry) => Promise<void>,
-): Promise<void> {
+/** Where each entry lies. It reads only the headers, so a file that was cut short is refused at once. */
+export async function listArchive(source: MediaSource, maxEntries: number): Promise<Map<string, FileRange>> {
   const reader = await files.open(source);
-  const entries = streamOf(reader, task.signal, progressOver(reader.sizeBytes, task))
-    .pipeThrough(createTarDecoder({ strict: true }))
-    .getReader();
-  for (let next = await entries.read(); !next.done; next = await entries.read()) {
-    const { header, body } = next.value;
-    let copied = false;
-    await onEntry({
-      name: header.name,
-      sizeBytes: header.size,
-      copyTo(append) {
-        copied = true;
-        return body.pipeTo(sinkFor(append));
-      },
-    });
-    if (!copied) await body.cancel();
+  const entries = new Map<string, FileRange>();
+  for (let atByte = 0, count = 0; count <= maxEntries; count++) {
+    const startByte = atByte + BLOCK_BYTES;
+    if (startByte > reader.sizeBytes) throw new Error("it was cut short");
+    const header = decodeHeader(await reader.read(atByte, startByte));
+    if (!header) return entries;
+    const endByte = startByte + header.sizeBytes;
+    entries.set(header.name, { source, startByte, endByte });
+    atByte = endByte + paddingAfter(header.sizeBytes);
   }
+  throw new Error(`it has more than ${maxEntries} entries`);
 }

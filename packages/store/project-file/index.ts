@@ -1,9 +1,10 @@
-import type { PickedFile } from "@/packages/platform/engine";
-import { files } from "@/packages/platform/files";
+import { isStoredFile, type PickedFile } from "@/packages/platform/engine";
+import { fileNameFor, files } from "@/packages/platform/files";
 import { runJob, runJobOn } from "../importing/queue";
 import { readProject } from "../library/session";
 import type { AppThunk } from "../store";
-import { DOCUMENT_ENTRY } from "./layout";
+import { saveArchive } from "./archive";
+import { DOCUMENT_ENTRY, unpackProject } from "./unpack";
 
 /** By its content: a tar file begins with the name of its first entry. */
 export async function isProjectFile(file: PickedFile): Promise<boolean> {
@@ -21,10 +22,10 @@ export async function isProjectFile(file: PickedFile): Promise<boolean> {
 export function saveProjectFile(id: string): AppThunk<Promise<void>> {
   return async (dispatch) => {
     const document = await dispatch(readProject(id));
-    const { packProject } = await import("./pack");
-    await dispatch(
-      runJob({ name: document.project.name, direction: "out" }, (task) => packProject(document, task)),
-    );
+    const { name } = document.project;
+    const media = new Set(document.assets.map(({ localUri }) => localUri).filter(isStoredFile));
+    const entries = [{ name: DOCUMENT_ENTRY, text: JSON.stringify(document) }, ...media];
+    await dispatch(runJob({ name, direction: "out" }, (task) => saveArchive(fileNameFor(name, "videoproject.tar"), entries, task)));
   };
 }
 
@@ -33,7 +34,6 @@ export function importProjectFile(
   onReady?: (projectId: string) => void,
 ): AppThunk<Promise<void>> {
   return async (dispatch) => {
-    const { unpackProject } = await import("./unpack");
     const projectId = await dispatch(runJobOn(file, (task) => dispatch(unpackProject(file, task))));
     if (projectId) onReady?.(projectId);
   };
