@@ -1,5 +1,9 @@
 import { readFileSync } from "node:fs";
+import { once } from "node:events";
+import { join } from "node:path";
+import express from "express";
 import { afterAll, beforeAll, expect, test } from "vitest";
+import { WEB_ROOT } from "@/apps/cli/paths";
 import { startApp, type TestApp } from "../support/app";
 import { largestDifference, meanDifference, probe, readFrames } from "../support/judge";
 import { frameNumbers, madeFile, numberedClip } from "../support/made-clips";
@@ -206,4 +210,39 @@ test("acceptance checks 10 and 7: low space blocks an export, and the yearly pla
   await page.reload();
   await see(page, "It never expires");
   await context.close();
+});
+
+test("the app runs from a plain static host, and takes an update at the next reload", async () => {
+  const read = (name: string) => readFileSync(join(WEB_ROOT, name), "utf8");
+  let isUpdated = false;
+  const fetched: string[] = [];
+  const host = express()
+    .use((request, response, next) => {
+      fetched.push(request.path);
+      if (!isUpdated) return next();
+      if (request.path === "/") return response.send(read("index.html").replace("<body>", "<body id=updated>"));
+      if (request.path !== "/service-worker.js") return next();
+      response.type("js").send(read("service-worker.js").replace(/("\/index\.html":")/, "$1new"));
+    })
+    .use(express.static(WEB_ROOT))
+    .use((_request, response) => response.status(404).send(read("404.html")))
+    .listen(0, "127.0.0.1");
+  await once(host, "listening");
+  const { page, context, pageErrors } = await app.open();
+  await page.goto(`http://127.0.0.1:${host.address().port}/import`);
+  await pick(page, "Choose files", [shortClip()]);
+  await button(page, "Export").waitFor();
+  await page.waitForFunction(() => [...document.fonts].some((font) => /material/.test(font.family) && font.status === "loaded"));
+  await installedForOffline(page);
+
+  isUpdated = true;
+  fetched.length = 0;
+  await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
+  await poll(() => page.evaluate(async () => (await navigator.serviceWorker.ready).waiting !== null)).toBe(true);
+  await page.reload();
+  await page.locator("body#updated").getByRole("button", { name: "Export", exact: true }).waitFor();
+  expect([...new Set(fetched)].sort()).toEqual(["/", "/service-worker.js"]);
+  expect(pageErrors).toEqual([]);
+  await context.close();
+  host.close();
 });
