@@ -50,7 +50,7 @@ async function page(request: Request): Promise<Response> {
   const { waiting } = self.registration;
   if (!waiting || (await self.clients.matchAll()).length > 1) return stored(PAGE, request);
   waiting.postMessage("take over");
-  return new Response("", { headers: { Refresh: "0" } });
+  return new Response('<link rel="icon" href="/icon.svg">', { headers: { "Content-Type": "text/html", Refresh: "0" } });
 }
 
 self.addEventListener("message", () => void self.skipWaiting());
