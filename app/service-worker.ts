@@ -50,7 +50,9 @@ async function page(request: Request): Promise<Response> {
   const { waiting } = self.registration;
   if (!waiting || (await self.clients.matchAll()).length > 1) return stored(PAGE, request);
   waiting.postMessage("take over");
-  return new Response('<link rel="icon" href="/icon.svg">', { headers: { "Content-Type": "text/html", Refresh: "0" } });
+  return new Response('<link rel="icon" href="/icon.svg">', {
+    headers: { "Content-Type": "text/html", Refresh: "0" },
+  });
 }
 
 self.addEventListener("message", () => void self.skipWaiting());
@@ -65,8 +67,7 @@ self.addEventListener("fetch", (event) => {
   if (origin !== location.origin || request.method !== "GET") return;
   if (pathname in SITE_FILES) event.respondWith(stored(pathname, request));
   // Signing in is the one place where the browser goes to a page of the backend.
-  else if (request.mode === "navigate" && !pathname.startsWith("/auth/"))
-    event.respondWith(page(request));
+  else if (request.mode === "navigate" && !pathname.startsWith("/auth/")) event.respondWith(page(request));
 });
 
 self.addEventListener("notificationclick", (event) => {

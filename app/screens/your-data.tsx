@@ -73,7 +73,11 @@ export default function YourDataScreen({ navigation }: ScreenProps<"YourData">):
             label={t("privacy.download")}
             loading={busy === "download"}
             disabled={!!busy}
-            onPress={() => run("download", () => dispatch(downloadMyData(t("privacy.title"))).then(() => setIsDownloading(SAVES_AS_DOWNLOAD)))}
+            onPress={() =>
+              run("download", () =>
+                dispatch(downloadMyData(t("privacy.title"))).then(() => setIsDownloading(SAVES_AS_DOWNLOAD)),
+              )
+            }
           />
           <Button
             variant="secondary"

@@ -220,7 +220,8 @@ test("the app runs from a plain static host, and takes an update at the next rel
     .use((request, response, next) => {
       fetched.push(request.path);
       if (!isUpdated) return next();
-      if (request.path === "/") return response.send(read("index.html").replace("<body>", "<body id=updated>"));
+      if (request.path === "/")
+        return response.send(read("index.html").replace("<body>", "<body id=updated>"));
       if (request.path !== "/service-worker.js") return next();
       response.type("js").send(read("service-worker.js").replace(/("\/index\.html":")/, "$1new"));
     })
@@ -232,13 +233,17 @@ test("the app runs from a plain static host, and takes an update at the next rel
   await page.goto(`http://127.0.0.1:${host.address().port}/import`);
   await pick(page, "Choose files", [shortClip()]);
   await button(page, "Export").waitFor();
-  await page.waitForFunction(() => [...document.fonts].some((font) => /material/.test(font.family) && font.status === "loaded"));
+  await page.waitForFunction(() =>
+    [...document.fonts].some((font) => /material/.test(font.family) && font.status === "loaded"),
+  );
   await installedForOffline(page);
 
   isUpdated = true;
   fetched.length = 0;
   await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
-  await poll(() => page.evaluate(async () => (await navigator.serviceWorker.ready).waiting !== null)).toBe(true);
+  await poll(() => page.evaluate(async () => (await navigator.serviceWorker.ready).waiting !== null)).toBe(
+    true,
+  );
   await page.reload();
   await page.locator("body#updated").getByRole("button", { name: "Export", exact: true }).waitFor();
   expect([...new Set(fetched)].sort()).toEqual(["/", "/service-worker.js"]);

@@ -132,6 +132,8 @@ test("on a full disk, a project can still be deleted to make room", async () => 
   await screen.findByText("Deleted “a”");
   await jest.advanceTimersByTimeAsync(10_000);
   jest.useRealTimers();
-  await waitFor(() => expect(Object.keys(appFiles()).filter((path) => !path.includes("/state/"))).toEqual([]));
+  await waitFor(() =>
+    expect(Object.keys(appFiles()).filter((path) => !path.includes("/state/"))).toEqual([]),
+  );
   [freeSpace, write].forEach((spy) => spy.mockRestore());
 });

@@ -42,7 +42,11 @@ export const files: Files = {
       draft.create({ intermediates: true });
       const handle = draft.open(FileMode.WriteOnly);
       await appendParts(parts, PIECE_BYTES, task, async (piece) => {
-        handle.writeBytes("source" in piece ? await (await files.open(piece.source)).read(piece.startByte, piece.endByte) : piece);
+        handle.writeBytes(
+          "source" in piece
+            ? await (await files.open(piece.source)).read(piece.startByte, piece.endByte)
+            : piece,
+        );
         // The calls above block, so the interface gets a turn between pieces.
         await new Promise((resume) => setTimeout(resume));
       }).finally(() => handle.close());

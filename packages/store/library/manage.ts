@@ -24,10 +24,14 @@ const purgeTimers = new Map<string, ReturnType<typeof setTimeout>>();
 /** Unless by then it is back on Home, in this tab or from another. */
 function purgeLater(id: string): AppThunk {
   return (_dispatch, getState) => {
-    const purgeIfStillGone = async (): Promise<void> => void (getState().library.projects[id] ?? (await purge(id)));
+    const purgeIfStillGone = async (): Promise<void> =>
+      void (getState().library.projects[id] ?? (await purge(id)));
     clearTimeout(purgeTimers.get(id));
     // A purge that fails is tried again at the next start.
-    purgeTimers.set(id, setTimeout(() => void inTurn(purgeIfStillGone).catch(() => {}), UNDO_WINDOW_MS));
+    purgeTimers.set(
+      id,
+      setTimeout(() => void inTurn(purgeIfStillGone).catch(() => {}), UNDO_WINDOW_MS),
+    );
   };
 }
 
@@ -68,7 +72,8 @@ export function duplicateProject(id: string, name: string): AppThunk<Promise<voi
 export function deleteProject(id: string): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const summary = getState().library.projects[id];
-    const mark = (): Promise<void> => writeSummary({ ...summary, deletedAtMs: Date.now() }).catch(unlessDiskFull);
+    const mark = (): Promise<void> =>
+      writeSummary({ ...summary, deletedAtMs: Date.now() }).catch(unlessDiskFull);
     await inTurn(() => withProjectLock(id, mark));
     forgetUnsaved(id);
     dispatch(projectRemoved(id));

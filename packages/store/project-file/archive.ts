@@ -16,7 +16,9 @@ async function partsOf(entry: ArchiveEntry): Promise<FilePart[]> {
     return framed(entry.name, bytes.length, bytes);
   }
   const sizeBytes = (await files.describe(entry))?.sizeBytes;
-  return sizeBytes === undefined ? [] : framed(entry, sizeBytes, { source: entry, startByte: 0, endByte: sizeBytes });
+  return sizeBytes === undefined
+    ? []
+    : framed(entry, sizeBytes, { source: entry, startByte: 0, endByte: sizeBytes });
 }
 
 /** Hands the user a tar file, which any system can unpack. A file that is not on this device is left out. */

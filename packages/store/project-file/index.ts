@@ -25,7 +25,11 @@ export function saveProjectFile(id: string): AppThunk<Promise<void>> {
     const { name } = document.project;
     const media = new Set(document.assets.map(({ localUri }) => localUri).filter(isStoredFile));
     const entries = [{ name: DOCUMENT_ENTRY, text: JSON.stringify(document) }, ...media];
-    await dispatch(runJob({ name, direction: "out" }, (task) => saveArchive(fileNameFor(name, "videoproject.tar"), entries, task)));
+    await dispatch(
+      runJob({ name, direction: "out" }, (task) =>
+        saveArchive(fileNameFor(name, "videoproject.tar"), entries, task),
+      ),
+    );
   };
 }
 

@@ -55,7 +55,9 @@ export function decodeHeader(block: Uint8Array): TarHeader | undefined {
   const textOf = (field: typeof NAME): string => new TextDecoder().decode(bytesOf(field)).split("\0")[0];
   const sizeBytes =
     block[SIZE.at] === 0x80
-      ? bytesOf(SIZE).subarray(1).reduce((value, byte) => value * 256 + byte, 0)
+      ? bytesOf(SIZE)
+          .subarray(1)
+          .reduce((value, byte) => value * 256 + byte, 0)
       : parseInt(textOf(SIZE), 8);
   if (parseInt(textOf(CHECKSUM), 8) !== checksumOf(block) || !(sizeBytes >= 0)) {
     throw new Error("an entry's header is corrupt");

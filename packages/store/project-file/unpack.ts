@@ -33,10 +33,17 @@ export function unpackProject(source: PickedFile, task: Task): AppThunk<Promise<
         if (!range || stored.has(localUri)) continue;
         const file: StoredFile = `media/${newId()}${/\.\w{1,8}$/.exec(localUri)?.[0] ?? ""}`;
         stored.set(localUri, file);
-        await files.write(file, [range], subtask(task, range.startByte / sizeBytes, range.endByte / sizeBytes, "copying"));
+        await files.write(
+          file,
+          [range],
+          subtask(task, range.startByte / sizeBytes, range.endByte / sizeBytes, "copying"),
+        );
       }
       const project = { ...document.project, id: newId() };
-      const assets = document.assets.map((asset) => ({ ...asset, localUri: stored.get(asset.localUri) ?? "" }));
+      const assets = document.assets.map((asset) => ({
+        ...asset,
+        localUri: stored.get(asset.localUri) ?? "",
+      }));
       await dispatch(storeProject({ ...document, project, assets }));
       return project.id;
     } catch (thrown) {
