@@ -96,7 +96,16 @@ describe.each(PLATFORMS)("sound on the %s", (platform) => {
       const outMs = Math.min(inMs + 2500, Math.floor(durationS! * 900));
       const [left] = readSound(await exportSound([{ path: realMedia(file), inMs, outMs }], "wav"));
       const ours = between(left, 0.01, (outMs - inMs) / 1000 - 0.01);
-      const plain = madeFile("wav", ["-i", realMedia(file), "-t", "60", "-c:a", "pcm_f32le"]);
+      const plain = madeFile("wav", [
+        "-i",
+        realMedia(file),
+        "-t",
+        "60",
+        "-af",
+        "aresample=async=1:first_pts=0",
+        "-c:a",
+        "pcm_f32le",
+      ]);
       const theirs = readSound(plain)[0].subarray(48 * (inMs + 10), 48 * (inMs + 10) + ours.length);
       // FFmpeg makes mono 3 dB quieter.
       const scale = rms(ours) / rms(theirs);
@@ -163,6 +172,32 @@ describe.each(PLATFORMS)("sound on the %s", (platform) => {
     heardMs.forEach((atMs, index) => expect(Math.abs(atMs - expectedMs[index])).toBeLessThan(2));
     const slowBeep = between(left, timeOf(2500) / 1000, timeOf(2540) / 1000);
     expect(Math.abs(toneNear(slowBeep, 1000).cents)).toBeLessThan(5);
+  });
+
+  it("slows down on every real frame, and blends where there are too few", async () => {
+    const speedKeyframes = [{ atMs: 0, speed: 0.25 }];
+    const exported = await session.render(
+      projectOf([
+        {
+          path: numberedClip({ fps: 120, durationS: 0.5, width: 320, height: 180 }),
+          outMs: 100,
+          speedKeyframes,
+        },
+        {
+          path: numberedClip({ width: 320, height: 180 }),
+          outMs: 100,
+          startMs: 400,
+          speedKeyframes,
+          effects: [effect("speed", { blendFrames: true })],
+        },
+      ]),
+    );
+    expect(frameNumbers(exported).slice(0, 12)).toEqual(range(0, 12));
+    // The first bar goes from black in frame 0 to white in frame 1.
+    const bars = readFrames(exported, 64, 36, range(12, 17)).map(
+      (frame) => colourAt(frame, 1 / 32, 0.25, 0)[1],
+    );
+    expect(largestDifference(bars, [0, 64, 128, 191, 255])).toBeLessThan(12);
   });
 
   it("exports an EQ, a shifted triad, a ramped tone and a loop within their figures", async () => {
