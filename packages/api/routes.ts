@@ -99,7 +99,13 @@ const PROJECT_ROUTES = {
     path: "/projects/:id",
     access: "user",
     maxBodyBytes: API_LIMITS.documentBytes,
-    body: z.object({ revision: z.int32().min(0), document: z.unknown() }),
+    body: z.object({
+      revision: z
+        .int()
+        .min(0)
+        .max(2 ** 31 - 2),
+      document: z.unknown(),
+    }),
     reply: z.object({ revision: z.int() }),
   },
   removeProject: { method: "DELETE", path: "/projects/:id", access: "owner" },

@@ -2,10 +2,29 @@ import { OAuth2Server } from "oauth2-mock-server";
 import { expect, onTestFinished, test, vi } from "vitest";
 import { startApp } from "../support/app";
 import { eventually } from "../support/backend";
-import { dialog, openRow, openTab, pressInDialog, signInAs, signInFromSettings, synced } from "../support/cloud-screens";
+import {
+  dialog,
+  openRow,
+  openTab,
+  pressInDialog,
+  signInAs,
+  signInFromSettings,
+  synced,
+} from "../support/cloud-screens";
 import { saveNew, share, signIn, spacedClips } from "../support/cloud-users";
 import { numberedClip } from "../support/made-clips";
-import { accessibilityFaults, browserStores, button, download, installedForOffline, press, savedProjects, see, startProject } from "../support/screens";
+import {
+  accessibilityFaults,
+  browserStores,
+  button,
+  download,
+  installedForOffline,
+  press,
+  projectCard,
+  savedProjects,
+  see,
+  startProject,
+} from "../support/screens";
 import { readFileSync } from "node:fs";
 
 const MARK = "Zanzibar";
@@ -38,33 +57,40 @@ test("deleting offline clears the device now and the cloud later, and the user's
 
   const { page: laptop } = await app.open("desktop", { serviceWorkers: "block" });
   await signInFromSettings(laptop, MARK);
-  await press(laptop, "Theirs");
+  await projectCard(laptop, "Theirs").click();
   await see(laptop, "View only");
   await press(laptop, "Back");
-  await press(laptop, `${MARK} trip`);
+  await projectCard(laptop, `${MARK} trip`).click();
   await synced(laptop);
 
   await openRow(page, "Your data");
   await see(page, "Projects and their history");
   await see(page, "Friend");
   expect(await accessibilityFaults(page)).toEqual([]);
-  expect(readFileSync((await download(page, "Download my data")).path, "latin1")).toContain(`"displayName": "${MARK}"`);
+  expect(readFileSync((await download(page, "Download my data")).path, "latin1")).toContain(
+    `"displayName": "${MARK}"`,
+  );
 
   await installedForOffline(page);
   await context.setOffline(true);
   await press(page, "Delete my data");
   await press(page, "Delete everything");
-  await see(page, "Deleting your cloud data is pending");
-  const held = async () => Object.entries(await browserStores(page)).filter(([place]) => !place.startsWith("caches/"));
-  expect(JSON.stringify(await held())).not.toMatch(new RegExp(`${MARK}|Theirs|Friend|yearly|accessToken|${user.id}`));
+  await dialog(page).getByText("Deleting your cloud data is pending").waitFor();
+  const held = async () =>
+    Object.entries(await browserStores(page)).filter(([place]) => !place.startsWith("caches/"));
+  expect(JSON.stringify(await held())).not.toMatch(
+    new RegExp(`${MARK}|Theirs|Friend|yearly|accessToken|${user.id}`),
+  );
   expect(await user.call("projects")).toHaveLength(2);
 
   await page.reload();
-  await see(page, "Deleting your cloud data is pending");
+  await dialog(page).getByText("Deleting your cloud data is pending").waitFor();
   await context.setOffline(false);
   await see(page, "Your cloud data was deleted");
   expect(await accessibilityFaults(page)).toEqual([]);
-  const code = await dialog(page).getByText(/^(\w{4}-){3}\w{4}$/).textContent();
+  const code = await dialog(page)
+    .getByText(/^(\w{4}-){3}\w{4}$/)
+    .textContent();
   expect(JSON.stringify(await held())).not.toContain("deletionToken");
   expect(await friend.call("projects")).toHaveLength(1);
 
@@ -87,7 +113,8 @@ test("deleting offline clears the device now and the cloud later, and the user's
   await signInFromSettings(page, MARK);
   await see(page, "No projects yet");
   await again.call("deleteAccount");
-  await page.reload();
+  // Coming back online makes the app look at once.
+  await page.evaluate("dispatchEvent(new Event('online'))");
   await pressInDialog(page, "Clear this device");
   await dialog(page).waitFor({ state: "hidden" });
   await signInFromSettings(page, MARK);
@@ -107,7 +134,12 @@ test("a provider's popup signs in with PKCE, and two tabs share one session thro
     payload.name = "Zoë";
     verifiers.add(body.code_verifier);
   });
-  const settings = { OIDC_ISSUER: provider.issuer.url, OIDC_CLIENT_ID: "editor", OIDC_NAME: "Test ID", ACCESS_TOKEN_SECONDS: "5" };
+  const settings = {
+    OIDC_ISSUER: provider.issuer.url,
+    OIDC_CLIENT_ID: "editor",
+    OIDC_NAME: "Test ID",
+    ACCESS_TOKEN_SECONDS: "5",
+  };
   for (const [name, value] of Object.entries(settings)) vi.stubEnv(name, value);
   onTestFinished(async () => void (vi.unstubAllEnvs(), await provider.stop()));
   const app = await startAppForTest();
@@ -120,15 +152,22 @@ test("a provider's popup signs in with PKCE, and two tabs share one session thro
   await press(page, "Sign in with Test ID");
   await see(other, "Zoë");
   expect([...verifiers]).toEqual([expect.stringMatching(/^\w{43,128}$/)]);
-  expect(Object.keys(await browserStores(page)).filter((place) => place.startsWith("localStorage"))).toEqual(["localStorage/session"]);
+  expect(Object.keys(await browserStores(page)).filter((place) => place.startsWith("localStorage"))).toEqual([
+    "localStorage/session",
+  ]);
 
   await page.goto(`${app.url}/my-account`);
   const refreshTokens = new Set();
   for (let round = 0; round < 3; round++) {
     const stored = JSON.parse(await page.evaluate("localStorage.session"));
     refreshTokens.add(stored.refreshToken);
-    await page.evaluate((text) => localStorage.setItem("session", text), JSON.stringify({ ...stored, refreshAtMs: 0 }));
-    await Promise.all([page, other].map((tab) => tab.reload().then(() => see(tab, "You haven't reported anyone"))));
+    await page.evaluate(
+      (text) => localStorage.setItem("session", text),
+      JSON.stringify({ ...stored, refreshAtMs: 0 }),
+    );
+    await Promise.all(
+      [page, other].map((tab) => tab.reload().then(() => see(tab, "You haven't reported anyone"))),
+    );
   }
   expect(refreshTokens.size).toBe(3);
 

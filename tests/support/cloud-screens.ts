@@ -1,12 +1,13 @@
 // What a person does with an account on the app's screens.
 import type { Page } from "playwright-core";
-import { button, press } from "./screens";
+import { button, press, projectCard } from "./screens";
 
 export const openTab = (page: Page, name: string) => page.getByRole("tab", { name }).click();
 export const dialog = (page: Page) => page.getByRole("dialog");
-export const pressInDialog = (page: Page, name: string) => dialog(page).getByRole("button", { name, exact: true }).click();
-/** A row of a list, which is named by its title and its detail. */
-export const openRow = (page: Page, title: string) => page.getByRole("button").filter({ has: page.getByText(title, { exact: true }) }).filter({ visible: true }).click();
+export const pressInDialog = (page: Page, name: string) =>
+  dialog(page).getByRole("button", { name, exact: true }).click();
+/** A row of a list, which like a card is named by all its text. */
+export const openRow = (page: Page, title: string) => projectCard(page, title).click();
 
 /** On the Sign-in screen of a server with the stand-in. */
 export async function signInAs(page: Page, name: string) {

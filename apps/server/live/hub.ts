@@ -5,6 +5,7 @@ import { callerOf } from "../accounts/sessions";
 import type { TokenHolder } from "../accounts/signer";
 import { publish, type HeardEvent, type ServerEvent } from "../events";
 import { checkRole, requireRole } from "../projects/access";
+import { readRevisions } from "../projects/documents";
 import { Refusal, toRefusal } from "../refusal";
 import type { Services } from "../services";
 import type { Connection } from "./connection";
@@ -86,8 +87,15 @@ export class Hub {
   }
 
   heartbeat(): void {
+    if (this.rooms.size === 0) return;
     this.seats.forEach(this.announcePresence);
     this.rooms.forEach((room) => room.forgetPeopleSilentSince(Date.now() - 3 * HEARTBEAT_MS));
+    // A process can die between storing a revision and announcing it.
+    const looked = readRevisions(this.services.db, [...this.rooms.keys()]).then(
+      (projects) => projects.forEach(({ id, revision }) => this.rooms.get(id)?.hearOfRevision(revision)),
+      (fault: unknown) => this.services.log.warn({ fault }, "revisions were not read"),
+    );
+    this.track(looked);
   }
 
   /** Resolves when the work of the sockets that have closed is in the database. */

@@ -2,9 +2,8 @@ import type { Presence, ServerMessage } from "@/packages/api/live-messages";
 import type { LiveEdit } from "@/packages/api/merge";
 import type { CloudProject, Version } from "@/packages/api/shapes";
 import { applyChanges } from "@/packages/timeline/changes";
-import type { Db } from "../database/database";
 import {
-  lockProject,
+  announceRevision,
   readEditsAfter,
   readProject,
   writeVersion,
@@ -22,7 +21,7 @@ type WaitingEdit = { author: Connection; edit: LiveEdit };
 type AcceptedEdit = StoredEdit & { author: Connection };
 
 /**
- * One open project in one process. The database's row lock puts all processes' edits in one order, and an
+ * One open project in one process. The revision in the database puts all processes' edits in one order, and an
  * edit is passed on only after it is committed.
  */
 export class Room {
@@ -45,7 +44,7 @@ export class Room {
 
   enter(connection: Connection, { role, revision }: CloudProject): void {
     this.inTurn([connection], async () => {
-      const version = await this.caughtUp(this.services.db, revision);
+      const version = await this.caughtUp(revision);
       const people = [...this.people.values()].map(({ person }) => person);
       connection.send({ type: "welcome", role, ...version, people });
       this.audience.add(connection);
@@ -57,13 +56,13 @@ export class Room {
   }
 
   submit(author: Connection, edit: LiveEdit): void {
-    // Edits that arrive while one transaction runs share the next.
+    // Edits that arrive while one write runs share the next.
     if (this.waiting.push({ author, edit }) === 1) this.inTurn([], () => this.commitWaiting());
   }
 
   hearOfRevision(revision: number): void {
     this.inTurn([], async () => {
-      if (this.version) await this.caughtUp(this.services.db, revision);
+      if (this.version) await this.caughtUp(revision);
     });
   }
 
@@ -98,51 +97,59 @@ export class Room {
     for (const connection of this.audience) if (connection !== except) connection.send(text);
   }
 
-  private async reload(db: Db): Promise<Version> {
-    this.version = found(await readProject(db, this.projectId));
+  private async reload(): Promise<Version> {
+    this.version = found(await readProject(this.services.db, this.projectId));
     this.broadcast({ type: "replaced", ...this.version });
     return this.version;
   }
 
   /** Brings the room and its audience to at least this revision: edit by edit, unless a snapshot lies between. */
-  private async caughtUp(db: Db, wantedRevision: number): Promise<Version> {
-    if (!this.version) return this.reload(db);
+  private async caughtUp(wantedRevision: number): Promise<Version> {
+    if (!this.version) return this.reload();
     if (this.version.revision >= wantedRevision) return this.version;
-    for (const edit of await readEditsAfter(db, this.projectId, this.version.revision)) {
+    for (const edit of await readEditsAfter(this.services.db, this.projectId, this.version.revision)) {
       if (edit.revision !== this.version.revision + 1) break;
       this.version = { revision: edit.revision, document: applyChanges(this.version.document, edit.changes) };
       this.broadcast({ type: "edit", ...edit });
     }
-    return this.version.revision >= wantedRevision ? this.version : this.reload(db);
+    return this.version.revision >= wantedRevision ? this.version : this.reload();
+  }
+
+  /** An edit that cannot be merged is refused, and the rest go on. */
+  private merge(before: Version, waiting: WaitingEdit[]): Version & { accepted: AcceptedEdit[] } {
+    let { revision, document } = before;
+    const accepted: AcceptedEdit[] = [];
+    for (const { author, edit } of waiting) {
+      if (author.isRefused) continue;
+      try {
+        const merged = judgeEdit(document, edit);
+        document = merged.document;
+        accepted.push({ author, revision: ++revision, changes: merged.changes });
+      } catch (thrown) {
+        author.refuse(toRefusal(thrown, this.services.log));
+      }
+    }
+    return { revision, document, accepted };
   }
 
   private async commitWaiting(): Promise<void> {
     const waiting = this.waiting;
     this.waiting = [];
-    const accepted: AcceptedEdit[] = [];
-    this.version = await this.services.db.transaction(async (tx) => {
-      const before = await this.caughtUp(tx, await lockProject(tx, this.projectId));
-      let { revision, document } = before;
-      for (const { author, edit } of waiting) {
-        if (author.isRefused) continue;
-        try {
-          const merged = judgeEdit(document, edit);
-          document = merged.document;
-          accepted.push({ author, revision: ++revision, changes: merged.changes });
-        } catch (thrown) {
-          author.refuse(toRefusal(thrown, this.services.log));
-        }
-      }
-      if (accepted.length === 0) return before;
+    // Where another process wrote first, the edits are merged again on top of its work.
+    for (let before = await this.caughtUp(0); ; before = await this.caughtUp(before.revision + 1)) {
+      const { accepted, ...after } = this.merge(before, waiting);
+      if (accepted.length === 0) return;
       const needsSnapshot =
-        Math.floor(revision / SNAPSHOT_EVERY) > Math.floor(before.revision / SNAPSHOT_EVERY);
-      const edits = accepted.map(({ revision, changes }) => ({ revision, changes }));
-      await writeVersion(tx, { revision, document }, needsSnapshot ? undefined : edits);
-      return { revision, document };
-    });
-    for (const { author, ...edit } of accepted) {
-      author.send({ type: "edit", ...edit, yours: true });
-      this.broadcast({ type: "edit", ...edit }, author);
+        Math.floor(after.revision / SNAPSHOT_EVERY) > Math.floor(before.revision / SNAPSHOT_EVERY);
+      if (!(await writeVersion(this.services, before.revision, after, needsSnapshot ? undefined : accepted)))
+        continue;
+      this.version = after;
+      const announced = announceRevision(this.services, this.projectId, after.revision);
+      for (const { author, ...edit } of accepted) {
+        author.send({ type: "edit", ...edit, yours: true });
+        this.broadcast({ type: "edit", ...edit }, author);
+      }
+      return announced;
     }
   }
 }

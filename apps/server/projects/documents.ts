@@ -1,13 +1,13 @@
-import { and, asc, eq, gt, sql } from "drizzle-orm";
+import { and, asc, eq, gt, inArray, sql } from "drizzle-orm";
 import { API_LIMITS } from "@/packages/api/limits";
 import type { ProjectSummary, Version } from "@/packages/api/shapes";
 import { applyChanges, type Change } from "@/packages/timeline/changes";
 import { projectDurationMs } from "@/packages/timeline/queries";
 import type { ProjectDocument } from "@/packages/timeline/schema";
-import { NOW } from "../database/columns";
 import type { Db } from "../database/database";
 import { publish } from "../events";
-import { found, Refusal } from "../refusal";
+import { Refusal } from "../refusal";
+import type { Services } from "../services";
 import { requireRole } from "./access";
 import { projectEdits, projects } from "./tables";
 
@@ -42,30 +42,48 @@ export function readEditsAfter(db: Db, projectId: string, revision: number): Pro
     .orderBy(asc(projectEdits.revision));
 }
 
-/** Keeps other writers out until the transaction ends, and returns the revision. */
-export async function lockProject(tx: Db, projectId: string): Promise<number> {
-  const [row] = await tx
-    .select({ revision: projects.revision })
+export function readRevisions(db: Db, projectIds: string[]): Promise<{ id: string; revision: number }[]> {
+  return db
+    .select({ id: projects.id, revision: projects.revision })
     .from(projects)
-    .where(eq(projects.id, projectId))
-    .for("no key update");
-  return found(row).revision;
+    .where(inArray(projects.id, projectIds));
 }
 
-/** Stores a locked project's next version: as the edits that led to it, or without them as a new snapshot. */
+/**
+ * Stores a project's next version if it is still at `fromRevision`, and says whether it was: as the edits that
+ * led to it, or without them as a new snapshot. It is one statement, so a move costs one round trip.
+ */
 export async function writeVersion(
-  tx: Db,
+  { database }: Services,
+  fromRevision: number,
   { revision, document }: Version,
   edits?: StoredEdit[],
-): Promise<void> {
+): Promise<boolean> {
   const projectId = document.project.id;
-  await tx
-    .update(projects)
-    .set({ revision, summary: summaryOf(document), updatedAt: NOW, snapshot: edits ? undefined : document })
-    .where(eq(projects.id, projectId));
-  if (edits) await tx.insert(projectEdits).values(edits.map((edit) => ({ projectId, ...edit })));
-  else await tx.delete(projectEdits).where(eq(projectEdits.projectId, projectId));
-  await publish(tx, { type: "revised", projectId, revision });
+  const update = (more: string): string =>
+    `update projects set revision = $3, summary = $4, updated_at = now() ${more} where id = $1 and revision = $2 returning id`;
+  const values = [projectId, fromRevision, revision, JSON.stringify(summaryOf(document))];
+  const { rows } = await (edits
+    ? database.query(
+        `with won as (${update("")})
+         insert into project_edits (project_id, revision, changes)
+         select id, edit.* from won, unnest($5::integer[], $6::text[]) as edit returning revision`,
+        [...values, edits.map((edit) => edit.revision), edits.map(({ changes }) => JSON.stringify(changes))],
+      )
+    : database.query(
+        `with won as (${update(", snapshot = $5")}), folded as (delete from project_edits using won where project_id = won.id)
+         select id from won`,
+        [...values, JSON.stringify(document)],
+      ));
+  return rows.length > 0;
+}
+
+/** Apart from the write, because PostgreSQL commits notifying transactions one at a time, disk wait and all. */
+export function announceRevision({ db, log }: Services, projectId: string, revision: number): Promise<void> {
+  // Rooms also look for themselves at each heartbeat.
+  return publish(db, { type: "revised", projectId, revision }).catch((fault: unknown) =>
+    log.warn({ fault }, "a revision was not announced"),
+  );
 }
 
 async function createProject(tx: Db, ownerId: string, document: ProjectDocument): Promise<boolean> {
@@ -88,13 +106,17 @@ async function createProject(tx: Db, ownerId: string, document: ProjectDocument)
 }
 
 /** Saves over the revision that the writer last saw, 0 for a new project, and returns the next. */
-export function saveProject(db: Db, userId: string, { revision, document }: Version): Promise<number> {
+export async function saveProject(
+  services: Services,
+  userId: string,
+  { revision, document }: Version,
+): Promise<number> {
+  const { db } = services;
   const projectId = document.project.id;
-  return db.transaction(async (tx) => {
-    if (revision === 0 && (await createProject(tx, userId, document))) return 1;
-    await requireRole(tx, projectId, userId, "editor");
-    if ((await lockProject(tx, projectId)) !== revision) throw new Refusal("conflict");
-    await writeVersion(tx, { revision: revision + 1, document });
-    return revision + 1;
-  });
+  if (revision === 0 && (await db.transaction((tx) => createProject(tx, userId, document)))) return 1;
+  await requireRole(db, projectId, userId, "editor");
+  if (!(await writeVersion(services, revision, { revision: revision + 1, document })))
+    throw new Refusal("conflict");
+  await announceRevision(services, projectId, revision + 1);
+  return revision + 1;
 }

@@ -41,13 +41,14 @@ export const projects: Subject = {
   handlers: {
     projects: ({ db, userId }) => visibleProjects(db, userId),
     project: async ({ db, params }) => found(await readProject(db, params.id)),
-    async saveProject({ db, userId, params, body }) {
+    async saveProject(call) {
+      const { userId, params, body } = call;
       const document = toCloudForm(parseDocument(body.document));
       checkTools(document);
       // The address decides, so that no document can pose as another project on a collaborator's device.
       document.project.id = params.id;
       if (awaitingConflict.delete(userId)) throw new Refusal("conflict");
-      return { revision: await saveProject(db, userId, { revision: body.revision, document }) };
+      return { revision: await saveProject(call, userId, { revision: body.revision, document }) };
     },
     removeProject: ({ db, params }) =>
       db.transaction(async (tx) => {

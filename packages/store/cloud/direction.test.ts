@@ -19,7 +19,14 @@ test.each([
   ["conflict", "old", "older", 3, ["old"], "owner"],
   // The two never matched.
   ["conflict", "mine", "theirs", 6, [], "viewer"],
-])("%s for %s against %s at revision %i, knowing %j, as %s", (expected, here, there, revision, known, role) => {
-  const link = { revision: 5, fingerprints: known.map((name) => fingerprintOf(named(name))), matchedAtMs: 0 };
-  expect(directionOf(named(here), { revision, document: named(there) }, link, role)).toBe(expected);
-});
+])(
+  "%s for %s against %s at revision %i, knowing %j, as %s",
+  (expected, here, there, revision, known, role) => {
+    const link = {
+      revision: 5,
+      fingerprints: known.map((name) => fingerprintOf(named(name))),
+      matchedAtMs: 0,
+    };
+    expect(directionOf(named(here), { revision, document: named(there) }, link, role)).toBe(expected);
+  },
+);
