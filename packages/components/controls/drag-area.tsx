@@ -56,7 +56,7 @@ interface Drag {
   setHandlers(handlers: DragHandlers): void;
 }
 
-function createDrag(axis: "x" | "both", pinches: boolean): Drag {
+function createDrag(axis: "x" | "both", pinches: boolean, testID = ""): Drag {
   let handlers: DragHandlers = {};
   let pressed = { x: 0, y: 0, absoluteX: 0, absoluteY: 0, touch: false };
   let last: DragPoint;
@@ -100,7 +100,7 @@ function createDrag(axis: "x" | "both", pinches: boolean): Drag {
     },
     pinchEnd: () => handlers.onPinchEnd?.(),
   };
-  const pan = Gesture.Pan().runOnJS(true).maxPointers(1);
+  const pan = Gesture.Pan().runOnJS(true).maxPointers(1).withTestId(testID);
   pan.onBegin(on.begin).onStart(on.start).onUpdate(on.update).onEnd(on.end).onFinalize(on.finalize);
   if (axis === "x") pan.activeOffsetX([-START_PT, START_PT]).failOffsetY([-2 * TAP_PT, 2 * TAP_PT]);
   else pan.minDistance(START_PT);
@@ -126,7 +126,7 @@ export function DragArea(props: DragAreaProps): ReactElement {
     onPinchEnd,
     ...rest
   } = props;
-  const [drag] = useState(() => createDrag(axis, !!onPinch));
+  const [drag] = useState(() => createDrag(axis, !!onPinch, rest.testID));
   useLayoutEffect(() =>
     drag.setHandlers({ onPress, onStart, onMove, onEnd, onTap, onRelease, onPinch, onPinchEnd }),
   );

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
 import { TextInput, View } from "react-native";
 import { parseNumber, useTranslation } from "@/packages/i18n";
 import { Text, useColours } from "../ui";
@@ -35,6 +35,9 @@ export function NumberField({
     setTyped(null);
     if (typeof number === "number" && Number.isFinite(number)) onSubmit(number);
   };
+  // On a phone, closing the panel removes the field without its losing the focus first.
+  const submitLast = useEffectEvent(submit);
+  useEffect(() => () => submitLast(), []);
   return (
     <View className="h-11 w-[68px] flex-row items-center">
       <View className="absolute inset-x-0 inset-y-1.5 rounded-md bg-raised" />

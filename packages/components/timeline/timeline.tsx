@@ -163,6 +163,7 @@ export function Timeline(): ReactElement {
         onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
       >
         <DragArea
+          testID="timeline"
           role="group"
           aria-label={t("timeline.name")}
           className={`min-h-0 flex-1 ${CLIPPED}`}

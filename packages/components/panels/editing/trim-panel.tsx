@@ -35,7 +35,7 @@ export function TrimPanel({ document, clip, asset, graphic, commit }: PanelProps
   /** Runs from where the drag began, and shows the frame at the edge. */
   function apply(edit: Edit, edge: Edge): void {
     pause();
-    dispatch(runEdit(edit, { gesture: `trim ${id}`, fromStart: true }));
+    if (!dispatch(runEdit(edit, { gesture: `trim ${id}`, fromStart: true }))) return;
     dispatch((_dispatch, getState) => {
       const range = itemRange(getItem(getState().editor.document!, id));
       seekTo(frameAtSide(range, edge));
