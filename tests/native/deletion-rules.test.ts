@@ -28,6 +28,7 @@ const RULES = {
   // The wipe's own mark, which it removes last.
   "packages/platform/tabs/tabs.native.ts": [],
   "packages/platform/tabs/tabs.web.ts": [],
+  "packages/platform/transfer/transfer.native.ts": ["systemCaches"],
 };
 
 test("whatever keeps data on the device has a rule in the wipe", () => {

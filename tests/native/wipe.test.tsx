@@ -129,6 +129,7 @@ test("a store that fails is named, the rest are erased, and new work is not eras
 test("a sign-in that cannot be read does not keep the device from being cleared", async () => {
   const store = await launch();
   await secureStorage.set("session", MARK);
+  jest.spyOn(secureStorage, "get").mockRejectedValue(new Error("the keychain is locked"));
   await expect(store.dispatch(deleteEverything())).rejects.toMatchObject({ code: "accountNotDeleted" });
   expect(marked()).toEqual([]);
 });
