@@ -46,6 +46,8 @@ export const assetSchema = z.object({
   /** The mean rate; 0 for stills and sound. */
   fps: z.number().min(0).default(0),
   hasAudio: z.boolean().default(false),
+  /** A video with alpha. */
+  transparent: z.boolean().optional(),
   originalContainer: z.string().max(32).default(""),
   transcoded: z.boolean().default(false),
 });
