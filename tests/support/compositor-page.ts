@@ -14,6 +14,8 @@ export interface Request {
   size: Size;
   timelineMs?: number;
   choice?: CompositorChoice;
+  /** Results by kind of analysis. */
+  analysis?: Record<string, unknown>;
   /** Mixes a quarter of the picture called "next" into the bottom layer. */
   blendFrames?: boolean;
   /** Set on the top layer, for primitives that no tool makes. See `revive`. */
@@ -72,9 +74,9 @@ function revive(top: Request["top"], plan: ReturnType<typeof compilePlan>): Part
   });
 }
 
-function planOf({ document, size, timelineMs = 0, top, blendFrames }: Request): FramePlan {
+function planOf({ document, size, timelineMs = 0, analysis = {}, top, blendFrames }: Request): FramePlan {
   const plan = compilePlan(parseDocument(document));
-  const frame = planFrame(plan, timelineMs, size, () => undefined);
+  const frame = planFrame(plan, timelineMs, size, ({ kind }) => analysis[kind] as never);
   Object.assign(frame.layers.at(-1) ?? {}, revive(top, plan));
   if (blendFrames) Object.assign(frame.layers[0].source, { blendFrames });
   return frame;

@@ -70,6 +70,7 @@ export interface KeyGuess {
   alpha: Plane;
   /** Luma less the screen's, about level 128. */
   contrast: Plane;
+  /** Of the neighbourhood. */
   solidity: Plane;
 }
 
@@ -110,7 +111,9 @@ export interface Device {
   grade(picture: ColourPlanes, table: Store): void;
   light(picture: ColourPlanes, light: Light): void;
   blend(picture: ColourPlanes, below: ColourPlanes, mode: BlendMode): void;
-  /** All three planes of `screen` have chroma's size. */
+  /** Writes the contrast, and each block's own solidity as its alpha. All of `screen` has chroma's size. */
+  keySolidity(guess: KeyGuess, picture: ColourPlanes, screen: ColourPlanes, settings: KeySettings): void;
+  /** Betters the alpha where the neighbourhood is partly clear. Only for a screen that has a hue. */
   keyGuess(
     guess: KeyGuess,
     picture: ColourPlanes,

@@ -219,7 +219,9 @@ export function runPass(stage: Stage, image: Image, pass: Pass): void {
     if (!pass.within) return runWhole(stage, image, pass);
     const box = matteBounds(stage, pass.within, image.box, reachOfPass(pass) * stage.unitPx);
     if (!box) return;
-    const changed = copyImage(work, work.image(box, image.alpha !== undefined), image);
+    const changed = work.image(box, image.alpha !== undefined);
+    const paintsOver = pass.kind === "fill" && pass.opacity >= 1 && !image.alpha;
+    if (!paintsOver) copyImage(work, changed, image);
     runWhole(stage, changed, pass);
     mixInto(work, image, changed, 1, coverageOf(stage, pass.within, box, image));
   });

@@ -93,6 +93,16 @@ export function blur(work: Workspace, plane: Plane, sigmaPx: number): void {
   });
 }
 
+/** A rough blur into another plane, at half the cost of the Gaussian: the means of cells, enlarged smoothly. */
+export function soften(work: Workspace, target: Plane, source: Plane, cellPx: number): void {
+  const step = cellPx / sideLengths(source.grid)[0];
+  work.scope(() => {
+    const cells = coarser(work, source, step, step, PADDING);
+    project(work, cells, source, IDENTITY, "box");
+    project(work, target, cells, IDENTITY, "spline");
+  });
+}
+
 /** Stretches the levels in place, so that `from` becomes 0 and `to` 255. */
 export function stretchLevels({ device }: Workspace, plane: Plane, from: number, to: number): void {
   let gain = 255 / (Math.abs(to - from) < 1 ? Math.sign(to - from) || 1 : to - from);

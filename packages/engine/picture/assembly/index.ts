@@ -1,8 +1,9 @@
 // Most kernels do one row. They work in whole vectors, so they may read, and unless they say otherwise write, up to
 // 31 bytes past a row's end: the heap pads every row for that. An address of 0 means "none".
-export * from "./colour";
+export * from "./blend";
 export * from "./convert";
 export * from "./key";
+export * from "./light";
 export * from "./mix";
 export * from "./resample";
 export * from "./shape";

@@ -1,4 +1,4 @@
-// Both kernels take two rows of luma with their row of chroma. ../key/key-out.ts explains the method.
+// These kernels take two rows of luma with their row of chroma. ../key/key-out.ts explains the method.
 import {
   greater,
   lengthOf,
@@ -8,6 +8,7 @@ import {
   oneMinus,
   plus,
   rounded,
+  storeEight,
   storeEvensAndOdds,
   storeFour,
   times,
@@ -17,6 +18,7 @@ import {
 // As in ../key/wedge.ts.
 const REACH_SIDE: f32 = 32;
 const REACH_UNIT: f32 = 100;
+const SURELY_SOLID = 250;
 
 function positive(value: v128): v128 {
   return greater(value, f32x4.splat(0));
@@ -34,11 +36,6 @@ function loadShare(address: usize): v128 {
   return times(loadFour(address), 1.0 / 255);
 }
 
-function meanLuma(upper: usize, lower: usize): v128 {
-  const sums = i16x8.add(v128.load8x8_u(upper), v128.load8x8_u(lower));
-  return times(f32x4.convert_i32x4_s(i32x4.extadd_pairwise_i16x8_u(sums)), 0.25);
-}
-
 function perSquare(cb: v128, cr: v128): v128 {
   return f32x4.div(f32x4.splat(1), plus(f32x4.add(f32x4.mul(cb, cb), f32x4.mul(cr, cr)), 1));
 }
@@ -51,8 +48,10 @@ function across(cb: v128, cr: v128, screenCb: v128, screenCr: v128): v128 {
   return f32x4.sub(f32x4.mul(cr, screenCb), f32x4.mul(cb, screenCr));
 }
 
-function offHue(turned: v128, leftSlope: f32, rightSlope: f32): v128 {
-  return greater(times(turned, leftSlope), times(turned, -rightSlope));
+/** How much of the screen's chroma a colour holds, times its square; below 0 outside the wedge round its hue. */
+function screenTint(cb: v128, cr: v128, screenCb: v128, screenCr: v128, leftSlope: f32, rightSlope: f32): v128 {
+  const turned = across(cb, cr, screenCb, screenCr);
+  return f32x4.sub(along(cb, cr, screenCb, screenCr), greater(times(turned, leftSlope), times(turned, -rightSlope)));
 }
 
 /** For a share from -0.5 to 0.5. */
@@ -67,11 +66,10 @@ function gathered(table: usize, offsets: v128): v128 {
   return f32x4.convert_i32x4_s(v128.load8_lane(table + i32x4.extract_lane(offsets, 3), levels, 12));
 }
 
-/** Writes each block's first guess at alpha, and how surely it is solid. A `leftSlope` of 0 means a grey screen. */
-export function keyGuessRows(
-  guesses: usize,
-  contrasts: usize,
+/** How far each block is on the way from the screen to a solid colour. A `leftSlope` of 0 means a grey screen. */
+export function keySolidityRows(
   solidities: usize,
+  contrasts: usize,
   upper: usize,
   lower: usize,
   cbs: usize,
@@ -79,38 +77,60 @@ export function keyGuessRows(
   screenYs: usize,
   screenCbs: usize,
   screenCrs: usize,
-  reaches: usize,
-  reachStride: i32,
   leftSlope: f32,
   rightSlope: f32,
   count: i32,
 ): void {
+  for (let x = 0; x < count; x += 8) {
+    const sums = i16x8.add(i16x8.extadd_pairwise_i8x16_u(v128.load(upper + (x << 1))), i16x8.extadd_pairwise_i8x16_u(v128.load(lower + (x << 1))));
+    const means = i16x8.shr_u(i16x8.add(sums, i16x8.splat(4 * 128 + 2)), 2);
+    storeEight(contrasts + x, i16x8.sub(means, v128.load8x8_u(screenYs + x)));
+  }
   for (let x = 0; x < count; x += 4) {
     const cb = loadChroma(cbs + x);
     const cr = loadChroma(crs + x);
     const screenCb = loadChroma(screenCbs + x);
     const screenCr = loadChroma(screenCrs + x);
-    const lighter = f32x4.sub(meanLuma(upper + (x << 1), lower + (x << 1)), loadFour(screenYs + x));
-    storeFour(contrasts + x, plus(lighter, 128));
     if (leftSlope === 0) {
-      const distance = lengthOf(
-        times(lighter, 255.0 / 60),
-        times(lengthOf(f32x4.sub(cb, screenCb), f32x4.sub(cr, screenCr)), 255.0 / 24),
-      );
-      storeFour(guesses + x, distance);
-      storeFour(solidities + x, distance);
-      continue;
+      const tinted = lengthOf(f32x4.sub(cb, screenCb), f32x4.sub(cr, screenCr));
+      storeFour(solidities + x, lengthOf(times(loadChroma(contrasts + x), 255.0 / 60), times(tinted, 255.0 / 24)));
+    } else {
+      const screenShare = f32x4.mul(screenTint(cb, cr, screenCb, screenCr, leftSlope, rightSlope), perSquare(screenCb, screenCr));
+      storeFour(solidities + x, times(oneMinus(screenShare), 255));
     }
+  }
+}
+
+/** Turns each block's solidity into a first guess at alpha, unless its neighbourhood settles that anyway. */
+export function keyGuessRow(
+  guesses: usize,
+  nearSolidities: usize,
+  contrasts: usize,
+  cbs: usize,
+  crs: usize,
+  screenCbs: usize,
+  screenCrs: usize,
+  reaches: usize,
+  reachStride: i32,
+  noise: f32,
+  count: i32,
+): void {
+  for (let x = 0; x < count; x += 4) {
+    if (allWithin(nearSolidities + x, 0, i32(noise * 255)) || allWithin(nearSolidities + x, SURELY_SOLID, 255)) continue;
+    const cb = loadChroma(cbs + x);
+    const cr = loadChroma(crs + x);
+    const screenCb = loadChroma(screenCbs + x);
+    const screenCr = loadChroma(screenCrs + x);
     const scale = perSquare(screenCb, screenCr);
     const paler = oneMinus(f32x4.mul(along(cb, cr, screenCb, screenCr), scale));
     const turned = f32x4.mul(across(cb, cr, screenCb, screenCr), scale);
     const distance = plus(lengthOf(positive(paler), turned), 1e-4);
     const perDistance = f32x4.div(f32x4.splat(0.5), distance);
     const columns = reachIndex(f32x4.mul(turned, perDistance));
-    const rows = reachIndex(times(f32x4.mul(f32x4.mul(lighter, f32x4.sqrt(scale)), perDistance), 0.5));
+    const lighter = f32x4.mul(loadChroma(contrasts + x), f32x4.sqrt(scale));
+    const rows = reachIndex(times(f32x4.mul(lighter, perDistance), 0.5));
     const reach = gathered(reaches, i32x4.add(columns, i32x4.mul(rows, i32x4.splat(reachStride))));
     storeFour(guesses + x, f32x4.div(times(distance, 255 * REACH_UNIT), reach));
-    storeFour(solidities + x, times(f32x4.add(paler, offHue(turned, leftSlope, rightSlope)), 255));
   }
 }
 
@@ -180,6 +200,7 @@ export function keyOutRows(
 ): void {
   repeatEnds(guesses, up, down, count);
   repeatEnds(contrasts, up, down, count);
+  const solidLevel = i32(ceil(solidAt * 255));
   for (let x = 0; x < count; x += 4) {
     const at = x << 1;
     if (allWithin(solidities + x, 0, i32(noise * 255))) {
@@ -196,7 +217,8 @@ export function keyOutRows(
     const screenCr = loadChroma(screenCrs + x);
     let cb = loadChroma(cbs + x);
     let cr = loadChroma(crs + x);
-    if (allWithin(solidities + x, i32(ceil(solidAt * 255)), 255)) {
+    const isSolid = allWithin(solidities + x, solidLevel, 255);
+    if (isSolid) {
       store<i64>(upperAlphas + at, -1);
       store<i64>(lowerAlphas + at, -1);
       store<i32>(blockAlphas + x, -1);
@@ -252,10 +274,8 @@ export function keyOutRows(
       cr = f32x4.mul(f32x4.sub(cr, f32x4.mul(screenCr, screenShare)), kept);
       storeFour(blockAlphas + x, times(f32x4.mul(alphaSum, kept), 255.0 / 4));
     }
-    const tint = f32x4.sub(
-      along(cb, cr, screenCb, screenCr),
-      offHue(across(cb, cr, screenCb, screenCr), leftSlope, rightSlope),
-    );
+    const tint = screenTint(cb, cr, screenCb, screenCr, leftSlope, rightSlope);
+    if (!v128.any_true(f32x4.gt(tint, f32x4.splat(0))) && isSolid) continue;
     const excess = times(f32x4.mul(positive(tint), perSquare(screenCb, screenCr)), spill);
     storeFour(cbs + x, plus(f32x4.sub(cb, f32x4.mul(screenCb, excess)), 128));
     storeFour(crs + x, plus(f32x4.sub(cr, f32x4.mul(screenCr, excess)), 128));

@@ -101,6 +101,12 @@ export function interleaveHigh(first: v128, second: v128): v128 {
   return i8x16.shuffle(first, second, 8, 24, 9, 25, 10, 26, 11, 27, 12, 28, 13, 29, 14, 30, 15, 31);
 }
 
+/** Eight bytes, where 255 is one, as 15-bit fractions. */
+export function loadShares(address: usize): v128 {
+  const bytes = v128.load64_zero(address);
+  return i16x8.shr_u(interleaveLow(bytes, bytes), 1);
+}
+
 const BAYER = memory.data<f32>([0, 8, 2, 10, 12, 4, 14, 6, 3, 11, 1, 9, 15, 7, 13, 5], 16);
 
 /** A row of an ordered dither, between -0.5 and 0.5: whole levels stay as they are, and gradients do not band. */

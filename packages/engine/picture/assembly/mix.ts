@@ -1,10 +1,4 @@
-import { greater, interleaveLow, loadFour, plus, storeEight, storeFour, times } from "./lanes";
-
-/** Eight bytes, where 255 is one, as 15-bit fractions. */
-function loadShares(address: usize): v128 {
-  const bytes = v128.load64_zero(address);
-  return i16x8.shr_u(interleaveLow(bytes, bytes), 1);
-}
+import { greater, interleaveLow, loadFour, loadShares, plus, storeEight, storeFour, times } from "./lanes";
 
 /** Eight bytes less `zero`, in 64ths. */
 function loadAbove(address: usize, zero: v128): v128 {
@@ -29,6 +23,13 @@ export function overRow(
   const overall = i16x8.splat(i16(opacity * 32767));
   const end = v128.load64_zero(target + count);
   for (let x = 0; x < count; x += 8) {
+    const alphas = alpha ? load<i64>(alpha + x) : -1;
+    const coverages = coverage ? load<i64>(coverage + x) : -1;
+    if (alphas === 0 || coverages === 0) continue;
+    if ((alphas & coverages) === -1 && opacity === 1) {
+      store<i64>(target + x, load<i64>(source + x));
+      continue;
+    }
     const below = loadAbove(target + x, zero);
     const hidden = alpha ? i16x8.q15mulr_sat_s(below, loadShares(alpha + x)) : below;
     const share = coverage ? i16x8.q15mulr_sat_s(overall, loadShares(coverage + x)) : overall;

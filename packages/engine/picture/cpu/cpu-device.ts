@@ -18,6 +18,8 @@ function eachRow({ height }: Plane, work: (row: number) => void): void {
   for (let row = 0; row < height; row++) work(row);
 }
 
+const KEPT_TAP_PLANS = 64;
+
 interface Taps {
   store: HeapStore;
   starts: number;
@@ -28,8 +30,23 @@ interface Taps {
 /** The reference: every step is a SIMD kernel run row by row. */
 export function createCpuDevice(heap: Heap): Device {
   const { kernels } = heap;
+  /** Least recently used first. Most frames scale just as the last one did. */
+  const plannedTaps = new Map<string, Taps>();
 
   function planTaps(count: number, length: number, filter: Filter, axis: Axis, vectorTaps: number): Taps {
+    const key = [count, length, filter, axis.step, axis.offset, axis.width, vectorTaps].join();
+    const planned = plannedTaps.get(key) ?? newTaps(count, length, filter, axis, vectorTaps);
+    plannedTaps.delete(key);
+    plannedTaps.set(key, planned);
+    if (plannedTaps.size > KEPT_TAP_PLANS) {
+      const [[oldestKey, oldest]] = plannedTaps;
+      plannedTaps.delete(oldestKey);
+      heap.free(oldest.store);
+    }
+    return planned;
+  }
+
+  function newTaps(count: number, length: number, filter: Filter, axis: Axis, vectorTaps: number): Taps {
     const reach = reachOf(filter, axis.width);
     const needed = Math.ceil(2 * reach - 1e-6);
     const taps = needed <= 4 ? 4 : roundUp(needed, vectorTaps);
@@ -123,7 +140,7 @@ export function createCpuDevice(heap: Heap): Device {
           ditherRow,
         );
       });
-      [columns.store, rows.store, words].forEach(heap.free);
+      heap.free(words);
     },
 
     warp(target, source, map) {
@@ -237,23 +254,16 @@ export function createCpuDevice(heap: Heap): Device {
       );
     },
 
-    keyGuess({ alpha, contrast, solidity }, [y, cb, cr], screen, reaches, { leftSlope, rightSlope }) {
+    keySolidity({ alpha, contrast }, [y, cb, cr], screen, { leftSlope, rightSlope }) {
       eachRow(cb, (row) => {
         const blocks = [cb, cr, ...screen].map((plane) => at(plane, row));
-        kernels.keyGuessRows(
-          at(alpha, row),
-          at(contrast, row),
-          at(solidity, row),
-          at(y, 2 * row),
-          at(y, 2 * row + 1),
-          ...blocks,
-          at(reaches, 0),
-          strideOf(reaches),
-          leftSlope,
-          rightSlope,
-          cb.width,
-        );
+        kernels.keySolidityRows(at(alpha, row), at(contrast, row), at(y, 2 * row), at(y, 2 * row + 1), ...blocks, leftSlope, rightSlope, cb.width);
       });
+    },
+
+    keyGuess({ alpha, contrast, solidity }, [, cb, cr], screen, reaches, { noise }) {
+      const planes = [alpha, solidity, contrast, cb, cr, screen[1], screen[2]];
+      eachRow(cb, (row) => kernels.keyGuessRow(...planes.map((plane) => at(plane, row)), at(reaches, 0), strideOf(reaches), noise, cb.width));
     },
 
     keyOut([y, cb, cr], alpha, guess, screen, s) {

@@ -28,7 +28,8 @@ export type Kernels = { memory: WebAssembly.Memory } & Record<
   | "packTable"
   | "gradeRows"
   | "lightRows"
-  | "keyGuessRows"
+  | "keySolidityRows"
+  | "keyGuessRow"
   | "keyOutRows"
   | "blendRows",
   Kernel

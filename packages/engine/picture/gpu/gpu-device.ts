@@ -187,12 +187,12 @@ export function createGpuDevice(gl: WebGL2RenderingContext, heap: Heap): Device 
       });
     },
 
-    keyGuess({ alpha, contrast, solidity }, picture, screen, reaches, settings) {
-      run(pictureShaders.KEY_GUESS, [alpha, contrast, solidity], {
-        ...keyInputs(picture, screen),
-        reaches,
-        ...settings,
-      });
+    keySolidity({ alpha, contrast }, picture, screen, settings) {
+      run(pictureShaders.KEY_SOLIDITY, [alpha, contrast], { ...keyInputs(picture, screen), ...settings });
+    },
+
+    keyGuess({ alpha: own, contrast, solidity }, picture, screen, reaches, settings) {
+      run(pictureShaders.KEY_GUESS, [own], { ...keyInputs(picture, screen), own, contrast, solidity, reaches, ...settings });
     },
 
     keyOut(picture, alpha, { alpha: guess, contrast, solidity }, screen, settings) {

@@ -65,16 +65,23 @@ float perSquare(vec2 screen) { return 1. / (dot(screen, screen) + 1.); }
 float across(vec2 chroma, vec2 screen) { return chroma.y * screen.x - chroma.x * screen.y; }
 float offHue(float turned) { return max(turned * leftSlope, -turned * rightSlope); }`;
 
-/** Its parts are alpha, contrast and solidity. */
-export const KEY_GUESS = `${SCREEN}
+/** Its parts are solidity and contrast. */
+export const KEY_SOLIDITY = `${SCREEN}
 float level(ivec2 p) {
   vec2 chroma = chromaAt(p), screen = screenAt(p);
-  float lighter = yMean(p) - screenY(p);
+  float lighter = floor(yMean(p) + .5) - screenY(p);
   if (part == 1) return lighter + 128.;
   if (leftSlope == 0.) return 255. * length(vec3(lighter / 60., (chroma - screen) / 24.));
+  return 255. * (1. - (dot(chroma, screen) - offHue(across(chroma, screen))) * perSquare(screen));
+}`;
+
+export const KEY_GUESS = `${SCREEN}
+float level(ivec2 p) {
+  if (solidity(p) <= 255. * noise || solidity(p) > 249.5) return own(p);
+  vec2 chroma = chromaAt(p), screen = screenAt(p);
+  float lighter = contrast(p) - 128.;
   float paler = 1. - dot(chroma, screen) * perSquare(screen);
   float turned = across(chroma, screen) * perSquare(screen);
-  if (part == 2) return 255. * (paler + offHue(turned));
   float away = length(vec2(max(paler, 0.), turned)) + 1e-4;
   vec2 direction = clamp(vec2(turned, lighter * sqrt(perSquare(screen)) / 2.) / away / 2. + .5, 0., 1.);
   return 255. * ${REACH_UNIT}. * away / reaches(ivec2(roundEven(direction * ${REACH_SIDE - 1}.)));

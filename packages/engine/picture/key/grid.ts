@@ -5,7 +5,7 @@ import { BLACK } from "../plane";
 export interface Cells {
   columns: number;
   rows: number;
-  planes: readonly ArrayLike<number>[];
+  planes: readonly Float32Array[];
 }
 
 /** Below this much chroma, in levels, a screen has no hue to go by. */
@@ -54,9 +54,10 @@ export function likeness(
   const dy = seen[0][seenCell] - planes[0][cell];
   const dCb = seen[1][seenCell] - planes[1][cell];
   const dCr = seen[2][seenCell] - planes[2][cell];
-  const square = Math.max(LEAST_LENGTH ** 2, y * y + cb * cb + cr * cr);
+  const square = Math.max(LEAST_LENGTH * LEAST_LENGTH, y * y + cb * cb + cr * cr);
   const brighter = (dy * y + dCb * cb + dCr * cr) / square;
   const tinted = (dy * dy + dCb * dCb + dCr * dCr) / square - brighter * brighter;
-  const misfit = (brighter / leeway[brighter > 0 ? 0 : 1]) ** 2 + tinted / leeway[2] ** 2;
+  const unlit = brighter / leeway[brighter > 0 ? 0 : 1];
+  const misfit = unlit * unlit + tinted / (leeway[2] * leeway[2]);
   return misfit < 1 ? (1 - misfit) * (1 - misfit) : 0;
 }

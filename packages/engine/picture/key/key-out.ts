@@ -9,7 +9,7 @@ import { yuvOfRgb, type Yuv } from "@/packages/tools/plan/rgb";
 import type { KeySettings } from "../device";
 import { cutOut } from "../images";
 import { BLACK, shareOf, type ColourPlanes, type Image, type Plane } from "../plane";
-import { blur, project, stretchLevels } from "../project";
+import { blur, project, soften, stretchLevels } from "../project";
 import { evenGrid, type Source } from "../sources";
 import type { Stage } from "../stage";
 import { meanCells, middleCells } from "./read-cells";
@@ -21,8 +21,8 @@ import { learnReaches, meanColourOf, REACH_SIDE, wedgeSlopes } from "./wedge";
 const NOISY_LEEWAY: Leeway = [0.5, 0.3, 0.2];
 const LEAST_NOISE = 0.015;
 const MOST_NOISE = 0.2;
-/** The reach of the neighbourhood that decides what is noise and what is solid, but at least a block. */
-const NEIGHBOURHOOD = 0.003;
+/** The side of the neighbourhood that decides what is noise and what is solid. */
+const NEIGHBOURHOOD = 0.005;
 
 /** How far single pixels of the bare screen stray from the plate, as a share of alpha. */
 function noiseOf(plate: Cells, means: Cells, middles: Cells, screen: Yuv): number {
@@ -78,7 +78,8 @@ export function keyOut(stage: Stage, image: Image, source: Source, key: Key): vo
   const { work, placement, unitPx } = stage;
   const named = yuvOfRgb(key.colour);
   const means = meanCells(work, source);
-  const known = key.plate ?? studyScreen([means], named);
+  const studied = key.plate ?? studyScreen([means], named);
+  const known = studied && { ...studied, planes: studied.planes.map((levels) => new Float32Array(levels)) };
   const plate = known ? followPlate(known, means) : flatCells(means, named);
   const screen = meanColourOf(known ?? plate);
   const settings = settingsOf(key, screen, noiseOf(plate, means, middleCells(work, source), screen));
@@ -102,8 +103,9 @@ export function keyOut(stage: Stage, image: Image, source: Source, key: Key): vo
     }) as ColourPlanes;
     const guess = { alpha: blocks(), contrast: blocks(), solidity: blocks() };
     const reaches = work.planeOf(known?.reaches ?? learnReaches(plate, []), REACH_SIDE, IDENTITY);
-    work.device.keyGuess(guess, image.colour, screenPlanes, reaches, settings);
-    blur(work, guess.solidity, Math.max(2, NEIGHBOURHOOD * unitPx));
+    work.device.keySolidity(guess, colour, screenPlanes, settings);
+    soften(work, guess.solidity, guess.alpha, Math.max(3, NEIGHBOURHOOD * unitPx));
+    if (settings.leftSlope > 0) work.device.keyGuess(guess, colour, screenPlanes, reaches, settings);
     work.device.keyOut(image.colour, alpha, guess, screenPlanes, settings);
   });
   image.alpha = alpha;

@@ -11,28 +11,20 @@ const FOLLOW_LEEWAY: Leeway = [0.3, 0.13, 0.07];
 export const BARE_LEEWAY: Leeway = [0.2, 0.08, 0.04];
 const SAME_TINT: Leeway = [2, 0.8, 0.08];
 
-/** Replaces each of a line's values with their sum over a window, in time that does not grow with it. */
-function sumAlong(
-  values: Float32Array,
-  start: number,
-  step: number,
-  count: number,
-  radius: number,
-  running: Float64Array,
-): void {
-  for (let index = 0; index < count; index++)
-    running[index + 1] = running[index] + values[start + index * step];
-  for (let index = 0; index < count; index++) {
-    values[start + index * step] =
-      running[Math.min(count, index + radius + 1)] - running[Math.max(0, index - radius)];
-  }
-}
+/** Each cell holds a weight and three weighted changes. */
+const LANES = 4;
 
-function spread(values: Float32Array, { columns, rows }: Cells, radius: number): void {
-  const running = new Float64Array(Math.max(columns, rows) + 1);
-  for (const part of [Math.ceil(radius / 2), Math.floor(radius / 2)]) {
-    for (let row = 0; row < rows; row++) sumAlong(values, row * columns, 1, columns, part, running);
-    for (let column = 0; column < columns; column++) sumAlong(values, column, columns, rows, part, running);
+/** Sums each cell's window along its row, in time that does not grow with it, and turns the rows into columns. */
+function sumAndTranspose(target: Float32Array, source: Float32Array, columns: number, radius: number): void {
+  const rows = source.length / LANES / columns;
+  for (let line = 0; line < rows * LANES; line++) {
+    const start = (line >> 2) * columns * LANES + (line & 3);
+    let sum = 0;
+    for (let column = -radius; column < columns; column++) {
+      if (column + radius < columns) sum += source[start + (column + radius) * LANES];
+      if (column > radius) sum -= source[start + (column - radius - 1) * LANES];
+      if (column >= 0) target[column * rows * LANES + line] = sum;
+    }
   }
 }
 
@@ -43,26 +35,28 @@ function settle(
   radii: readonly number[],
   bareness: (frame: number, cell: number, plate: Cells) => number,
 ): Cells {
-  const planes = start.planes.map((levels) => Float32Array.from(levels));
-  const plate = { ...start, planes };
+  const planes = start.planes.map((levels) => levels.slice());
+  const plate = { columns: start.columns, rows: start.rows, planes };
   const count = start.columns * start.rows;
-  const [weights, ...changes] = [0, 1, 2, 3].map(() => new Float32Array(count));
+  const [sums, turned] = [new Float32Array(count * LANES), new Float32Array(count * LANES)];
   for (const radius of radii) {
-    for (const sums of [weights, ...changes]) sums.fill(0);
-    frames.forEach(({ planes: seen }, frame) => {
+    sums.fill(0);
+    for (let frame = 0; frame < frames.length; frame++) {
+      const seen = frames[frame].planes;
       for (let cell = 0; cell < count; cell++) {
         const weight = bareness(frame, cell, plate);
-        weights[cell] += weight;
-        for (let index = 0; index < 3; index++)
-          changes[index][cell] += weight * (seen[index][cell] - planes[index][cell]);
+        sums[cell * LANES + 3] += weight;
+        for (let index = 0; index < 3; index++) sums[cell * LANES + index] += weight * (seen[index][cell] - planes[index][cell]);
       }
-    });
-    for (const sums of [weights, ...changes]) spread(sums, plate, radius);
+    }
+    for (const part of [Math.ceil(radius / 2), radius >> 1]) {
+      sumAndTranspose(turned, sums, start.columns, part);
+      sumAndTranspose(sums, turned, start.rows, part);
+    }
     // One stray cell must not drag the plate of a whole hidden stretch with it.
     const doubt = 0.006 * (radius + 1) ** 4;
-    for (let index = 0; index < 3; index++) {
-      for (let cell = 0; cell < count; cell++)
-        planes[index][cell] += changes[index][cell] / (weights[cell] + doubt);
+    for (let cell = 0; cell < count; cell++) {
+      for (let index = 0; index < 3; index++) planes[index][cell] += sums[cell * LANES + index] / (sums[cell * LANES + 3] + doubt);
     }
   }
   return plate;
@@ -95,7 +89,7 @@ function exposureOf(frame: Cells, plate: Cells): number {
 export function followPlate(plate: Cells, frame: Cells): Cells {
   const gain = exposureOf(frame, plate);
   const planes = plate.planes.map((levels, index) =>
-    Float32Array.from(levels).map((level) => BLACK[index] + gain * (level - BLACK[index])),
+    levels.map((level) => BLACK[index] + gain * (level - BLACK[index])),
   );
   return settle({ ...plate, planes }, [frame], FOLLOW_RADII, (_, cell, sofar) =>
     likeness(frame, cell, sofar, cell, FOLLOW_LEEWAY),

@@ -20,7 +20,7 @@ const GREY_BELIEF = 0.3;
 
 export function meanColourOf({ planes }: Cells): Yuv {
   return planes.map(
-    (levels) => Array.from(levels).reduce((sum, level) => sum + level) / levels.length,
+    (levels) => levels.reduce((sum, level) => sum + level) / levels.length,
   ) as Yuv;
 }
 
