@@ -49,9 +49,19 @@ function across(cb: v128, cr: v128, screenCb: v128, screenCr: v128): v128 {
 }
 
 /** How much of the screen's chroma a colour holds, times its square; below 0 outside the wedge round its hue. */
-function screenTint(cb: v128, cr: v128, screenCb: v128, screenCr: v128, leftSlope: f32, rightSlope: f32): v128 {
+function screenTint(
+  cb: v128,
+  cr: v128,
+  screenCb: v128,
+  screenCr: v128,
+  leftSlope: f32,
+  rightSlope: f32,
+): v128 {
   const turned = across(cb, cr, screenCb, screenCr);
-  return f32x4.sub(along(cb, cr, screenCb, screenCr), greater(times(turned, leftSlope), times(turned, -rightSlope)));
+  return f32x4.sub(
+    along(cb, cr, screenCb, screenCr),
+    greater(times(turned, leftSlope), times(turned, -rightSlope)),
+  );
 }
 
 /** For a share from -0.5 to 0.5. */
@@ -82,7 +92,10 @@ export function keySolidityRows(
   count: i32,
 ): void {
   for (let x = 0; x < count; x += 8) {
-    const sums = i16x8.add(i16x8.extadd_pairwise_i8x16_u(v128.load(upper + (x << 1))), i16x8.extadd_pairwise_i8x16_u(v128.load(lower + (x << 1))));
+    const sums = i16x8.add(
+      i16x8.extadd_pairwise_i8x16_u(v128.load(upper + (x << 1))),
+      i16x8.extadd_pairwise_i8x16_u(v128.load(lower + (x << 1))),
+    );
     const means = i16x8.shr_u(i16x8.add(sums, i16x8.splat(4 * 128 + 2)), 2);
     storeEight(contrasts + x, i16x8.sub(means, v128.load8x8_u(screenYs + x)));
   }
@@ -93,9 +106,15 @@ export function keySolidityRows(
     const screenCr = loadChroma(screenCrs + x);
     if (leftSlope === 0) {
       const tinted = lengthOf(f32x4.sub(cb, screenCb), f32x4.sub(cr, screenCr));
-      storeFour(solidities + x, lengthOf(times(loadChroma(contrasts + x), 255.0 / 60), times(tinted, 255.0 / 24)));
+      storeFour(
+        solidities + x,
+        lengthOf(times(loadChroma(contrasts + x), 255.0 / 60), times(tinted, 255.0 / 24)),
+      );
     } else {
-      const screenShare = f32x4.mul(screenTint(cb, cr, screenCb, screenCr, leftSlope, rightSlope), perSquare(screenCb, screenCr));
+      const screenShare = f32x4.mul(
+        screenTint(cb, cr, screenCb, screenCr, leftSlope, rightSlope),
+        perSquare(screenCb, screenCr),
+      );
       storeFour(solidities + x, times(oneMinus(screenShare), 255));
     }
   }
@@ -116,7 +135,11 @@ export function keyGuessRow(
   count: i32,
 ): void {
   for (let x = 0; x < count; x += 4) {
-    if (allWithin(nearSolidities + x, 0, i32(noise * 255)) || allWithin(nearSolidities + x, SURELY_SOLID, 255)) continue;
+    if (
+      allWithin(nearSolidities + x, 0, i32(noise * 255)) ||
+      allWithin(nearSolidities + x, SURELY_SOLID, 255)
+    )
+      continue;
     const cb = loadChroma(cbs + x);
     const cr = loadChroma(crs + x);
     const screenCb = loadChroma(screenCbs + x);

@@ -1,5 +1,17 @@
 // Eight blocks of 2 by 2 pixels at a time. Shares have 15 bits, colours 14, and levels are in 64ths.
-import { BLUE_PER_CB, BLUE_SHARE, dither, GREEN_SHARE, loadShares, plus, RED_PER_CR, RED_SHARE, rounded, storeEight, times } from "./lanes";
+import {
+  BLUE_PER_CB,
+  BLUE_SHARE,
+  dither,
+  GREEN_SHARE,
+  loadShares,
+  plus,
+  RED_PER_CR,
+  RED_SHARE,
+  rounded,
+  storeEight,
+  times,
+} from "./lanes";
 
 function product(first: v128, second: v128): v128 {
   return i16x8.q15mulr_sat_s(first, second);
@@ -10,7 +22,10 @@ function scaled(values: v128, factor: f32): v128 {
 }
 
 function lumaOf(red: v128, green: v128, blue: v128): v128 {
-  return i16x8.add_sat_s(i16x8.add(scaled(red, RED_SHARE), scaled(blue, BLUE_SHARE)), scaled(green, GREEN_SHARE));
+  return i16x8.add_sat_s(
+    i16x8.add(scaled(red, RED_SHARE), scaled(blue, BLUE_SHARE)),
+    scaled(green, GREEN_SHARE),
+  );
 }
 
 function loadLight(address: usize, limit: v128, gain: v128): v128 {
@@ -81,8 +96,12 @@ export function lightRows(
   const upperBlack = ditheredZero(16, 2 * row);
   const lowerBlack = ditheredZero(16, 2 * row + 1);
   const grey = ditheredZero(128, row);
-  const redLimit = limitLanes(redGain), greenLimit = limitLanes(greenGain), blueLimit = limitLanes(blueGain);
-  const redFactor = gainLanes(redGain), greenFactor = gainLanes(greenGain), blueFactor = gainLanes(blueGain);
+  const redLimit = limitLanes(redGain),
+    greenLimit = limitLanes(greenGain),
+    blueLimit = limitLanes(blueGain);
+  const redFactor = gainLanes(redGain),
+    greenFactor = gainLanes(greenGain),
+    blueFactor = gainLanes(blueGain);
   const whole = i16x8.splat(32767);
   const none = i16x8.splat(0);
   for (let x = 0; x < count; x += 8) {
@@ -110,9 +129,22 @@ export function lightRows(
     const kept = lumaOf(redKept, greenKept, blueKept);
     const base = lumaOf(redBase, greenBase, blueBase);
     const lift = scaled(base, 219.0 / 256);
-    const sums = i16x8.add(relight(upper + (x << 1), kept, lift, upperBlack), relight(lower + (x << 1), kept, lift, lowerBlack));
+    const sums = i16x8.add(
+      relight(upper + (x << 1), kept, lift, upperBlack),
+      relight(lower + (x << 1), kept, lift, lowerBlack),
+    );
     const luma = scaled(i16x8.shl(i16x8.sub(sums, i16x8.splat(64)), 5), 128.0 / 219);
-    storeOffset(cb + x, i16x8.add(product(luma, i16x8.sub(blueKept, kept)), i16x8.sub(blueBase, base)), BLUE_PER_CB, grey);
-    storeOffset(cr + x, i16x8.add(product(luma, i16x8.sub(redKept, kept)), i16x8.sub(redBase, base)), RED_PER_CR, grey);
+    storeOffset(
+      cb + x,
+      i16x8.add(product(luma, i16x8.sub(blueKept, kept)), i16x8.sub(blueBase, base)),
+      BLUE_PER_CB,
+      grey,
+    );
+    storeOffset(
+      cr + x,
+      i16x8.add(product(luma, i16x8.sub(redKept, kept)), i16x8.sub(redBase, base)),
+      RED_PER_CR,
+      grey,
+    );
   }
 }

@@ -35,14 +35,21 @@ export function shapeRow(
   const clear = f32x4.splat((abs(edgeWidth) + spanPx) / 2);
   for (let start = 0; start < count; start += SPAN) {
     const probes = plus(f32x4(0, 5, 10, 15), f32(start));
-    const far = distanceOutside(plus(times(probes, stepX), x), plus(times(probes, stepY), y), halfWidth, halfHeight, corner);
+    const far = distanceOutside(
+      plus(times(probes, stepX), x),
+      plus(times(probes, stepY), y),
+      halfWidth,
+      halfHeight,
+      corner,
+    );
     if (i32x4.all_true(f32x4.gt(f32x4.abs(far), clear))) {
       const last = f32x4.extract_lane(far, 3);
       const level = i8x16.splat(last * edgeWidth < 0 ? -1 : 0);
       // A rectangle's distance is exact, so all that lies nearer than its edge is alike.
       const spansAlike = corner < 0 ? 0 : i32((abs(last) - abs(edgeWidth) / 2) / spanPx);
       v128.store(target + start, level);
-      for (let span = 0; span < spansAlike && start + SPAN < count; span++) v128.store(target + (start += SPAN), level);
+      for (let span = 0; span < spansAlike && start + SPAN < count; span++)
+        v128.store(target + (start += SPAN), level);
       continue;
     }
     for (let index = start; index < start + SPAN; index += 4) {

@@ -257,13 +257,30 @@ export function createCpuDevice(heap: Heap): Device {
     keySolidity({ alpha, contrast }, [y, cb, cr], screen, { leftSlope, rightSlope }) {
       eachRow(cb, (row) => {
         const blocks = [cb, cr, ...screen].map((plane) => at(plane, row));
-        kernels.keySolidityRows(at(alpha, row), at(contrast, row), at(y, 2 * row), at(y, 2 * row + 1), ...blocks, leftSlope, rightSlope, cb.width);
+        kernels.keySolidityRows(
+          at(alpha, row),
+          at(contrast, row),
+          at(y, 2 * row),
+          at(y, 2 * row + 1),
+          ...blocks,
+          leftSlope,
+          rightSlope,
+          cb.width,
+        );
       });
     },
 
     keyGuess({ alpha, contrast, solidity }, [, cb, cr], screen, reaches, { noise }) {
       const planes = [alpha, solidity, contrast, cb, cr, screen[1], screen[2]];
-      eachRow(cb, (row) => kernels.keyGuessRow(...planes.map((plane) => at(plane, row)), at(reaches, 0), strideOf(reaches), noise, cb.width));
+      eachRow(cb, (row) =>
+        kernels.keyGuessRow(
+          ...planes.map((plane) => at(plane, row)),
+          at(reaches, 0),
+          strideOf(reaches),
+          noise,
+          cb.width,
+        ),
+      );
     },
 
     keyOut([y, cb, cr], alpha, guess, screen, s) {

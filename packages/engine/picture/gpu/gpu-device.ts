@@ -192,7 +192,14 @@ export function createGpuDevice(gl: WebGL2RenderingContext, heap: Heap): Device 
     },
 
     keyGuess({ alpha: own, contrast, solidity }, picture, screen, reaches, settings) {
-      run(pictureShaders.KEY_GUESS, [own], { ...keyInputs(picture, screen), own, contrast, solidity, reaches, ...settings });
+      run(pictureShaders.KEY_GUESS, [own], {
+        ...keyInputs(picture, screen),
+        own,
+        contrast,
+        solidity,
+        reaches,
+        ...settings,
+      });
     },
 
     keyOut(picture, alpha, { alpha: guess, contrast, solidity }, screen, settings) {

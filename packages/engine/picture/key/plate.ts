@@ -46,7 +46,8 @@ function settle(
       for (let cell = 0; cell < count; cell++) {
         const weight = bareness(frame, cell, plate);
         sums[cell * LANES + 3] += weight;
-        for (let index = 0; index < 3; index++) sums[cell * LANES + index] += weight * (seen[index][cell] - planes[index][cell]);
+        for (let index = 0; index < 3; index++)
+          sums[cell * LANES + index] += weight * (seen[index][cell] - planes[index][cell]);
       }
     }
     for (const part of [Math.ceil(radius / 2), radius >> 1]) {
@@ -56,7 +57,8 @@ function settle(
     // One stray cell must not drag the plate of a whole hidden stretch with it.
     const doubt = 0.006 * (radius + 1) ** 4;
     for (let cell = 0; cell < count; cell++) {
-      for (let index = 0; index < 3; index++) planes[index][cell] += sums[cell * LANES + index] / (sums[cell * LANES + 3] + doubt);
+      for (let index = 0; index < 3; index++)
+        planes[index][cell] += sums[cell * LANES + index] / (sums[cell * LANES + 3] + doubt);
     }
   }
   return plate;

@@ -18,7 +18,11 @@ function readCells(work: Workspace, source: Source, fill: (cells: Plane, plane: 
       return cells;
     });
     standardise(work, planes as ColourPlanes, source.encoding);
-    return { columns: SIDE_CELLS, rows: SIDE_CELLS, planes: planes.map((plane) => new Float32Array(work.device.read(plane))) };
+    return {
+      columns: SIDE_CELLS,
+      rows: SIDE_CELLS,
+      planes: planes.map((plane) => new Float32Array(work.device.read(plane))),
+    };
   });
 }
 

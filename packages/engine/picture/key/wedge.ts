@@ -19,9 +19,7 @@ const REACH_SPREAD = 1.6;
 const GREY_BELIEF = 0.3;
 
 export function meanColourOf({ planes }: Cells): Yuv {
-  return planes.map(
-    (levels) => levels.reduce((sum, level) => sum + level) / levels.length,
-  ) as Yuv;
+  return planes.map((levels) => levels.reduce((sum, level) => sum + level) / levels.length) as Yuv;
 }
 
 /** What a step aside from the screen's hue counts for, to either side; 0 for a grey screen. */
