@@ -64,6 +64,12 @@ beforeAll(async () => {
   });
   const disc = "color=s=181x181,format=gbrap,geq=r=250:g=40:b=20:a='255*clip((80-hypot(X-90,Y-90))/30,0,1)'";
   await page.addPicture(
+    "sticker",
+    rawFrame(disc, { format: "I420A" }),
+    { widthPx: 181, heightPx: 181 },
+    { format: "I420A" },
+  );
+  await page.addPicture(
     "disc",
     rawFrame(disc, { format: "RGBA" }),
     { widthPx: 181, heightPx: 181 },
@@ -194,19 +200,19 @@ describe("the CPU compositor", () => {
     }
   });
 
-  test("lays a still's soft alpha over the picture with no dark fringe", async () => {
-    const frame = await frameOf([
-      { asset: "next" },
-      { asset: "disc", ...effect("transform", { rotation: 30 }) },
-    ]);
-    for (const awayPx of [0, 55, 65, 75, 86]) {
-      const alpha = Math.min(1, Math.max(0, (80 - (awayPx * 181) / 180) / 30));
-      const expected = [250, 40, 20].map((level) => 255 + alpha * (level - 255));
-      expect(
-        largestDifference(colourAt(frame, 0.5, 0.5 + awayPx / 180 - 1e-3, 0.004), expected),
-      ).toBeLessThan(5);
-    }
-  });
+  test.each(["disc", "sticker"])(
+    "lays the soft alpha of a %s over the picture with no dark fringe",
+    async (asset) => {
+      const frame = await frameOf([{ asset: "next" }, { asset, ...effect("transform", { rotation: 30 }) }]);
+      for (const awayPx of [0, 55, 65, 75, 86]) {
+        const alpha = Math.min(1, Math.max(0, (80 - (awayPx * 181) / 180) / 30));
+        const expected = [250, 40, 20].map((level) => 255 + alpha * (level - 255));
+        expect(
+          largestDifference(colourAt(frame, 0.5, 0.5 + awayPx / 180 - 1e-3, 0.004), expected),
+        ).toBeLessThan(5);
+      }
+    },
+  );
 
   test("takes a matte from a raster or a mask video, and mixes in the next frame", async () => {
     const under = (matte: object) =>

@@ -5,6 +5,7 @@ import { ffmpeg } from "./judge";
 
 const PIXEL_FORMATS = {
   I420: "yuv420p",
+  I420A: "yuva420p",
   NV12: "nv12",
   I422: "yuv422p",
   I444: "yuv444p",

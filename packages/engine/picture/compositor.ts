@@ -7,7 +7,7 @@ export type CompositorChoice = (typeof COMPOSITOR_CHOICES)[number];
 export interface SourcePicture {
   /** The same while the pixels are, so that stills and held frames are converted once. */
   key: string;
-  /** Any pixel format, matrix and range; with alpha where it is a still. Its owner closes it. */
+  /** Any pixel format, matrix and range; with straight alpha or none. Its owner closes it. */
   frame: VideoFrame;
   /** Clockwise, to make it upright. */
   rotationDegrees: 0 | 90 | 180 | 270;

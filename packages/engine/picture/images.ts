@@ -18,7 +18,10 @@ export function copyImage({ device }: Workspace, target: Image, source: Image): 
 /** Fills an image with a source, whose unit square `map` takes to the frame's pixels. */
 export function projectSource(work: Workspace, target: Image, source: Source, map: Affine): Image {
   target.colour.forEach((plane, index) => project(work, plane, source.colour[index], map));
-  target.alpha?.forEach((plane) => project(work, plane, source.alpha!, map));
+  for (const plane of target.alpha ?? []) {
+    if (source.alpha) project(work, plane, source.alpha, map);
+    else work.device.fill(plane, 255);
+  }
   standardise(work, target.colour, source.encoding);
   return target;
 }

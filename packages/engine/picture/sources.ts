@@ -3,7 +3,8 @@ import { chain, type Affine, type Raster } from "@/packages/tools/plan/layer";
 import type { SourcePicture } from "./compositor";
 import { chromaStepsOf, readCanvas, readYuv, type HeapPlane } from "./cpu/frames";
 import type { Term } from "./device";
-import type { ColourPlanes, Plane } from "./plane";
+import { BLACK, type ColourPlanes, type Plane } from "./plane";
+import { project } from "./project";
 import type { Lifetime, Workspace } from "./workspace";
 
 /** How a picture's Y, Cb and Cr stand for colours. */
@@ -55,6 +56,20 @@ export function standardise(work: Workspace, [y, cb, cr]: ColourPlanes, encoding
   });
 }
 
+function premultiply(
+  work: Workspace,
+  [y, cb, cr]: ColourPlanes,
+  alpha: Plane,
+  { fullRange }: Encoding,
+): void {
+  work.scope(() => {
+    const chromaAlpha = work.like(cb);
+    project(work, chromaAlpha, alpha);
+    work.device.multiply(y, alpha, fullRange ? 0 : BLACK[0]);
+    for (const plane of [cb, cr]) work.device.multiply(plane, chromaAlpha, BLACK[1]);
+  });
+}
+
 /** The grid of samples that are each centred in their share of the unit square. */
 export function evenGrid(columns: number, rows: number): Affine {
   return [1 / columns, 0, 0, 1 / rows, 0.5 / columns, 0.5 / rows];
@@ -86,11 +101,13 @@ export function createSourceLoader(work: Workspace): SourceLoader {
     lifetime: Lifetime,
     planes: HeapPlane[],
     grids: Affine[],
-    encoding: Encoding,
+    encoding?: Encoding,
   ): Source {
     return work.cached(key, lifetime, () => {
       const [y, cb, cr, alpha] = planes.map((plane, index) => work.receive(plane, grids[index] ?? grids[0]));
-      return { key, colour: [y, cb, cr], alpha, encoding };
+      // What was read from a canvas has no encoding of its own, and is premultiplied already.
+      if (alpha && encoding) premultiply(work, [y, cb, cr], alpha, encoding);
+      return { key, colour: [y, cb, cr], alpha, encoding: encoding ?? STANDARD };
     });
   }
 
@@ -105,7 +122,7 @@ export function createSourceLoader(work: Workspace): SourceLoader {
       const steps = chromaStepsOf(frame);
       if (!steps) {
         const planes = paint(width, height, (context) => context.drawImage(frame, 0, 0, width, height));
-        return keep(key, lifetime, planes, [luma], STANDARD);
+        return keep(key, lifetime, planes, [luma]);
       }
       const chroma = chain([steps[0], 0, 0, steps[1], 0, (steps[1] - 1) / 2], luma);
       return keep(
@@ -123,7 +140,7 @@ export function createSourceLoader(work: Workspace): SourceLoader {
       if (known) return known;
       await raster.prepare?.();
       const planes = paint(raster.widthPx, raster.heightPx, (context) => raster.draw(context));
-      return keep(key, "whileRoom", planes, [evenGrid(planes[0].width, planes[0].height)], STANDARD);
+      return keep(key, "whileRoom", planes, [evenGrid(planes[0].width, planes[0].height)]);
     },
   };
 }

@@ -15,10 +15,12 @@ export function covers(outer: Affine, inner: Affine): boolean {
     .every((share) => share >= -ROUNDING && share <= 1 + ROUNDING);
 }
 
-/** A still may be partly clear, so only video and solids count. */
+/** A still may be partly clear, so only solids and video without alpha count. */
 export function hidesAllBelow(layer: Layer, frame: Size): boolean {
   const { source, opacity, blend, key, mattes } = layer;
-  const solid = source.kind === "solid" || (source.kind === "media" && source.asset.kind === "video");
+  const solid =
+    source.kind === "solid" ||
+    (source.kind === "media" && source.asset.kind === "video" && !source.asset.transparent);
   if (!solid || opacity < 1 || blend !== "normal" || key || mattes.length > 0) return false;
   const placement = placementOf(layer, frame);
   return covers(placement.outline, placement.frame);

@@ -44,24 +44,29 @@ export function chromaStepsOf({
   colorSpace,
 }: VideoFrame): [across: number, down: number] | undefined {
   if (colorSpace.matrix === "rgb") return undefined;
-  const sampling = format === "NV12" ? "420" : /^I(420|422|444)(P1[02])?$/.exec(format ?? "")?.[1];
+  const sampling = format === "NV12" ? "420" : /^I(420|422|444)A?(P1[02])?$/.exec(format ?? "")?.[1];
   return sampling ? [sampling === "444" ? 1 : 2, sampling === "420" ? 2 : 1] : undefined;
 }
 
-/** A frame's Y, Cb and Cr as 8-bit planes, in its own matrix and range. The caller frees them. */
+/** A frame's Y, Cb, Cr and any straight alpha as 8-bit planes, in its own matrix and range. The caller frees them. */
 export async function readYuv(heap: Heap, frame: VideoFrame): Promise<HeapPlane[]> {
   const { width, height } = frame.visibleRect!;
   const [across, down] = chromaStepsOf(frame)!;
   const interleaved = frame.format === "NV12";
   const extraBits = Number(/P(1\d)$/.exec(frame.format!)?.[1] ?? 8) - 8;
   const chromaSize = { width: Math.ceil(width / across), height: Math.ceil(height / down) };
-  const planes = [{ width, height }, chromaSize, chromaSize].map((size, index) => {
+  const planes = [
+    { width, height },
+    chromaSize,
+    chromaSize,
+    ...(frame.format!.includes("A") ? [{ width, height }] : []),
+  ].map((size, index) => {
     const sampleBytes = extraBits > 0 || (interleaved && index > 0) ? 2 : 1;
     return { ...size, store: heap.allocate(size.width * sampleBytes, size.height) };
   });
   const stores = planes.map(({ store }) => store);
   try {
-    await frame.copyTo(heap.bytes(), { layout: layoutOf(stores.slice(0, interleaved ? 2 : 3)) });
+    await frame.copyTo(heap.bytes(), { layout: layoutOf(stores.slice(0, interleaved ? 2 : undefined)) });
   } catch (error) {
     stores.forEach(heap.free);
     throw error;
