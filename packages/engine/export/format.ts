@@ -1,4 +1,4 @@
-import type { Rotation } from "mediabunny";
+import type { FrameRateMetrics, Rotation } from "mediabunny";
 import { frameSize, type Size } from "@/packages/timeline/queries";
 import type { Aspect } from "@/packages/timeline/schema";
 import type { RenderPlan } from "@/packages/tools/plan/render-plan";
@@ -21,6 +21,8 @@ const BITS_PER_SECOND_AT_1080P30: Record<Quality, number> = {
 const FRAME_RATE_EXPONENT = Math.log2(1.5);
 /** Re-encoded edges get more than the source had, so that they do not stand out from the copied parts. */
 const SOURCE_MARGIN = 1.5;
+/** More than any camera stores, so a file that says more has broken times. */
+const MAX_FPS = 480;
 
 /** Its size is that of the frames as encoded, before a player turns them. */
 export interface VideoFormat extends EncoderSettings {
@@ -47,6 +49,14 @@ export function presetFormat(
   return { ...size, fps, rotationDegrees: 0, bitsPerSecond: bitsPerSecondFor(size, fps, quality) };
 }
 
+/** Footage with no steady rate gets a whole number near its mean. A single frame has no rate at all. */
+function frameRateOf(metrics: FrameRateMetrics): number | undefined {
+  const { underlyingFrameRate, bestGuessFrameRate, medianFrameRate, averageFrameRate } = metrics;
+  const isSteady = underlyingFrameRate !== null || bestGuessFrameRate !== medianFrameRate;
+  const fps = isSteady ? bestGuessFrameRate : Math.round(Math.max(medianFrameRate, averageFrameRate));
+  return fps > 0 && fps <= MAX_FPS ? fps : undefined;
+}
+
 /** With no video to take after, `source` is the chosen size and rate at the highest quality. */
 export async function formatFor(
   host: EngineHost,
@@ -62,9 +72,7 @@ export async function formatFor(
   try {
     const even = (lengthPx: number): number => 2 * Math.ceil(lengthPx / 2);
     const size = turned({ widthPx: even(asset.width), heightPx: even(asset.height) }, rotationDegrees);
-    const { bestGuessFrameRate } = await track.computeFrameRateMetrics();
-    const fps =
-      bestGuessFrameRate > 0 && Number.isFinite(bestGuessFrameRate) ? bestGuessFrameRate : settings.fps;
+    const fps = frameRateOf(await track.computeFrameRateMetrics()) ?? settings.fps;
     const { sizeBytes } = await host.open(fileOf(asset));
     const copiedBitsPerSecond = (sizeBytes * 8000) / asset.durationMs;
     const usual = bitsPerSecondFor(size, fps, "standard");
