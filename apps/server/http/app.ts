@@ -9,6 +9,9 @@ import { createApiRouter } from "./api";
 import { RateRefusal, type SpendRate } from "./rates";
 import { securityHeaders, serveWebApp } from "./web-app";
 
+/** On one machine, compressing a file this large takes far longer than sending it. */
+const LARGE_FILE_BYTES = 8 * 2 ** 20;
+
 /** Names the route and never the address, which holds ids and invite codes. */
 function logRequests(log: Logger): RequestHandler {
   return (_request, response, next) => {
@@ -41,9 +44,11 @@ export function createApp(
 ): Express {
   const { settings, log } = services;
   const app = express().set("trust proxy", settings.TRUSTED_PROXIES).set("etag", false);
-  // On one machine, the fastest level gets a file to the browser soonest.
-  const level = isLoopback(settings.host) && settings.TRUSTED_PROXIES === 0 ? 1 : 6;
-  app.use(logRequests(log), securityHeaders(), compression({ level }));
+  const isOnOneMachine = isLoopback(settings.host) && settings.TRUSTED_PROXIES === 0;
+  const filter: typeof compression.filter = (request, response) =>
+    compression.filter(request, response) &&
+    !(isOnOneMachine && Number(response.get("Content-Length")) > LARGE_FILE_BYTES);
+  app.use(logRequests(log), securityHeaders(), compression({ filter }));
   app.use(createApiRouter(services, handlers, spend));
   if (webRoot) app.use(serveWebApp(webRoot));
   app.use(() => {
