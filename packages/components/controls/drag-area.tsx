@@ -1,4 +1,4 @@
-import { useLayoutEffect, useState, type ReactElement } from "react";
+import { useLayoutEffect, useState, type ReactElement, type Ref } from "react";
 import { View, type ViewProps } from "react-native";
 import {
   Gesture,
@@ -42,6 +42,7 @@ export interface DragHandlers {
 export interface DragAreaProps extends DragHandlers, ViewProps {
   /** `x` leaves vertical swipes to the scroll view around it. */
   axis?: "x" | "both";
+  ref?: Ref<View>;
 }
 
 const START_PT = 4;

@@ -122,6 +122,7 @@ export function Timeline(): ReactElement {
   );
   const [size, setSize] = useState({ width: 0, height: 0 });
   const measured = size.width > 0;
+  const surface = useRef<View>(null);
   const wheelArea = useRef<View>(null);
   const headerWidth = wide ? WIDE_HEADER_PT : NARROW_HEADER_PT;
   const activeKey = useAppSelector(
@@ -146,6 +147,7 @@ export function Timeline(): ReactElement {
   }, [reveal, top, height, activeId, size.height]);
   useEffect(() => playhead.subscribe(followPlayhead), []);
   useEffect(() => desktop.onWheel(wheelArea.current!, onWheel), [onWheel]);
+  useEffect(() => desktop.keepPointer(surface.current!), []);
   useEffect(() => stop, [stop]);
 
   return (
@@ -163,6 +165,7 @@ export function Timeline(): ReactElement {
         onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
       >
         <DragArea
+          ref={surface}
           testID="timeline"
           role="group"
           aria-label={t("timeline.name")}

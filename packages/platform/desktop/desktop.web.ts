@@ -62,6 +62,15 @@ export const desktop: Desktop = {
     element.addEventListener("wheel", onWheel, { passive: false });
     return () => element.removeEventListener("wheel", onWheel);
   },
+  keepPointer(view) {
+    const element = view as unknown as HTMLElement;
+    // On the document, to come after the gesture handlers, which give the pointer to the child.
+    const capture = ({ target, pointerId }: PointerEvent): void => {
+      if (element.contains(target as Node)) element.setPointerCapture(pointerId);
+    };
+    document.addEventListener("pointerdown", capture);
+    return () => document.removeEventListener("pointerdown", capture);
+  },
   clickExtendsSelection: () => extendsSelection,
   enterFullScreen(onLeft) {
     const onChange = (): void => void (document.fullscreenElement || onLeft());

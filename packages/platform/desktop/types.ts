@@ -23,6 +23,8 @@ export interface Desktop {
   /** Keys that no text field, dialog or focused control wants. The listener says whether it used the key. */
   onKey(listener: (press: KeyPress) => boolean): () => void;
   onWheel(view: View, listener: (wheel: Wheel) => void): () => void;
+  /** Has a drag belong to the view itself, so that it outlives whichever child was pressed. */
+  keepPointer(view: View): () => void;
   /** Shift, Ctrl or Command was held for the last click. */
   clickExtendsSelection(): boolean;
   /** Until the returned function is called, or the user leaves it. */
