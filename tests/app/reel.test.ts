@@ -1,3 +1,4 @@
+import type { Locator } from "playwright-core";
 import { afterAll, beforeAll, expect, test } from "vitest";
 import { projectDurationMs } from "@/packages/timeline/queries";
 import { startApp, type TestApp } from "../support/app";
@@ -98,6 +99,12 @@ async function cutReel(editor: EditorOn) {
   await tab("Add");
   await press("Add text");
   await page.getByRole("textbox", { name: "Text" }).fill("Summer days");
+  // The field takes the focus while the sheet rises, which must not scroll its header away.
+  const top = async (part: Locator) => (await part.boundingBox())!.y;
+  if (byTouch)
+    expect(await top(page.getByRole("region"))).toBeGreaterThan(
+      (await top(page.getByTestId("scrubber"))) + 44,
+    );
   await tap(page.getByRole("radio", { name: "Label" }));
   expect(await accessibilityFaults(page)).toEqual([]);
   await press("Done");

@@ -28,6 +28,9 @@ import { useShortcuts } from "./use-shortcuts";
 /** From here there is room for the drawer and a panel beside the picture. */
 const THREE_COLUMNS_PT = 1120;
 
+/** Below this, as on a phone held sideways, a panel also needs the height of the timeline. */
+const SHORT_PT = 520;
+
 const leaveFullScreen = (): void => fullScreen.set(false);
 
 function PanelTransport(): ReactElement {
@@ -47,6 +50,7 @@ export function Editor(): ReactElement {
   const closePanel = (): void => void dispatch(panelOpened(null));
   const roomy = window.width >= THREE_COLUMNS_PT;
   const hasSheet = hasPanel && !wide;
+  const panelTakesAll = hasPanel && wide && window.height < SHORT_PT;
   const lowerHeight = wide ? clamp(window.height * 0.36, 170, 420) : clamp(window.height * 0.45, 290, 400);
 
   useShortcuts();
@@ -79,7 +83,7 @@ export function Editor(): ReactElement {
             <Preview fullScreen={filling} />
             {filling ? (
               <SlimTransport onLeave={leaveFullScreen} />
-            ) : hasSheet ? (
+            ) : hasSheet || panelTakesAll ? (
               <PanelTransport />
             ) : (
               <Transport wide={wide} />
@@ -90,7 +94,10 @@ export function Editor(): ReactElement {
           )}
         </View>
         <View
-          className={clsx("web:overflow-clip min-h-0 shrink overflow-hidden", filling && "hidden")}
+          className={clsx(
+            "web:overflow-clip min-h-0 shrink overflow-hidden",
+            (filling || panelTakesAll) && "hidden",
+          )}
           style={{ height: lowerHeight, maxHeight: "60%" }}
         >
           <View className={clsx("min-h-0 flex-1", hasSheet && "web:invisible")} aria-hidden={hasSheet}>

@@ -28,8 +28,8 @@ export function PanelSheet({ onClose, children }: { onClose(): void; children: R
       handleComponent={Grip}
       backgroundComponent={null}
       style={{ backgroundColor: colours.surface, borderTopLeftRadius: 16, borderTopRightRadius: 16 }}
-      // A field that takes the focus while the sheet rises would scroll a box that hides its overflow.
-      containerStyle={{ overflow: "visible" }}
+      // Attached, it lies in a box that hides its overflow, which a field focused while it rises would scroll.
+      detached
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}

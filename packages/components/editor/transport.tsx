@@ -1,3 +1,4 @@
+import { clsx } from "clsx";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { useTranslation } from "@/packages/i18n";
@@ -115,7 +116,7 @@ export function Transport({ wide }: { wide: boolean }): ReactElement {
       <CommandButton name="previousFrame" />
       <PlayButton />
       <CommandButton name="nextFrame" />
-      <View className="flex-1 flex-row justify-end">
+      <View className={clsx("flex-1 flex-row justify-end", !wide && "min-w-[132px]")}>
         {!wide && <CommandButton name="undo" />}
         {!wide && <CommandButton name="redo" />}
         <CommandButton name="fullScreen" />
