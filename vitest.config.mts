@@ -9,7 +9,7 @@ export default defineConfig({
     testTimeout: 300_000,
     hookTimeout: 300_000,
     projects: [
-      { extends: true, test: { name: "unit", include: ["{packages,apps}/**/*.test.ts"] } },
+      { extends: true, test: { name: "unit", include: ["{packages,apps,scripts}/**/*.test.ts"] } },
       {
         extends: true,
         test: {

@@ -2,6 +2,7 @@ import { rm } from "node:fs/promises";
 import { join } from "node:path";
 import { build } from "esbuild";
 import { PACKAGE_ROOT } from "@/apps/cli/paths";
+import manifest from "@/package.json";
 import { buildEngine } from "./build-engine";
 
 async function buildCli(): Promise<void> {
@@ -16,7 +17,8 @@ async function buildCli(): Promise<void> {
     splitting: true,
     platform: "node",
     format: "esm",
-    packages: "external",
+    // An installed package has only these, so everything else goes into the bundle.
+    external: Object.keys(manifest.dependencies),
   });
 }
 

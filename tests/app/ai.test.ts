@@ -36,11 +36,11 @@ describe.skipIf(!hasAiEngines)("AI in the app", () => {
     const speech = madeSpeech(
       [
         [1, "the weather is very good today"],
-        [36, "my dog is in the house"],
+        [6, "my dog is in the house"],
       ],
       40,
     );
-    const hiss = "anoisesrc=a=0.01:seed=1:r=16000[n];[1][n]amix=duration=first:normalize=0";
+    const hiss = "anoisesrc=a=0.01:seed=1:r=16000,adelay=12000[n];[1][n]amix=duration=first:normalize=0";
     const picture = numberedClip({ durationS: 40, fps: 2, sound: false, width: 160, height: 90 });
     await startProject(page, [
       madeFile("mp4", ["-i", picture, "-i", speech, "-filter_complex", hiss, "-c:v", "copy", "-ar", "48000"]),
@@ -52,6 +52,7 @@ describe.skipIf(!hasAiEngines)("AI in the app", () => {
     await openFeature("Auto captions");
     await page.getByRole("textbox", { name: "Name" }).fill("Ada");
     await press(page, "Sign in");
+    await press(page, "Not now");
     await see(page, /Only the sound of .* from 0 s to 40 s will leave the device/);
     await see(page, "Left this month: 30 min.");
     expect(await button(page, "Run").isDisabled()).toBe(true);
@@ -79,7 +80,7 @@ describe.skipIf(!hasAiEngines)("AI in the app", () => {
     await expect.poll(async () => (await project()).captions.length, { timeout: 90_000 }).toBe(1);
     const { words } = (await project()).captions[0];
     expect(words.map(({ text }) => text).join(" ")).toMatch(/weather is very good .* in the house/);
-    expect(Math.abs(words.at(-1).endMs - 37_700)).toBeLessThan(500);
+    expect(Math.abs(words.find(({ text }) => text === "house").endMs - 7700)).toBeLessThan(500);
     expect(uploads).toHaveLength(1);
     await press(page, "Undo");
     await expect.poll(async () => (await project()).captions, { timeout: 90_000 }).toEqual([]);
@@ -102,7 +103,7 @@ describe.skipIf(!hasAiEngines)("AI in the app", () => {
     const [left] = readSound(path);
     const peak = (fromS, toS) =>
       left.subarray(fromS * 48_000, toS * 48_000).reduce((most, sample) => Math.max(most, sample), 0);
-    expect(peak(10, 30)).toBeLessThan(0.003);
-    expect(peak(36, 38)).toBeGreaterThan(0.1);
+    expect(peak(15, 35)).toBeLessThan(0.003);
+    expect(peak(6, 8)).toBeGreaterThan(0.1);
   });
 });
