@@ -7,6 +7,8 @@ import { PLATFORMS, projectOf, startEngine, type TestEngine } from "../support/e
 import { frameTimesMs } from "../support/import-judge";
 import { colourAt, ffmpegLog, largestDifference, readFrames } from "../support/judge";
 import {
+  BT709_TAGS,
+  colourCard,
   frameNumbers,
   madeFile,
   madeSound,
@@ -140,14 +142,42 @@ describe.each(PLATFORMS)("importing on the %s", (platform) => {
     });
   });
 
-  it("shows a transparent animation on black, and holds its last frame for as long as it asks", async () => {
-    const graph = "color=red:s=64x36:r=5:d=1,format=rgba,geq=r=255:g=0:b=0:a=255*gt(X\\,32)";
-    const apng = made("apng", graph, "-plays 0");
-    const [frame] = readFrames(await engine.render(projectOf([{ path: apng, outMs: 100 }])), 64, 36);
-    expect(
-      largestDifference([...colourAt(frame, 0.2, 0.5), ...colourAt(frame, 0.8, 0.5)], [0, 0, 0, 255, 0, 0]),
-    ).toBeLessThanOrEqual(4);
-    expect((await engine.importFile(made("gif", graph, "-final_delay 200"))).durationMs).toBe(2800);
+  it("lets lower tracks show through transparent footage, and never shows what alpha hides", async () => {
+    // White throughout, which the left third hides. The right third is red, and half see-through where it can be.
+    const graph =
+      "color=s=192x108:r=10:d=1,format=rgba,geq=r=255:g=255*lt(X\\,128):b=255*lt(X\\,128):a='if(lt(X,64),0,if(lt(X,128),255,153))'";
+    const to709 = `-vf scale=out_color_matrix=bt709,setparams=colorspace=bt709 ${BT709_TAGS.join(" ")}`;
+    const overlays = [
+      made("apng", graph, "-plays 0"),
+      made("mov", `${graph}[out0];sine=d=1[out1]`, `${to709} -c:v prores_ks -pix_fmt yuva444p10le`),
+      made("webm", graph, `${to709} -c:v libvpx-vp9 -lossless 1 -pix_fmt yuva420p`),
+      made("gif", `${graph},split[a][b];[a]palettegen[p];[b][p]paletteuse`, "-loop 0"),
+    ];
+    const clips = overlays.map((path, index) => ({
+      path,
+      slot: "V2" as const,
+      inMs: 500,
+      outMs: 600,
+      startMs: 100 * index,
+    }));
+    const frames = readFrames(
+      await engine.render(projectOf([{ path: colourCard("#0000c8"), outMs: 400 }, ...clips])),
+      64,
+      36,
+    );
+    overlays.forEach((path, index) => {
+      const thirds = [0.15, 0.5, 0.85].flatMap((x) => colourAt(frames[3 * index + 2], x, 0.5));
+      const right = path.endsWith(".gif") ? [255, 0, 0] : [153, 0, 80];
+      expect(
+        largestDifference(thirds, [0, 0, 200, 255, 255, 255, ...right]),
+        `${path} ${thirds}`,
+      ).toBeLessThanOrEqual(4);
+    });
+  });
+
+  it("holds a GIF's last frame for as long as it asks", async () => {
+    const asset = await engine.importFile(made("gif", "testsrc2=s=64x36:r=5:d=1", "-final_delay 200"));
+    expect(asset.durationMs).toBe(2800);
   });
 
   it("tone-maps HDR so that midtones keep their colour and white stays neutral", async () => {
@@ -178,11 +208,11 @@ describe.each(PLATFORMS)("importing on the %s", (platform) => {
   });
 
   it.runIf(platform === "browser" && availableParallelism() > 1)(
-    "converts long footage in stretches that join exactly",
+    "converts long HDR footage in stretches that join exactly",
     async () => {
       const numbered = numberedClip({ fps: 60, durationS: 12, width: 192, height: 108, sound: false });
       const x265 =
-        "-c:v libx265 -preset ultrafast -x265-params log-level=none:keyint=47:scenecut=0:open-gop=1";
+        "-color_trc arib-std-b67 -c:v libx265 -preset ultrafast -x265-params log-level=none:keyint=47:scenecut=0:open-gop=1";
       const stored = join(engine.workFolder, "stored.mp4");
       await engine.save(
         (await engine.importFile(savedAs("mp4", x265, "", numbered))).localUri as never,

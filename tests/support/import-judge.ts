@@ -1,32 +1,27 @@
 // How FFmpeg sees an original: the truth that an import is held to.
-import { execFileSync } from "node:child_process";
+import { statSync } from "node:fs";
 import { ffmpeg, JUDGE_RATE_HZ, probe } from "./judge";
 
-/** When each frame appears. A start before 0 is only an encoder's priming. */
+const probes = new Map<string, ReturnType<typeof probe>>();
+
+function probeOnce(path: string) {
+  const key = `${path} ${statSync(path).mtimeMs}`;
+  if (!probes.has(key)) probes.set(key, probe(path));
+  return probes.get(key)!;
+}
+
+/** Reads with every stream in use, so that all readings share a clock. A start before 0 is only priming. */
+function read(path: string, ...output: string[]) {
+  const offsetS = Math.min(0, Number(probeOnce(path).format.start_time ?? 0));
+  const others = ["-map", "0:V:0?", "-map", "0:a:0?", "-c", "copy", "-f", "null", "-"];
+  return ffmpeg("-v", "quiet", "-itsoffset", String(offsetS), "-i", path, ...output, "-", ...others);
+}
+
+/** When each frame appears. */
 export function frameTimesMs(path: string, upToMs = 1e7): number[] {
-  const entries = ["-show_entries", "frame=best_effort_timestamp_time,pkt_duration_time,duration_time"];
-  const args = [
-    "-v",
-    "quiet",
-    "-select_streams",
-    "V:0",
-    ...entries,
-    "-read_intervals",
-    `%+${upToMs / 1000}`,
-    "-of",
-    "json",
-    path,
-  ];
-  const frames: Record<string, string>[] = JSON.parse(
-    execFileSync("ffprobe", args, { encoding: "utf8" }),
-  ).frames;
-  const originS = Math.max(0, Number(probe(path).format.start_time ?? 0));
-  let nextS = originS;
-  return frames.map((frame) => {
-    const timeS = Number(frame.best_effort_timestamp_time ?? nextS);
-    nextS = timeS + Number(frame.duration_time ?? frame.pkt_duration_time);
-    return 1000 * (timeS - originS);
-  });
+  const output = `-map 0:V:0 -t ${upToMs / 1000} -vsync passthrough -enc_time_base 1:90000 -f framecrc`;
+  const rows = read(path, ...output.split(" ")).toString();
+  return [...rows.matchAll(/^0, +\S+ +(-?\d+)/gm)].map(([, ticks]) => Number(ticks) / 90);
 }
 
 /** The place in `timesMs` of the frame on screen 1 ms after a time. */
@@ -38,27 +33,9 @@ export const indexOnScreen = (timesMs: number[], timeMs: number) =>
 
 /** The left channel at 48 kHz, on the same clock as `frameTimesMs`. Empty if there is no sound. */
 export function originalSound(path: string): Float32Array {
-  const { audio, format } = probe(path);
-  if (!audio) return new Float32Array();
-  const offset = ["-itsoffset", String(Math.min(0, Number(format.start_time ?? 0)))];
+  if (!probeOnce(path).audio) return new Float32Array();
   const filters = `aresample=${JUDGE_RATE_HZ}:async=1:min_hard_comp=0.04:first_pts=0,aformat=sample_fmts=flt:channel_layouts=mono|stereo,pan=mono|c0=c0`;
-  const bytes = ffmpeg(
-    "-v",
-    "quiet",
-    ...offset,
-    "-i",
-    path,
-    "-af",
-    filters,
-    "-f",
-    "f32le",
-    "-",
-    "-c",
-    "copy",
-    "-f",
-    "null",
-    "-",
-  );
+  const bytes = read(path, "-af", filters, "-f", "f32le");
   return new Float32Array(new Uint8Array(bytes).buffer);
 }
 
@@ -68,7 +45,7 @@ export const pictureDigest = (path: string) =>
 
 /** One frame as RGB, upright, fitted on black, and tone-mapped by zimg if it is HDR. */
 export function fittedFrame(path: string, index: number, aspect: number, width: number, height: number) {
-  const { video } = probe(path);
+  const { video } = probeOnce(path);
   const isHdr = /smpte2084|arib-std-b67/.test(String(video.color_transfer));
   const toneMap =
     "zscale=t=linear:npl=203,format=gbrpf32le,zscale=p=bt709,tonemap=reinhard:param=0.6:desat=0:peak=5,zscale=t=bt709";

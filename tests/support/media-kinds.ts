@@ -137,6 +137,11 @@ export const VIDEO_KINDS: Record<string, MediaKind> = {
   "RGB animation": kind(() => savedAs("mov", `-vf ${TO_RGB} -c:v qtrle -pix_fmt rgb24 -c:a alac`)),
   "transport stream": copied(() => savedAs("ts", "-c copy")),
   "transport stream cut short": kind(() => cutShort(savedAs("ts", "-c copy"), 0.8)),
+  "two transport streams end to end": kind(() =>
+    altered(savedAs("ts", `-t 0.12 ${SD} -c:v mpeg2video`), "joined", (bytes) =>
+      Buffer.concat([bytes, readFileSync(savedAs("ts", `${SD} -c:v mpeg2video -output_ts_offset 100`))]),
+    ),
+  ),
   FLV: copied(() => savedAs("flv", "-c copy")),
   "H.264 in AVI": kind(() => savedAs("avi", `${X264} -c:a pcm_s16le`)),
   "MPEG-4 with B-frames in AVI": kind(() => savedAs("avi", `${SD} -c:v mpeg4 -bf 2 -c:a libmp3lame`)),

@@ -30,7 +30,7 @@ async function describe(localUri: StoredFile, survey: Survey, way: Omit<Way, "wr
 
 /** Writes the file one way, and keeps it only if the engine can then read it. */
 export async function storeConverted(job: ImportJob, way: Way): Promise<StoredMedia> {
-  const file = newFile("media", "mp4");
+  const file = newFile("media", way.transparent ? "mkv" : "mp4");
   try {
     await way.write(file);
     const survey = await surveyFile(job.host, file);
@@ -38,7 +38,11 @@ export async function storeConverted(job: ImportJob, way: Way): Promise<StoredMe
       const { picture, sound } = survey;
       if ((way.shownSize ? !picture?.suits : !sound) || sound?.suits === false)
         throw new EditorError("convertDamaged");
-      return { ...(await describe(file, survey, way)), transcoded: true };
+      return {
+        ...(await describe(file, survey, way)),
+        transcoded: true,
+        ...(way.transparent && { transparent: true }),
+      };
     } finally {
       survey.input.dispose();
     }

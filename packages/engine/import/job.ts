@@ -19,7 +19,7 @@ export interface StoredMedia extends Partial<MediaAsset> {
   size?: Size;
 }
 
-const FINAL_CODES = ["cancelled", "diskFull", "mediaMissing", "convertTooLong"];
+const FINAL_CODES = ["cancelled", "diskFull", "mediaMissing"];
 
 /** Passes on a failure that no other way of converting the file would escape. */
 export function throwIfFinal({ signal }: Task, error: unknown): void {

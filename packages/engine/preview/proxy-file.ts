@@ -38,6 +38,8 @@ export function isTooLargeToPlay({ width, height }: MediaAsset): boolean {
 
 /** Whether the footage is slow to seek, and this device can make something better. */
 export async function needsProxy(host: EngineHost, asset: MediaAsset): Promise<boolean> {
+  // A proxy has no alpha.
+  if (asset.transparent) return false;
   if (!(await encoderConfigFor(proxySettings(asset)))) return false;
   if (isTooLargeToPlay(asset)) return true;
   const { packets, config, close } = await openAssetVideo(host, asset);

@@ -47,8 +47,10 @@ export function refuseIfTooLong(durationMs: number): void {
 }
 
 function failureOf(log: string, { picture, sound }: Probe): EditorError {
-  const missing = /^Decoder \(codec (\w+)\) not found for input stream #0:(\d+)/m.exec(log);
-  const stream = [picture, sound].find((one) => one?.index === Number(missing?.[2]));
+  // FFmpeg lists a decoder for AV1, which works only with hardware that these builds cannot reach.
+  if (/hardware accelerated AV1/.test(log)) return new EditorError("convertCodec", { codec: "av1" });
+  const missing = /^Decoder \(codec \w+\) not found for input stream #0:(\d+)/m.exec(log);
+  const stream = [picture, sound].find((one) => one?.index === Number(missing?.[1]));
   return stream
     ? new EditorError("convertCodec", { codec: stream.codec })
     : new EditorError("convertDamaged");

@@ -2,6 +2,7 @@ import {
   EncodedAudioPacketSource,
   EncodedPacketSink,
   EncodedVideoPacketSource,
+  MkvOutputFormat,
   Mp4OutputFormat,
   type EncodedPacket,
   type Input,
@@ -36,9 +37,15 @@ export interface SoundFeed {
 const SOUND_SHARE = 0.05;
 /** mediabunny makes a track's frame rate its clock. This one holds milliseconds and broadcast rates exactly. */
 const TICKS_PER_SECOND = 90_000;
+/** The clock of its edit lists, which cannot be chosen. */
+const MOVIE_TICKS_PER_SECOND = 57_600;
 const AAC_FRAME_SAMPLES = 1024;
 /** Matroska rounds times to milliseconds. A packet this near the end of the last follows it exactly. */
 const ROUNDING_S = 0.01;
+
+function pastTickS(timeS: number): number {
+  return timeS - Math.floor(timeS * MOVIE_TICKS_PER_SECOND + 1e-6) / MOVIE_TICKS_PER_SECOND;
+}
 
 async function* soundPackets({ track, originS }: SoundFeed): AsyncGenerator<EncodedPacket, void> {
   const isRoundedAac = (await track.getCodec()) === "aac" && (await track.getTimeResolution()) <= 1000;
@@ -58,18 +65,20 @@ async function* soundPackets({ track, originS }: SoundFeed): AsyncGenerator<Enco
   }
 }
 
-/** Writes an MP4 of packets that are already encoded, interleaved by time. */
-export function writeMp4(
+/** Writes packets that are already encoded, interleaved by time, as MP4 or Matroska by the file's ending. */
+export function muxPackets(
   job: ImportJob,
   file: StoredFile,
   { picture, sound, durationS }: { picture?: PictureFeed; sound?: SoundFeed; durationS?: number },
 ): Promise<void> {
-  return writeContainer(job.host, file, new Mp4OutputFormat({ fastStart: false }), async (output) => {
+  const isMp4 = file.endsWith(".mp4");
+  const format = isMp4 ? new Mp4OutputFormat({ fastStart: false }) : new MkvOutputFormat();
+  const frameRate = isMp4 ? TICKS_PER_SECOND : undefined;
+  return writeContainer(job.host, file, format, async (output) => {
     const pictures = picture && new EncodedVideoPacketSource(picture.codec);
     const sounds = sound && new EncodedAudioPacketSource((await sound.track.getCodec())!);
     const soundMeta = { decoderConfig: (await sound?.track.getDecoderConfig()) ?? undefined };
-    if (pictures)
-      output.addVideoTrack(pictures, { rotation: picture.rotationDegrees, frameRate: TICKS_PER_SECOND });
+    if (pictures) output.addVideoTrack(pictures, { rotation: picture.rotationDegrees, frameRate });
     if (sounds) output.addAudioTrack(sounds);
 
     const reached = (timeS: number): void => {
@@ -77,6 +86,7 @@ export function writeMp4(
       if (durationS) job.report({ fraction: Math.min(0.99, Math.max(0, timeS / durationS)) });
     };
     const waiting = sound && soundPackets(sound);
+    let earlierS: number | undefined;
     let soundAtS = -Infinity;
     async function addSoundUpTo(timeS: number): Promise<void> {
       while (waiting && soundAtS < timeS) {
@@ -92,7 +102,9 @@ export function writeMp4(
       await output.start();
       await picture?.run(async (packet, decoderConfig) => {
         await addSoundUpTo(packet.timestamp);
-        await pictures!.add(packet, { decoderConfig });
+        // Rounded up, a late start would put a frame that is exactly 1 ms away out of an edge's reach.
+        earlierS ??= isMp4 ? pastTickS(Math.max(0, packet.timestamp)) : 0;
+        await pictures!.add(packet.clone({ timestamp: packet.timestamp - earlierS }), { decoderConfig });
         reached(Math.max(packet.timestamp, Number.isFinite(soundAtS) ? soundAtS : 0));
       });
       await addSoundUpTo(Infinity);
@@ -128,12 +140,12 @@ export function muxWithFfmpegSound(
   picture: PictureFeed,
 ): Promise<void> {
   const durationS = probe.durationMs && probe.durationMs / 1000;
-  if (!probe.sound) return writeMp4(job, file, { picture, durationS });
+  if (!probe.sound) return muxPackets(job, file, { picture, durationS });
   const soundFile = newFile("scratch", "mp4");
   const extracted = extractSound(stageOf(job, 0, SOUND_SHARE), probe, copySound, soundFile);
   return withScratchInput(job.host, soundFile, extracted, async (input) => {
     const track = await input.getPrimaryAudioTrack();
     const sound = track ? { track, originS: 0 } : undefined;
-    await writeMp4(stageOf(job, SOUND_SHARE, 1), file, { picture, sound, durationS });
+    await muxPackets(stageOf(job, SOUND_SHARE, 1), file, { picture, sound, durationS });
   });
 }

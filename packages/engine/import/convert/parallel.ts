@@ -1,6 +1,7 @@
 import { EncodedPacketSink, type EncodedPacket } from "mediabunny";
 import type { Size } from "@/packages/timeline/queries";
 import { INDEX_ONLY, SAME_FRAME_S } from "../../decode/video-file";
+import type { ProbedPicture } from "../inspect/probe";
 import type { SurveyedPicture } from "../inspect/survey";
 import type { PictureFeed } from "./mux";
 
@@ -23,11 +24,13 @@ const MAX_LANES = 4;
 const MAX_PIXELS_IN_LANES = 2 * 4096 * 2304;
 
 /** How many stretches are converted at once. */
-export function laneCount({ widthPx, heightPx }: Size): number {
+export function laneCount({ storedSize, wideColour }: ProbedPicture): number {
+  // Encoding keeps a core busy, unless the footage is HDR, which is far slower to decode than to encode.
+  const cores = navigator.hardwareConcurrency - (wideColour ? 0 : 1);
   return Math.min(
     MAX_LANES,
-    navigator.hardwareConcurrency,
-    Math.floor(MAX_PIXELS_IN_LANES / (widthPx * heightPx)),
+    cores,
+    Math.floor(MAX_PIXELS_IN_LANES / (storedSize.widthPx * storedSize.heightPx)),
   );
 }
 

@@ -2,7 +2,6 @@ import type { Size } from "@/packages/timeline/queries";
 import { assumedMatrix, BT709 } from "../../decode";
 import type { ProbedPicture } from "../inspect/probe";
 
-const HAS_ALPHA = /^(yuva|gbrap|ya\d|pal8|rgba|bgra|argb|abgr)/;
 const EXACT = "flags=bicubic+accurate_rnd+full_chroma_int+full_chroma_inp";
 const TO_BT709 = `out_color_matrix=bt709:out_range=tv:${EXACT}`;
 /** The scale filter's names for FFmpeg's matrices. */
@@ -20,6 +19,10 @@ export interface PictureFilters {
   filters: string[];
   /** Of the frames that come out. */
   colour: VideoColorSpaceInit;
+}
+
+export function hasAlphaChannel({ pixelFormat }: ProbedPicture): boolean {
+  return /^(yuva|gbrap|ya\d|pal8|rgba|bgra|argb|abgr)/.test(pixelFormat);
 }
 
 function isYuv({ pixelFormat }: ProbedPicture): boolean {
@@ -43,9 +46,20 @@ function scaled(picture: ProbedPicture, { widthPx, heightPx }: Size, options: st
   ];
 }
 
+/** Both layers are decoded under the colour's header, and alpha must be full range, so the colour is too. */
+function layerFilters(picture: ProbedPicture, size: Size): PictureFilters {
+  const asLuma = ["format=gbrap", "alphaextract", "scale=in_range=pc:out_range=pc"];
+  const filters =
+    picture.layer === "alpha"
+      ? [...scaled(picture, size, EXACT), ...asLuma]
+      : scaled(picture, size, `out_color_matrix=bt709:out_range=pc:${EXACT}`);
+  return { filters: [...filters, "format=yuv420p"], colour: { ...BT709, fullRange: true } };
+}
+
 /** To 8-bit limited range. BT.601 stays as it is, since the compositor converts it in passing. */
 export function plainFilters(picture: ProbedPicture, size: Size): PictureFilters {
-  if (HAS_ALPHA.test(picture.pixelFormat)) {
+  if (picture.layer) return layerFilters(picture, size);
+  if (hasAlphaChannel(picture)) {
     const onBlack = ["format=gbrap", "premultiply=inplace=1"];
     return { filters: [...scaled(picture, size, EXACT), ...onBlack, `scale=${TO_BT709}`], colour: BT709 };
   }
@@ -71,7 +85,7 @@ export function toneMappingFilters(picture: ProbedPicture, size: Size): PictureF
 }
 
 /** From what the filters above give to JPEG's full-range BT.601. */
-export function jpegFilters({ matrix }: VideoColorSpaceInit): string[] {
-  const from = `in_color_matrix=${SCALER_MATRICES[matrix!]}:in_range=tv`;
+export function jpegFilters({ matrix, fullRange }: VideoColorSpaceInit): string[] {
+  const from = `in_color_matrix=${SCALER_MATRICES[matrix!]}:in_range=${fullRange ? "pc" : "tv"}`;
   return ["format=yuv420p", `scale=${from}:out_color_matrix=bt601:out_range=pc:${EXACT}`, "format=yuvj420p"];
 }

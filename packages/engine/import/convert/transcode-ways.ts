@@ -45,7 +45,7 @@ export async function transcodeWays(
   };
   const byDevice = deviceDecodes ? [deviceAlone] : [];
   if (job.host.ffmpegBuild === "wasm") {
-    const lanes = laneCount(picture.storedSize);
+    const lanes = laneCount(picture);
     const stretches =
       surveyed?.seeksExactly && !picture.interlaced && lanes > 1
         ? await stretchesOf(surveyed, originS, picture.storedSize)

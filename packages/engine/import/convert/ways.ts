@@ -5,13 +5,16 @@ import type { StoredFile } from "../../files";
 import { originOf, type Survey } from "../inspect/survey";
 import { stageOf, type ImportJob } from "../job";
 import { canCopySound, extractSound, probeOriginal, soundArguments } from "./ffmpeg";
-import { muxWithFfmpegSound, writeMp4 } from "./mux";
+import { muxWithFfmpegSound, muxPackets } from "./mux";
 import { copiedPicture, ffmpegMayRepack, repackInFfmpeg } from "./repack";
 import { transcodeWays } from "./transcode-ways";
+import { hasTransparentSideData, isTransparent, transcodeTransparent } from "./transparency";
 
-/** One way to turn the original into an MP4 that the engine reads. */
+/** One way to turn the original into a file that the engine reads. */
 export interface Way {
   write(file: StoredFile): Promise<void>;
+  /** It keeps alpha, for which the file must be Matroska. */
+  transparent?: boolean;
   /** What the original says of itself. Where it is absent, the file that was written is believed. */
   shownSize?: Size;
   /** Where the asset ends, at the latest. */
@@ -52,15 +55,16 @@ export async function* waysToConvert(job: ImportJob, survey: Survey | undefined)
   const native = host.ffmpegBuild === "native";
   // On a phone the engine's bytes cross the bridge, so it repacks only what FFmpeg cannot.
   const engineRepacks = survey && (!native || (await survey.picture?.track.getCodec()) === "vp8");
+  const hasSideAlpha = survey?.picture?.suits && (await hasTransparentSideData(survey.picture.track));
 
-  if (engineRepacks && everyStreamSuits(survey)) {
+  if (engineRepacks && everyStreamSuits(survey) && !hasSideAlpha) {
     const originS = originOf(survey);
     const { picture, sound } = survey;
     yield {
       shownSize: picture?.size,
       endS: editedEndS(survey, originS),
       write: async (file) =>
-        writeMp4(repacking, file, {
+        muxPackets(repacking, file, {
           picture: picture && (await copiedPicture(picture, originS)),
           sound: sound && { track: sound.track, originS },
           durationS: (await survey.input.getDurationFromMetadata()) ?? undefined,
@@ -69,7 +73,8 @@ export async function* waysToConvert(job: ImportJob, survey: Survey | undefined)
   }
 
   const probe = await probeOriginal(converting);
-  if (!probe?.picture && !probe?.sound) return;
+  if (!probe) return;
+  if (!probe.picture && !probe.sound) throw new EditorError("convertUnknown");
   const { picture, sound, format } = probe;
   const originS = Math.max(0, probe.startS);
   const copySound = sound !== undefined && canCopySound(probe, sound) && survey?.sound?.suits !== false;
@@ -79,9 +84,7 @@ export async function* waysToConvert(job: ImportJob, survey: Survey | undefined)
     yield { ...common, write: (file) => extractSound(converting, probe, false, file) };
     return;
   }
-  if (picture.storedSize.widthPx === 0) {
-    throw picture.codec === "none" ? new EditorError("convertUnknown") : new EditorError("convertDamaged");
-  }
+  if (picture.storedSize.widthPx === 0) throw new EditorError("convertDamaged");
 
   const facts = {
     ...common,
@@ -89,9 +92,21 @@ export async function* waysToConvert(job: ImportJob, survey: Survey | undefined)
     lastsS: format === "gif" && probe.durationMs ? probe.durationMs / 1000 : undefined,
   };
   const surveyed = survey?.picture;
-  if (engineRepacks && surveyed?.suits) {
+  if ((engineRepacks || hasSideAlpha) && surveyed?.suits) {
     const copied = await copiedPicture(surveyed, originS);
-    yield { ...facts, write: (file) => muxWithFfmpegSound(repacking, probe, { copySound, file }, copied) };
+    yield {
+      ...facts,
+      transparent: hasSideAlpha,
+      write: (file) =>
+        muxWithFfmpegSound(repacking, probe, { copySound: copySound && !hasSideAlpha, file }, copied),
+    };
+  }
+  if (await isTransparent(converting, probe, picture)) {
+    yield {
+      ...facts,
+      transparent: true,
+      write: (file) => transcodeTransparent(converting, probe, picture, file),
+    };
   }
   if (surveyed?.suits !== false && (await ffmpegMayRepack(probe, picture))) {
     const soundArgs = soundArguments(sound, copySound);

@@ -3,6 +3,7 @@ import { shownSize, turned, wideColourOf, type WideColour } from "../picture-rul
 
 interface ProbedStream {
   index: number;
+  /** FFmpeg's name for it, or the file's tag for one that FFmpeg does not know. */
   codec: string;
 }
 
@@ -18,6 +19,8 @@ export interface ProbedPicture extends ProbedStream {
   /** FFmpeg's name for it. */
   matrix?: string;
   wideColour?: WideColour;
+  /** Which half of a transparent picture is being converted. Without it, the picture is laid on black. */
+  layer?: "colour" | "alpha";
 }
 
 export interface ProbedSound extends ProbedStream {
@@ -43,6 +46,8 @@ interface StreamText extends ProbedStream {
   block: string;
 }
 
+/** For these, what FFmpeg calls the duration counts from 0 and not from the start. */
+const STATES_ITS_END = ["matroska", "mov", "flv"];
 const FIELD_ORDER = /^(top|bottom) (coded )?first/;
 
 function parsePicture({ index, codec, line, block }: StreamText): ProbedPicture {
@@ -88,24 +93,27 @@ export function parseProbe(log: string): Probe | undefined {
   const format = /^Input #0, (\w+)/m.exec(header)?.[1];
   if (!format) return undefined;
   const [, hours, minutes, seconds] = /^ {2}Duration: (\d{1,9}):(\d\d):(\d\d\.\d\d)/m.exec(header) ?? [];
+  const statedS = hours ? 3600 * Number(hours) + 60 * Number(minutes) + Number(seconds) : 0;
+  const startS = Number(/^ {2}Duration: .*, start: (-?\d{1,12}\.\d+)/m.exec(header)?.[1] ?? 0);
+  const lengthS =
+    STATES_ITS_END.includes(format) && startS > 0 && startS < statedS ? statedS - startS : statedS;
   const streams = blocks.flatMap((block): StreamText[] => {
     const [line] = block.split("\n");
-    const [, index, type, codec] = /^Stream #0:(\d{1,4})\S*: (Video|Audio): (\w+)/.exec(line) ?? [];
-    return type ? [{ index: Number(index), type, codec, line, block }] : [];
+    const [, index, type, name, tag] =
+      /^Stream #0:(\d{1,4})\S*: (Video|Audio): (\w+)(?: \(([^\s)]+))?/.exec(line) ?? [];
+    // Cover art is not footage, and a broadcast may list sound that it never sends.
+    const isUnused =
+      line.includes("(attached pic)") || (format.startsWith("mpeg") && line.includes(", 0 channels"));
+    const codec = name === "none" ? (tag ?? name) : name;
+    return type && !isUnused ? [{ index: Number(index), type, codec, line, block }] : [];
   });
-  // Cover art is not footage, and a broadcast may list sound that it never sends.
-  const picture = primaryOf(
-    streams.filter(({ type, line }) => type === "Video" && !line.includes("(attached pic)")),
-  );
-  const sound = primaryOf(
-    streams.filter(({ type, line }) => type === "Audio" && !line.includes(", 0 channels")),
+  const [picture, sound] = ["Video", "Audio"].map((kind) =>
+    primaryOf(streams.filter(({ type }) => type === kind)),
   );
   return {
     format,
-    durationMs: hours
-      ? Math.round(1000 * (3600 * Number(hours) + 60 * Number(minutes) + Number(seconds)))
-      : undefined,
-    startS: Number(/^ {2}Duration: .*, start: (-?\d{1,12}\.\d+)/m.exec(header)?.[1] ?? 0),
+    durationMs: Math.round(1000 * lengthS) || undefined,
+    startS,
     picture: picture && parsePicture(picture),
     sound: sound && parseSound(sound),
   };

@@ -1,6 +1,6 @@
 import { framesFromDevice, type DevicePicture } from "../convert/device-frames";
 import { encodedPicture } from "../convert/encode";
-import { writeMp4 } from "../convert/mux";
+import { muxPackets } from "../convert/mux";
 import { storeConverted } from "../footage";
 import { stageOf, type ImportJob, type StoredMedia } from "../job";
 import { encodedSize } from "../picture-rules";
@@ -44,7 +44,7 @@ export async function importAnimation(
     );
     const media = await storeConverted(job, {
       shownSize,
-      write: (file) => writeMp4(converting, file, { picture: encodedPicture(feed, job) }),
+      write: (file) => muxPackets(converting, file, { picture: encodedPicture(feed, job) }),
     });
     return { ...media, durationMs: Math.round(1000 * endS) };
   } finally {
