@@ -84,12 +84,17 @@ function reordering(document: ProjectDocument, wanted: ProjectDocument): Change[
   });
 }
 
-/** The changes that make a device's document match the cloud's, while its assets keep their files. */
-export function changesToMatch(local: ProjectDocument, cloud: ProjectDocument): Change[] {
-  const changes = cloudChangesBetween(local, cloud).map((change) => {
+/** The cloud's changes as a device applies them: its assets keep their files. */
+export function withLocalPaths(local: ProjectDocument, changes: Change[]): Change[] {
+  return changes.map((change) => {
     if (change.list !== "assets" || !change.value) return change;
     const localUri = local.assets.find(({ id }) => id === change.id)?.localUri ?? "";
     return { ...change, value: { ...change.value, localUri } };
   });
+}
+
+/** The changes that make a device's document match the cloud's. */
+export function changesToMatch(local: ProjectDocument, cloud: ProjectDocument): Change[] {
+  const changes = withLocalPaths(local, cloudChangesBetween(local, cloud));
   return [...changes, ...reordering(applyChanges(local, changes), cloud)];
 }

@@ -1,6 +1,6 @@
 import { applyChanges, type Change } from "@/packages/timeline/changes";
 import type { ProjectDocument } from "@/packages/timeline/schema";
-import { changesToMatch, cloudChangesBetween, toCloudForm } from "./cloud-form";
+import { changesToMatch, cloudChangesBetween, toCloudForm, withLocalPaths } from "./cloud-form";
 import { API_LIMITS } from "./limits";
 import { LiveChannel, type ChannelOptions } from "./live-channel";
 import type { Presence, ServerMessage } from "./live-messages";
@@ -56,6 +56,8 @@ function editBetween(before: ProjectDocument, after: ProjectDocument): LiveEdit 
 export class LiveSession {
   private readonly channel: LiveChannel;
   private confirmed: Version | undefined;
+  /** The device's document when it last equalled the confirmed one. */
+  private localInStep: ProjectDocument | undefined;
   private role: ProjectRole | undefined;
   private sent = NO_EDIT;
   private unsent = NO_EDIT;
@@ -124,10 +126,10 @@ export class LiveSession {
       case "edit":
         if (!this.confirmed) return;
         if (message.yours) this.sent = NO_EDIT;
-        this.confirm({
-          revision: message.revision,
-          document: applyChanges(this.confirmed.document, message.changes),
-        });
+        this.confirm(
+          { revision: message.revision, document: applyChanges(this.confirmed.document, message.changes) },
+          message.changes,
+        );
         break;
       case "present":
         this.people = [...this.without(message.person.connectionId), message.person];
@@ -165,18 +167,23 @@ export class LiveSession {
     return this.people.filter((person) => person.connectionId !== connectionId);
   }
 
-  private confirm(version: Version): void {
+  /** `steps` led from the last confirmed version to this one. */
+  private confirm(version: Version, steps?: Change[]): void {
     this.confirmed = version;
     const own = joined(this.sent, this.unsent);
-    const shown = own.changes.length === 0 ? version.document : mergeEdit(version.document, own).document;
-    const changes = changesToMatch(this.local, shown);
-    if (changes.length === 0) return;
+    const hasOwn = own.changes.length > 0;
+    // While the user only watches, the steps are all that is needed, and no whole documents are compared.
+    const changes =
+      steps && !hasOwn && this.local === this.localInStep
+        ? withLocalPaths(this.local, steps)
+        : changesToMatch(this.local, hasOwn ? mergeEdit(version.document, own).document : version.document);
     this.isApplying = true;
     try {
-      this.local = this.host.applyRemote(changes);
+      if (changes.length > 0) this.local = this.host.applyRemote(changes);
     } finally {
       this.isApplying = false;
     }
+    this.localInStep = hasOwn ? undefined : this.local;
   }
 
   /** One edit is on its way at a time; what is done meanwhile goes together in the next. */

@@ -42,7 +42,15 @@ export function Invites({ projectId: id }: { projectId: string }): ReactElement 
         {(invites) =>
           [...invites].reverse().map(({ code, role, expiresAt }) => (
             <Card key={code} className="gap-1">
-              <CodeText code={code} />
+              <View className="flex-row flex-wrap items-center justify-between">
+                <CodeText code={code} />
+                <Button
+                  variant="ghost"
+                  label={t("cloud.invite.revoke")}
+                  loading={busy === code}
+                  onPress={() => change(code, callApi("revokeInvite", { id, code }))}
+                />
+              </View>
               <Text variant="small" tone="muted">
                 {t("cloud.invite.until", {
                   role: t(`cloud.roles.${role}`),
@@ -56,12 +64,6 @@ export function Invites({ projectId: id }: { projectId: string }): ReactElement 
                   text={createURL(`${JOIN_PATH}/${groupedCode(code)}`)}
                 />
                 <CopyButton label={t("cloud.invite.copyCode")} text={groupedCode(code)} />
-                <Button
-                  variant="ghost"
-                  label={t("cloud.invite.revoke")}
-                  loading={busy === code}
-                  onPress={() => change(code, callApi("revokeInvite", { id, code }))}
-                />
               </View>
             </Card>
           ))
