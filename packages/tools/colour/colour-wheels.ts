@@ -17,7 +17,7 @@ const wheelSchema = z.object({
 });
 export type Wheel = z.infer<typeof wheelSchema>;
 
-export const NEUTRAL_WHEEL: Wheel = { hue: 0, amount: 0, brightness: 0 };
+const NEUTRAL_WHEEL: Wheel = { hue: 0, amount: 0, brightness: 0 };
 // With these, no setting of the three wheels can make a lighter tone darker than its neighbour.
 const FULL_TINT = 0.3;
 const FULL_BRIGHTNESS = 0.18;
