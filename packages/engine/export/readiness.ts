@@ -17,7 +17,7 @@ export async function isOnDevice(host: EngineHost, { localUri }: MediaAsset): Pr
   return isStoredFile(localUri) && host.exists(localUri);
 }
 
-export function unmeasured({ analysis }: Engine, plan: RenderPlan): AnalysisRequest[] {
+function unmeasured({ analysis }: Engine, plan: RenderPlan): AnalysisRequest[] {
   return analysisNeeds(plan).filter((request) => analysis.lookup(request) === undefined);
 }
 
