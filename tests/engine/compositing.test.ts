@@ -242,6 +242,12 @@ describe.each(PLATFORMS)("compositing on the %s", (platform) => {
     CASES.forEach(([name, , spots], index) => expectSpots(frames[index], spots, name));
   });
 
+  test("the GPU compositor runs in the engine's worker", async () => {
+    const [name, effects, spots] = CASES[0];
+    const clips: ClipSketch[] = [{ path: grey, outMs: 60 }, { path: quarters, slot: "V2", outMs: 60, effects }];
+    expectSpots(readFrames(await engine.render(projectOf(clips), { compositor: "gpu" }), 640, 360)[1], spots, name);
+  });
+
   test("each transition is centred on its cut and leaves the length alone", async () => {
     const clips = TRANSITIONS.flatMap(([params], index) => [
       { path: red, startMs: index * 600, outMs: 300 },

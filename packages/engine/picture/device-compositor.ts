@@ -10,7 +10,7 @@ import type { Sources } from "./stage";
 import { Workspace } from "./workspace";
 
 /** The decoded frame, where it already is what the plan asks for. */
-export function finishedFrame(plan: FramePlan, pictures: SourcePictures): VideoFrame | undefined {
+function finishedFrame(plan: FramePlan, pictures: SourcePictures): VideoFrame | undefined {
   const layer = untouchedLayer(plan);
   const picture = layer && pictures.get(layer);
   if (picture?.rotationDegrees !== 0) return undefined;

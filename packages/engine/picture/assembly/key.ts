@@ -162,18 +162,23 @@ function between(near: usize, far: usize): v128 {
   return f32x4.add(times(loadFour(near), 0.75 / 255), times(loadFour(far), 0.25 / 255));
 }
 
-function smoothedAcross(address: usize): v128 {
+function fromLevel(address: usize, level: v128): v128 {
+  return i16x8.abs(i16x8.sub(v128.load8x8_u(address), level));
+}
+
+function sumAcross(address: usize, level: v128): v128 {
   return i16x8.add(
-    i16x8.add(v128.load8x8_u(address - 1), v128.load8x8_u(address + 1)),
-    v128.load8x8_u(address),
+    i16x8.add(fromLevel(address - 1, level), fromLevel(address + 1, level)),
+    fromLevel(address, level),
   );
 }
 
-/** The mean of the nine blocks round each of four. */
-function smoothed(address: usize, up: i32, down: i32): v128 {
+/** The mean distance from a level of the nine blocks round each of four. */
+function smoothed(address: usize, up: i32, down: i32, level: i16): v128 {
+  const from = i16x8.splat(level);
   const sums = i16x8.add(
-    i16x8.add(smoothedAcross(address + up), smoothedAcross(address + down)),
-    smoothedAcross(address),
+    i16x8.add(sumAcross(address + up, from), sumAcross(address + down, from)),
+    sumAcross(address, from),
   );
   return times(f32x4.convert_i32x4_s(i32x4.extend_low_i16x8_u(sums)), 1.0 / 9);
 }
@@ -251,12 +256,15 @@ export function keyOutRows(
       const core = ramp(solidity, solidFrom, solidAt);
       const guess = loadShare(guesses + x);
       const screenY = loadFour(screenYs + x);
-      const nearGuess = times(smoothed(guesses + x, up, down), 1.0 / 255);
-      const contrast = plus(smoothed(contrasts + x, up, down), -128);
-      const trust = f32x4.div(
-        ramp(greater(guess, nearGuess), 1, 0.85),
-        plus(f32x4.mul(contrast, contrast), 25),
+      const nearGuess = times(smoothed(guesses + x, up, down, 0), 1.0 / 255);
+      const contrast = plus(smoothed(contrasts + x, up, down, 0), -128);
+      // Luma says nothing of alpha where a light thing meets a dark one.
+      const agreement = f32x4.div(
+        plus(f32x4.abs(contrast), 8),
+        plus(smoothed(contrasts + x, up, down, 128), 8),
       );
+      const isTelling = f32x4.mul(ramp(greater(guess, nearGuess), 1, 0.85), ramp(agreement, 0.7, 0.9));
+      const trust = f32x4.div(isTelling, plus(f32x4.mul(contrast, contrast), 25));
       const perLevel = f32x4.mul(f32x4.mul(nearGuess, contrast), trust);
       const fromChroma = oneMinus(f32x4.mul(f32x4.mul(contrast, contrast), trust));
       let alphaSum = f32x4.splat(0);

@@ -101,12 +101,13 @@ float level(ivec2 p) {
   ivec2 block = isPixel ? p / 2 : p;
   float present = ramp(solidity(block) / 255., noise, 2. * noise);
   core = ramp(solidity(block) / 255., solidFrom, solidAt);
-  vec2 near = vec2(0);
+  vec3 near = vec3(0);
   for (int tap = 0; tap < 9; tap++) {
     ivec2 q = block + ivec2(tap % 3, tap / 3) - 1;
-    near += vec2(guess(q) / 255., contrast(q) - 128.) / 9.;
+    near += vec3(guess(q) / 255., contrast(q) - 128., abs(contrast(q) - 128.)) / 9.;
   }
-  float trust = ramp(max(guess(block) / 255., near.x), 1., .85) / (near.y * near.y + 25.);
+  float agreement = ramp((abs(near.y) + 8.) / (near.z + 8.), .7, .9);
+  float trust = ramp(max(guess(block) / 255., near.x), 1., .85) * agreement / (near.y * near.y + 25.);
   perLevel = near.x * near.y * trust;
   fromChroma = 1. - near.y * near.y * trust;
   if (isPixel) {
