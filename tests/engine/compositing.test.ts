@@ -244,8 +244,15 @@ describe.each(PLATFORMS)("compositing on the %s", (platform) => {
 
   test("the GPU compositor runs in the engine's worker", async () => {
     const [name, effects, spots] = CASES[0];
-    const clips: ClipSketch[] = [{ path: grey, outMs: 60 }, { path: quarters, slot: "V2", outMs: 60, effects }];
-    expectSpots(readFrames(await engine.render(projectOf(clips), { compositor: "gpu" }), 640, 360)[1], spots, name);
+    const clips: ClipSketch[] = [
+      { path: grey, outMs: 60 },
+      { path: quarters, slot: "V2", outMs: 60, effects },
+    ];
+    expectSpots(
+      readFrames(await engine.render(projectOf(clips), { compositor: "gpu" }), 640, 360)[1],
+      spots,
+      name,
+    );
   });
 
   test("each transition is centred on its cut and leaves the length alone", async () => {
