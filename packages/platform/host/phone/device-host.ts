@@ -15,7 +15,8 @@ function pathOf(uri: string): string {
 
 /** React Native's half of the phone's host: it answers the web view with files and FFmpeg. */
 export function createPhoneBridge(device: PhoneDevice, post: (text: string) => void): Bridge {
-  const drafts = new Set<StoredFile>();
+  /** Drafts and other scratch files, which go with the engine that made them. */
+  const unfinished = new Set<StoredFile>();
   const running = new Set<Promise<unknown>>();
   let draftCount = 0;
 
@@ -28,19 +29,20 @@ export function createPhoneBridge(device: PhoneDevice, post: (text: string) => v
   /** It keeps the file's ending, from which FFmpeg takes the format. */
   async function createDraft(file: StoredFile): Promise<StoredFile> {
     const draft: StoredFile = `scratch/draft${Date.now()}-${++draftCount}.${file.split(".").pop()}`;
-    drafts.add(draft);
+    unfinished.add(draft);
     await device.create(uriOf(draft));
     return draft;
   }
 
   async function commit(draft: StoredFile, file: StoredFile): Promise<void> {
     await device.move(uriOf(draft), uriOf(file));
-    drafts.delete(draft);
+    unfinished.delete(draft);
+    if (file.startsWith("scratch/")) unfinished.add(file);
   }
 
   async function remove(file: StoredFile): Promise<void> {
     await device.remove(uriOf(file));
-    drafts.delete(file);
+    unfinished.delete(file);
   }
 
   async function ffmpeg(job: FfmpegJob, { signal, report }: Task): Promise<FfmpegResult> {
@@ -106,7 +108,7 @@ export function createPhoneBridge(device: PhoneDevice, post: (text: string) => v
   }
 
   async function stopHost(): Promise<void> {
-    const abandoned = [...drafts];
+    const abandoned = [...unfinished];
     await Promise.allSettled([...running]);
     await Promise.allSettled(abandoned.map(remove));
   }
