@@ -168,6 +168,31 @@ describe.each(PLATFORMS)("export on the %s", (platform) => {
     expect(largestDifference(colourAt(card, 0.5, 0.5), [0, 136, 0])).toBeLessThanOrEqual(2);
   });
 
+  it.runIf(platform === "browser")("follows a slow change of colour at even brightness", async () => {
+    const opacity = {
+      keyframes: [
+        { atMs: 0, value: 0 },
+        { atMs: 1000, value: 1 },
+      ],
+    };
+    const over = {
+      path: colourCard("#6088a0", SMALL),
+      slot: "V2" as const,
+      outMs: 1000,
+      effects: [{ type: "transform", params: { opacity } }],
+    };
+    const output = await session.render(
+      projectOf([{ path: colourCard("#a07878", SMALL), outMs: 1000 }, over]),
+    );
+    const reds = readFrames(output, 64, 36).map((frame) => colourAt(frame, 0.5, 0.5)[0]);
+    expect(
+      largestDifference(
+        Array.from({ length: 30 }, (_, frame) => 160 - (64 * frame) / 30),
+        reds,
+      ),
+    ).toBeLessThanOrEqual(4);
+  });
+
   it("reads backwards and round a loop across key frames", async () => {
     const clips = [
       { path: plain(), inMs: 500, outMs: 2500, effects: [{ type: "reverse" }] },

@@ -8,11 +8,18 @@ function footageIn(plan: FramePlan): Layer[] {
   return visibleLayers(plan).filter(({ source }) => source.kind !== "raster");
 }
 
+function lookOf(layer: Layer): string {
+  return JSON.stringify({ ...layer, id: "", source: { ...layer.source, sourceMs: 0 } });
+}
+
+/** Whether a fade, a transition or an animated effect moves on between two frames. */
+export function isAnimating(before: FramePlan, after: FramePlan): boolean {
+  return footageIn(before).map(lookOf).join() !== footageIn(after).map(lookOf).join();
+}
+
 function carriesOn(before: Layer, after: Layer): boolean {
   if (before.id === after.id) return true;
   if (before.source.kind !== "media" || after.source.kind !== "media") return false;
-  const lookOf = (layer: Layer): string =>
-    JSON.stringify({ ...layer, id: "", source: { ...layer.source, sourceMs: 0 } });
   return (
     Math.abs(after.source.sourceMs - before.source.sourceMs) <= SEAMLESS_MS &&
     lookOf(before) === lookOf(after)

@@ -15,7 +15,7 @@ export type PacketListener = (packet: EncodedPacket, record: AvcRecord) => Promi
 export interface H264Encoder {
   /** Takes BT.709 limited-range planes, and closes the frame. Resolves when there is room for the next. */
   encode(frame: VideoFrame, keyFrame: boolean): Promise<void>;
-  /** Delivers every packet. The next frame must be a key frame. */
+  /** Delivers every packet. */
   flush(): Promise<void>;
   close(): Promise<void>;
 }

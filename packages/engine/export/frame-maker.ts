@@ -8,7 +8,6 @@ import { closePicture } from "../decode/footage";
 import type { CompositorChoice } from "../picture/compositor";
 import { Composer, composerCount } from "./composer";
 import { analysisKey } from "./composer-worker";
-import { isCut } from "./cuts";
 import { turned, type VideoFormat } from "./format";
 import { stretchPicture, type Renderer } from "./renderer";
 
@@ -31,7 +30,7 @@ export interface FrameSequence {
 export interface MadeFrame {
   /** The caller's to close. */
   frame: VideoFrame;
-  followsCut: boolean;
+  plan: FramePlan;
 }
 
 export function planOfFrame({ plan, analysis, format }: FrameSequence, frame: number): FramePlan {
@@ -53,14 +52,11 @@ export class FrameMaker {
 
   async *frames(firstFrame: number, endFrame: number): AsyncGenerator<MadeFrame, void> {
     const making: Promise<MadeFrame>[] = [];
-    let previous: FramePlan | undefined;
     try {
       for (let number = firstFrame; number < endFrame; number++) {
         this.signal.throwIfAborted();
         const { plan, composed } = await this.begin(number);
-        const followsCut = previous !== undefined && isCut(previous, plan);
-        previous = plan;
-        const made = composed.then(async (frame) => ({ frame: await this.asEncoded(frame), followsCut }));
+        const made = composed.then(async (frame) => ({ frame: await this.asEncoded(frame), plan }));
         // A failure is met when its frame's turn comes.
         made.catch(() => {});
         making.push(made);

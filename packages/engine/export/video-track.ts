@@ -1,4 +1,5 @@
 import { EncodedPacket } from "mediabunny";
+import type { FramePlan } from "@/packages/tools/plan/layer";
 import { BT709 } from "../decode/colour-space";
 import { DecoderPool } from "../decode/decoder-pool";
 import { readFailure } from "../decode/footage";
@@ -6,6 +7,7 @@ import type { EngineHost } from "../host";
 import { fileOf } from "../storage";
 import type { Task } from "../task";
 import { copiedFrameCount, type CopyRun } from "./copy-runs";
+import { isAnimating, isCut } from "./cuts";
 import { encodeFailure, type H264Encoder, type PacketListener } from "./encoder";
 import { createFfmpegEncoder } from "./ffmpeg-encoder";
 import { FrameMaker, type FrameSequence } from "./frame-maker";
@@ -16,6 +18,8 @@ import { createWebCodecsEncoder, encoderConfigFor } from "./webcodecs-encoder";
 const KEY_FRAME_INTERVAL_S = 2;
 /** Copying a frame takes about this share of the time of encoding one. */
 const COPY_EFFORT = 0.03;
+/** A key frame that takes less than this share of one frame's bits costs no quality. */
+const CHEAP_SHARE = 0.5;
 
 export interface VideoTrackJob extends FrameSequence {
   runs: CopyRun[];
@@ -46,6 +50,8 @@ class VideoTrackWriter {
   private encoder?: H264Encoder;
   private maker?: FrameMaker;
   private encoded?: { record: AvcRecord; adapt: SampleAdapter };
+  /** On a plain picture, where an encoder's lag behind a slow change of colour would show most. */
+  private keyFramesAreCheap?: boolean;
   private effortLeft = 0;
   private totalEffort = 0;
 
@@ -126,20 +132,28 @@ class VideoTrackWriter {
     const { signal } = this.task;
     this.maker ??= new FrameMaker(await Renderer.open(this.host, this.job.compositor), this.job, signal);
     let sinceKeyFrame = 0;
-    for await (const { frame, followsCut } of this.maker.frames(firstFrame, endFrame)) {
-      if (followsCut || sinceKeyFrame === keyFrameInterval) sinceKeyFrame = 0;
+    let previous: FramePlan | undefined;
+    for await (const { frame, plan } of this.maker.frames(firstFrame, endFrame)) {
+      const animating = previous && this.keyFramesAreCheap !== false && isAnimating(previous, plan);
+      const refresh = (animating && this.keyFramesAreCheap) || (previous && isCut(previous, plan));
+      if (refresh || sinceKeyFrame === keyFrameInterval) sinceKeyFrame = 0;
+      previous = plan;
       await encoder.encode(frame, sinceKeyFrame++ === 0);
+      // The first key frame's size decides what to do with the next frames, so it is waited for.
+      if (animating && this.keyFramesAreCheap === undefined) await encoder.flush();
     }
     await encoder.flush();
   }
 
   private onEncoded({ data, type, timestamp }: EncodedPacket, record: AvcRecord): Promise<void> {
+    const { bitsPerSecond, fps } = this.job.format;
+    if (type === "key") this.keyFramesAreCheap = 8 * data.length < (CHEAP_SHARE * bitsPerSecond) / fps;
     if (this.encoded?.record !== record) {
       const adapt = this.config ? this.joiner.adapterFor(record) : this.joiner.add(record);
       if (!adapt) throw encodeFailure("the encoder changed its settings halfway");
       this.encoded = { record, adapt };
     }
-    return this.emit(this.encoded.adapt(data), type, Math.round(timestamp * this.job.format.fps), 1);
+    return this.emit(this.encoded.adapt(data), type, Math.round(timestamp * fps), 1);
   }
 
   private async copy({ asset, record, startS, frameNumbers }: CopyRun): Promise<void> {
