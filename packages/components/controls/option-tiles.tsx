@@ -1,8 +1,9 @@
 import { clsx } from "clsx";
 import type { ReactElement, ReactNode } from "react";
-import { Image, ScrollView, View } from "react-native";
+import { Image, View } from "react-native";
 import { haptics } from "@/packages/platform/haptics";
-import { Icon, Text, Touchable, useIsWide, type IconName } from "../ui";
+import { Icon, Text, Touchable, type IconName } from "../ui";
+import { ChoiceRow } from "./choice-row";
 
 export interface OptionTilesProps<Value> {
   /** The group's accessible name. */
@@ -18,16 +19,15 @@ export interface OptionTilesProps<Value> {
   onChange(value: Value): void;
 }
 
-/** Choices as pictures or icons: a row that scrolls under a thumb, and a grid where there is a mouse. */
+/** Choices as pictures or icons. */
 export function OptionTiles<Value>({
   label,
   options,
   value,
   onChange,
 }: OptionTilesProps<Value>): ReactElement {
-  const isWide = useIsWide();
-  const tiles = (
-    <View role="radiogroup" aria-label={label} className={clsx("flex-row gap-2 py-1", isWide && "flex-wrap")}>
+  return (
+    <ChoiceRow label={label}>
       {options.map((option) => {
         const chosen = option.value === value;
         return (
@@ -36,7 +36,7 @@ export function OptionTiles<Value>({
             role="radio"
             aria-label={option.label}
             aria-checked={chosen}
-            className="w-[70px] items-center gap-1"
+            className="w-[70px] items-center gap-1 py-1"
             onPress={() => {
               haptics.tick();
               onChange(option.value);
@@ -71,17 +71,6 @@ export function OptionTiles<Value>({
           </Touchable>
         );
       })}
-    </View>
-  );
-  if (isWide) return tiles;
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      className="-mx-4 grow-0"
-      contentContainerClassName="px-4"
-    >
-      {tiles}
-    </ScrollView>
+    </ChoiceRow>
   );
 }

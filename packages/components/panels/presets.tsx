@@ -1,5 +1,4 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
-import { ScrollView, View } from "react-native";
 import { useTranslation } from "@/packages/i18n";
 import { engine } from "@/packages/platform/engine";
 import { itemRange, nearestAspect } from "@/packages/timeline/edits";
@@ -10,8 +9,9 @@ import { entryOf } from "@/packages/tools/edits";
 import type { Values } from "@/packages/tools/params";
 import type { Tool } from "@/packages/tools/tool";
 import { OptionTiles } from "../controls";
+import { ChoiceRow } from "../controls/choice-row";
 import { playhead } from "../preview";
-import { Chip, useIsWide } from "../ui";
+import { Chip } from "../ui";
 import type { PanelProps } from "./panel";
 
 const THUMBNAIL_PX = 120;
@@ -62,7 +62,6 @@ function usePresetPictures({ tool, document, clip }: PanelProps): string[] {
 export function Presets(props: PanelProps): ReactElement {
   const { tool, clip, values, change, commit } = props;
   const { t } = useTranslation();
-  const wide = useIsWide();
   const urls = usePresetPictures(props);
   const presets = fullPresets(tool);
   const item = clip ?? props.graphic;
@@ -83,12 +82,8 @@ export function Presets(props: PanelProps): ReactElement {
     }));
     return <OptionTiles label={t("panel.presets")} options={options} value={chosen} onChange={choose} />;
   }
-  const chips = (
-    <View
-      role="radiogroup"
-      aria-label={t("panel.presets")}
-      className={wide ? "flex-row flex-wrap gap-x-2" : "flex-row gap-2"}
-    >
+  return (
+    <ChoiceRow label={t("panel.presets")}>
       {presets.map(([name]) => (
         <Chip
           key={name}
@@ -98,17 +93,6 @@ export function Presets(props: PanelProps): ReactElement {
           onPress={() => choose(name)}
         />
       ))}
-    </View>
-  );
-  if (wide) return chips;
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      className="-mx-4 grow-0"
-      contentContainerClassName="px-4"
-    >
-      {chips}
-    </ScrollView>
+    </ChoiceRow>
   );
 }
