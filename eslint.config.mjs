@@ -59,7 +59,9 @@ export default defineConfig([
   },
   {
     files: ["packages/timeline/**", "packages/tools/**", "packages/engine/**"],
-    rules: { "no-restricted-imports": ["error", { patterns: ["react", "react-*", "expo", "expo-*", "@reduxjs/*"] }] },
+    rules: {
+      "no-restricted-imports": ["error", { patterns: ["react", "react-*", "expo", "expo-*", "@reduxjs/*"] }],
+    },
   },
   { files: ["apps/cli/**", "bench/**", "scripts/**"], rules: { "no-console": "off" } },
 ]);

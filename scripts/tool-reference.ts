@@ -1,4 +1,4 @@
-import { english } from "@/packages/i18n/english";
+import english from "@/packages/i18n/locales/en.json";
 import { CATALOGUE, findTool } from "@/packages/tools/catalogue";
 import type { Param } from "@/packages/tools/params";
 import { TOOL_GROUPS, type Tool } from "@/packages/tools/tool";

@@ -1,4 +1,4 @@
-import { english } from "@/packages/i18n/english";
+import english from "@/packages/i18n/locales/en.json";
 import { EditorError } from "@/packages/timeline/errors";
 import { SourceError } from "./render/render-project";
 

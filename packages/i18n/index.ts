@@ -2,7 +2,7 @@ import { createInstance, type TFunction } from "i18next";
 import { initReactI18next, useTranslation } from "react-i18next";
 import { applyLanguage, deviceLanguageTags } from "@/packages/platform/locale";
 import { toEditorError } from "@/packages/timeline/errors";
-import { english } from "./english";
+import english from "./locales/en.json";
 import { createFormat, type Format } from "./format";
 import { TRANSLATIONS } from "./languages";
 import { matchLanguage } from "./match-language";

@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 import { expect, test } from "vitest";
-import { english } from "./english";
+import english from "./locales/en.json";
 import { TRANSLATIONS, type Messages } from "./languages";
 import { matchLanguage } from "./match-language";
 

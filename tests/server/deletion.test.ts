@@ -10,7 +10,7 @@ import { isPersonal } from "@/apps/server/deletion/rule";
 import { files } from "@/apps/server/files";
 import { findFile } from "@/apps/server/files/store";
 import { DELETION_RULES, SUBJECTS } from "@/apps/server/subjects";
-import { english } from "@/packages/i18n/english";
+import english from "@/packages/i18n/locales/en.json";
 import { eventually, onEachDatabase, suspend } from "../support/backend";
 import { editLive, saveNew, spacedClips } from "../support/cloud-users";
 import { bytesOf, placesHolding, storesWithoutRule, upload, markEverything } from "./leftovers";

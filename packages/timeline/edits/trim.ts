@@ -135,7 +135,11 @@ export function slideClip(id: string, byMs: number): Edit {
       followers.push([after, "start"]);
       free.endMs = Infinity;
     }
-    const movedMs = within(byMs, free, ...followers.map(([other, edge]) => edgeTravel(document, other, edge)));
+    const movedMs = within(
+      byMs,
+      free,
+      ...followers.map(([other, edge]) => edgeTravel(document, other, edge)),
+    );
     return withItems(document, [
       startingAt(clip, clip.startMs + movedMs),
       ...followers.map(([other, edge]) => edgeMoved(document, other, edge, movedMs)),

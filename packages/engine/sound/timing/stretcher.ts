@@ -91,7 +91,11 @@ export class Stretcher {
       if (!envelope.isSteady(from, to, momentSamples, maxSwing)) continue;
       if (size < LONGEST_FRAME) return size;
       // The longest blurs all else, so it is kept for the sound that needs it.
-      if (envelope.attacksBetween(from, to).length === 0 && holdsLowChord(buffer, Math.round(path.positionAt(middle)))) return size;
+      if (
+        envelope.attacksBetween(from, to).length === 0 &&
+        holdsLowChord(buffer, Math.round(path.positionAt(middle)))
+      )
+        return size;
     }
     return SHORTEST_FRAME;
   }
