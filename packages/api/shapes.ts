@@ -50,7 +50,7 @@ export const signInMethodSchema = z.discriminatedUnion("kind", [
 
 const personSchema = z.object({ id: z.uuid(), displayName: z.string() });
 
-export const projectSummarySchema = z.object({
+const projectSummarySchema = z.object({
   name: z.string(),
   aspect: z.enum(ASPECTS),
   fps: z.number(),

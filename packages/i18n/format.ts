@@ -1,3 +1,5 @@
+import { clamp } from "@/packages/timeline/time";
+
 export interface Format {
   number(value: number, maxFractionDigits?: number): string;
   /** Of a fraction from 0 to 1. */
@@ -28,7 +30,7 @@ export function createFormat(locale: string): Format {
       numberWith(value, { maximumFractionDigits, useGrouping: false }),
     percent: (fraction) => numberWith(Math.floor(fraction * 100 + 1e-6) / 100, { style: "percent" }),
     bytes(sizeBytes) {
-      const power = Math.min(BYTE_UNITS.length, Math.max(1, Math.floor(Math.log10(sizeBytes || 1) / 3)));
+      const power = clamp(Math.floor(Math.log10(sizeBytes || 1) / 3), 1, BYTE_UNITS.length);
       const value = sizeBytes / 1000 ** power;
       const maximumFractionDigits = value < 100 ? 1 : 0;
       return numberWith(value, { style: "unit", unit: BYTE_UNITS[power - 1], maximumFractionDigits });

@@ -6,6 +6,7 @@ export const LIMITS = {
   clips: 20_000,
   graphics: 10_000,
   markers: 10_000,
+  markerLabelLength: 200,
   captionWords: 200_000,
   effectsPerClip: 64,
   keyframes: 2_000,

@@ -1,3 +1,4 @@
+import { nearestEven } from "./numbers";
 import type { Aspect, Clip, MediaAsset, ProjectDocument, Slot, Track } from "./schema";
 import { timeMapOf } from "./time-map";
 
@@ -49,9 +50,8 @@ export function aspectRatio(aspect: Aspect): number {
 /** Both sides are even, as 4:2:0 video needs. */
 export function frameSize(aspect: Aspect, shortSidePx: number): Size {
   const ratio = aspectRatio(aspect);
-  const even = (lengthPx: number): number => 2 * Math.round(lengthPx / 2);
   return {
-    widthPx: even(shortSidePx * Math.max(ratio, 1)),
-    heightPx: even(shortSidePx / Math.min(ratio, 1)),
+    widthPx: nearestEven(shortSidePx * Math.max(ratio, 1)),
+    heightPx: nearestEven(shortSidePx / Math.min(ratio, 1)),
   };
 }

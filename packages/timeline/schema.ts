@@ -13,7 +13,7 @@ export const idSchema = z.string().regex(/^[\w-]{1,64}$/, "expected an id of let
 /** Usually whole, but a cut in mid-ramp falls between milliseconds. */
 const timeMs = z.number().min(0).max(LIMITS.durationMs);
 
-export const effectSchema = z.object({
+const effectSchema = z.object({
   type: z.string().max(64),
   params: z.record(z.string(), z.unknown()).default({}),
   enabled: z.boolean().default(true),
@@ -103,7 +103,11 @@ export const captionSchema = z.object({
   style: z.string().max(64).default("plain"),
 });
 
-export const markerSchema = z.object({ id: idSchema, atMs: timeMs, label: z.string().max(200).default("") });
+export const markerSchema = z.object({
+  id: idSchema,
+  atMs: timeMs,
+  label: z.string().max(LIMITS.markerLabelLength).default(""),
+});
 
 export const documentSchema = z.object({
   formatVersion: z.literal(FORMAT_VERSION),
@@ -129,5 +133,4 @@ export type Clip = z.infer<typeof clipSchema>;
 export type Graphic = z.infer<typeof graphicSchema>;
 export type Word = z.infer<typeof wordSchema>;
 export type Caption = z.infer<typeof captionSchema>;
-export type Marker = z.infer<typeof markerSchema>;
 export type ProjectDocument = z.infer<typeof documentSchema>;

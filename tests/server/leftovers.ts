@@ -10,7 +10,7 @@ import { editLive, saveNew, share, spacedClips, uploadMedia, type TestUser } fro
 import { colourCard } from "../support/made-clips";
 
 /** Every table of every schema, as the database itself lists them. Partitions count as their parent. */
-export async function tableNames(backend: Backend): Promise<string[]> {
+async function tableNames(backend: Backend): Promise<string[]> {
   const rows = await backend.query(`
     select nspname || '.' || relname as name from pg_class join pg_namespace on pg_namespace.oid = relnamespace
     where relkind in ('r', 'p', 'm') and not relispartition and nspname !~ '^(pg_|information_schema)'`);

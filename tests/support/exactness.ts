@@ -20,7 +20,7 @@ export function endToEnd<Entry extends Cut>(cuts: Entry[]) {
   return cuts.map((cut) => ({ ...cut, startMs: (endMs += cut.outMs - cut.inMs) - (cut.outMs - cut.inMs) }));
 }
 
-export const ffprobeList = (path: string, entries: string) =>
+const ffprobeList = (path: string, entries: string) =>
   execFileSync(
     "ffprobe",
     ["-v", "error", "-select_streams", "v", "-show_entries", entries, "-of", "default=nw=1:nk=1", path],

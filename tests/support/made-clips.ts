@@ -44,7 +44,7 @@ export const PATCHES = [
   [16, 16, 16],
   [245, 245, 245],
 ];
-export const BEEP_LENGTH_MS = 40;
+const BEEP_LENGTH_MS = 40;
 
 /**
  * The top half of each frame is its number plus `firstNumber`, in 16 black or white bars. The bottom half is

@@ -7,7 +7,7 @@ import { randomAt } from "@/packages/tools/hash";
 import { ffmpeg } from "./judge";
 import { madeFile, TO_BT709, X264 } from "./made-clips";
 
-export const SCENE = {
+const SCENE = {
   width: 1280,
   height: 720,
   frames: 3,

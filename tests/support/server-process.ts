@@ -5,8 +5,6 @@ import { join } from "node:path";
 import { buildSync } from "esbuild";
 import { PACKAGE_ROOT } from "@/apps/cli/paths";
 
-export type ServerProcess = Awaited<ReturnType<typeof spawnServer>>;
-
 /** The server in a process of its own, bundled as the installed command is, for killing and for timing. */
 export async function spawnServer(dataDir: string, environment: Record<string, string> = {}, port = 0) {
   const outfile = join(PACKAGE_ROOT, ".cache", `server-${crypto.randomUUID()}.mjs`);

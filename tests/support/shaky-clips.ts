@@ -66,7 +66,7 @@ function between(levels: Float32Array, width: number, x: number, y: number): num
 }
 
 /** Where the camera points in the scene, and its roll. */
-export function cameraAt({ seed, fps, frames, shake, shakeRadians, pan }: Shoot, frame: number) {
+function cameraAt({ seed, fps, frames, shake, shakeRadians, pan }: Shoot, frame: number) {
   const time = frame / fps;
   const tremor = (axis: number) =>
     1.2 * wanderAt(10 * seed + axis, 6 * time) + 0.8 * wanderAt(10 * seed + axis + 3, 20 * time);
@@ -85,7 +85,7 @@ export function seenAt(shoot: Shoot, frame: number, [sceneX, sceneY]: number[]):
 }
 
 /** Two white dots fixed in the scene, above the passer-by's head. */
-export const BEACONS = [-BEACON_SPACING / 2, BEACON_SPACING / 2].map((x) => [x, BEACON_Y]);
+const BEACONS = [-BEACON_SPACING / 2, BEACON_SPACING / 2].map((x) => [x, BEACON_Y]);
 
 /** Each frame's luma. */
 export function* shakyFrames(shoot: Shoot): Generator<Uint8Array> {

@@ -7,7 +7,7 @@ import type { Refusal } from "../refusal";
 /** A reader this far behind is dropped, and catches up when it reconnects. */
 const MAX_UNSENT_BYTES = 3 * API_LIMITS.documentBytes;
 
-export const CLOSE_CODES = { refused: 1008, comeBack: 1012 } as const;
+const CLOSE_CODES = { refused: 1008, comeBack: 1012 } as const;
 
 /** One socket. */
 export class Connection {

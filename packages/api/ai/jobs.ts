@@ -9,7 +9,7 @@ export const AI_JOB_STATUSES = ["queued", "running", "succeeded", "failed", "can
 /** Minutes a calendar month, in UTC. */
 export const AI_QUOTA_MINUTES = { free: 30, pro: 200 } as const;
 /** What a feature costs when it works on text or on a still. */
-export const AI_FLAT_COST_MS = 15_000;
+const AI_FLAT_COST_MS = 15_000;
 export const AI_RESULT_DAYS = 7;
 
 /** `inputMs` is the upload's length: 0 for a still, or where nothing is uploaded. */

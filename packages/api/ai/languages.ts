@@ -26,4 +26,3 @@ export const AI_LANGUAGES = [
   "el",
   "ca",
 ] as const;
-export type AiLanguage = (typeof AI_LANGUAGES)[number];

@@ -18,7 +18,7 @@ import type { PanelProps } from "./panel";
 import { Presets } from "./presets";
 import { usePanelProps } from "./use-panel-props";
 
-export function PanelHeader({
+function PanelHeader({
   title,
   onClose,
   children,

@@ -1,5 +1,5 @@
+import { median } from "@/packages/timeline/numbers";
 import { randomAt } from "@/packages/tools/hash";
-import { median } from "@/packages/tools/smart/footage";
 import { bestCorner, followPoint, roughShift, type Flow } from "./optical-flow";
 import type { Pyramid } from "./pyramid";
 

@@ -1,5 +1,5 @@
+import { median } from "@/packages/timeline/numbers";
 import type { Region } from "@/packages/tools/plan/layer";
-import { median } from "@/packages/tools/smart/footage";
 import type { TrackedPlace } from "@/packages/tools/smart/motion-tracking";
 import { clamp } from "@/packages/timeline/time";
 import { followPoint, type Flow } from "./optical-flow";

@@ -1,3 +1,4 @@
+import { nearestEven } from "@/packages/timeline/numbers";
 import type { Size } from "@/packages/timeline/queries";
 import type { MediaAsset } from "@/packages/timeline/schema";
 import type { TimeRange } from "@/packages/timeline/time";
@@ -14,7 +15,7 @@ const LEAST_SIDE_PX = 32;
 
 export function smallSize({ width, height }: MediaAsset): Size {
   const scale = Math.min(1, LONG_SIDE_PX / Math.max(width, height));
-  const even = (lengthPx: number): number => Math.max(LEAST_SIDE_PX, 2 * Math.round((lengthPx * scale) / 2));
+  const even = (lengthPx: number): number => Math.max(LEAST_SIDE_PX, nearestEven(lengthPx * scale));
   return { widthPx: even(width), heightPx: even(height) };
 }
 

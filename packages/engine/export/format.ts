@@ -1,6 +1,8 @@
 import type { FrameRateMetrics, Rotation } from "mediabunny";
+import { evenAtLeast } from "@/packages/timeline/numbers";
 import { frameSize, type Size } from "@/packages/timeline/queries";
 import type { Aspect } from "@/packages/timeline/schema";
+import { clamp } from "@/packages/timeline/time";
 import type { RenderPlan } from "@/packages/tools/plan/render-plan";
 import { openAssetVideo } from "../decode/footage";
 import { fileOf } from "../storage";
@@ -70,13 +72,15 @@ export async function formatFor(
 
   const { track, rotationDegrees, close } = await openAssetVideo(host, asset);
   try {
-    const even = (lengthPx: number): number => 2 * Math.ceil(lengthPx / 2);
-    const size = turned({ widthPx: even(asset.width), heightPx: even(asset.height) }, rotationDegrees);
+    const size = turned(
+      { widthPx: evenAtLeast(asset.width), heightPx: evenAtLeast(asset.height) },
+      rotationDegrees,
+    );
     const fps = frameRateOf(await track.computeFrameRateMetrics()) ?? settings.fps;
     const { sizeBytes } = await host.open(fileOf(asset));
     const copiedBitsPerSecond = (sizeBytes * 8000) / asset.durationMs;
     const usual = bitsPerSecondFor(size, fps, "standard");
-    const bitsPerSecond = Math.min(Math.max(usual, SOURCE_MARGIN * copiedBitsPerSecond), 4 * usual);
+    const bitsPerSecond = clamp(SOURCE_MARGIN * copiedBitsPerSecond, usual, 4 * usual);
     return { ...size, fps, rotationDegrees, bitsPerSecond, copiedBitsPerSecond };
   } finally {
     close();

@@ -1,3 +1,4 @@
+import { nearestEven } from "@/packages/timeline/numbers";
 import type { Size } from "@/packages/timeline/queries";
 
 /** BT.2020 footage, by its transfer. All three are mapped to BT.709 on import. */
@@ -32,7 +33,7 @@ export function encodedSize({ widthPx, heightPx }: Size): Size {
     MAX_SIDE_PX / Math.max(widthPx, heightPx),
     Math.sqrt(MAX_PIXELS / (widthPx * heightPx)),
   );
-  const even = (sidePx: number): number => Math.max(16, 2 * Math.round((sidePx * scale) / 2));
+  const even = (sidePx: number): number => Math.max(16, nearestEven(sidePx * scale));
   return { widthPx: even(widthPx), heightPx: even(heightPx) };
 }
 

@@ -1,4 +1,5 @@
 import { fromByteArray } from "base64-js";
+import { toRadians } from "@/packages/timeline/numbers";
 import type { Size } from "@/packages/timeline/queries";
 import type { MediaAsset } from "@/packages/timeline/schema";
 import { clamp } from "@/packages/timeline/time";
@@ -21,7 +22,7 @@ async function toJpeg({ frame, rotationDegrees }: DecodedPicture, size: Size): P
   const { widthPx, heightPx } = turned(size, rotationDegrees);
   context.imageSmoothingQuality = "medium";
   context.translate(size.widthPx / 2, size.heightPx / 2);
-  context.rotate((rotationDegrees * Math.PI) / 180);
+  context.rotate(toRadians(rotationDegrees));
   context.drawImage(frame, -widthPx / 2, -heightPx / 2, widthPx, heightPx);
   const jpeg = await canvas.convertToBlob({ type: "image/jpeg", quality: JPEG_QUALITY });
   return new Uint8Array(await jpeg.arrayBuffer());

@@ -1,5 +1,6 @@
 import { toEditorError } from "@/packages/timeline/errors";
 import type { MediaAsset } from "@/packages/timeline/schema";
+import { clamp } from "@/packages/timeline/time";
 import type { PlannedClip } from "@/packages/tools/plan/render-plan";
 import { withinAsset, type PictureRequest } from "../decode/footage";
 import { urgentWork } from "../export/activity";
@@ -60,7 +61,7 @@ export class Proxies {
       if (asset.kind !== "video" || this.slow.get(asset.localUri) === false) continue;
       for (let sourceMs = clip.inMs - (clip.inMs % PIECE_MS); sourceMs < clip.outMs; sourceMs += PIECE_MS) {
         const { file, startMs } = pieceAt(asset, sourceMs);
-        const middleMs = Math.min(clip.outMs, Math.max(clip.inMs, startMs + PIECE_MS / 2));
+        const middleMs = clamp(startMs + PIECE_MS / 2, clip.inMs, clip.outMs);
         if (!this.wanted.has(file))
           this.wanted.set(file, { asset, startMs, timelineMs: clipStartMs + map.clipTimeAt(middleMs) });
       }

@@ -1,4 +1,5 @@
 import { EncodedVideoPacketSource, Mp4OutputFormat } from "mediabunny";
+import { evenAtLeast } from "@/packages/timeline/numbers";
 import type { MediaAsset } from "@/packages/timeline/schema";
 import type { TimeRange } from "@/packages/timeline/time";
 import { BT709 } from "../decode/colour-space";
@@ -27,7 +28,7 @@ const GOPS_LOOKED_AT = 6;
 
 function proxySettings({ width, height, fps }: MediaAsset): EncoderSettings {
   const scale = Math.min(1, Math.sqrt(PROXY_PIXELS / (width * height)));
-  const even = (lengthPx: number): number => 2 * Math.ceil((lengthPx * scale) / 2);
+  const even = (lengthPx: number): number => evenAtLeast(lengthPx * scale);
   const size = { widthPx: even(width), heightPx: even(height) };
   return { ...size, fps, bitsPerSecond: bitsPerSecondFor(size, fps, "standard") };
 }

@@ -6,7 +6,7 @@ import type { TimeRange } from "@/packages/timeline/time";
 
 const AS_IT_IS = { resolution: "1080p", fps: 30, quality: "source", compositor: "auto" } as const;
 
-interface Part extends TimeRange {
+export interface Part extends TimeRange {
   asset: MediaAsset;
 }
 

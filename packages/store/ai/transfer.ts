@@ -10,15 +10,12 @@ import { picker } from "@/packages/platform/picker";
 import { transfer } from "@/packages/platform/transfer";
 import { EditorError } from "@/packages/timeline/errors";
 import { assetSchema, type MediaAsset } from "@/packages/timeline/schema";
-import type { TimeRange } from "@/packages/timeline/time";
 import { freshSession } from "../cloud/requests";
 import { readProject } from "../library";
 import { removeMedia } from "../library/media";
 import type { AppThunk } from "../store";
-import { excerptFile, joinedVideo, whole } from "./excerpt";
+import { excerptFile, joinedVideo, whole, type Part } from "./excerpt";
 import type { AiJob } from "./slice";
-
-type Part = TimeRange & { asset: MediaAsset };
 
 function unreachable(): never {
   throw new ApiError();

@@ -109,7 +109,7 @@ export function freeSlotAt(
 }
 
 /** Starts a clip at a time on the first of the slots that is free then, cut short if the next clip is near. */
-export function placeAsset(
+function placeAsset(
   asset: MediaAsset,
   slots: readonly Slot[],
   atMs: number,

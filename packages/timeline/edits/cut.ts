@@ -54,7 +54,7 @@ function splitGraphic(graphic: Graphic, atMs: number, context: EditContext): [Gr
 }
 
 /** The left half keeps the id. */
-export function splitClip(clip: Clip, atMs: number, context: EditContext): [Clip, Clip] {
+function splitClip(clip: Clip, atMs: number, context: EditContext): [Clip, Clip] {
   const cut = { atMs: atMs - clip.startMs, durationMs: clipEndMs(clip) - clip.startMs };
   const [left, right] = splitEffects(clip.effects, cut, context);
   return [

@@ -1,6 +1,6 @@
 import { clipEndMs, clipsOnTrack } from "../queries";
 import type { Clip, ProjectDocument } from "../schema";
-import { EDGE_TOLERANCE_MS, type TimeRange } from "../time";
+import { clamp, EDGE_TOLERANCE_MS, type TimeRange } from "../time";
 import { groupByTrack, itemRange, spanOf, startingAt, withItems, withoutItems } from "./items";
 
 /** Moves the clips of a track that start at or after a time. */
@@ -74,7 +74,7 @@ export function placeInGap(document: ProjectDocument, clips: readonly Clip[]): P
   const lengthMs = endMs - startMs;
   const startsMs = gaps
     .filter((gap) => gap.endMs - gap.startMs >= lengthMs)
-    .map((gap) => Math.min(Math.max(startMs, gap.startMs), gap.endMs - lengthMs));
+    .map((gap) => clamp(startMs, gap.startMs, gap.endMs - lengthMs));
   const byMs = nearest(startsMs, startMs) - startMs;
   return withItems(
     document,

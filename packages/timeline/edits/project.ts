@@ -64,7 +64,7 @@ export function addMarkers(timesMs: readonly number[], label = ""): Edit {
   };
 }
 
-export function removeMarkers(ids: readonly string[]): Edit {
+function removeMarkers(ids: readonly string[]): Edit {
   return (document) => ({ ...document, markers: document.markers.filter(({ id }) => !ids.includes(id)) });
 }
 

@@ -1,3 +1,4 @@
+import { toRadians } from "@/packages/timeline/numbers";
 import { clamp } from "@/packages/timeline/time";
 import type { Rgb } from "../plan/layer";
 import { lumaOf } from "../plan/rgb";
@@ -84,8 +85,8 @@ export function turnHue(colour: Rgb, degrees: number): void {
   const luma = lumaOf(colour);
   const [red, green, blue] = colour;
   const mean = (red + green + blue) / 3;
-  const cos = Math.cos((degrees * Math.PI) / 180);
-  const sin = Math.sin((degrees * Math.PI) / 180) / Math.sqrt(3);
+  const cos = Math.cos(toRadians(degrees));
+  const sin = Math.sin(toRadians(degrees)) / Math.sqrt(3);
   colour[0] = (red - mean) * cos + (blue - green) * sin;
   colour[1] = (green - mean) * cos + (red - blue) * sin;
   colour[2] = (blue - mean) * cos + (green - red) * sin;

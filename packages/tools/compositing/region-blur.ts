@@ -8,7 +8,7 @@ const LARGEST_CELL = 0.08;
 const FEATHER = 0.01;
 
 /** Hides a part of the footage, given in fractions of the source so that it stays on it. `strength` is 0 to 100. */
-export function obscure(
+function obscure(
   layer: Layer,
   shape: Pick<Extract<Matte, { kind: "shape" }>, "form" | "region">,
   style: "blur" | "pixelate",

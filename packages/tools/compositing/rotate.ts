@@ -1,3 +1,4 @@
+import { toRadians } from "@/packages/timeline/numbers";
 import { numberParam, switchParam, type Values } from "../params";
 import { rotation, scaling } from "../plan/affine";
 import { chain } from "../plan/layer";
@@ -23,7 +24,7 @@ export const rotate = defineTool({
     geometry.flipX = geometry.flipX !== flipX;
     geometry.flipY = geometry.flipY !== flipY;
     const { widthPx, heightPx } = sourceSize(source, output);
-    const radians = (Math.abs(straighten) * Math.PI) / 180;
+    const radians = toRadians(Math.abs(straighten));
     const leastZoomWithNoBareCorner =
       Math.cos(radians) + Math.sin(radians) * Math.max(widthPx / heightPx, heightPx / widthPx);
     const asSeen = rotation(flipX === flipY ? straighten : -straighten);

@@ -1,3 +1,4 @@
+import { nearestEven } from "@/packages/timeline/numbers";
 import { choiceParam, numberParam } from "../params";
 import { defineTool } from "../tool";
 
@@ -18,7 +19,7 @@ const WIDEST_GAP = 0.05;
 /** A cell's start and length along one side, in fractions of it, on even pixels so that neighbours meet cleanly. */
 function span(index: number, count: number, sidePx: number, gapPx: number): [start: number, length: number] {
   const edge = (at: number, inset: number): number =>
-    at % count === 0 ? at / count : (2 * Math.round(((sidePx * at) / count + inset) / 2)) / sidePx;
+    at % count === 0 ? at / count : nearestEven((sidePx * at) / count + inset) / sidePx;
   const start = edge(index, gapPx / 2);
   return [start, edge(index + 1, -gapPx / 2) - start];
 }

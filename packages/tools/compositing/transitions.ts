@@ -1,4 +1,5 @@
 import { eased } from "@/packages/timeline/ease";
+import { nearestEven } from "@/packages/timeline/numbers";
 import type { Size } from "@/packages/timeline/queries";
 import { choiceParam, numberParam, type Values } from "../params";
 import { scaling, translation } from "../plan/affine";
@@ -87,7 +88,7 @@ export function transitionLayers({ style, direction }: TransitionValues, moment:
     case "slide": {
       // By whole blocks of colour, so that the seam is clean and neither picture has to be resampled.
       const lengthPx = way[0] === 0 ? output.heightPx : output.widthPx;
-      const gonePx = 2 * Math.round((travel * lengthPx) / 2);
+      const gonePx = nearestEven(travel * lengthPx);
       const by = (px: number): Affine =>
         translation((way[0] * px) / output.heightPx, (way[1] * px) / output.heightPx);
       move(outgoing, by(gonePx));

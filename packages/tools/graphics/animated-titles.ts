@@ -1,4 +1,5 @@
 import { eased } from "@/packages/timeline/ease";
+import { evenAtLeast } from "@/packages/timeline/numbers";
 import { choiceParam, colourParam, numberParam, switchParam, textParam } from "../params";
 import { translation } from "../plan/affine";
 import { chain } from "../plan/layer";
@@ -64,9 +65,8 @@ export const animatedTitles = defineTool({
 
     const linePx = Math.max(2, sizePx * 0.1);
     const subtitleTopPx = title.heightPx - sizePx * (style === "underline" ? 0.15 : 0.6);
-    const widthPx = 2 * Math.ceil(Math.max(title.widthPx, subtitle.widthPx + sizePx * 0.4) / 2);
-    const heightPx =
-      2 * Math.ceil((values.subtitle ? subtitleTopPx + subtitle.heightPx : title.heightPx) / 2);
+    const widthPx = evenAtLeast(Math.max(title.widthPx, subtitle.widthPx + sizePx * 0.4));
+    const heightPx = evenAtLeast(values.subtitle ? subtitleTopPx + subtitle.heightPx : title.heightPx);
     const boxOf = (block: TextBlock, top: number, indentPx: number): Box => ({
       left: align === "left" ? indentPx : (widthPx - block.widthPx) / 2,
       top,

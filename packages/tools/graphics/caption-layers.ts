@@ -1,3 +1,4 @@
+import { nearestEven } from "@/packages/timeline/numbers";
 import { trackInSlot } from "@/packages/timeline/queries";
 import type { Caption } from "@/packages/timeline/schema";
 import { clamp, countLeading, EDGE_TOLERANCE_MS } from "@/packages/timeline/time";
@@ -65,7 +66,7 @@ export function captionLayers(frame: FrameContext): Layer[] {
       const height = raster.heightPx / output.heightPx;
       const grown = caption.style === "pop" ? overshoot(clamp((atMs - spoken.startMs) / POP_MS, 0, 1)) : 1;
       // On even pixels the letters stay sharp.
-      const downPx = 2 * Math.round(((floor - height / 2) * output.heightPx) / 2);
+      const downPx = nearestEven((floor - height / 2) * output.heightPx);
       const layer = plainLayer(caption.id, { kind: "raster", raster });
       layer.geometry.place = chain(scaling(0.6 + 0.4 * grown), translation(0, downPx / output.heightPx));
       floor -= height;

@@ -1,3 +1,4 @@
+import { toRadians } from "@/packages/timeline/numbers";
 import { percentParam } from "../colour/grade";
 import { choiceParam, numberParam } from "../params";
 import type { Point } from "../plan/layer";
@@ -28,7 +29,7 @@ export const chromaticAberration = defineTool({
     if (amount === 0) return;
     const [spread, distance] =
       mode === "radial" ? [(FULL_SPREAD * amount) / 100, 0] : [0, (FULL_SHIFT * amount) / 100];
-    const radians = (angle * Math.PI) / 180;
+    const radians = toRadians(angle);
     const shift: Point = [distance * Math.cos(radians), distance * Math.sin(radians)];
     layer.passes.push({ kind: "fringe", centre: [centreX / 100, centreY / 100], spread, shift });
   },

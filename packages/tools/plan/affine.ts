@@ -1,3 +1,4 @@
+import { toRadians } from "@/packages/timeline/numbers";
 import type { Affine, Point, Region } from "./layer";
 
 export function translation(x: number, y: number): Affine {
@@ -11,8 +12,8 @@ export function scaling(x: number, y: number = x): Affine {
 /** Clockwise on screen, where y points down. Quarter turns are exact. */
 export function rotation(degrees: number): Affine {
   const exact = degrees % 90 === 0 ? Math.round : Number;
-  const cosine = exact(Math.cos((degrees * Math.PI) / 180));
-  const sine = exact(Math.sin((degrees * Math.PI) / 180));
+  const cosine = exact(Math.cos(toRadians(degrees)));
+  const sine = exact(Math.sin(toRadians(degrees)));
   return [cosine, sine, -sine, cosine, 0, 0];
 }
 

@@ -1,3 +1,4 @@
+import { nearestEven } from "@/packages/timeline/numbers";
 import type { Size } from "@/packages/timeline/queries";
 import { cornersOf, inverse, ontoRegion, rotation, scaling, translation } from "./affine";
 import { chain, type Affine, type Layer, type LayerSource, type Point, type Space } from "./layer";
@@ -18,24 +19,19 @@ function inPixels(map: Affine, { widthPx, heightPx }: Size): Affine {
   return chain(inverse(toPixels), map, toPixels);
 }
 
-/** Colour comes in blocks of two pixels, so an edge on an even pixel is clean. */
-function even(lengthPx: number): number {
-  return 2 * Math.round(lengthPx / 2);
-}
-
 export function placementOf({ source, geometry }: Layer, frame: Size): Placement {
   const { steady, crop, quarterTurns, flipX, flipY, fit, cell, place } = geometry;
   const size = sourceSize(source, frame);
   const cropped = [size.widthPx * crop.width, size.heightPx * crop.height];
   const [ownWidth, ownHeight] = quarterTurns % 2 === 0 ? cropped : cropped.reverse();
 
-  const cellLeft = even(cell.left * frame.widthPx);
-  const cellTop = even(cell.top * frame.heightPx);
-  const cellWidth = Math.max(2, even((cell.left + cell.width) * frame.widthPx) - cellLeft);
-  const cellHeight = Math.max(2, even((cell.top + cell.height) * frame.heightPx) - cellTop);
+  const cellLeft = nearestEven(cell.left * frame.widthPx);
+  const cellTop = nearestEven(cell.top * frame.heightPx);
+  const cellWidth = Math.max(2, nearestEven((cell.left + cell.width) * frame.widthPx) - cellLeft);
+  const cellHeight = Math.max(2, nearestEven((cell.top + cell.height) * frame.heightPx) - cellTop);
   const scale = (fit === "fit" ? Math.min : Math.max)(cellWidth / ownWidth, cellHeight / ownHeight);
   const fitted = (lengthPx: number): number =>
-    source.kind === "raster" ? lengthPx : Math.max(2, even(lengthPx * scale));
+    source.kind === "raster" ? lengthPx : Math.max(2, nearestEven(lengthPx * scale));
   const placed = inPixels(place, frame);
   const centred = (width: number, height: number): Affine => {
     const left = cellLeft + Math.floor((cellWidth - width) / 2);

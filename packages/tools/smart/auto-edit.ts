@@ -1,6 +1,7 @@
 import { findItems, withItems, withoutItems, type Edit } from "@/packages/timeline/edits";
 import { packed, rippleIn, rippleOut } from "@/packages/timeline/edits/place";
 import { EditorError } from "@/packages/timeline/errors";
+import { median } from "@/packages/timeline/numbers";
 import { assetOf, clipEndMs, clipsOnTrack, trackInSlot } from "@/packages/timeline/queries";
 import type { Clip, ProjectDocument } from "@/packages/timeline/schema";
 import { frameToMs } from "@/packages/timeline/time";
@@ -11,7 +12,7 @@ import { beatsAnalysis } from "../sound/analyses";
 import { defineTool, type ActionContext } from "../tool";
 import { bestMoments, type Moment, type Rushes } from "./best-moments";
 import { sourceRangeOf } from "./clip-path";
-import { footageRequest, median, samplesIn } from "./footage";
+import { footageRequest, samplesIn } from "./footage";
 
 const SHOT_MS = { calm: 3200, lively: 2000, fast: 1000 };
 const SHORTEST_SHOT_MS = 300;

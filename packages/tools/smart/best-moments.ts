@@ -1,8 +1,9 @@
+import { median } from "@/packages/timeline/numbers";
 import type { Clip } from "@/packages/timeline/schema";
 import type { TimeRange } from "@/packages/timeline/time";
 import { timeMapOf } from "@/packages/timeline/time-map";
 import { cutIndices } from "./cuts";
-import { activityOf, median, sampleIndexAt, type FootageSample } from "./footage";
+import { activityOf, sampleIndexAt, type FootageSample } from "./footage";
 
 /** A clip with what is known of it. A still has no samples. */
 export interface Rushes {

@@ -1,4 +1,5 @@
-import { median, type FootageSample } from "./footage";
+import { median } from "@/packages/timeline/numbers";
+import type { FootageSample } from "./footage";
 
 export const USUAL_SENSITIVITY = 50;
 const NEIGHBOURS = 4;

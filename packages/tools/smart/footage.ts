@@ -56,7 +56,3 @@ export function activityOf({ activity }: FootageSample): number[] {
 export function activityDigits(levels: readonly number[]): string {
   return levels.map((level) => Math.min(35, Math.round(6 * Math.sqrt(level))).toString(36)).join("");
 }
-
-export function median(values: readonly number[]): number {
-  return [...values].sort((a, b) => a - b)[values.length >> 1] ?? 0;
-}

@@ -1,4 +1,5 @@
 import type { Grade } from "@/packages/api/ai/results";
+import { meanOf } from "@/packages/timeline/numbers";
 import { clamp } from "@/packages/timeline/time";
 import type { Rgb } from "@/packages/tools/plan/layer";
 import { readFrames, sizeWithin } from "./frames";
@@ -20,7 +21,7 @@ export async function sampleColours(job: Job): Promise<Rgb[]> {
 }
 
 export function spreadOf(values: number[]): { mean: number; deviation: number } {
-  const mean = values.reduce((sum, value) => sum + value, 0) / values.length;
+  const mean = meanOf(values);
   return {
     mean,
     deviation: Math.sqrt(values.reduce((sum, value) => sum + (value - mean) ** 2, 0) / values.length),

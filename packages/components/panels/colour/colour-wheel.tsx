@@ -2,6 +2,7 @@ import { memo, useId, useRef, type ReactElement } from "react";
 import Svg, { Circle, Defs, Path, RadialGradient, Stop } from "react-native-svg";
 import { useFormat, useTranslation } from "@/packages/i18n";
 import { haptics } from "@/packages/platform/haptics";
+import { toRadians } from "@/packages/timeline/numbers";
 import type { Wheel } from "@/packages/tools/colour/colour-wheels";
 import { rgbOfHue } from "@/packages/tools/colour/hue";
 import type { Point, Rgb } from "@/packages/tools/plan/layer";
@@ -20,7 +21,7 @@ const CATCH = 2;
 
 /** Red is at the top and hues run anticlockwise, as on a vectorscope. */
 function pointOf(hueDegrees: number, distance: number): Point {
-  const radians = (hueDegrees * Math.PI) / 180;
+  const radians = toRadians(hueDegrees);
   return [-distance * Math.sin(radians), -distance * Math.cos(radians)];
 }
 

@@ -10,6 +10,7 @@ import {
   type Rotation,
   type VideoCodec,
 } from "mediabunny";
+import { clamp } from "@/packages/timeline/time";
 import { writeContainer } from "../../export/containers";
 import { newFile, type StoredFile } from "../../files";
 import type { EngineHost } from "../../host";
@@ -83,7 +84,7 @@ export function muxPackets(
 
     const reached = (timeS: number): void => {
       job.signal.throwIfAborted();
-      if (durationS) job.report({ fraction: Math.min(0.99, Math.max(0, timeS / durationS)) });
+      if (durationS) job.report({ fraction: clamp(timeS / durationS, 0, 0.99) });
     };
     const waiting = sound && soundPackets(sound);
     let earlierS: number | undefined;

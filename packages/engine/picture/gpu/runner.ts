@@ -14,7 +14,7 @@ const VERTICES = `#version 300 es
 void main() { gl_Position = vec4(vec2(gl_VertexID & 1, gl_VertexID >> 1) * 4. - 1., 0, 1); }`;
 
 /** The one that a colour table is bound to. Planes take those after it. */
-export const TABLE_UNIT = 0;
+const TABLE_UNIT = 0;
 
 function isNumeric(input: Inputs[string]): input is number | readonly number[] {
   return typeof input === "number" || Array.isArray(input);

@@ -1,7 +1,8 @@
+import { meanOf } from "@/packages/timeline/numbers";
 import type { Beats } from "@/packages/tools/sound/analyses";
 import type { Task } from "../../task";
 import { NOVELTY_STEP_MS, noveltyOf } from "./novelty";
-import { meanOf, type Excerpt } from "./scan";
+import type { Excerpt } from "./scan";
 
 const stepsPerBeat = (beatsPerMinute: number): number =>
   Math.round(60_000 / beatsPerMinute / NOVELTY_STEP_MS);

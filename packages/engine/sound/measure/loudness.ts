@@ -1,9 +1,10 @@
+import { meanOf } from "@/packages/timeline/numbers";
 import { gainOfDb } from "@/packages/tools/plan/sound-step";
 import type { Loudness } from "@/packages/tools/sound/analyses";
 import type { Task } from "../../task";
 import { clipGuardEstimate, LOOKAHEAD_SAMPLES } from "../processors/limiter";
 import { partOf, peakOf, sampleAt } from "../samples";
-import { meanOf, scan, type Excerpt } from "./scan";
+import { scan, type Excerpt } from "./scan";
 
 /** The two stages of K-weighting at 48 kHz, from ITU-R BS.1770: b0, b1, b2, a1, a2. */
 const K_WEIGHTING = [

@@ -1,7 +1,8 @@
+import { meanOf } from "@/packages/timeline/numbers";
 import type { Task } from "../../task";
 import { emptySpectrum, fftOf } from "../fft";
 import { partOf, remember, sampleAt, silence } from "../samples";
-import { meanOf, scan, type Excerpt } from "./scan";
+import { scan, type Excerpt } from "./scan";
 
 export const NOVELTY_STEP_MS = 10;
 const STEP_SAMPLES = sampleAt(NOVELTY_STEP_MS);

@@ -1,8 +1,9 @@
+import { meanOf } from "@/packages/timeline/numbers";
 import { subtask, type Task } from "../../task";
 import { emptySpectrum, Fft } from "../fft";
 import { sampleAt, SAMPLES_PER_MS } from "../samples";
 import { NOVELTY_STEP_MS, noveltyOf } from "./novelty";
-import { meanOf, type Excerpt } from "./scan";
+import type { Excerpt } from "./scan";
 
 const CANDIDATES = 5;
 const CLOSE_LOOK_SAMPLES = 2 ** 17;

@@ -23,7 +23,3 @@ export async function scan(
     take(await read(sample, Math.min(SAMPLE_RATE_HZ, end - sample)));
   }
 }
-
-export function meanOf(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
-}

@@ -13,7 +13,7 @@ const CREEP = RELEASE * (LOOKAHEAD_SAMPLES + 1);
 const GUARD_CEILING = gainOfDb(-1);
 
 /** Turns the gain down smoothly ahead of a peak. Sound that never passes `threshold` is only delayed. */
-export class PeakLimiter {
+class PeakLimiter {
   private readonly waiting = silence(LOOKAHEAD_SAMPLES);
   /** The latest cuts in gain, whose mean is applied. */
   private readonly cuts = new Float64Array(LOOKAHEAD_SAMPLES);

@@ -8,6 +8,7 @@ import {
   type Edit,
 } from "@/packages/timeline/edits";
 import { EditorError } from "@/packages/timeline/errors";
+import { LIMITS } from "@/packages/timeline/limits";
 import { aspectRatio, assetOf, clipEndMs } from "@/packages/timeline/queries";
 import type { Clip, ProjectDocument } from "@/packages/timeline/schema";
 import { clamp, type TimeRange } from "@/packages/timeline/time";
@@ -23,11 +24,12 @@ const DUCK = { gainDb: -14, fadeMs: 300 };
 /** A face is brought towards this share of the frame's height, within these zooms. */
 const FACE = { share: 0.45, leastZoom: 1.15, mostZoom: 2 };
 const RETIMING = ["loop", "reverse", "freezeFrame"];
-const MARKER_LABEL_LENGTH = 200;
 
 function markers(job: AiJob, marks: { atMs: number; label?: string }[]): Edit {
   return placed(job, ({ times }) =>
-    inSequence(marks.map(({ atMs, label }) => addMarkers(times(atMs), label?.slice(0, MARKER_LABEL_LENGTH)))),
+    inSequence(
+      marks.map(({ atMs, label }) => addMarkers(times(atMs), label?.slice(0, LIMITS.markerLabelLength))),
+    ),
   );
 }
 
@@ -117,7 +119,7 @@ export const DATA_INSERTS: { [Feature in keyof AiData]: (job: AiJob, data: AiDat
       shots.slice(0, index).reduce((sum, { seconds }) => sum + seconds * 1000, atMs);
     return inSequence(
       shots.map(({ description }, index) =>
-        addMarkers([startOf(index)], description.slice(0, MARKER_LABEL_LENGTH)),
+        addMarkers([startOf(index)], description.slice(0, LIMITS.markerLabelLength)),
       ),
     );
   },
