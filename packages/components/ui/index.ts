@@ -1,4 +1,4 @@
-export { Button, IconButton, type ButtonProps, type IconButtonProps } from "./button";
+export { Button, IconButton } from "./button";
 export { Card, Section } from "./card";
 export { Chip, ChoiceChips } from "./chip";
 export { ConfirmDialog, Dialog } from "./dialog";
@@ -8,7 +8,7 @@ export { ListRow, SwitchRow } from "./rows";
 export { Screen } from "./screen";
 export { Badge, EmptyState, Notice, ProgressBar, Spinner } from "./status";
 export { Text, type TextProps } from "./text";
-export { TextField, type TextFieldProps } from "./text-field";
-export { ThemeScope, useColours, useIsWide, useScheme, type Colours, type Scheme, type Tone } from "./theme";
+export { TextField } from "./text-field";
+export { ThemeScope, useColours, useIsWide, useScheme, type Tone } from "./theme";
 export { Touchable } from "./touchable";
 export { useAction } from "./use-action";

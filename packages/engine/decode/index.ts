@@ -1,3 +1,3 @@
 export { assumedMatrix, BT709, colourSpaceOf } from "./colour-space";
 export type { DecodedPicture } from "./footage";
-export { framesIn, openFrameReader, type FrameReader } from "./frame-reader";
+export { framesIn, openFrameReader } from "./frame-reader";

@@ -1,2 +1,2 @@
 export { desktop } from "./desktop";
-export type { KeyPress, Wheel } from "./types";
+export type { Wheel } from "./types";

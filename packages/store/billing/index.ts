@@ -1,2 +1,2 @@
-export { FREE, PLANS, type Entitlement, type Plan, type PlanOffer } from "./service";
+export { FREE, type Entitlement, type Plan, type PlanOffer } from "./service";
 export { entitlementChanged, SANDBOX_BEHAVIOURS, sandboxSet, selectEntitlement, selectTier } from "./slice";

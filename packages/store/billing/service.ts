@@ -1,7 +1,6 @@
 import type { Tier } from "@/packages/timeline/edits/edit";
 
-export const PLANS = ["monthly", "yearly", "lifetime"] as const;
-export type Plan = (typeof PLANS)[number];
+export type Plan = "monthly" | "yearly" | "lifetime";
 
 export interface Entitlement {
   tier: Tier;

@@ -1,4 +1,4 @@
-export { drawCover, readCover, snapshotOf, type Cover } from "./covers";
+export { drawCover, readCover, snapshotOf } from "./covers";
 export { deleteProject, duplicateProject, renameProject } from "./manage";
 export { flushSaves } from "./saving";
 export { closeProject, editProject, openProject, readProject, storeProject } from "./session";
