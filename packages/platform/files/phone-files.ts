@@ -27,10 +27,15 @@ export function toFileError(thrown: unknown): EditorError {
   return isFull ? new EditorError("diskFull") : toEditorError(thrown);
 }
 
-/** Where a file goes to be handed to another app under the user's name for it. It is emptied each time. */
-export function outgoingFolder(): Directory {
+/** Where a file goes to be handed to another app under the user's name for it. The last such file goes. */
+export function outgoingFile(name: string): File {
   const folder = new Directory(Paths.cache, "outgoing");
   removeIfThere(folder);
   folder.create({ intermediates: true });
-  return folder;
+  // Android refuses an address with brackets, and finds no media type for one with other punctuation.
+  const escaped = encodeURIComponent(name).replace(
+    /[!'*~]/g,
+    (mark) => `%${mark.charCodeAt(0).toString(16)}`,
+  );
+  return new File(`${folder.uri}/${escaped}`);
 }

@@ -27,6 +27,8 @@ export const picker: Picker = {
       // The file as it was shot: the system would otherwise compress it again.
       quality: 1,
       preferredAssetRepresentationMode: ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Current,
+      // Without this, one video that iOS has moved to iCloud fails the whole choice.
+      shouldDownloadFromNetwork: true,
     });
     return (assets ?? []).map(({ fileName, uri }) => ({
       name: fileName ?? Paths.basename(uri),

@@ -57,7 +57,7 @@ jest.mock("expo-media-library", () => {
     requestPermissionsAsync: async () => ({ granted: device.galleryAllowed }),
     Asset: {
       create: async (uri: string) =>
-        device.gallery.set(decodeURI(new File(uri).name), new File(uri).textSync()),
+        device.gallery.set(decodeURIComponent(new File(uri).name), new File(uri).textSync()),
     },
   };
 });

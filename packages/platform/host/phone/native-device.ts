@@ -1,13 +1,16 @@
 import { fromByteArray, toByteArray } from "base64-js";
 import { File, FileMode, Paths, type FileHandle } from "expo-file-system";
 import { readAsStringAsync } from "expo-file-system/legacy";
-import { FFmpegKit, ReturnCode, type FFmpegSession } from "ffmpeg-kit-react-native";
+import { FFmpegKit, FFmpegKitConfig, ReturnCode, type FFmpegSession } from "ffmpeg-kit-react-native";
 import { Platform } from "react-native";
 import type { FfmpegResult } from "@/packages/engine/host";
 import type { FfmpegRun, PhoneDevice } from "./contract";
 
 /** The call that reads base64 natively takes its position as a 32-bit integer on Android. */
 const NATIVE_BASE64_LIMIT_BYTES = 2 ** 31 - 1;
+
+/** The most that ffmpeg-kit allows. By default it forgets a run once ten more begin, and that run never ends. */
+const RUNS_REMEMBERED = 999;
 
 function atPosition<Result>(
   uri: string,
@@ -31,6 +34,9 @@ function withFolder(uri: string): File {
 }
 
 async function runFfmpeg({ args, signal, onOutputTime }: FfmpegRun): Promise<FfmpegResult> {
+  await FFmpegKitConfig.setSessionHistorySize(RUNS_REMEMBERED);
+  // A run still keeps its log. Otherwise each line, a clip's location included, also goes to the system's log.
+  await FFmpegKitConfig.disableLogs();
   const session = await new Promise<FFmpegSession>((resolve, reject) => {
     FFmpegKit.executeWithArgumentsAsync(args, resolve, undefined, (statistics) =>
       onOutputTime(statistics.getTime()),
