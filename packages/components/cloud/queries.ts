@@ -19,8 +19,10 @@ export function useApi<Name extends RouteName>(
 ): UseQueryResult<Reply<Name>> {
   const dispatch = useAppDispatch();
   const userId = useAppSelector((state) => selectUser(state)?.id);
+  // It changes just after a sign-in, which cancels any read that was quicker.
+  const sessionStamp = useAppSelector((state) => state.cloud.sessionStamp);
   const queryFn = (): Promise<Reply<Name>> => dispatch(callApi(name, input));
-  return useQuery({ queryKey: [name, input, userId], queryFn, ...options }, client);
+  return useQuery({ queryKey: [name, input, userId, sessionStamp], queryFn, ...options }, client);
 }
 
 /** Reads a route that needs no session. */
