@@ -103,7 +103,15 @@ describe("work is never lost", () => {
     await second.waitForEvent("crash");
     const third = await context.newPage();
     await third.goto(app.url);
+    // As a page does that is slow to unload.
+    const lock = `project/${(await savedProjects(third))[0].project.id}`;
+    await third.evaluate(
+      `new Promise((held) => navigator.locks.request("${lock}", () => new Promise((release) => held(void (window.release = release)))))`,
+    );
     await projectCard(third, "Beach").click();
+    await see(third, "being edited in another tab");
+    await third.evaluate("release()");
+    await third.getByText("being edited in another tab").waitFor({ state: "detached" });
     await splitAt(third, 20);
     await poll(() => clipCount(third)).toBe(6);
     await poll(() => storedUnder(third, "opfs/media/")).toHaveLength(1);
@@ -155,6 +163,7 @@ describe("work is never lost", () => {
     );
     await projectCard(other.page, "Harbour").click();
     await see(other.page, "Media not on this device");
+    await other.page.getByText("being edited in another tab").waitFor({ state: "detached" });
     await pick(other.page, "Relink", [clip(0.5)]);
     await see(other.page, "This file is shorter than the clips that use it");
     await pick(other.page, "Relink", [clip()]);

@@ -86,6 +86,19 @@ function ImportBars(): ReactElement | null {
           failed
           icon="error-outline"
           label={`${failures
+            .filter(({ failure }) => failure?.code === failures[0].failure?.code)
+            .map(({ name }) => name)
+            .join(", ")
+            .slice(0, 60)}: ${describeError(t, failures[0].failure)}`}
+          onPress={() => setShowsList(true)}
+          onClose={() => cancelImport()}
+        />
+      )}
+      {failures.length > 0 && (
+        <Bar
+          failed
+          icon="error-outline"
+          label={`${failures
             .map(({ name }) => name)
             .join(", ")
             .slice(0, 60)}: ${describeError(t, failures[0].failure)}`}

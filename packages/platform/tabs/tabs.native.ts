@@ -7,6 +7,7 @@ const wipeMark = (): File => new File(Paths.document, WIPE_MARK);
 
 export const tabs: Tabs = {
   claim: async () => () => {},
+  whenFree: async () => {},
   isAlone: async () => true,
   announce: () => {},
   onMessage: () => {},

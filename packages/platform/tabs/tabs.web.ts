@@ -31,6 +31,7 @@ async function enterStorage(): Promise<void> {
 export const tabs: Tabs = {
   claim: (name, { steal, onLost }) =>
     hold(name, steal ? { steal } : { signal: AbortSignal.timeout(CLAIM_WAIT_MS) }, onLost),
+  whenFree: async (name) => (await hold(name, {}))?.(),
   async isAlone() {
     const { held = [] } = await navigator.locks.query();
     return held.filter(({ name }) => name === STORAGE_LOCK).length <= 1;

@@ -8,6 +8,8 @@ export interface Tabs {
    * With `steal`, that tab loses it.
    */
   claim(name: string, options: { steal?: boolean; onLost?(): void }): Promise<(() => void) | undefined>;
+  /** Settles once no tab has that right. */
+  whenFree(name: string): Promise<void>;
   isAlone(): Promise<boolean>;
   announce(message: TabMessage): void;
   onMessage(listener: (message: TabMessage) => void): void;

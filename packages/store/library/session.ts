@@ -61,6 +61,16 @@ export function closeProject(id: string): AppThunk<Promise<void>> {
     inTurn(async () => void (isOpen(getState(), id) && (await dispatch(closeNow()))));
 }
 
+/** The other tab may close the project, or be only this tab's last page, still unloading. */
+function takeOverWhenFree(id: string): AppThunk {
+  return async (dispatch, getState) => {
+    await tabs.whenFree(lockName(id));
+    // If it fails, the project stays as it is shown, with "Edit here".
+    if (isOpen(getState(), id) && getState().library.openElsewhere)
+      await dispatch(openProject(id)).catch(() => {});
+  };
+}
+
 /** Read-only where another tab is editing it, unless `steal` takes it from that tab. */
 export function openProject(id: string, { steal = false } = {}): AppThunk<Promise<void>> {
   return (dispatch, getState) =>
@@ -83,6 +93,7 @@ export function openProject(id: string, { steal = false } = {}): AppThunk<Promis
         release?.();
         throw error;
       }
+      if (!release) dispatch(takeOverWhenFree(id));
     });
 }
 
