@@ -62,3 +62,15 @@ it("gives each stream ids of its own, one byte longer, until there are none left
   const [renumbered] = unitsOf(adapters[1]!(sample), 4);
   expect(renumbered.subarray(3)).toEqual(SLICE.subarray(2));
 });
+
+it("mends a record from Firefox's encoder, and leaves a sound one as it is", () => {
+  const [sps, pps] = ["6764001facd9405005ba10000003001001e84800f1831960", "68ebecb22c"];
+  const mended = readRecord(hex(`0164001f0301001967${sps}01000668${pps}`));
+  expect(mended).toEqual({
+    description: hex(`0164001fffe10018${sps}010005${pps}fdf8f800`),
+    lengthBytes: 4,
+    spsList: [hex(sps)],
+    ppsList: [hex(pps)],
+  });
+  expect(readRecord(hex(`0164001fffe10018${sps}01000668${pps}`)).ppsList).toEqual([hex(`68${pps}`)]);
+});

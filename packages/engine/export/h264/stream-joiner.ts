@@ -38,11 +38,37 @@ export function readRecord(description: AllowSharedBufferSource): AvcRecord {
       const length = bytes[offset++] * 256 + bytes[offset++];
       return bytes.subarray(offset, (offset += length));
     });
+  const lengthBytes = (bytes[4] & 3) + 1;
+  const [spsList, ppsList] = [readList(31), readList(255)];
+  // Firefox's encoder writes each set's first byte twice. No profile has that byte's number, so an SPS shows it.
+  if (spsList.some((sps) => sps[0] === sps[1])) {
+    const mended = (sets: Uint8Array[]): Uint8Array[] =>
+      sets.map((set) => (set[0] === set[1] ? set.subarray(1) : set));
+    return readRecord(describeSets(mended(spsList), mended(ppsList), lengthBytes).description);
+  }
+  return { description: bytes, lengthBytes, spsList, ppsList };
+}
+
+interface TrackDescription {
+  codec: string;
+  description: Uint8Array;
+}
+
+/** With a profile and level that cover every SPS. */
+function describeSets(spsList: Uint8Array[], ppsList: Uint8Array[], lengthBytes: number): TrackDescription {
+  const highest = (byte: number): number => Math.max(...spsList.map((sps) => sps[byte]));
+  const head = [highest(1), spsList.reduce((shared, sps) => shared & sps[2], 0xff), highest(3)];
+  const listed = (sets: Uint8Array[]): ArrayLike<number>[] =>
+    sets.flatMap((set) => [[set.length >> 8, set.length], set]);
   return {
-    description: bytes,
-    lengthBytes: (bytes[4] & 3) + 1,
-    spsList: readList(31),
-    ppsList: readList(255),
+    codec: `avc1.${head.map((byte) => byte.toString(16).padStart(2, "0")).join("")}`,
+    description: joined([
+      [1, ...head, 0xfc | (lengthBytes - 1), 0xe0 | spsList.length],
+      ...listed(spsList),
+      [ppsList.length],
+      ...listed(ppsList),
+      head[0] >= HIGH_PROFILE ? HIGH_PROFILE_TAIL : [],
+    ]),
   };
 }
 
@@ -93,22 +119,8 @@ export class StreamJoiner {
     return adapter;
   }
 
-  /** For the track, whose profile and level must cover every stream's. */
-  describe(): { codec: string; description: Uint8Array } {
-    const highest = (byte: number): number => Math.max(...this.spsList.map((sps) => sps[byte]));
-    const head = [highest(1), this.spsList.reduce((shared, sps) => shared & sps[2], 0xff), highest(3)];
-    const listed = (sets: Uint8Array[]): ArrayLike<number>[] =>
-      sets.flatMap((set) => [[set.length >> 8, set.length], set]);
-    return {
-      codec: `avc1.${head.map((byte) => byte.toString(16).padStart(2, "0")).join("")}`,
-      description: joined([
-        [1, ...head, 0xff, 0xe0 | this.spsList.length],
-        ...listed(this.spsList),
-        [this.ppsList.length],
-        ...listed(this.ppsList),
-        head[0] >= HIGH_PROFILE ? HIGH_PROFILE_TAIL : [],
-      ]),
-    };
+  describe(): TrackDescription {
+    return describeSets(this.spsList, this.ppsList, 4);
   }
 
   private freeSpsIds({ spsList }: AvcRecord): IdMap | undefined {

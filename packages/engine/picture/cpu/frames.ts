@@ -5,6 +5,25 @@ function layoutOf(stores: HeapStore[], start = 0): PlaneLayout[] {
   return stores.map(({ address, stride }) => ({ offset: address - start, stride }));
 }
 
+/** Firefox takes a new frame's rows to be packed, whatever layout it is told. Until that is ruled out, they are. */
+let layoutIsHeeded = false;
+let layoutTrial: Promise<void> | undefined;
+
+async function tryLayout(): Promise<void> {
+  const layout = [0, 8, 12].map((offset) => ({ offset, stride: 4 }));
+  const places = Uint8Array.from({ length: 16 }, (_, place) => place);
+  const frame = new VideoFrame(places, {
+    format: "I420",
+    codedWidth: 2,
+    codedHeight: 2,
+    timestamp: 0,
+    layout,
+  });
+  const read = new Uint8Array(6);
+  await frame.copyTo(read).finally(() => frame.close());
+  layoutIsHeeded = read.join() === "0,1,4,5,8,12";
+}
+
 export function frameOfStores(
   heap: Heap,
   stores: HeapStore[],
@@ -12,16 +31,18 @@ export function frameOfStores(
   codedHeight: number,
   timestamp: number,
 ): VideoFrame {
+  const init = { format: "I420", codedWidth, codedHeight, timestamp, colorSpace: BT709 } as const;
+  layoutTrial ??= tryLayout().catch(() => {});
+  if (!layoutIsHeeded) {
+    const planes = stores.map((store, index) => {
+      const step = index === 0 ? 1 : 2;
+      return { store, width: Math.ceil(codedWidth / step), height: Math.ceil(codedHeight / step) };
+    });
+    return new VideoFrame(levelsOf(heap, ...planes), init);
+  }
   const start = Math.min(...stores.map(({ address }) => address));
   const end = Math.max(...stores.map(({ address, sizeBytes }) => address + sizeBytes));
-  return new VideoFrame(heap.bytes().subarray(start, end), {
-    format: "I420",
-    codedWidth,
-    codedHeight,
-    timestamp,
-    layout: layoutOf(stores, start),
-    colorSpace: BT709,
-  });
+  return new VideoFrame(heap.bytes().subarray(start, end), { ...init, layout: layoutOf(stores, start) });
 }
 
 export interface HeapPlane {
@@ -30,10 +51,15 @@ export interface HeapPlane {
   height: number;
 }
 
-export function levelsOf(heap: Heap, { store: { address, stride }, width, height }: HeapPlane): Uint8Array {
-  const levels = new Uint8Array(width * height);
-  for (let row = 0; row < height; row++) {
-    levels.set(heap.bytes().subarray(address + row * stride, address + row * stride + width), row * width);
+/** One plane after another, with no padding. */
+export function levelsOf(heap: Heap, ...planes: HeapPlane[]): Uint8Array {
+  const levels = new Uint8Array(planes.reduce((sum, { width, height }) => sum + width * height, 0));
+  let offset = 0;
+  for (const { store, width, height } of planes) {
+    for (let row = 0; row < height; row++, offset += width) {
+      const start = store.address + row * store.stride;
+      levels.set(heap.bytes().subarray(start, start + width), offset);
+    }
   }
   return levels;
 }
