@@ -92,8 +92,8 @@ export const wordSchema = z.object({
   text: z.string().max(1000),
   startMs: timeMs,
   endMs: timeMs,
-  /** A break that the author chose. Without any, words are grouped by their pauses and length. */
-  breakAfter: z.enum(["line", "cue"]).optional(),
+  /** Words that no `cue` ends are grouped by their pauses and length, and never across a `group`. */
+  breakAfter: z.enum(["line", "cue", "group"]).optional(),
 });
 
 export const captionSchema = z.object({

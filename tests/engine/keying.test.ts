@@ -64,6 +64,8 @@ describe.each(PLATFORMS)("keying on the %s", (platform) => {
       ...X264,
     ]);
     const cases = [
+      // Not read: the encoder rounds its very first picture by as much as spill changes it.
+      { showMatte: true },
       {},
       { tolerance: 80 },
       { showMatte: true },
@@ -83,7 +85,7 @@ describe.each(PLATFORMS)("keying on the %s", (platform) => {
     const path = await engine.render(
       projectOf([{ path: colourCard("#4040e0"), outMs: 100 * cases.length }, ...clips]),
     );
-    const [plain, tolerant, matte, masked, shrunk, feathered, spilt, hard, wrong] = readFrames(
+    const [, plain, tolerant, matte, masked, shrunk, feathered, spilt, hard, wrong] = readFrames(
       path,
       1280,
       720,

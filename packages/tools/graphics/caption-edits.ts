@@ -51,7 +51,7 @@ export function setCue(text: string, range: TimeRange, firstIndex?: number): Edi
     const place = later < 0 ? others.length : later;
     // Otherwise the words before would run on into this cue.
     const before = others[place - 1];
-    if (before) before.push({ ...before.pop()!, breakAfter: "cue" });
+    if (before && before.at(-1)!.breakAfter !== "cue") before.push({ ...before.pop()!, breakAfter: "group" });
     others.splice(place, 0, retimedWords(text, range, old));
     return { ...caption, words: others.flat() };
   });

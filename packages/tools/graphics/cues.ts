@@ -62,7 +62,10 @@ export function cuesOf({ words }: Caption): Cue[] {
   let index = 0;
   for (const run of runsOf(
     words,
-    (word, next) => word.breakAfter === "cue" || next.startMs - word.endMs > LONGEST_PAUSE_MS,
+    (word, next) =>
+      word.breakAfter === "cue" ||
+      word.breakAfter === "group" ||
+      next.startMs - word.endMs > LONGEST_PAUSE_MS,
   )) {
     const length = run.reduce((sum, word) => sum + word.text.length + 1, 0);
     const chosen = run[run.length - 1].breakAfter === "cue" && length <= CHOSEN_LENGTH;
