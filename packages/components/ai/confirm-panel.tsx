@@ -55,7 +55,7 @@ function Confirm(props: PanelProps): ReactElement {
       ? { assetId: clip.assetId, startMs: isStill ? 0 : clip.inMs, endMs: isStill ? 0 : clip.outMs }
       : undefined;
   const lengthMs = excerpt ? excerpt.endMs - excerpt.startMs : 0;
-  const costMs = aiCostMs(params ?? {}, lengthMs);
+  const costMs = aiCostMs(params ?? props.values, lengthMs);
   const leftMs = (quota.data?.minutesLeft ?? Infinity) * 60_000;
   // The tick is for exactly this: a trim, or another reference, takes it back.
   const subject = JSON.stringify([excerpt, reference?.id]);
