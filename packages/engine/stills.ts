@@ -3,6 +3,7 @@ import type { TaskContext } from "./context";
 import { decodeStill } from "./decode/still";
 import { newFile, type StoredFile } from "./files";
 import type { Handlers } from "./peer";
+import { painterOf } from "./picture/sources";
 import { fileOf, writeWhole } from "./storage";
 
 export interface StillTasks {
@@ -14,7 +15,8 @@ export const stillTasks: Handlers<StillTasks, TaskContext> = {
   async bareStill({ asset }, { host }) {
     const frame = await decodeStill(host, fileOf(asset));
     const canvas = new OffscreenCanvas(frame.displayWidth, frame.displayHeight);
-    canvas.getContext("2d")!.drawImage(frame, 0, 0);
+    const paint = await painterOf(frame);
+    paint(canvas.getContext("2d")!);
     frame.close();
     const file = newFile("exports", "png");
     await writeWhole(host, file, new Uint8Array(await (await canvas.convertToBlob()).arrayBuffer()));

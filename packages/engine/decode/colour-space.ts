@@ -1,4 +1,5 @@
 import type { InputVideoTrack } from "mediabunny";
+import { isFirefox } from "../browser";
 
 export const BT709 = {
   primaries: "bt709",
@@ -22,4 +23,15 @@ export async function colourSpaceOf(track: InputVideoTrack): Promise<Required<Vi
     matrix: tags.matrix ?? assumedMatrix(size),
     fullRange: tags.fullRange ?? false,
   };
+}
+
+/** Firefox's hand over RGB, made as if from limited range, by the stream's own matrix or else BT.709's. */
+export function decodersHeedColours(): boolean {
+  return !isFirefox();
+}
+
+export async function decodesInTrueColour(track: InputVideoTrack): Promise<boolean> {
+  if (decodersHeedColours()) return true;
+  const { matrix, fullRange } = await colourSpaceOf(track);
+  return !fullRange && matrix === ((await track.getColorSpace()).matrix ?? BT709.matrix);
 }

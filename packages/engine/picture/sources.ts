@@ -1,5 +1,6 @@
 import { rotation, translation } from "@/packages/tools/plan/affine";
 import { chain, type Affine, type Raster } from "@/packages/tools/plan/layer";
+import { isFirefox } from "../browser";
 import type { SourcePicture } from "./compositor";
 import { chromaStepsOf, readCanvas, readYuv, type HeapPlane } from "./cpu/frames";
 import type { Term } from "./device";
@@ -75,6 +76,16 @@ export function evenGrid(columns: number, rows: number): Affine {
   return [1 / columns, 0, 0, 1 / rows, 0.5 / columns, 0.5 / rows];
 }
 
+/** Firefox would draw a frame's straight alpha as if it were premultiplied. */
+export async function painterOf(frame: VideoFrame): Promise<Raster["draw"]> {
+  const { width, height } = frame.visibleRect!;
+  const hasAlpha = frame.format === "RGBA" || frame.format === "BGRA";
+  if (!hasAlpha || !isFirefox()) return (context) => context.drawImage(frame, 0, 0, width, height);
+  const pixels = new ImageData(width, height);
+  await frame.copyTo(pixels.data, { format: "RGBA" });
+  return (context) => context.putImageData(pixels, 0, 0);
+}
+
 export interface SourceLoader {
   picture(
     picture: Pick<SourcePicture, "key" | "frame" | "rotationDegrees">,
@@ -121,8 +132,7 @@ export function createSourceLoader(work: Workspace): SourceLoader {
       const luma = chain(evenGrid(width, height), upright);
       const steps = chromaStepsOf(frame);
       if (!steps) {
-        const planes = paint(width, height, (context) => context.drawImage(frame, 0, 0, width, height));
-        return keep(key, lifetime, planes, [luma]);
+        return keep(key, lifetime, paint(width, height, await painterOf(frame)), [luma]);
       }
       const chroma = chain([steps[0], 0, 0, steps[1], 0, (steps[1] - 1) / 2], luma);
       return keep(

@@ -1,5 +1,5 @@
 import type { Size } from "@/packages/timeline/queries";
-import { assumedMatrix, BT709 } from "../../decode";
+import { assumedMatrix, BT709, decodersHeedColours } from "../../decode/colour-space";
 import type { ProbedPicture } from "../inspect/probe";
 
 const EXACT = "flags=bicubic+accurate_rnd+full_chroma_int+full_chroma_inp";
@@ -46,14 +46,19 @@ function scaled(picture: ProbedPicture, { widthPx, heightPx }: Size, options: st
   ];
 }
 
-/** Both layers are decoded under the colour's header, and alpha must be full range, so the colour is too. */
+/**
+ * Both layers are decoded under the colour's header, and alpha must be full range, so the colour is too.
+ * A decoder that takes everything as limited range widens both by itself.
+ */
 function layerFilters(picture: ProbedPicture, size: Size): PictureFilters {
-  const asLuma = ["format=gbrap", "alphaextract", "scale=in_range=pc:out_range=pc"];
+  const fullRange = decodersHeedColours();
+  const range = `out_range=${fullRange ? "pc" : "tv"}`;
+  const asLuma = ["format=gbrap", "alphaextract", `scale=in_range=pc:${range}`];
   const filters =
     picture.layer === "alpha"
       ? [...scaled(picture, size, EXACT), ...asLuma]
-      : scaled(picture, size, `out_color_matrix=bt709:out_range=pc:${EXACT}`);
-  return { filters: [...filters, "format=yuv420p"], colour: { ...BT709, fullRange: true } };
+      : scaled(picture, size, `out_color_matrix=bt709:${range}:${EXACT}`);
+  return { filters: [...filters, "format=yuv420p"], colour: { ...BT709, fullRange } };
 }
 
 /** To 8-bit limited range. BT.601 stays as it is, since the compositor converts it in passing. */
@@ -64,7 +69,8 @@ export function plainFilters(picture: ProbedPicture, size: Size): PictureFilters
     return { filters: [...scaled(picture, size, EXACT), ...onBlack, `scale=${TO_BT709}`], colour: BT709 };
   }
   const matrix = matrixOf(picture);
-  if (!isYuv(picture) || (matrix !== "bt709" && matrix !== "bt601")) {
+  const keepsMatrix = matrix === "bt709" || (matrix === "bt601" && decodersHeedColours());
+  if (!isYuv(picture) || !keepsMatrix) {
     return { filters: scaled(picture, size, TO_BT709), colour: BT709 };
   }
   return {

@@ -1,4 +1,5 @@
 import { EncodedPacketSink, VideoSampleSink, type Input, type InputVideoTrack } from "mediabunny";
+import { patiently } from "../../decode/patience";
 import { newFile, type StoredFile } from "../../files";
 import { readWhole } from "../../storage";
 import type { Probe, ProbedPicture } from "../inspect/probe";
@@ -31,7 +32,7 @@ export async function isTransparent(job: ImportJob, probe: Probe, picture: Probe
 /** For alpha that travels beside the picture, as in WebM. */
 export async function hasTransparentSideData(track: InputVideoTrack): Promise<boolean> {
   if (!(await track.canBeTransparent())) return false;
-  const sample = await new VideoSampleSink(track).getSample(await track.getFirstTimestamp());
+  const sample = await patiently(new VideoSampleSink(track).getSample(await track.getFirstTimestamp()));
   try {
     if (sample?.format !== "I420A") return Boolean(sample?.hasAlpha);
     const planes = new Uint8Array(sample.allocationSize());

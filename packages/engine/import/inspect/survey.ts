@@ -6,7 +6,7 @@ import {
   type InputVideoTrack,
 } from "mediabunny";
 import type { Size } from "@/packages/timeline/queries";
-import { colourSpaceOf } from "../../decode";
+import { colourSpaceOf, decodesInTrueColour } from "../../decode/colour-space";
 import { patiently } from "../../decode/patience";
 import { INDEX_ONLY, SAME_FRAME_S } from "../../decode/video-file";
 import type { MediaSource } from "../../files";
@@ -97,7 +97,8 @@ async function surveyPicture(track: InputVideoTrack, layout?: Mp4Layout): Promis
     colourSpaceOf(track),
   ]);
   const format = codec && config ? pictureFormatOf(codec, config) : undefined;
-  const coded = config && plainEdit ? await trialDecode(track, config) : undefined;
+  const worthTrying = config && plainEdit && (await decodesInTrueColour(track));
+  const coded = worthTrying ? await trialDecode(track, config) : undefined;
   const { num, den } = await track.getPixelAspectRatio();
   const leadS = shown ? await leadOf(track, shown.startS) : 0;
   return {
