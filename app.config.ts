@@ -1,6 +1,7 @@
 import { readdirSync } from "node:fs";
 import { join } from "node:path";
 import type { ConfigContext, ExpoConfig } from "expo/config";
+import { withAppDelegate } from "expo/config-plugins";
 import { version } from "./package.json";
 import { palettes } from "./theme.config";
 
@@ -8,11 +9,29 @@ const APP_ID = "app.browservideoeditor";
 const photosPermission = "Import videos and photos to edit. They stay on this device.";
 const microphonePermission = "Record a voiceover for your video.";
 
+const LAUNCHED = "return super.application(application, didFinishLaunchingWithOptions: launchOptions)";
+const LEAVE_OUT_OF_BACKUPS = `var documents = FileManager.default.urls(for: .documentDirectory, in: .userDomainMask)[0]
+    var backupRule = URLResourceValues()
+    backupRule.isExcludedFromBackup = true
+    try? documents.setResourceValues(backupRule)
+    `;
+
+/** What `allowBackup: false` does on Android. iOS has no such setting, only a mark that the app puts on its folder. */
+function withoutIosBackups(config: ExpoConfig): ExpoConfig {
+  return withAppDelegate(config, (project) => {
+    const { contents } = project.modResults;
+    if (!contents.includes(LEAVE_OUT_OF_BACKUPS)) {
+      project.modResults.contents = contents.replace(LAUNCHED, LEAVE_OUT_OF_BACKUPS + LAUNCHED);
+    }
+    return project;
+  });
+}
+
 export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
   const locales = readdirSync(join(projectRoot, "packages/i18n/locales")).map((name) =>
     name.replace(".json", ""),
   );
-  return {
+  return withoutIosBackups({
     name: "Video Editor",
     slug: "browser-video-editor",
     scheme: "videoeditor",
@@ -51,5 +70,5 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
       "expo-video",
       "expo-web-browser",
     ],
-  };
+  });
 }

@@ -32,6 +32,9 @@ test("expo prebuild makes both native projects, asking for no more than the app 
   ]);
   expect(plist).toContain("<string>videoeditor</string>");
   expect(plist).not.toContain("UIBackgroundModes");
+  expect(readFileSync(join(folder, "ios/VideoEditor/AppDelegate.swift"), "utf8")).toContain(
+    "isExcludedFromBackup = true",
+  );
 
   const manifest = readFileSync(join(folder, "android/app/src/main/AndroidManifest.xml"), "utf8");
   const asked = [
