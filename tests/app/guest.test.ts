@@ -120,7 +120,10 @@ test("a batch keeps its order past bad files and a slow one, and cancelling leav
     ["second.txt", shortClip()],
     ["notes.mp4", Buffer.from("not a video, whatever its name says")],
   ]);
-  await see(page, /empty\.mov, notes\.mp4: This file couldn't be converted/);
+  await see(
+    page,
+    /empty\.mov: This file couldn't be converted.* notes\.mp4: This file couldn't be converted/,
+  );
   const order = async () => {
     const [{ clips, assets }] = await savedProjects(page);
     return clips

@@ -85,23 +85,14 @@ function ImportBars(): ReactElement | null {
         <Bar
           failed
           icon="error-outline"
-          label={`${failures
-            .filter(({ failure }) => failure?.code === failures[0].failure?.code)
-            .map(({ name }) => name)
-            .join(", ")
-            .slice(0, 60)}: ${describeError(t, failures[0].failure)}`}
-          onPress={() => setShowsList(true)}
-          onClose={() => cancelImport()}
-        />
-      )}
-      {failures.length > 0 && (
-        <Bar
-          failed
-          icon="error-outline"
-          label={`${failures
-            .map(({ name }) => name)
-            .join(", ")
-            .slice(0, 60)}: ${describeError(t, failures[0].failure)}`}
+          label={[...new Set(failures.map(({ failure }) => describeError(t, failure)))]
+            .map((cause) => {
+              const names = failures.flatMap(({ name, failure }) =>
+                describeError(t, failure) === cause ? name : [],
+              );
+              return `${names.join(", ").slice(0, 60)}: ${cause}`;
+            })
+            .join(" ")}
           onPress={() => setShowsList(true)}
           onClose={() => dispatch(failuresDismissed())}
         />
