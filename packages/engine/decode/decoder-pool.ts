@@ -1,3 +1,4 @@
+import { markLatest } from "@/packages/timeline/recent";
 import type { StoredFile } from "../files";
 import type { EngineHost } from "../host";
 import { Cursor, type Advance } from "./cursor";
@@ -25,11 +26,9 @@ export class DecoderPool {
   async open(file: StoredFile): Promise<VideoFile> {
     if (this.closed) throw new DOMException("The decoders are closed.", "AbortError");
     const opening = this.files.get(file) ?? openVideoFile(this.host, file);
-    this.files.delete(file);
-    this.files.set(file, opening);
     this.filesInUse.add(file);
     try {
-      return await opening;
+      return await markLatest(this.files, file, opening);
     } catch (error) {
       this.files.delete(file);
       throw error;

@@ -1,4 +1,5 @@
 import { EditorError } from "@/packages/timeline/errors";
+import { markLatest } from "@/packages/timeline/recent";
 import type { MediaAsset } from "@/packages/timeline/schema";
 import { clamp, EDGE_TOLERANCE_MS } from "@/packages/timeline/time";
 import type { StoredFile } from "../files";
@@ -66,12 +67,6 @@ export async function openAssetVideo(host: EngineHost, asset: MediaAsset): Promi
   } catch (error) {
     throw readFailure(error, asset, 0);
   }
-}
-
-function markLatest<Key, Value>(entries: Map<Key, Value>, key: Key, value: Value): Value {
-  entries.delete(key);
-  entries.set(key, value);
-  return value;
 }
 
 /** Pictures from any of a project's assets, by source time, in bounded memory. One `read` at a time. */

@@ -1,3 +1,4 @@
+import { Recent } from "@/packages/timeline/recent";
 import type { ByteReader, EngineHost } from "../host";
 import { joined } from "./h264/bits";
 
@@ -6,15 +7,9 @@ const BLOCK_BYTES = 768 * 1024;
 const KEPT_BLOCKS = 3;
 
 function inBlocks({ sizeBytes, read }: ByteReader): ByteReader {
-  const blocks = new Map<number, Promise<Uint8Array>>();
-
-  function block(index: number): Promise<Uint8Array> {
-    const reading =
-      blocks.get(index) ?? read(index * BLOCK_BYTES, Math.min(sizeBytes, (index + 1) * BLOCK_BYTES));
-    blocks.set(index, reading);
-    if (blocks.size > KEPT_BLOCKS) blocks.delete(blocks.keys().next().value!);
-    return reading;
-  }
+  const blocks = new Recent<number, Promise<Uint8Array>>(KEPT_BLOCKS);
+  const block = (index: number): Promise<Uint8Array> =>
+    blocks.use(index, () => read(index * BLOCK_BYTES, Math.min(sizeBytes, (index + 1) * BLOCK_BYTES)));
 
   return {
     sizeBytes,

@@ -1,3 +1,4 @@
+import { sleep } from "@/packages/timeline/sleep";
 import { urgentWork } from "../export/activity";
 import type { Scene, SceneOptions } from "./scene";
 import type { Picture } from "./screen";
@@ -49,10 +50,7 @@ export class PausedView {
         let picture = await step({ proxies: "handy", near: true });
         if (!picture.exact) picture = await step({ proxies: "handy", signal });
         if (picture.sharp || signal.aborted) continue;
-        await new Promise((resolve) => {
-          setTimeout(resolve, REST_MS);
-          signal.addEventListener("abort", resolve);
-        });
+        await sleep(REST_MS, signal);
         await step({ proxies: "none", signal });
       } catch (error) {
         if (!signal.aborted) this.setup.onFailure(error);

@@ -1,3 +1,4 @@
+import { sleep } from "@/packages/timeline/sleep";
 import type { Bounds, Course } from "./course";
 import { LookAhead } from "./look-ahead";
 import type { Scene } from "./scene";
@@ -112,9 +113,7 @@ export class Playback {
 
   private async until(elapsedMs: number): Promise<void> {
     while (this.elapsedMs() < elapsedMs && !this.stopper.signal.aborted) {
-      await new Promise((resolve) =>
-        setTimeout(resolve, Math.min(this.tickMs, elapsedMs - this.elapsedMs() + 1)),
-      );
+      await sleep(Math.min(this.tickMs, elapsedMs - this.elapsedMs() + 1));
     }
     this.stopper.signal.throwIfAborted();
     this.showDue();

@@ -1,4 +1,5 @@
 import { toEditorError, type EditorError } from "@/packages/timeline/errors";
+import { Recent } from "@/packages/timeline/recent";
 import type { MediaAsset } from "@/packages/timeline/schema";
 import { clamp, countLeading } from "@/packages/timeline/time";
 import type { RenderPlan } from "@/packages/tools/plan/render-plan";
@@ -6,7 +7,6 @@ import type { Engine } from "../context";
 import { SAMPLE_RATE_HZ, type Mixer, type ReadSamples, type SoundSource, type Stereo } from "./contract";
 import { loadKernels } from "./kernels";
 import { clipGuard, LOOKAHEAD_SAMPLES } from "./processors/limiter";
-import { Recent } from "./recent";
 import { runsOf, type Run } from "./runs";
 import { addInto, fade, partOf, remember, sampleAt, silence } from "./samples";
 import { openSoundSource } from "./source";
@@ -32,7 +32,7 @@ export function createMixer(
   firstPlan: RenderPlan,
   { onUnreadable, openSource = (asset) => openSoundSource(engine.host, asset) }: MixerOptions = {},
 ): Mixer {
-  const sources = new Recent<string, SoundSource>(SOURCES_KEPT, (source) => source.close());
+  const sources = new Recent<string, Promise<SoundSource>>(SOURCES_KEPT, (source) => source.close());
   const retryAtMs = new Map<string, number>();
   const history = silence(HISTORY_SAMPLES);
   const warmed = new WeakSet<Run>();

@@ -1,3 +1,4 @@
+import { Recent } from "@/packages/timeline/recent";
 import type { MediaAsset } from "@/packages/timeline/schema";
 import type { EngineHost } from "../host";
 import { SAMPLE_RATE_HZ, type SoundSource, type Stereo } from "./contract";
@@ -5,7 +6,6 @@ import { openFfmpegDecoder } from "./decode/ffmpeg";
 import { SEAM_SAMPLES } from "./decode/pieces";
 import { openWebCodecsDecoder } from "./decode/web-codecs";
 import { loadKernels } from "./kernels";
-import { Recent } from "./recent";
 import { addInto, copyInto, fade, partOf, sampleAt, silence } from "./samples";
 
 const PIECE_SAMPLES = 2 * SAMPLE_RATE_HZ;
@@ -21,7 +21,7 @@ export async function openSoundSource(host: EngineHost, asset: MediaAsset): Prom
     host,
     asset,
   );
-  const pieces = new Recent<number, Stereo>(PIECES_KEPT);
+  const pieces = new Recent<number, Promise<Stereo>>(PIECES_KEPT);
   const lastIndex = asset.durationMs ? Math.floor(sampleAt(asset.durationMs) / PIECE_SAMPLES) : Infinity;
   const indexAt = (sample: number): number => Math.floor(sample / PIECE_SAMPLES);
   const pieceAt = (index: number): Promise<Stereo> =>

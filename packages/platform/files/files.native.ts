@@ -1,5 +1,6 @@
 import { Directory, File, FileMode, Paths } from "expo-file-system";
 import { EditorError } from "@/packages/timeline/errors";
+import { sleep } from "@/packages/timeline/sleep";
 import { newId } from "../ids";
 import { assertWritable } from "../write-guard";
 import { appendParts } from "./parts";
@@ -48,7 +49,7 @@ export const files: Files = {
             : piece,
         );
         // The calls above block, so the interface gets a turn between pieces.
-        await new Promise((resume) => setTimeout(resume));
+        await sleep(0);
       }).finally(() => handle.close());
       phoneFile(file).parentDirectory.create({ idempotent: true });
       draft.moveSync(phoneFile(file), { overwrite: true });

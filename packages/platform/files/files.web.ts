@@ -1,4 +1,5 @@
 import type { MediaFolder, StoredFile } from "@/packages/engine/files";
+import { sleep } from "@/packages/timeline/sleep";
 import { findFile, removeFile } from "../host/browser/opfs";
 import { assertWritable } from "../write-guard";
 import { blobOf, blobPartOf, namedFile } from "./browser-files";
@@ -24,7 +25,7 @@ async function eraseFolder(folder: MediaFolder): Promise<void> {
       if (["NotFoundError", "SecurityError"].includes((error as Error).name)) return;
       // A worker that was just stopped holds its files a moment longer.
       if (retries === BUSY_RETRIES) throw error;
-      await new Promise((resume) => setTimeout(resume, BUSY_RETRY_MS));
+      await sleep(BUSY_RETRY_MS);
     }
   }
 }

@@ -1,6 +1,7 @@
 import { failedBecause } from "@/packages/api/api-error";
 import { newId } from "@/packages/platform/ids";
 import { EditorError } from "@/packages/timeline/errors";
+import { sleep } from "@/packages/timeline/sleep";
 import { callApi, selectUser } from "../cloud";
 import { cloudSignal } from "../cloud/lifetime";
 import { mediaNamedIn, removeMedia, unusedAmong } from "../library/media";
@@ -17,18 +18,6 @@ const followed = new Map<string, AbortController>();
 
 function jobOf(state: RootState, id: string): AiJob | undefined {
   return state.ai.jobs.find((job) => job.id === id);
-}
-
-function wait(delayMs: number, signal: AbortSignal): Promise<void> {
-  return new Promise((resolve) => {
-    const end = (): void => {
-      clearTimeout(timer);
-      signal.removeEventListener("abort", end);
-      resolve();
-    };
-    const timer = setTimeout(end, delayMs);
-    signal.addEventListener("abort", end);
-  });
 }
 
 /** The server keeps nothing that the device has no more use for. What this misses, it removes by itself in time. */
@@ -97,11 +86,11 @@ export function followJob(id: string): AppThunk<Promise<void>> {
         if (selectUser(getState())?.id !== job.userId) throw new EditorError("cloud.signInRequired");
         await dispatch(advance(job, signal));
         failures = 0;
-        if (job.serverId) await wait(POLL_MS, signal);
+        if (job.serverId) await sleep(POLL_MS, signal);
       } catch (error) {
         if (signal.aborted) break;
         if (failedBecause(error, "unreachable") && failures < RETRY_DELAYS_MS.length)
-          await wait(RETRY_DELAYS_MS[failures++], signal);
+          await sleep(RETRY_DELAYS_MS[failures++], signal);
         else if (jobOf(getState(), id)?.status !== "succeeded") {
           // Retry then asks after the same job, unless the server has lost it, so nothing is paid for twice.
           const serverId = failedBecause(error, "notFound") ? undefined : job.serverId;
@@ -149,7 +138,7 @@ export function removeAiJob(job: AiJob): AppThunk<Promise<void>> {
       after.assets.map(({ localUri }) => localUri),
     );
     // The stored list of jobs names them until it is next written. Whatever is missed goes at the next start.
-    await wait(STORED_AFTER_MS, cloudSignal());
+    await sleep(STORED_AFTER_MS, cloudSignal());
     await removeMedia(await unusedAmong(own.filter((file) => !inHistory.includes(file))));
   };
 }

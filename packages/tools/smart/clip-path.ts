@@ -1,3 +1,4 @@
+import { Recent } from "@/packages/timeline/recent";
 import type { Clip, MediaAsset } from "@/packages/timeline/schema";
 import type { TimeRange } from "@/packages/timeline/time";
 import type { AnalysisRequest } from "../analysis";
@@ -30,7 +31,7 @@ export function clipPaths<Settings, Path>(
   toolKey: string,
   pathOf: (samples: FootageSample[], shown: TimeRange, settings: Settings) => Path,
 ): (context: PictureContext, settings: Settings) => Path | undefined {
-  const kept = new WeakMap<FootageSample[], Map<string, Path>>();
+  const kept = new WeakMap<FootageSample[], Recent<string, Path>>();
   return ({ document, clip, asset, analysis }, settings) => {
     if (!clip || asset?.kind !== "video") return undefined;
     // Until the rest of a split clip has been measured, this piece makes do with its own range.
@@ -38,14 +39,10 @@ export function clipPaths<Settings, Path>(
       const request = spareRequest(asset, shown);
       const samples = analysis(request);
       if (!samples?.length) continue;
-      const paths = kept.get(samples) ?? new Map<string, Path>();
+      const paths = kept.get(samples) ?? new Recent<string, Path>(PATHS_KEPT);
       kept.set(samples, paths);
       const key = JSON.stringify([shown, settings]);
-      if (!paths.has(key)) {
-        if (paths.size === PATHS_KEPT) paths.delete(paths.keys().next().value!);
-        paths.set(key, pathOf(samplesIn(samples, request.range), shown, settings));
-      }
-      return paths.get(key);
+      return paths.use(key, () => pathOf(samplesIn(samples, request.range), shown, settings));
     }
     return undefined;
   };

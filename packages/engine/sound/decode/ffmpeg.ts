@@ -1,11 +1,11 @@
 import { EditorError } from "@/packages/timeline/errors";
+import { Recent } from "@/packages/timeline/recent";
 import type { MediaAsset } from "@/packages/timeline/schema";
 import { lastLogLine } from "../../export/ffmpeg-log";
 import { newFile, type StoredFile } from "../../files";
 import type { EngineHost } from "../../host";
 import { fileOf } from "../../storage";
 import { SAMPLE_RATE_HZ, type SoundSource } from "../contract";
-import { Recent } from "../recent";
 import { silence } from "../samples";
 import { GAP_S, SEAM_SAMPLES, undecodable } from "./pieces";
 
@@ -39,7 +39,7 @@ export async function openFfmpegDecoder(host: EngineHost, asset: MediaAsset): Pr
   const media = fileOf(asset);
   if (!(await host.exists(media))) throw new EditorError("mediaMissing", { name: asset.name });
   const closing = new AbortController();
-  const stretches = new Recent<number, StoredFile>(STRETCHES_KEPT, (file) => host.remove(file));
+  const stretches = new Recent<number, Promise<StoredFile>>(STRETCHES_KEPT, (file) => host.remove(file));
 
   async function decode(stretch: number): Promise<StoredFile> {
     const samples = newFile("scratch", "pcm");

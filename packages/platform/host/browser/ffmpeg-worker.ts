@@ -1,3 +1,4 @@
+import { Recent } from "@/packages/timeline/recent";
 import { createBackPressure } from "./back-pressure";
 import { startCore, type FfmpegCore, type StreamOperations } from "./ffmpeg-core";
 import { INPUT_FOLDER, OUTPUT_FOLDER, type FfmpegMessage, type FfmpegRequest } from "./ffmpeg-messages";
@@ -19,17 +20,14 @@ function send(message: FfmpegMessage, transfer?: Transferable[]): void {
 
 /** FFmpeg asks for 32 kB at a time, and each read of a blob is a round trip to another process. */
 function blockReader(blob: Blob): StreamOperations["read"] {
-  const blocks = new Map<number, Int8Array>();
+  const blocks = new Recent<number, Int8Array>(READ_BLOCKS_KEPT);
+  const readBlock = (startByte: number): Int8Array =>
+    new Int8Array(
+      new FileReaderSync().readAsArrayBuffer(blob.slice(startByte, startByte + READ_BLOCK_BYTES)),
+    );
   return (_stream, heap, offset, length, positionByte) => {
     const startByte = positionByte - (positionByte % READ_BLOCK_BYTES);
-    const block =
-      blocks.get(startByte) ??
-      new Int8Array(
-        new FileReaderSync().readAsArrayBuffer(blob.slice(startByte, startByte + READ_BLOCK_BYTES)),
-      );
-    blocks.delete(startByte);
-    blocks.set(startByte, block);
-    if (blocks.size > READ_BLOCKS_KEPT) blocks.delete(blocks.keys().next().value!);
+    const block = blocks.use(startByte, () => readBlock(startByte));
     const bytes = block.subarray(positionByte - startByte, positionByte - startByte + length);
     heap.set(bytes, offset);
     return bytes.length;
