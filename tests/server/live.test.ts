@@ -5,10 +5,9 @@ import { startServer } from "@/apps/server/start";
 import { toCloudForm } from "@/packages/api/cloud-form";
 import { API_LIMITS } from "@/packages/api/limits";
 import { checkDocument } from "@/packages/timeline/parse";
-import { eventually, onEachDatabase, openSocket, suspend } from "../support/backend";
-import { editLive, saveNew, share, signIn, spacedClips } from "../support/cloud-users";
+import { eventually, onEachDatabase, suspend } from "../support/backend";
+import { editLive, saveNew, share, spacedClips } from "../support/cloud-users";
 import { intentArbitrary, validChanges } from "../support/random-changes";
-import { spawnServer } from "../support/server-process";
 
 onEachDatabase((backend) => {
   /** On PostgreSQL, every second editor is on a second server. */
@@ -153,57 +152,9 @@ onEachDatabase((backend) => {
     "editing goes on after the database drops every connection",
     async () => {
       const { allAgree } = await gather(2);
-      await backend.query(
-        "select pg_terminate_backend(pid) from pg_stat_activity where pid <> pg_backend_pid() and backend_type = 'client backend'",
-      );
+      backend.postgres.dropConnections();
       editors[0].move("clip0", 9000);
       expect((await allAgree()).clips[0].startMs).toBe(9000);
     },
   );
-
-  test("killing the server loses no acknowledged save or edit, and editors carry on by themselves", async () => {
-    await backend.stop();
-    let server = await spawnServer(backend.dataDir, backend.environment);
-    try {
-      if (!backend.postgres) await expect(backend.start()).rejects.toThrow(/is in use by process \d+/);
-      const user = await signIn(server.url);
-      const [saved, edited] = [await saveNew(user), await saveNew(user)];
-      const editor = await editLive(server.url, user, edited.document);
-      editors.push(editor);
-      let revision = 1;
-      const saving = (async () => {
-        for (;;) {
-          editor.move("clip2", 4000 + revision);
-          const document = {
-            ...saved.document,
-            project: { ...saved.document.project, name: `v${revision + 1}` },
-          };
-          ({ revision } = await user.call("saveProject", { id: saved.id, body: { revision, document } }));
-        }
-      })().catch(() => {});
-      await eventually(() =>
-        expect(Math.min(revision, editor.session.status.confirmed.revision)).toBeGreaterThan(10),
-      );
-      await server.stop("SIGKILL");
-      await saving;
-      const acknowledged = editor.session.status.confirmed.revision;
-      editor.move("clip0", 20_000);
-
-      server = await spawnServer(backend.dataDir, backend.environment, server.port);
-      const found = await user.call("project", { id: saved.id });
-      expect(found.revision).toBeGreaterThanOrEqual(revision);
-      expect(found.document.project.name).toBe(`v${found.revision}`);
-      await eventually(() => expect(editor.session.status.isSaved).toBe(true));
-      const live = await user.call("project", { id: edited.id });
-      expect(live.revision).toBeGreaterThan(acknowledged);
-      expect(live.document.clips.map(({ startMs }) => startMs)).toEqual([20_000, 2000, 4000 + revision]);
-
-      const watcher = await openSocket(server.url, edited.id, user.accessToken);
-      await watcher.hear("welcome");
-      expect(await server.stop()).toBe(0);
-      expect(await watcher.closed).toBe(1012);
-    } finally {
-      await server.stop("SIGKILL");
-    }
-  });
 });

@@ -64,6 +64,11 @@ export async function startPostgres({ fsync = false } = {}) {
   return {
     url,
     log: () => log,
+    dropConnections: () =>
+      run("psql", [
+        "-c",
+        "select pg_terminate_backend(pid) from pg_stat_activity where pid <> pg_backend_pid() and backend_type = 'client backend'",
+      ]),
     backUp: () => run("pg_dump", ["--format=custom"]),
     restore(backup: Buffer) {
       run("psql", ["-c", "drop schema public, pgboss, drizzle cascade; create schema public"]);

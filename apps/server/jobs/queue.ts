@@ -1,3 +1,5 @@
+import { EventEmitter, once } from "node:events";
+import { setTimeout as delay } from "node:timers/promises";
 import PgBoss from "pg-boss";
 import { isDeleted } from "../accounts/sessions";
 import type { Database } from "../database/database";
@@ -11,14 +13,12 @@ export type QueueOptions = Omit<PgBoss.Queue, "name"> & {
   workers?: number;
 };
 
+type RunJob<Data> = (data: Data, shutdown: AbortSignal) => Promise<void>;
+
 /** Durable jobs, each run by one of the server's processes. */
 export interface JobQueue {
   /** Makes the queue if it is new, and works on its jobs. `shutdown` tells a long job to stop. */
-  work<Data extends JobData>(
-    name: string,
-    options: QueueOptions,
-    run: (data: Data, shutdown: AbortSignal) => Promise<void>,
-  ): Promise<void>;
+  work<Data extends JobData>(name: string, options: QueueOptions, run: RunJob<Data>): Promise<void>;
   send(name: string, data: JobData, options?: PgBoss.SendOptions): Promise<void>;
   /** Removes a user's jobs in every state, and counts them. */
   forget(userId: string): Promise<number>;
@@ -27,15 +27,41 @@ export interface JobQueue {
 
 export const JOB_TABLES = ["pgboss.job", "pgboss.archive"];
 
+/** How often to look for jobs that other processes have sent. */
+const POLL_MS = 2000;
+const STOP_WITHIN_MS = 10_000;
+
 export async function openJobQueue(database: Database, log: Logger): Promise<JobQueue> {
   const boss = new PgBoss({ db: { executeSql: database.query }, schedule: false, deleteAfterDays: 1 });
-  boss.on("error", (fault) => log.error({ fault }, "the job queue failed"));
-  await boss.start();
-  const workerIds = new Map<string, string[]>();
+  const logFault = (fault: unknown): void => log.error({ fault }, "the job queue failed");
+  await boss.on("error", logFault).start();
   const shutdown = new AbortController();
+  const workerLoops: Promise<void>[] = [];
+  const alarm = new EventEmitter().setMaxListeners(0);
+  const wake = (): boolean => alarm.emit("wake");
+  const poll = setInterval(wake, POLL_MS);
 
-  /** Spares a job the wait for the next poll. */
-  const wake = (name: string): void => workerIds.get(name)?.forEach((id) => boss.notifyWorker(id));
+  // pg-boss's own workers do not await a job's last query, so losing the database then would end the process.
+  async function workUntilShutdown<Data>(name: string, run: RunJob<Data>): Promise<void> {
+    while (!shutdown.signal.aborted) {
+      const woken = once(alarm, "wake");
+      const [job] = await boss.fetch<Data>(name);
+      if (!job) {
+        await woken;
+        continue;
+      }
+      await run(job.data, shutdown.signal)
+        .then(
+          () => boss.complete(name, job.id),
+          (fault: unknown) => {
+            log.error({ fault, queue: name }, "a job failed");
+            // pg-boss stores this, and a message can quote a user's data.
+            return boss.fail(name, job.id, describeFault(fault));
+          },
+        )
+        .catch(logFault);
+    }
+  }
 
   async function forget(userId: string): Promise<number> {
     let count = 0;
@@ -49,24 +75,9 @@ export async function openJobQueue(database: Database, log: Logger): Promise<Job
   }
 
   return {
-    async work<Data extends JobData>(
-      name: string,
-      { workers = 1, ...options }: QueueOptions,
-      run: (data: Data, shutdown: AbortSignal) => Promise<void>,
-    ) {
+    async work(name, { workers = 1, ...options }, run) {
       await database.exclusively(() => boss.createQueue(name, { name, ...options }));
-      const handle = async ([job]: PgBoss.Job<Data>[]): Promise<void> => {
-        try {
-          await run(job.data, shutdown.signal);
-        } catch (fault) {
-          log.error({ fault, queue: name }, "a job failed");
-          // pg-boss stores what is thrown, and a message can quote a user's data.
-          throw describeFault(fault);
-        } finally {
-          wake(name);
-        }
-      };
-      workerIds.set(name, await Promise.all(Array.from({ length: workers }, () => boss.work(name, handle))));
+      workerLoops.push(...Array.from({ length: workers }, () => workUntilShutdown(name, run)));
     },
     async send(name, data, options = {}) {
       await boss.send(name, data, options);
@@ -75,12 +86,15 @@ export async function openJobQueue(database: Database, log: Logger): Promise<Job
         throw new Refusal("accountDeleted");
       }
       const afterMs = typeof options.startAfter === "number" ? options.startAfter * 1000 : 0;
-      setTimeout(() => wake(name), afterMs).unref();
+      setTimeout(wake, afterMs).unref();
     },
     forget,
-    stop() {
+    async stop() {
       shutdown.abort();
-      return boss.stop({ timeout: 10_000 });
+      clearInterval(poll);
+      wake();
+      await Promise.race([Promise.all(workerLoops), delay(STOP_WITHIN_MS, undefined, { ref: false })]);
+      await boss.stop({ graceful: false });
     },
   };
 }
