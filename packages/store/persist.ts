@@ -1,5 +1,12 @@
 import type { Reducer } from "@reduxjs/toolkit";
-import { getStoredState, persistReducer, REHYDRATE, type PersistConfig, type Storage } from "redux-persist";
+import {
+  FLUSH,
+  getStoredState,
+  persistReducer,
+  REHYDRATE,
+  type PersistConfig,
+  type Storage,
+} from "redux-persist";
 import { records } from "@/packages/platform/records";
 import { tabs } from "@/packages/platform/tabs";
 import type { AppThunk } from "./store";
@@ -32,6 +39,15 @@ export function persistSlice<State extends object>(key: string, reducer: Reducer
       ? { ...reducer(state, action), ...(action.payload as State) }
       : reducer(state, action);
   return persistReducer(configOf<State>(key), following) as unknown as Reducer<State>;
+}
+
+/** Resolves when the device holds the slices as they are now. */
+export function flushSlices(): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    const writes: unknown[] = [];
+    dispatch({ type: FLUSH, result: (write: unknown) => writes.push(write) });
+    await Promise.all(writes);
+  };
 }
 
 /** Takes over what another tab has stored. */

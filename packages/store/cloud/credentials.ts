@@ -1,8 +1,9 @@
 import { decodeJwt } from "jose/jwt/decode";
 import type { Session } from "@/packages/api/shapes";
+import { flushSlices } from "../persist";
 import type { AppThunk } from "../store";
 import { readSecret, writeSecret } from "./secrets";
-import { accountChanged, signedOut, type Credentials, type SessionEnding } from "./slices";
+import { accountChanged, sessionEnded, signedOut, type Credentials, type SessionEnding } from "./slices";
 
 /** How much of an access token's life is used before it is refreshed. */
 const USED_SHARE = 0.8;
@@ -35,7 +36,10 @@ export function forgetSession(ending: SessionEnding | null): AppThunk<Promise<vo
     const { credentials } = getState().account;
     if (!credentials?.user) return;
     const { baseUrl, deletionToken } = credentials;
+    // Stored first: a device that still has its tokens would hear of the ending again, and one without would not.
+    dispatch(sessionEnded(ending));
+    await dispatch(flushSlices());
     await dispatch(keepCredentials(ending === "suspended" ? { baseUrl, deletionToken } : null));
-    dispatch(signedOut(ending));
+    dispatch(signedOut());
   };
 }

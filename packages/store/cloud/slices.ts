@@ -57,13 +57,16 @@ const cloud = createSlice({
       sessionStamp: state.sessionStamp + 1,
       ending: null,
     }),
-    signedOut: (state, { payload: ending }: PayloadAction<SessionEnding | null>) => ({
+    sessionEnded: (state, { payload: ending }: PayloadAction<SessionEnding | null>) => ({
       ...(ending === "accountDeleted" ? initialCloud : state),
       serverAddress: state.serverAddress,
-      sessionStamp: state.sessionStamp + 1,
-      projects: [],
+      sessionStamp: state.sessionStamp,
       ending,
     }),
+    signedOut(state) {
+      state.sessionStamp++;
+      state.projects = [];
+    },
     projectsListed(state, { payload }: PayloadAction<CloudProject[]>) {
       state.projects = payload;
     },
@@ -147,6 +150,7 @@ export const { accountChanged, problemSet, prompted } = account.actions;
 export const {
   serverAddressSet,
   signedIn,
+  sessionEnded,
   signedOut,
   projectsListed,
   linkSet,
