@@ -19,12 +19,8 @@ import { SAVES_AS_DOWNLOAD } from "@/packages/platform/gallery";
 import { selectUser } from "@/packages/store/cloud";
 import { reportError } from "@/packages/store/notices";
 import { DATA_KINDS, type DataKind } from "@/packages/store/privacy/device-stores";
-import {
-  clearCaches,
-  downloadMyData,
-  measureHoldings,
-  type Holdings,
-} from "@/packages/store/privacy/holdings";
+import { downloadMyData } from "@/packages/store/privacy/download";
+import { clearCaches, measureHoldings, type Holdings } from "@/packages/store/privacy/holdings";
 import { useAppDispatch, useAppSelector } from "@/packages/store/store";
 
 const ICONS: Record<DataKind, IconName> = {

@@ -1,3 +1,5 @@
+import { execFileSync } from "node:child_process";
+import { readFileSync } from "node:fs";
 import { OAuth2Server } from "oauth2-mock-server";
 import { expect, onTestFinished, test, vi } from "vitest";
 import { startApp } from "../support/app";
@@ -11,7 +13,7 @@ import {
   signInFromSettings,
   synced,
 } from "../support/cloud-screens";
-import { saveNew, share, signIn, spacedClips } from "../support/cloud-users";
+import { saveNew, share, signIn, spacedClips, uploadMedia } from "../support/cloud-users";
 import { numberedClip } from "../support/made-clips";
 import {
   accessibilityFaults,
@@ -25,7 +27,6 @@ import {
   see,
   startProject,
 } from "../support/screens";
-import { readFileSync } from "node:fs";
 
 const MARK = "Zanzibar";
 
@@ -67,9 +68,12 @@ test("deleting offline clears the device now and the cloud later, and the user's
   await see(page, "Projects and their history");
   await see(page, "Friend");
   expect(await accessibilityFaults(page)).toEqual([]);
-  expect(readFileSync((await download(page, "Download my data")).path, "latin1")).toContain(
-    `"displayName": "${MARK}"`,
-  );
+  const sent = numberedClip({ durationS: 1 });
+  const { id: uploadId } = await uploadMedia(user, sent);
+  const archive = await download(page, "Download my data");
+  const unpacked = (name) => execFileSync("tar", ["-xOf", archive.path, name]);
+  expect(unpacked("cloud.json").toString()).toContain(`"displayName": "${MARK}"`);
+  expect(unpacked(`cloud/${uploadId}.bin`).equals(readFileSync(sent))).toBe(true);
 
   await installedForOffline(page);
   await context.setOffline(true);
@@ -115,6 +119,9 @@ test("deleting offline clears the device now and the cloud later, and the user's
   await again.call("deleteAccount");
   // Coming back online makes the app look at once.
   await page.evaluate("dispatchEvent(new Event('online'))");
+  // The offer outlasts a reload at the very moment that the tokens go.
+  await page.waitForFunction(() => !Object.values(localStorage).join().includes("accessToken"));
+  await page.reload();
   await pressInDialog(page, "Clear this device");
   await dialog(page).waitFor({ state: "hidden" });
   await signInFromSettings(page, MARK);

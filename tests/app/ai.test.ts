@@ -6,6 +6,7 @@ import { probe, readSound } from "../support/judge";
 import { madeFile, numberedClip } from "../support/made-clips";
 import {
   accessibilityFaults,
+  browserStores,
   button,
   exportProject,
   press,
@@ -73,7 +74,8 @@ describe.skipIf(!hasAiEngines)("AI in the app", () => {
     await press(page, "Run");
     await see(page, /^(Queued|Running)$/);
     await expect.poll(() => uploads, { timeout: 90_000 }).toEqual(["audio/mp4"]);
-    await page.waitForResponse((response) => /\/ai\/jobs\/./.test(response.url()));
+    const stored = async () => JSON.stringify(await browserStores(page, "indexedDB/"));
+    await expect.poll(stored, { timeout: 90_000 }).toMatch(/serverId|succeeded/);
     await page.goto(`${app.url}/jobs`);
     await see(page, "Succeeded");
     expect(await accessibilityFaults(page)).toEqual([]);

@@ -1,6 +1,5 @@
 import { AI_REQUESTS, sendsSound, type AiInput } from "@/packages/api/ai/requests";
 import { ApiError } from "@/packages/api/api-error";
-import { pathOf } from "@/packages/api/client";
 import { refusalSchema } from "@/packages/api/refusals";
 import { ROUTES } from "@/packages/api/routes";
 import { engine, type PickedFile, type StoredFile } from "@/packages/platform/engine";
@@ -10,6 +9,7 @@ import { picker } from "@/packages/platform/picker";
 import { transfer } from "@/packages/platform/transfer";
 import { EditorError } from "@/packages/timeline/errors";
 import { assetSchema, type MediaAsset } from "@/packages/timeline/schema";
+import { downloadCloudFile } from "../cloud/files";
 import { freshSession } from "../cloud/requests";
 import { readProject } from "../library";
 import { removeMedia } from "../library/media";
@@ -108,13 +108,7 @@ export function fetchResult(
   signal: AbortSignal,
 ): AppThunk<Promise<MediaAsset>> {
   return async (dispatch) => {
-    const { baseUrl, accessToken } = await dispatch(freshSession());
-    const request = {
-      url: baseUrl + pathOf(ROUTES.media, { id: mediaId }),
-      headers: { Authorization: `Bearer ${accessToken}` },
-      signal,
-    };
-    const file = await transfer.download(job.resultName, request).catch(unreachable);
+    const file = await dispatch(downloadCloudFile(mediaId, job.resultName, signal));
     try {
       if (contentType === "application/json") return await storeData(file);
       const asset = await engine.call("importMedia", { file, assetId: newId() }, { signal });

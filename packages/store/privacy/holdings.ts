@@ -2,12 +2,8 @@ import { engine, MEDIA_FOLDERS } from "@/packages/platform/engine";
 import { files } from "@/packages/platform/files";
 import { RECORD_TABLES, records } from "@/packages/platform/records";
 import { EditorError } from "@/packages/timeline/errors";
-import { fetchCloudData } from "../cloud";
 import { exportDismissed } from "../exporting";
-import { isActive, runJob } from "../importing";
-import { flushSaves } from "../library/saving";
-import { toast } from "../notices";
-import { saveArchive, type ArchiveEntry } from "../project-file/archive";
+import { isActive } from "../importing";
 import type { AppThunk } from "../store";
 import { DATA_KINDS, FOLDER_KINDS, TABLE_KINDS, type DataKind } from "./device-stores";
 
@@ -43,29 +39,5 @@ export function clearCaches(): AppThunk<Promise<void>> {
     );
     await files.eraseSystemCaches();
     await records.write((await records.keys("covers")).map((key) => ({ table: "covers", key, text: null })));
-  };
-}
-
-/** Every document as it is stored, a damaged one too, with the media that `localUri` names beside them. */
-export function downloadMyData(title: string): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    await dispatch(flushSaves());
-    const asJson = (name: string, value: unknown): ArchiveEntry => ({
-      name,
-      text: JSON.stringify(value, null, 2),
-    });
-    const entries = Object.entries(getState())
-      .filter(([, slice]) => "_persist" in slice)
-      .map(([key, slice]) => asJson(`device/${key}.json`, { ...slice, _persist: undefined }));
-    // Without the cloud, the user still gets what the device holds, and is told what is missing.
-    const cloud = await dispatch(fetchCloudData()).catch(() => void dispatch(toast("privacy.cloudLeftOut")));
-    if (cloud) entries.push(asJson("cloud.json", cloud));
-    for (const id of await records.keys("projects")) {
-      entries.push({ name: `project-${id}.json`, text: (await records.read("projects", id)) ?? "" });
-    }
-    entries.push(...(await files.list("media")), ...(await files.list("exports")));
-    await dispatch(
-      runJob({ name: title, direction: "out" }, (task) => saveArchive("my-data.tar", entries, task)),
-    );
   };
 }

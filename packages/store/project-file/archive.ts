@@ -1,24 +1,25 @@
-import type { MediaSource, StoredFile, Task } from "@/packages/platform/engine";
+import type { MediaSource, Task } from "@/packages/platform/engine";
 import { files, type FilePart, type FileRange } from "@/packages/platform/files";
 import { saveJoined } from "@/packages/platform/gallery";
 import { BLOCK_BYTES, decodeHeader, encodeHeader, paddingAfter } from "./tar";
 
-/** A stored file keeps its own name. */
-export type ArchiveEntry = StoredFile | { name: string; text: string };
+/** A file keeps its own name. */
+export type ArchiveEntry = MediaSource | { name: string; text: string };
 
 function framed(name: string, sizeBytes: number, content: FilePart): FilePart[] {
   return [encodeHeader({ name, sizeBytes }), content, new Uint8Array(paddingAfter(sizeBytes))];
 }
 
 async function partsOf(entry: ArchiveEntry): Promise<FilePart[]> {
-  if (typeof entry !== "string") {
+  if (typeof entry !== "string" && "text" in entry) {
     const bytes = new TextEncoder().encode(entry.text);
     return framed(entry.name, bytes.length, bytes);
   }
-  const sizeBytes = (await files.describe(entry))?.sizeBytes;
-  return sizeBytes === undefined
-    ? []
-    : framed(entry, sizeBytes, { source: entry, startByte: 0, endByte: sizeBytes });
+  const [name, facts] =
+    typeof entry === "string" ? [entry, await files.describe(entry)] : [entry.name, await files.open(entry)];
+  if (!facts) return [];
+  const { sizeBytes } = facts;
+  return framed(name, sizeBytes, { source: entry, startByte: 0, endByte: sizeBytes });
 }
 
 /** Hands the user a tar file, which any system can unpack. A file that is not on this device is left out. */
