@@ -5,6 +5,7 @@ import { chromium, type BrowserContext, type BrowserContextOptions } from "playw
 import { WEB_ROOT } from "@/apps/cli/paths";
 import { chromiumOptions } from "@/apps/cli/session/chromium";
 import { startServer } from "@/apps/server/start";
+import { copyEmptyDatabase } from "./empty-database";
 
 const SCREENS = {
   phone: { viewport: { width: 390, height: 844 }, hasTouch: true, isMobile: true },
@@ -18,6 +19,7 @@ export type TestApp = Awaited<ReturnType<typeof startApp>>;
 export async function startApp(environment = process.env) {
   const workFolder = await mkdtemp(join(tmpdir(), "browser-video-editor-test-"));
   const dataDir = join(workFolder, "data");
+  await copyEmptyDatabase(dataDir);
   const server = await startServer({ port: 0, host: "127.0.0.1", dataDir, webRoot: WEB_ROOT, environment });
   const contexts: BrowserContext[] = [];
   return {

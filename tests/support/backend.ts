@@ -1,35 +1,18 @@
 import { once } from "node:events";
-import { existsSync } from "node:fs";
-import { cp, mkdir, mkdtemp, rename, rm } from "node:fs/promises";
+import { mkdtemp, rm } from "node:fs/promises";
 import { request as httpRequest, type IncomingHttpHeaders } from "node:http";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import { PGlite } from "@electric-sql/pglite";
 import { afterAll, beforeAll, describe, vi } from "vitest";
 import { WebSocket } from "ws";
-import { PACKAGE_ROOT } from "@/apps/cli/paths";
-import { DATABASE_FOLDER } from "@/apps/server/database/embedded";
 import { startServer, type RunningServer } from "@/apps/server/start";
-import packageFile from "@/package.json";
 import { livePath } from "@/packages/api/live-messages";
 import { signIn } from "./cloud-users";
+import { copyEmptyDatabase } from "./empty-database";
 import { skipPostgres, startPostgres, type TestPostgres } from "./postgres";
 
 export const eventually = <Value>(check: () => Value | Promise<Value>) =>
   vi.waitFor(check, { timeout: Number(process.env.WAIT_MS ?? 60_000), interval: 15 });
-
-/** Making an empty PGlite database takes seconds, and copying one does not. */
-async function copyEmptyDatabase(dataDir: string) {
-  const cache = join(PACKAGE_ROOT, ".cache");
-  const template = join(cache, `empty-pglite-${packageFile.dependencies["@electric-sql/pglite"]}`);
-  if (!existsSync(template)) {
-    await mkdir(cache, { recursive: true });
-    const draft = await mkdtemp(`${template}-`);
-    await (await PGlite.create(draft)).close();
-    await rename(draft, template).catch(() => rm(draft, { recursive: true }));
-  }
-  await cp(template, join(dataDir, DATABASE_FOLDER), { recursive: true });
-}
 
 interface RawRequest {
   token?: string;
