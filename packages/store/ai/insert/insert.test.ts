@@ -7,6 +7,7 @@ import { assetSchema } from "@/packages/timeline/schema";
 import { timeMapOf } from "@/packages/timeline/time-map";
 import { aiTools } from "@/packages/tools/ai";
 import { checkTools } from "@/packages/tools/bind";
+import { ALL_TOOLS } from "@/packages/tools/catalogue";
 import { applyEdit } from "@/packages/tools/edits";
 import { numberAt } from "@/packages/tools/params";
 import { planFrame } from "@/packages/tools/plan/frame-plan";
@@ -59,6 +60,8 @@ function after(edit, document = project(), tier = "pro") {
   return edited;
 }
 const withData = (feature, data, document?) => after(DATA_INSERTS[feature](job, data), document);
+const layersAt = (document, atMs) =>
+  planFrame(compilePlan(document), atMs, { widthPx: 1280, heightPx: 720 }, () => undefined).layers;
 const effectOf = (document, id, type) =>
   document.clips.find((clip) => clip.id === id).effects.find((effect) => effect.type === type).params;
 
@@ -88,6 +91,50 @@ describe("inserting data", () => {
       { atMs: 3000, label: "Bread" },
     ]);
     expect(withData("bestThumbnail", { atMs: 6000 }).project.coverMs).toBe(4000);
+  });
+
+  it("puts translated words in the place of the captions", () => {
+    const words = (text) => [{ text, startMs: 2000, endMs: 3000 }];
+    const german = withData("autoCaptions", { language: "de", words: words("Tag") });
+    expect(
+      withData("translateCaptions", { language: "es", words: words("día") }, german).captions,
+    ).toMatchObject([{ language: "es", words: words("día") }]);
+  });
+
+  it("marks fillers and pauses, the things seen, and planned shots from the playhead", () => {
+    const marks = (feature, data) => withData(feature, data).markers.map(({ atMs, label }) => [atMs, label]);
+    const coaching = { fillers: [{ text: "um", startMs: 2000 }], longPauses: [{ startMs: 4000 }] };
+    expect(marks("voiceCoach", coaching)).toEqual([
+      [2000, "um"],
+      [3000, "…"],
+    ]);
+    const tags = [
+      { label: "dog", firstMs: 0 },
+      { label: "cat", firstMs: 6000 },
+      { label: "ball", firstMs: 0 },
+    ];
+    expect(marks("tagFootage", { tags })).toEqual([
+      [1000, "dog, ball"],
+      [4000, "cat"],
+    ]);
+    const shots = [
+      { description: "Wide", seconds: 1.5 },
+      { description: "Close", seconds: 2 },
+    ];
+    expect(marks("shotPlan", { shots })).toEqual([
+      [2000, "Wide"],
+      [3500, "Close"],
+    ]);
+  });
+
+  it.each(["autoColour", "referenceGrade"])("%s grades the clip by its table", (feature) => {
+    const inverted = [0, 1, 2, 3, 4, 5, 6, 7].map((at) =>
+      [0, 1, 2].map((bit) => 1 - ((at >> bit) & 1)).join(" "),
+    );
+    const [layer] = layersAt(withData(feature, { cube: ["LUT_3D_SIZE 2", ...inverted].join("\n") }), 2000);
+    const colour = [1, 0.25, 0];
+    layer.colour.forEach(({ apply }) => apply(colour));
+    expect(colour).toEqual([0, 0.75, 1].map((level) => expect.closeTo(level, 2)));
   });
 
   it("cuts silences from every track", () => {
@@ -148,6 +195,63 @@ describe("inserting media", () => {
     });
   });
 
+  it("keeps animation and repeats that began before the part that was processed", () => {
+    const keyframes = [
+      { atMs: 6000, value: 1 },
+      { atMs: 14_000, value: 2 },
+    ];
+    const effects = [
+      { type: "transform", params: { scale: { keyframes } } },
+      { type: "loop", params: { aMs: 9000, bMs: 12_000, count: 2 } },
+    ];
+    const before = project({ effects });
+    const replaced = after(MEDIA_INSERTS.skinSmooth(job, video), before);
+    expect(projectDurationMs(replaced)).toBe(projectDurationMs(before));
+    const scaleAt = (document, atMs) => numberAt(effectOf(document, "talk", "transform").scale, atMs);
+    expect([0, 2000].map((atMs) => scaleAt(replaced, atMs))).toEqual([1.5, 1.75]);
+  });
+
+  it("leaves every tool's other values alone, a fade's lengths among them", () => {
+    const effects = ALL_TOOLS.filter(
+      ({ key, use }) => use === "effect" && !/loop|freeze|reverse/.test(key),
+    ).map(({ key, params }) => ({
+      type: key,
+      params: Object.fromEntries(Object.entries(params).map(([name, { initial }]) => [name, initial])),
+    }));
+    expect(effects.map(({ type }) => type)).toContain("fade");
+    for (const effect of effects) {
+      const replaced = after(MEDIA_INSERTS.voiceEnhance(job, video), project({ effects: [effect] }));
+      expect(effectOf(replaced, "talk", effect.type)).toEqual(effect.params);
+    }
+  });
+
+  it("drops a repeat that lay wholly before the part that was processed", () => {
+    const effects = [{ type: "loop", params: { aMs: 1000, bMs: 3000 } }];
+    const replaced = after(MEDIA_INSERTS.faceBlur(job, video), project({ effects }));
+    expect(clipsOnTrack(replaced, "V1")).toMatchObject([{ inMs: 0, outMs: 8000, effects: [] }]);
+  });
+
+  it.each([
+    ["voiceover", "A4"],
+    ["voiceClone", "A4"],
+    ["soundEffects", "A2"],
+  ])("puts %s on %s at the playhead", (feature, slot) => {
+    const sound = assetSchema.parse({ id: "result", kind: "audio", durationMs: 1500, hasAudio: true });
+    const { tracks, clips } = after(MEDIA_INSERTS[feature](job, sound));
+    const trackId = tracks.find((track) => track.slot === slot).id;
+    expect(clips.at(-1)).toMatchObject({ assetId: "result", trackId, startMs: 2000, outMs: 1500 });
+  });
+
+  it.each(["bRoll", "textToDraft"])(
+    "adds %s to the main track, and loses none of what was there",
+    (feature) => {
+      const shown = clipsOnTrack(after(MEDIA_INSERTS[feature](job, video)), "V1");
+      const lengthOf = (assetId) =>
+        shown.reduce((sum, clip) => sum + (clip.assetId === assetId ? clip.outMs - clip.inMs : 0), 0);
+      expect([lengthOf("talk"), lengthOf("result")]).toEqual([8000, 8000]);
+    },
+  );
+
   it("refuses a clip that has grown past what was processed", () => {
     expect(() => after(MEDIA_INSERTS.faceBlur(job, video), project({ outMs: 19_000 }))).toThrow("aiClipGone");
   });
@@ -157,8 +261,7 @@ describe("inserting media", () => {
   });
 
   it("keeps a mask in step with its clip", () => {
-    const plan = compilePlan(after(MEDIA_INSERTS.magicMask({ ...job, feature: "magicMask" }, video)));
-    const [layer] = planFrame(plan, 2000, { widthPx: 1280, heightPx: 720 }, () => undefined).layers;
+    const [layer] = layersAt(after(MEDIA_INSERTS.magicMask({ ...job, feature: "magicMask" }, video)), 2000);
     expect(layer.mattes[0].mask.source).toMatchObject({
       asset: { id: "result" },
       sourceMs: expect.closeTo(2000, -1),

@@ -9,7 +9,7 @@ import {
   type Edit,
 } from "@/packages/timeline/edits";
 import { MIN_SPEED } from "@/packages/timeline/limits";
-import type { Clip, MediaAsset } from "@/packages/timeline/schema";
+import type { Clip, Effect, MediaAsset } from "@/packages/timeline/schema";
 import { timeMapOf } from "@/packages/timeline/time-map";
 import { setEffect } from "@/packages/tools/edits";
 import type { AiJob } from "../slice";
@@ -17,21 +17,33 @@ import { placed } from "./placement";
 
 type Insert = (job: AiJob, result: MediaAsset) => Edit;
 
-/** The names under which clips and their effects keep source times. */
-const SOURCE_TIMES = ["inMs", "outMs", "atMs", "aMs", "bMs", "fromMs"];
+/** The names under which keyframes, repeats and masks keep source times. */
+const SOURCE_TIMES = ["atMs", "aMs", "bMs", "fromMs"];
+
+/** A repeat keeps what is left of its range, if anything is. */
+function fromZero(effect: Effect): Effect[] {
+  if (effect.type !== "loop") return [effect];
+  const { aMs = 0, bMs = Infinity } = effect.params as { aMs?: number; bMs?: number };
+  return bMs > 0 ? [{ ...effect, params: { ...effect.params, aMs: Math.max(0, aMs) } }] : [];
+}
 
 function earlierBy(clip: Clip, byMs: number): Clip {
-  const moved: Clip = JSON.parse(JSON.stringify(clip), (name, value: unknown) =>
+  const { effects, speedKeyframes }: Clip = JSON.parse(JSON.stringify(clip), (name, value: unknown) =>
     typeof value === "number" && SOURCE_TIMES.includes(name) ? value - byMs : value,
   );
-  const { speedKeyframes } = moved;
   // Those before the new start cannot be stored, so the speed at the start stands for them.
   const kept = speedKeyframes.filter(({ atMs }) => atMs >= 0);
   const atStart =
     kept.length < speedKeyframes.length && kept[0]?.atMs !== 0
       ? [{ atMs: 0, speed: speedOfSource(clip, byMs) }]
       : [];
-  return { ...moved, inMs: Math.max(0, moved.inMs), speedKeyframes: [...atStart, ...kept] };
+  return {
+    ...clip,
+    inMs: Math.max(0, clip.inMs - byMs),
+    outMs: clip.outMs - byMs,
+    speedKeyframes: [...atStart, ...kept],
+    effects: effects.flatMap(fromZero),
+  };
 }
 
 function speedOfSource(clip: Clip, sourceMs: number): number {
