@@ -1,6 +1,8 @@
 /** Milliseconds in a document are rounded frame times, so an edge this near a frame is on it. */
 export const EDGE_TOLERANCE_MS = 1;
 
+export const MINUTE_MS = 60_000;
+
 export interface TimeRange {
   startMs: number;
   /** Exclusive. */

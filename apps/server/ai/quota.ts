@@ -1,11 +1,10 @@
 import { and, eq, gte, sql } from "drizzle-orm";
 import { AI_QUOTA_MINUTES } from "@/packages/api/ai/jobs";
+import { MINUTE_MS } from "@/packages/timeline/time";
 import { entitlementOf } from "../billing/entitlement";
 import type { Db } from "../database/database";
 import { Refusal } from "../refusal";
 import { aiCharges } from "./tables";
-
-const MINUTE_MS = 60_000;
 
 export const MONTH_START = sql`date_trunc('month', now(), 'UTC')`;
 

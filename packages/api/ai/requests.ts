@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { LIMITS } from "@/packages/timeline/limits";
 import { ASPECTS, wordSchema } from "@/packages/timeline/schema";
+import { MINUTE_MS } from "@/packages/timeline/time";
 import type { AiFeature } from "../ai-features";
 import { AI_LANGUAGES } from "./languages";
 
@@ -16,7 +17,6 @@ export interface AiRequestShape {
   longestMs: number;
 }
 
-const MINUTE_MS = 60_000;
 const language = z.enum(AI_LANGUAGES);
 const prompt = z.string().trim().min(1).max(1000);
 const script = z.string().trim().min(1).max(5000);

@@ -1,4 +1,5 @@
 import type { Aspect, Project } from "@/packages/timeline/schema";
+import { MINUTE_MS } from "@/packages/timeline/time";
 import type { Region } from "../plan/layer";
 
 export interface SocialFormat {
@@ -9,8 +10,6 @@ export interface SocialFormat {
   /** The part of the frame that the network's own buttons and captions leave clear. */
   safe: Region;
 }
-
-const MINUTE_MS = 60_000;
 
 function format(aspect: Aspect, minutes: number, [top, right, bottom, left]: number[]): SocialFormat {
   const safe = { left, top, width: 1 - left - right, height: 1 - top - bottom };
