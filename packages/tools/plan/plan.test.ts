@@ -7,7 +7,7 @@ import { turnedBy } from "../compositing/rotate";
 import { inverse, mapPoint } from "./affine";
 import { planFrame } from "./frame-plan";
 import { layerOutline, sourceToFrame } from "./placement";
-import { compilePlan } from "./render-plan";
+import { analysisNeeds, compilePlan } from "./render-plan";
 import { layersToDecode, untouchedLayer } from "./visibility";
 
 const size = { widthPx: 1920, heightPx: 1080 };
@@ -22,7 +22,7 @@ function planOf(clips: object[], asset = {}) {
       formatVersion: 1,
       project: { id: "project" },
       assets: [{ id: "asset", width: 1280, height: 720, durationMs: 10_000, ...asset }],
-      tracks: ["V1", "V2"].map((slot) => ({ id: slot, slot })),
+      tracks: ["V1", "V2", "A1"].map((slot) => ({ id: slot, slot })),
       clips: clips.map((clip, index) => ({
         id: `clip${index}`,
         trackId: "V1",
@@ -190,4 +190,12 @@ describe("transitions", () => {
       seeded,
     );
   });
+});
+
+test("a clip on an audio track has its sound measured, and not its picture", () => {
+  const effects = ["chromaKey", "stabilise", "loudness"].map((type) => effect(type));
+  const needsOn = (trackId, used = effects) =>
+    analysisNeeds(planOf([{ trackId, effects: used }], { hasAudio: true }));
+  expect(needsOn("V1")).toHaveLength(3);
+  expect(needsOn("A1")).toEqual(needsOn("V1", [effect("loudness")]));
 });

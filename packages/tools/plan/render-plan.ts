@@ -90,11 +90,13 @@ export function compilePlan(document: ProjectDocument): RenderPlan {
   return { document, durationMs: projectDurationMs(document), tracks };
 }
 
-/** Every measurement that the plan's tools ask for. */
+/** Every measurement that the plan's tools ask for. A clip that was moved to an audio track shows no picture. */
 export function analysisNeeds(plan: RenderPlan): AnalysisRequest[] {
-  return plan.tracks
-    .flatMap((track) => track.clips)
-    .flatMap(({ clip, asset, effects }) =>
-      effects.flatMap(({ tool, valuesAt }) => tool.needs?.(valuesAt(clip.inMs), clip, asset) ?? []),
-    );
+  return plan.tracks.flatMap(({ slot, clips }) =>
+    clips.flatMap(({ clip, asset, effects }) =>
+      effects
+        .filter(({ tool }) => slot.startsWith("V") || tool.sound)
+        .flatMap(({ tool, valuesAt }) => tool.needs?.(valuesAt(clip.inMs), clip, asset) ?? []),
+    ),
+  );
 }
