@@ -6,6 +6,7 @@ import { startSession, type Platform } from "@/apps/cli/session/session";
 import type { ExportSettings } from "@/packages/engine/export/contract";
 import type { MediaAsset, Slot } from "@/packages/timeline/schema";
 import { bundleScript } from "@/scripts/build-engine";
+import { INSPECTABLE, inspectPage } from "./inspect";
 
 export { PLATFORMS } from "@/apps/cli/session/session";
 
@@ -39,7 +40,8 @@ export type TestEngine = Awaited<ReturnType<typeof startEngine>>;
 
 /** The real engine on one platform's host. Start one per file and platform, and close it in `afterAll`. */
 export async function startEngine(platform: Platform) {
-  const session = await startSession(platform);
+  const started = await startSession(platform, [INSPECTABLE]);
+  const session = { ...started, page: await inspectPage(started.profileFolder) };
   session.page.on(
     "console",
     (message) => message.type() === "error" && console.error(`[${platform}]`, message.text()),

@@ -3,7 +3,7 @@ import { once } from "node:events";
 import { createReadStream, createWriteStream } from "node:fs";
 import { createServer, type IncomingMessage, type ServerResponse } from "node:http";
 import type { AddressInfo } from "node:net";
-import { basename, extname, join } from "node:path";
+import { basename, extname, join, resolve } from "node:path";
 import { pipeline } from "node:stream/promises";
 import { createBridge } from "@/packages/platform/host/bridge/app-end";
 import { ENGINE_FOLDER, HEADLESS_SCRIPT } from "../paths";
@@ -34,6 +34,17 @@ export async function startBrowserHost({ page, post }: HostSetup): Promise<Sessi
     }
   }
 
+  /** Returns the id of the object that the call gives. */
+  async function callInPage(name: "addPicker" | "upload", ...args: string[]): Promise<string | undefined> {
+    const expression = `${name}(...${JSON.stringify(args)})`;
+    const { result, exceptionDetails } = await page.send("Runtime.evaluate", {
+      expression,
+      awaitPromise: true,
+    });
+    if (exceptionDetails) throw new Error(result.description?.split("\n")[0] ?? exceptionDetails.text);
+    return result.objectId;
+  }
+
   const server = createServer({ requestTimeout: 0 }, (request, response) => {
     answer(request, response).catch((error: Error) => {
       response.statusCode = 500;
@@ -47,14 +58,14 @@ export async function startBrowserHost({ page, post }: HostSetup): Promise<Sessi
     pageUrl: `http://127.0.0.1:${(server.address() as AddressInfo).port}/`,
     async pick(path) {
       const id = `picker-${randomUUID()}`;
-      await page.evaluate((pickerId) => window.addPicker(pickerId), id);
-      await page.setInputFiles(`#${id}`, path);
+      const objectId = await callInPage("addPicker", id);
+      await page.send("DOM.setFileInputFiles", { objectId, files: [resolve(path)] });
       return { name: basename(path), handle: id };
     },
     async save(file, path) {
       const url = `/${randomUUID()}`;
       savePaths.set(url, path);
-      await page.evaluate((request) => window.upload(request.file, request.url), { file, url });
+      await callInPage("upload", file, url);
       savePaths.delete(url);
     },
     async close() {

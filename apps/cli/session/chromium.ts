@@ -1,6 +1,5 @@
 import { accessSync, constants } from "node:fs";
 import { delimiter, join } from "node:path";
-import type { LaunchOptions } from "playwright-core";
 
 const PROGRAMS = [
   "chromium",
@@ -31,7 +30,7 @@ export function findChromium(): string | undefined {
   return findProgram(PROGRAMS) ?? [MAC_CHROME].find(isExecutable);
 }
 
-export function chromiumOptions(): LaunchOptions {
+export function chromiumOptions(): { executablePath: string; args: string[] } {
   const executablePath = findChromium();
   if (!executablePath) {
     throw new Error(
@@ -41,8 +40,5 @@ export function chromiumOptions(): LaunchOptions {
   return {
     executablePath,
     args: ["--autoplay-policy=no-user-gesture-required", "--disable-quic"],
-    // The caller tidies up on a signal, and closes the browser as part of that.
-    handleSIGINT: false,
-    handleSIGTERM: false,
   };
 }

@@ -4,14 +4,13 @@ import { serveOverBridge } from "@/packages/platform/host/bridge/page-end";
 declare global {
   interface Window {
     /** Adds a file input for Node to fill, which gives the page a file without copying it. */
-    addPicker(id: string): void;
+    addPicker(id: string): HTMLInputElement;
     upload(file: StoredFile, url: string): Promise<void>;
   }
 }
 
-window.addPicker = (id) => {
-  document.head.append(Object.assign(document.createElement("input"), { id, type: "file" }));
-};
+window.addPicker = (id) =>
+  document.head.appendChild(Object.assign(document.createElement("input"), { id, type: "file" }));
 
 window.upload = async (file, url) => {
   const [folderName, name] = file.split("/");

@@ -1,19 +1,20 @@
 import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import { chromium, type Page } from "playwright-core";
 import type { EngineClient } from "@/packages/engine/contract";
 import type { PickedFile, StoredFile } from "@/packages/engine/files";
 import type { Bridge } from "@/packages/platform/host/bridge/app-end";
+import { EditorError } from "@/packages/timeline/errors";
 import { startBrowserHost } from "./browser-host";
-import { chromiumOptions } from "./chromium";
+import type { DevToolsTarget } from "./devtools";
+import { launchChromium } from "./launch";
 import { startPhoneHost } from "./phone-host";
 
 export const PLATFORMS = ["browser", "phone"] as const;
 export type Platform = (typeof PLATFORMS)[number];
 
 export interface HostSetup {
-  page: Page;
+  page: DevToolsTarget;
   /** Empty, and removed when the session closes. */
   workFolder: string;
   post(text: string): void;
@@ -32,13 +33,25 @@ export interface SessionHost {
 
 export interface EngineSession extends Pick<SessionHost, "pick" | "save" | "close"> {
   engine: EngineClient;
-  page: Page;
   workFolder: string;
+  profileFolder: string;
+}
+
+/** Opens the page with what a phone's web view would give it to talk through. */
+async function openPage(page: DevToolsTarget, url: string): Promise<void> {
+  const source = "window.ReactNativeWebView = { postMessage: (text) => toApp(text) }";
+  await Promise.all([
+    page.send("Page.enable"),
+    page.send("Runtime.enable"),
+    page.send("Runtime.addBinding", { name: "toApp" }),
+    page.send("Page.addScriptToEvaluateOnNewDocument", { source }),
+  ]);
+  const { errorText } = await page.send("Page.navigate", { url });
+  if (errorText) throw new EditorError("engineStopped", { cause: errorText });
 }
 
 /** Starts the app's engine in headless Chromium, on one platform's host, with an empty media store. */
-export async function startSession(platform: Platform): Promise<EngineSession> {
-  const options = chromiumOptions();
+export async function startSession(platform: Platform, chromiumFlags: string[] = []): Promise<EngineSession> {
   const workFolder = await mkdtemp(join(tmpdir(), "browser-video-editor-"));
   const closers: (() => Promise<void>)[] = [
     () => rm(workFolder, { recursive: true, force: true, maxRetries: 3 }),
@@ -48,16 +61,15 @@ export async function startSession(platform: Platform): Promise<EngineSession> {
   }
 
   try {
-    // A profile on disk, because a private window keeps its files in memory.
-    const browser = await chromium.launchPersistentContext(join(workFolder, "profile"), options);
-    closers.push(() => browser.close());
-    const [page] = browser.pages();
-    const devtools = await browser.newCDPSession(page);
+    const profileFolder = join(workFolder, "profile");
+    const browser = await launchChromium(profileFolder, chromiumFlags);
+    closers.push(browser.close);
+    const { page } = browser;
     let executionContextId: number | undefined;
     // As an argument, since text inside a script would be compiled.
     const post = (text: string): void => {
       const functionDeclaration = `(data) => void dispatchEvent(new MessageEvent("message", { data }))`;
-      devtools
+      page
         .send("Runtime.callFunctionOn", {
           functionDeclaration,
           executionContextId,
@@ -67,20 +79,21 @@ export async function startSession(platform: Platform): Promise<EngineSession> {
     };
     const host = await (platform === "phone" ? startPhoneHost : startBrowserHost)({ page, workFolder, post });
     closers.push(host.close);
-    devtools.on("Runtime.bindingCalled", (call) => {
+    page.on("Runtime.bindingCalled", (call) => {
       if (call.name !== "toApp") return;
       executionContextId = call.executionContextId;
       host.bridge.receive(call.payload);
     });
-    page.on("crash", () => host.bridge.pageLost("the browser's page crashed"));
-    page.on("close", () => host.bridge.pageLost("the browser was closed"));
-    await Promise.all([
-      devtools.send("Runtime.enable"),
-      devtools.send("Runtime.addBinding", { name: "toApp" }),
-      page.addInitScript("window.ReactNativeWebView = { postMessage: (text) => toApp(text) }"),
-    ]);
-    await page.goto(host.pageUrl);
-    return { engine: host.bridge.engine, page, workFolder, pick: host.pick, save: host.save, close };
+    await new Promise<void>((resolve, reject) => {
+      browser.onPageLost((cause) => {
+        host.bridge.pageLost(cause);
+        reject(new EditorError("engineStopped", { cause }));
+      });
+      // The engine's first message says that it is ready.
+      page.on("Runtime.bindingCalled", ({ name }) => name === "toApp" && resolve());
+      openPage(page, host.pageUrl).catch(reject);
+    });
+    return { engine: host.bridge.engine, workFolder, profileFolder, pick: host.pick, save: host.save, close };
   } catch (error) {
     await close();
     throw error;
