@@ -10,7 +10,7 @@ export function emptySpectrum(size: number): Spectrum {
 }
 
 /** Keeps the arrays from falling on the same lines of the processor's cache. */
-const PADDING = 80;
+export const PADDING = 80;
 
 /** A radix-4 transform of one size: a power of two, 16 or more. */
 export class Fft {
@@ -58,12 +58,10 @@ export class Fft {
 
   /** The power of both channels together in each bin up to half the size, from a spectrum that `analyse` made. */
   power({ real, imaginary }: Spectrum, into: Float32Array): void {
-    const { size } = this;
-    for (let bin = 0; bin <= size / 2; bin++) {
-      const twin = (size - bin) & (size - 1);
-      const own = real[bin] * real[bin] + imaginary[bin] * imaginary[bin];
-      into[bin] = (own + real[twin] * real[twin] + imaginary[twin] * imaginary[twin]) / 2;
-    }
+    const { kernels, work, spare, gapBytes, size } = this;
+    this.load(real, imaginary, 0);
+    kernels.binPowers(work.real.byteOffset, gapBytes, 4 * size, spare.real.byteOffset);
+    into.set(spare.real.subarray(0, size / 2 + 1));
   }
 
   private load(real: Float32Array, imaginary: Float32Array, offset: number): void {

@@ -25,8 +25,8 @@ function bessel(x: number): number {
 }
 
 function designFilter(width: number): Filter {
-  // Even, so that a row is a whole number of SIMD lanes.
-  const reach = 2 * Math.ceil((ZERO_CROSSINGS * width) / 2);
+  // The kernel takes eight taps at a time.
+  const reach = 4 * Math.ceil((ZERO_CROSSINGS * width) / 4);
   const phases = Math.ceil(PHASES / width);
   const taps = new Float32Array((phases + 1) * 2 * reach);
   const scale = CUTOFF / width / bessel(KAISER_BETA);
@@ -50,7 +50,7 @@ function filterFor(step: number): Filter {
 
 /** How many input samples either side of a position `resample` may read. */
 export function resampleReach(step: number): number {
-  return Math.ceil(ZERO_CROSSINGS * Math.max(1, step) * 1.02) + 4;
+  return Math.ceil(ZERO_CROSSINGS * Math.max(1, step) * 1.02) + 6;
 }
 
 /** More than the largest filter needs. */

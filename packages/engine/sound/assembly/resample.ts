@@ -3,6 +3,15 @@ function sumOfLanes(lanes: v128): f32 {
   return f32x4.extract_lane(pairs, 0) + f32x4.extract_lane(pairs, 1);
 }
 
+function weightsAt(taps: usize, rowBytes: usize, blend: v128): v128 {
+  const near = v128.load(taps);
+  return f32x4.add(near, f32x4.mul(blend, f32x4.sub(v128.load(taps + rowBytes), near)));
+}
+
+function weighted(samples: usize, early: v128, late: v128): v128 {
+  return f32x4.add(f32x4.mul(early, v128.load(samples)), f32x4.mul(late, v128.load(samples, 16)));
+}
+
 /**
  * Output sample i is the taps times the input from `position + i * step` on. `taps` has a row for each of `phases`
  * fractions of a sample, and one more. Each right channel lies `gap` bytes after its left.
@@ -20,18 +29,19 @@ export function resample(
 ): void {
   for (let i: usize = 0; i < count; i++) {
     const place = position + f64(i) * step;
-    const whole = floor(place);
-    const phase = (place - whole) * phases;
-    const blend = f32x4.splat(f32(phase - floor(phase)));
-    const row = taps + usize(phase) * rowBytes;
+    const whole = i32(place);
+    const phase = (place - f64(whole)) * phases;
+    const rowIndex = i32(phase);
+    const blend = f32x4.splat(f32(phase - f64(rowIndex)));
+    const row = taps + usize(rowIndex) * rowBytes;
     const first = input + 4 * usize(whole);
     let left = f32x4.splat(0);
     let right = f32x4.splat(0);
-    for (let at: usize = 0; at < rowBytes; at += 16) {
-      const near = v128.load(row + at);
-      const weight = f32x4.add(near, f32x4.mul(blend, f32x4.sub(v128.load(row + rowBytes + at), near)));
-      left = f32x4.add(left, f32x4.mul(weight, v128.load(first + at)));
-      right = f32x4.add(right, f32x4.mul(weight, v128.load(first + gap + at)));
+    for (let at: usize = 0; at < rowBytes; at += 32) {
+      const early = weightsAt(row + at, rowBytes, blend);
+      const late = weightsAt(row + at + 16, rowBytes, blend);
+      left = f32x4.add(left, weighted(first + at, early, late));
+      right = f32x4.add(right, weighted(first + gap + at, early, late));
     }
     store<f32>(output + 4 * i, sumOfLanes(left));
     store<f32>(output + gap + 4 * i, sumOfLanes(right));

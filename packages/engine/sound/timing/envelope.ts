@@ -1,3 +1,4 @@
+import { NoteOnsets } from "./note-onsets";
 import type { SlidingBuffer } from "./sliding-buffer";
 
 const BLOCK = 128;
@@ -20,14 +21,17 @@ export class Envelope {
   private readonly slopeEnergy = new Float32Array(RING_MASK + 1);
   /** By how much a block's slope energy rose, where it is an attack; otherwise 0. */
   private readonly attack = new Float32Array(RING_MASK + 1);
+  private readonly notes: NoteOnsets;
   private nextBlock: number;
 
   constructor(private readonly buffer: SlidingBuffer) {
+    this.notes = new NoteOnsets(buffer);
     this.nextBlock = buffer.start / BLOCK;
   }
 
   /** Takes in whatever the buffer has gained. */
   catchUp(): void {
+    this.notes.catchUp();
     const { samples, start, end } = this.buffer;
     const [left, right] = samples;
     for (; (this.nextBlock + 1) * BLOCK <= end; this.nextBlock++) {
@@ -63,7 +67,7 @@ export class Envelope {
     return true;
   }
 
-  /** The first sample of each attack. */
+  /** The first sample of each attack, and of each note that starts without one. */
   attacksBetween(fromSample: number, toSample: number): number[] {
     const attacks: number[] = [];
     for (let block = Math.floor(fromSample / BLOCK); (block - 2) * BLOCK < toSample; block++) {
@@ -76,7 +80,14 @@ export class Envelope {
       }
       if (isStrongest) attacks.push(this.startOfAttack(block));
     }
-    return attacks;
+    const notes = this.notes.found.filter((sample) => sample >= fromSample && sample < toSample);
+    return attacks.concat(notes.filter((sample) => !this.risesNear(Math.floor(sample / BLOCK))));
+  }
+
+  private risesNear(block: number): boolean {
+    for (let away = -APART_BLOCKS; away <= APART_BLOCKS; away++)
+      if (this.attack[(block + away) & RING_MASK] > 0) return true;
+    return false;
   }
 
   /** The block just before is left out, since an attack may straddle two. */

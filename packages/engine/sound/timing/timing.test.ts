@@ -75,6 +75,17 @@ describe("speed", () => {
     },
   );
 
+  test.each([0.1, 8])("a quiet beep over a sustained sound starts on time at %f times", async (speed) => {
+    const everyS = Math.max(0.2, 0.21 * speed);
+    const beeps = bursts(tone(1500, 0.15), everyS, 0.01);
+    const sound = sampled(mixOf(chord(), tone(4000, 0.2), noise(0.01), beeps), 1.6 * everyS);
+    const [left] = await mixDown([{ sound, speedKeyframes: steady(speed) }]);
+    const dueS = everyS / speed;
+    const heardAt = (offsetMs) => sizeAt(between(left, dueS + (offsetMs - 2) / 1000, dueS + (offsetMs + 2) / 1000), 1500);
+    const offsetsMs = Array.from({ length: 250 }, (_, index) => index - 150);
+    expect(Math.abs(offsetsMs.find((offsetMs) => heardAt(offsetMs) > 0.03))).toBeLessThan(4);
+  });
+
   test("reverse gives the same samples, last first", async () => {
     const sound = sampled(noise(0.3), 1);
     const left = await heardWith(sound, effect("reverse"));
