@@ -7,9 +7,24 @@ export interface ByteReader {
   read(startByte: number, endByte: number): Promise<Uint8Array>;
 }
 
+export interface ByteRange {
+  startByte: number;
+  lengthBytes: number;
+}
+
+/** Bytes, or where in a file they are to be taken from. */
+export type BytePart = Uint8Array | (ByteRange & { source: MediaSource });
+
+export function lengthOfPart(part: BytePart): number {
+  return part instanceof Uint8Array ? part.length : part.lengthBytes;
+}
+
 /** The file appears, whole, on `commit`. Until then, and after a crash, there is none. */
 export interface ByteWriter {
+  /** It may settle before the bytes are stored. A failure then comes from a later call. */
   write(bytes: Uint8Array, positionByte: number): Promise<void>;
+  /** Writes the parts end to end, without bringing those in files to the engine. A host with `gather` has it. */
+  writeParts?(parts: BytePart[], positionByte: number): Promise<void>;
   commit(): Promise<void>;
   discard(): Promise<void>;
 }
@@ -41,6 +56,8 @@ export interface EngineHost {
   /** FFmpeg's H.264 encoders here, best first. */
   ffmpegH264Encoders: readonly string[];
   open(source: MediaSource): Promise<ByteReader>;
+  /** Many small ranges in one go, end to end. A host has this where it is slow to bring bytes to the engine. */
+  gather?(source: MediaSource, ranges: ByteRange[]): Promise<Uint8Array>;
   create(file: StoredFile): Promise<ByteWriter>;
   copy(source: MediaSource, file: StoredFile, task: Task): Promise<void>;
   /** Makes `file` read from the original, without a copy, until the engine stops. */

@@ -1,21 +1,29 @@
 import { execFile, spawn } from "node:child_process";
-import { copyFile, mkdir, open, rename, rm, stat, writeFile, type FileHandle } from "node:fs/promises";
+import { closeSync, openSync, readSync, writeSync } from "node:fs";
+import { copyFile, mkdir, rename, rm, stat, writeFile } from "node:fs/promises";
 import { dirname } from "node:path";
 import { fileURLToPath, pathToFileURL } from "node:url";
 import { promisify } from "node:util";
 import type { FfmpegResult } from "@/packages/engine/host";
-import type { FfmpegRun, PhoneDevice } from "@/packages/platform/host/phone/contract";
+import type { FfmpegRun, OpenFile, PhoneDevice } from "@/packages/platform/host/phone/contract";
+import { whileOpen } from "@/packages/platform/host/phone/file-parts";
 import { missingOnPhone } from "./phone-ffmpeg-rules";
 
 const FFMPEG = process.env.PHONE_FFMPEG || "ffmpeg";
 
-async function withFile<Result>(
-  uri: string,
-  mode: string,
-  work: (file: FileHandle) => Promise<Result>,
-): Promise<Result> {
-  const file = await open(new URL(uri), mode);
-  return work(file).finally(() => file.close());
+function open(uri: string, mode: "read" | "update"): OpenFile {
+  const file = openSync(new URL(uri), mode === "read" ? "r" : "r+");
+  return {
+    read({ startByte, lengthBytes }) {
+      const bytes = Buffer.allocUnsafe(lengthBytes);
+      return new Uint8Array(bytes.buffer, bytes.byteOffset, readSync(file, bytes, 0, lengthBytes, startByte));
+    },
+    write(bytes, positionByte) {
+      for (let done = 0; done < bytes.length;)
+        done += writeSync(file, bytes, done, bytes.length - done, positionByte + done);
+    },
+    close: () => closeSync(file),
+  };
 }
 
 async function withFolder(uri: string): Promise<string> {
@@ -61,19 +69,14 @@ export async function createDesktopDevice(storeFolder: string): Promise<PhoneDev
         ({ size }) => size,
         () => null,
       ),
-    readBase64: (uri, startByte, lengthBytes) =>
-      withFile(uri, "r", async (file) => {
-        const { buffer, bytesRead } = await file.read(
-          Buffer.allocUnsafe(lengthBytes),
-          0,
-          lengthBytes,
-          startByte,
-        );
-        return buffer.toString("base64", 0, bytesRead);
-      }),
+    open,
+    async readBase64(uri, startByte, lengthBytes) {
+      const bytes = whileOpen(open(uri, "read"), (file) => file.read({ startByte, lengthBytes }));
+      return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length).toString("base64");
+    },
     create: async (uri) => writeFile(await withFolder(uri), ""),
-    writeBase64: (uri, positionByte, base64) =>
-      withFile(uri, "r+", async (file) => void (await file.write(base64, positionByte, "base64"))),
+    writeBase64: async (uri, positionByte, base64) =>
+      whileOpen(open(uri, "update"), (file) => file.write(Buffer.from(base64, "base64"), positionByte)),
     copy: async (fromUri, toUri) => copyFile(new URL(fromUri), await withFolder(toUri)),
     move: async (fromUri, toUri) => rename(new URL(fromUri), await withFolder(toUri)),
     remove: (uri) => rm(new URL(uri), { force: true }),

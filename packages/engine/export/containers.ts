@@ -9,21 +9,23 @@ import type { RenderPlan } from "@/packages/tools/plan/render-plan";
 import type { Engine } from "../context";
 import { newFile, type StoredFile } from "../files";
 import type { EngineHost } from "../host";
-import { SAMPLE_RATE_HZ } from "../sound/contract";
+import { AAC_FRAME_SAMPLES, SAMPLE_RATE_HZ } from "../sound/contract";
 import { targetFor, writeFile } from "../storage";
 import { subtask, type Task } from "../task";
 import { encodeFailure } from "./encoder";
 import { lastLogLine } from "./ffmpeg-log";
 import { SOUND_BITS_PER_SECOND } from "./format";
+import { SampleFiller } from "./hollow-samples";
 import { SoundTrack, type SoundCodec } from "./sound-track";
 import { writeVideoTrack, type VideoTrackJob } from "./video-track";
 
 export const PCM_BYTES_PER_SECOND = SAMPLE_RATE_HZ * 4;
-const AAC_FRAME_SAMPLES = 1024;
 /** The packets that an AAC encoder adds at its start and end. */
 const SPARE_PACKETS = 4;
 /** At this bitrate the fast coder is as good, and the tools that imitate a sound do more harm than good. */
 const AAC_OPTIONS = "-c:a aac -aac_coder fast -aac_pns 0 -aac_is 0 -aac_tns 0".split(" ");
+/** The muxer leaves room for a 64-bit size. */
+const MDAT_HEAD_BYTES = 16;
 /** The share of a phone's export that FFmpeg's last step takes, roughly. */
 const FINISHING_SHARE = 0.05;
 
@@ -58,7 +60,7 @@ export function writeContainer(
 async function writeTracks(
   engine: Engine,
   { plan, durationS, video }: Content,
-  outputs: { video: Output; sound: Output },
+  outputs: { video: Output; sound: Output; filler?: SampleFiller },
   codec: SoundCodec,
   task: Task,
 ): Promise<void> {
@@ -75,16 +77,17 @@ async function writeTracks(
     }
     const maximumPacketCount = Math.ceil((durationS * SAMPLE_RATE_HZ) / AAC_FRAME_SAMPLES) + SPARE_PACKETS;
     outputs.sound.addAudioTrack(sound.source, { maximumPacketCount });
-    for (const output of new Set(Object.values(outputs))) await output.start();
+    for (const output of new Set([outputs.video, outputs.sound])) await output.start();
 
     if (video) {
       void sound.reach(0);
       await writeVideoTrack(
         engine.host,
-        video,
+        { ...video, hollow: outputs.filler !== undefined },
         async (packet, decoderConfig) => {
           // The muxer holds the picture in memory until it has the sound that goes with it.
           await sound.reach(packet.timestamp);
+          outputs.filler?.expect(packet.data);
           await pictures.add(packet, { decoderConfig });
         },
         task,
@@ -117,6 +120,21 @@ export function writeWav(
   );
 }
 
+/** A file of one track, into which the host can copy samples without their crossing to the engine and back. */
+function writePictures(
+  host: EngineHost,
+  file: StoredFile,
+  fill: (output: Output, filler: SampleFiller) => Promise<void>,
+): Promise<void> {
+  const filler = new SampleFiller();
+  const format = new Mp4OutputFormat({
+    fastStart: false,
+    onFtyp: (box) => (filler.firstSampleByte = box.length + MDAT_HEAD_BYTES),
+  });
+  const create: EngineHost["create"] = async (name) => filler.around(await host.create(name));
+  return writeContainer({ ...host, create }, file, format, (output) => fill(output, filler));
+}
+
 /** A phone's web view has no AAC encoder, so FFmpeg makes the file from the encoded picture and the samples. */
 async function writeMp4ByFfmpeg(
   engine: Engine,
@@ -133,8 +151,8 @@ async function writeMp4ByFfmpeg(
     if (!videoFile) await writeWav(engine, parts.sound, content, rendering);
     else {
       await writeContainer(host, parts.sound, wavFormat(durationS), (sound) =>
-        writeContainer(host, videoFile, new Mp4OutputFormat({ fastStart: false }), (pictures) =>
-          writeTracks(engine, content, { video: pictures, sound }, "pcm-s16", rendering),
+        writePictures(host, videoFile, (pictures, filler) =>
+          writeTracks(engine, content, { video: pictures, sound, filler }, "pcm-s16", rendering),
         ),
       );
     }

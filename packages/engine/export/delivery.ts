@@ -13,6 +13,7 @@ import type { ExportedFile, ExportTasks } from "./contract";
 import { exportedFile, exportVideo } from "./export-video";
 import { SHORT_SIDE_PX } from "./format";
 import { framePlanAt, imageFileOf } from "./pictures";
+import { readingAhead } from "./read-ahead";
 import { measureFor, planOf } from "./readiness";
 import { withRenderer } from "./renderer";
 
@@ -49,7 +50,7 @@ export async function exportAudio(
   const task = await measureFor(context, plan, context);
   const file = newFile("exports", format);
   await (format === "wav" ? writeWav : writeMp4)(
-    context,
+    { ...context, host: readingAhead(context.host) },
     file,
     { plan, durationS: plan.durationMs / 1000 },
     task,

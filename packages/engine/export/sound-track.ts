@@ -1,7 +1,13 @@
-import { AudioSample, AudioSampleSource, type EncodedPacket } from "mediabunny";
+import {
+  AudioSample,
+  AudioSampleSource,
+  EncodedAudioPacketSource,
+  EncodedPacket,
+  type AudioSource,
+} from "mediabunny";
 import type { RenderPlan } from "@/packages/tools/plan/render-plan";
 import type { Engine } from "../context";
-import { SAMPLE_RATE_HZ, type Mixer } from "../sound/contract";
+import { SAMPLE_RATE_HZ, type Mixer, type Stereo } from "../sound/contract";
 import { createMixer } from "../sound/mixer";
 import { SOUND_BITS_PER_SECOND } from "./format";
 
@@ -11,9 +17,60 @@ const BLOCKS_AHEAD = 60;
 
 export type SoundCodec = "aac" | "pcm-s16";
 
+interface SoundEncoder {
+  source: AudioSource;
+  add(block: Stereo, timestampS: number): Promise<void>;
+}
+
+const LAYOUT = { numberOfChannels: 2, sampleRate: SAMPLE_RATE_HZ };
+
+function aacEncoder(durationS: number): SoundEncoder {
+  // AAC comes in whole frames. A shorter last one makes the sound end with the picture.
+  const onEncodedPacket = (packet: EncodedPacket): unknown =>
+    Object.assign(packet, {
+      duration: Math.max(0, Math.min(packet.duration, durationS - packet.timestamp)),
+    });
+  const source = new AudioSampleSource({ codec: "aac", bitrate: SOUND_BITS_PER_SECOND, onEncodedPacket });
+  return {
+    source,
+    add([left, right], timestamp) {
+      const data = new Float32Array(2 * left.length);
+      data.set(left);
+      data.set(right, left.length);
+      const sample = new AudioSample({ ...LAYOUT, data, format: "f32-planar", timestamp });
+      return source.add(sample).finally(() => sample.close());
+    },
+  };
+}
+
+function interleaved16(block: Stereo): Uint8Array {
+  const samples = new Int16Array(2 * block[0].length);
+  block.forEach((levels, channel) => {
+    for (let i = 0; i < levels.length; i++)
+      samples[2 * i + channel] = Math.max(-0x8000, Math.min(0x7fff, Math.floor(levels[i] * 0x8000 + 0.5)));
+  });
+  return new Uint8Array(samples.buffer);
+}
+
+/** mediabunny would convert the samples too, but takes several times as long. */
+function pcmEncoder(): SoundEncoder {
+  const source = new EncodedAudioPacketSource("pcm-s16");
+  return {
+    source,
+    add: (block, timestampS) =>
+      source.add(
+        new EncodedPacket(interleaved16(block), "key", timestampS, block[0].length / SAMPLE_RATE_HZ),
+        {
+          decoderConfig: { ...LAYOUT, codec: "pcm-s16" },
+        },
+      ),
+  };
+}
+
 /** The timeline's mix, encoded in the background as far as it is asked for. */
 export class SoundTrack {
-  readonly source: AudioSampleSource;
+  readonly source: AudioSource;
+  private readonly encoder: SoundEncoder;
   private readonly mixer: Mixer;
   private readonly sampleCount: number;
   /** Those that have been started, each after the one before. */
@@ -23,14 +80,8 @@ export class SoundTrack {
   private constructor(engine: Engine, plan: RenderPlan, codec: SoundCodec, durationS: number) {
     this.sampleCount = Math.round(durationS * SAMPLE_RATE_HZ);
     this.mixer = createMixer(engine, plan);
-    // AAC comes in whole frames. A shorter last one makes the sound end with the picture.
-    const onEncodedPacket = (packet: EncodedPacket): unknown =>
-      Object.assign(packet, {
-        duration: Math.max(0, Math.min(packet.duration, durationS - packet.timestamp)),
-      });
-    this.source = new AudioSampleSource(
-      codec === "aac" ? { codec, bitrate: SOUND_BITS_PER_SECOND, onEncodedPacket } : { codec },
-    );
+    this.encoder = codec === "aac" ? aacEncoder(durationS) : pcmEncoder();
+    this.source = this.encoder.source;
   }
 
   static async open(
@@ -66,19 +117,7 @@ export class SoundTrack {
   private async write(startSample: number): Promise<void> {
     if (this.closed) return;
     const count = Math.min(BLOCK_SAMPLES, this.sampleCount - startSample);
-    const [left, right] = await this.mixer.read(startSample, count);
-    const data = new Float32Array(2 * count);
-    data.set(left);
-    data.set(right, count);
-    const timestamp = startSample / SAMPLE_RATE_HZ;
-    const sample = new AudioSample({
-      data,
-      format: "f32-planar",
-      numberOfChannels: 2,
-      sampleRate: SAMPLE_RATE_HZ,
-      timestamp,
-    });
-    await this.source.add(sample).finally(() => sample.close());
+    await this.encoder.add(await this.mixer.read(startSample, count), startSample / SAMPLE_RATE_HZ);
     if (startSample + count === this.sampleCount) this.source.close();
   }
 }

@@ -6,12 +6,13 @@ import { readFailure } from "../decode/footage";
 import type { EngineHost } from "../host";
 import { fileOf } from "../storage";
 import type { Task } from "../task";
+import { hollowSamples, wholeSamples, type CopiedSamples } from "./copied-samples";
 import { copiedFrameCount, type CopyRun } from "./copy-runs";
 import { isAnimating, isCut } from "./cuts";
 import { encodeFailure, type H264Encoder, type PacketListener } from "./encoder";
 import { createFfmpegEncoder } from "./ffmpeg-encoder";
 import { FrameMaker, type FrameSequence } from "./frame-maker";
-import { isIdr, StreamJoiner, type AvcRecord, type SampleAdapter } from "./h264/stream-joiner";
+import { StreamJoiner, type AvcRecord, type SampleAdapter } from "./h264/stream-joiner";
 import { Renderer } from "./renderer";
 import { createWebCodecsEncoder, encoderConfigFor } from "./webcodecs-encoder";
 
@@ -23,6 +24,8 @@ const CHEAP_SHARE = 0.5;
 
 export interface VideoTrackJob extends FrameSequence {
   runs: CopyRun[];
+  /** The sink takes a `HollowSample` in place of a copied one. */
+  hollow?: boolean;
 }
 
 /** Takes the track's packets in decoding order. */
@@ -45,6 +48,7 @@ export async function writeVideoTrack(
 
 class VideoTrackWriter {
   private readonly files: DecoderPool;
+  private readonly samplesOf: CopiedSamples;
   private joiner = new StreamJoiner();
   private config?: VideoDecoderConfig;
   private encoder?: H264Encoder;
@@ -62,6 +66,7 @@ class VideoTrackWriter {
     private readonly task: Task,
   ) {
     this.files = new DecoderPool(host);
+    this.samplesOf = job.hollow ? hollowSamples(host) : wholeSamples;
   }
 
   async write(): Promise<void> {
@@ -156,19 +161,17 @@ class VideoTrackWriter {
     return this.emit(this.encoded.adapt(data), type, Math.round(timestamp * fps), 1);
   }
 
-  private async copy({ asset, record, startS, frameNumbers }: CopyRun): Promise<void> {
-    const adapt = this.joiner.adapterFor(record)!;
-    const { packets } = await this.files.open(fileOf(asset));
+  private async copy(run: CopyRun): Promise<void> {
+    const { asset, record, startS, frameNumbers } = run;
+    const video = await this.files.open(fileOf(asset));
     this.files.releaseIdle(0);
-    const reading = packets.packets((await packets.getPacket(startS))!);
+    const reading = this.samplesOf(video, run, this.joiner.adapterFor(record)!);
     try {
       for (const frameNumber of frameNumbers) {
         this.task.signal.throwIfAborted();
-        const { value: packet } = await reading.next();
-        if (!packet) throw readFailure(undefined, asset, startS * 1000);
-        // Only an IDR frame is sure to be a place where every player can start.
-        const type = packet.type === "key" && isIdr(packet.data, record) ? "key" : "delta";
-        await this.emit(adapt(packet.data), type, frameNumber, COPY_EFFORT);
+        const { value: sample } = await reading.next();
+        if (!sample) throw readFailure(undefined, asset, startS * 1000);
+        await this.emit(sample.data, sample.type, frameNumber, COPY_EFFORT);
       }
     } finally {
       await reading.return();

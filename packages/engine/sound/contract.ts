@@ -2,6 +2,8 @@ import type { RenderPlan } from "@/packages/tools/plan/render-plan";
 
 export { SAMPLE_RATE_HZ } from "@/packages/tools/plan/sound-step";
 
+export const AAC_FRAME_SAMPLES = 1024;
+
 export type Stereo = [left: Float32Array, right: Float32Array];
 
 /** Gives arrays of the caller's own. */

@@ -2,7 +2,19 @@ import kernelsUrl from "@/build/sound.wasm";
 
 /** The exports of ./assembly, where each is described. */
 export type Kernels = { memory: WebAssembly.Memory } & Record<
-  "heapStart" | "windowed" | "fourWayPass" | "twoWayPass" | "resample" | "binPowers" | "findRegions" | "advanceTurns" | "sumRegions" | "normalise" | "spreadRegions" | "turnBins" | "overlapAdd",
+  | "heapStart"
+  | "windowed"
+  | "fourWayPass"
+  | "twoWayPass"
+  | "resample"
+  | "binPowers"
+  | "findRegions"
+  | "advanceTurns"
+  | "sumRegions"
+  | "normalise"
+  | "spreadRegions"
+  | "turnBins"
+  | "overlapAdd",
   (...numbers: number[]) => number
 >;
 

@@ -8,7 +8,7 @@ const EXTENDED_PROFILES = [44, 83, 86, 100, 110, 118, 122, 128, 134, 135, 138, 1
 const SPS_ID_BIT = 32;
 const PPS_ID_BIT = 8;
 /** Enough for a slice's first three fields at their longest. */
-const SLICE_HEAD_BYTES = 12;
+export const SLICE_HEAD_BYTES = 12;
 /** The flag that they are given, then BT.709's code for primaries, transfer and matrix. */
 const BT709_COLOURS = `1${"00000001".repeat(3)}`;
 const UNSPECIFIED_FORMAT = "101";
@@ -17,21 +17,27 @@ export function typeOf(unit: Uint8Array): number {
   return unit[0] & 31;
 }
 
+export function numberOf(prefix: Uint8Array): number {
+  return prefix.reduce((sum, byte) => sum * 256 + byte, 0);
+}
+
+/** The four bytes that go before a unit of this length. */
+export function prefixOf(length: number): number[] {
+  return [length >>> 24, length >>> 16, length >>> 8, length];
+}
+
 /** The NAL units of an MP4 sample. */
 export function unitsOf(sample: Uint8Array, lengthBytes: number): Uint8Array[] {
   const units: Uint8Array[] = [];
   for (let offset = 0; offset + lengthBytes < sample.length;) {
-    const length = sample
-      .subarray(offset, (offset += lengthBytes))
-      .reduce((sum, byte) => sum * 256 + byte, 0);
+    const length = numberOf(sample.subarray(offset, (offset += lengthBytes)));
     units.push(sample.subarray(offset, (offset += length)));
   }
   return units;
 }
 
 export function sampleOf(units: Uint8Array[]): Uint8Array {
-  const prefix = ({ length }: Uint8Array): number[] => [length >>> 24, length >>> 16, length >>> 8, length];
-  return joined(units.flatMap((unit) => [prefix(unit), unit]));
+  return joined(units.flatMap((unit) => [prefixOf(unit.length), unit]));
 }
 
 /** A parameter set's bits up to its stop bit, which leaves out the padding that a rewrite must make anew. */

@@ -14,6 +14,7 @@ import { clamp } from "@/packages/timeline/time";
 import { writeContainer } from "../../export/containers";
 import { newFile, type StoredFile } from "../../files";
 import type { EngineHost } from "../../host";
+import { AAC_FRAME_SAMPLES } from "../../sound/contract";
 import { openInput } from "../../storage";
 import type { Probe } from "../inspect/probe";
 import { stageOf, type ImportJob } from "../job";
@@ -40,7 +41,6 @@ const SOUND_SHARE = 0.05;
 const TICKS_PER_SECOND = 90_000;
 /** The clock of its edit lists, which cannot be chosen. */
 const MOVIE_TICKS_PER_SECOND = 57_600;
-const AAC_FRAME_SAMPLES = 1024;
 /** Matroska rounds times to milliseconds. A packet this near the end of the last follows it exactly. */
 const ROUNDING_S = 0.01;
 

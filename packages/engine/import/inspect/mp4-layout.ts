@@ -1,5 +1,5 @@
 import type { ByteReader } from "../../host";
-import { asText } from "./sniff";
+import { boxesOf, fourCc, type Box } from "./mp4-boxes";
 
 /** How a track's media is laid on the file's timeline. */
 export interface TrackEdit {
@@ -18,38 +18,8 @@ export interface Mp4Layout {
   sound?: TrackEdit;
 }
 
-interface Box {
-  type: string;
-  /** Of its content. */
-  startByte: number;
-  endByte: number;
-}
-
-const WINDOW_BYTES = 16 * 1024;
-/** Far more than any box that is read here really has. */
-const MAX_CHILDREN = 256;
 const MAX_EDITS = 8;
 const NORMAL_RATE = 0x10000;
-
-/** Headers lie close together, and on a phone each read crosses the bridge. */
-function windowed({ read, sizeBytes }: ByteReader): (startByte: number, length: number) => Promise<DataView> {
-  let window: Uint8Array = new Uint8Array();
-  let windowStart = 0;
-  return async (startByte, length) => {
-    if (startByte < windowStart || startByte + length > windowStart + window.length) {
-      window = await read(startByte, Math.min(sizeBytes, startByte + WINDOW_BYTES));
-      windowStart = startByte;
-    }
-    // Past the end of the file, it reads as zeros.
-    const bytes = new Uint8Array(length);
-    bytes.set(window.subarray(startByte - windowStart, startByte - windowStart + length));
-    return new DataView(bytes.buffer);
-  };
-}
-
-function fourCc(view: DataView, offset: number): string {
-  return asText(new Uint8Array(view.buffer, offset, 4));
-}
 
 function parseEdits(list: DataView, ticksPerSecond: number): TrackEdit {
   const wide = list.getUint8(0) === 1;
@@ -72,31 +42,7 @@ function parseEdits(list: DataView, ticksPerSecond: number): TrackEdit {
 
 /** Reads what mediabunny leaves out of its account of an MP4 or QuickTime file. */
 export async function readMp4Layout(reader: ByteReader): Promise<Mp4Layout> {
-  const view = windowed(reader);
-
-  async function* children(parent: Omit<Box, "type">): AsyncGenerator<Box> {
-    const lastByte = Math.min(parent.endByte, reader.sizeBytes);
-    for (
-      let position = parent.startByte, count = 0;
-      position + 8 <= lastByte && count < MAX_CHILDREN;
-      count++
-    ) {
-      const header = await view(position, 16);
-      const wide = header.getUint32(0) === 1;
-      const size = wide ? Number(header.getBigUint64(8)) : header.getUint32(0) || lastByte - position;
-      if (size < 8) return;
-      yield { type: fourCc(header, 4), startByte: position + (wide ? 16 : 8), endByte: position + size };
-      position += size;
-    }
-  }
-
-  async function content(parent: Box, [type, ...deeper]: string[], length: number): Promise<DataView | void> {
-    for await (const box of children(parent)) {
-      if (box.type === type)
-        return deeper.length ? content(box, deeper, length) : view(box.startByte, length);
-    }
-  }
-
+  const { children, content } = boxesOf(reader);
   const layout: Mp4Layout = { fragmented: false, truncated: false };
   let movie: Box | undefined;
   for await (const box of children({ startByte: 0, endByte: reader.sizeBytes })) {

@@ -3,7 +3,7 @@ import { Recent } from "@/packages/timeline/recent";
 import type { MediaAsset } from "@/packages/timeline/schema";
 import { lastLogLine } from "../../export/ffmpeg-log";
 import { newFile, type StoredFile } from "../../files";
-import type { EngineHost } from "../../host";
+import type { ByteReader, EngineHost } from "../../host";
 import { fileOf } from "../../storage";
 import { SAMPLE_RATE_HZ, type SoundSource } from "../contract";
 import { silence } from "../samples";
@@ -16,6 +16,11 @@ const STRETCHES_KEPT = 6;
 const LEAD_S = 1;
 /** Sixteen bits halve what crosses the bridge. */
 const BYTES_PER_SAMPLE = 4;
+
+interface Stretch {
+  file: StoredFile;
+  reader: ByteReader;
+}
 
 function decodeArguments(stretch: number): string[] {
   const seekS = Math.max(0, stretch * STRETCH_S - LEAD_S);
@@ -39,22 +44,37 @@ export async function openFfmpegDecoder(host: EngineHost, asset: MediaAsset): Pr
   const media = fileOf(asset);
   if (!(await host.exists(media))) throw new EditorError("mediaMissing", { name: asset.name });
   const closing = new AbortController();
-  const stretches = new Recent<number, Promise<StoredFile>>(STRETCHES_KEPT, (file) => host.remove(file));
+  const stretches = new Recent<number, Promise<Stretch>>(STRETCHES_KEPT, ({ file }) => host.remove(file));
 
-  async function decode(stretch: number): Promise<StoredFile> {
+  async function decode(stretch: number): Promise<Stretch> {
     const samples = newFile("scratch", "pcm");
     const job = { args: decodeArguments(stretch), inputs: { media }, outputs: { samples } };
     const { succeeded, log } = await host.ffmpeg(job, { signal: closing.signal, report: () => {} });
     if (!succeeded) throw undecodable(asset, lastLogLine(log));
-    return samples;
+    return { file: samples, reader: await host.open(samples) };
+  }
+
+  const stretchAt = (index: number): Promise<Stretch> => stretches.use(index, () => decode(index));
+  let lastStartSample = Infinity;
+
+  /** So that playing on never waits for FFmpeg. A failure shows when the stretch is really needed. */
+  function prepare(index: number): void {
+    if (stretches.has(index) || index * STRETCH_S * 1000 >= (asset.durationMs || Infinity)) return;
+    stretchAt(index)
+      .then(({ reader }) => reader.read(0, 1))
+      .catch(() => {});
   }
 
   return {
     async read(startSample, sampleCount) {
       closing.signal.throwIfAborted();
       const stretch = Math.floor(startSample / STRETCH_SAMPLES);
-      const reader = await host.open(await stretches.use(stretch, () => decode(stretch)));
+      const decoding = stretchAt(stretch);
       const startByte = (startSample - stretch * STRETCH_SAMPLES) * BYTES_PER_SAMPLE;
+      const playsOn = startSample > lastStartSample && startSample <= lastStartSample + sampleCount;
+      lastStartSample = startSample;
+      if (playsOn && startSample % STRETCH_SAMPLES >= STRETCH_SAMPLES / 2) prepare(stretch + 1);
+      const { reader } = await decoding;
       const endByte = Math.min(reader.sizeBytes, startByte + sampleCount * BYTES_PER_SAMPLE);
       const [left, right] = silence(sampleCount);
       if (startByte >= endByte) return [left, right];

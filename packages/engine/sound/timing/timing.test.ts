@@ -81,7 +81,8 @@ describe("speed", () => {
     const sound = sampled(mixOf(chord(), tone(4000, 0.2), noise(0.01), beeps), 1.6 * everyS);
     const [left] = await mixDown([{ sound, speedKeyframes: steady(speed) }]);
     const dueS = everyS / speed;
-    const heardAt = (offsetMs) => sizeAt(between(left, dueS + (offsetMs - 2) / 1000, dueS + (offsetMs + 2) / 1000), 1500);
+    const heardAt = (offsetMs) =>
+      sizeAt(between(left, dueS + (offsetMs - 2) / 1000, dueS + (offsetMs + 2) / 1000), 1500);
     const offsetsMs = Array.from({ length: 250 }, (_, index) => index - 150);
     expect(Math.abs(offsetsMs.find((offsetMs) => heardAt(offsetMs) > 0.03))).toBeLessThan(4);
   });

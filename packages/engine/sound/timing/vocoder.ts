@@ -33,7 +33,14 @@ function createScratch(): Scratch {
   const part = (): Float32Array => take(PART_FLOATS);
   const pairs = Object.fromEntries(PAIRS.map((name) => [name, { real: part(), imaginary: part() }]));
   const regions = new Int32Array(kernels.memory.buffer, part().byteOffset, MAX_BINS);
-  return { ...pairs, kernels, regions, window: part(), gains: part(), sums: [part(), part(), part()] } as Scratch;
+  return {
+    ...pairs,
+    kernels,
+    regions,
+    window: part(),
+    gains: part(),
+    sums: [part(), part(), part()],
+  } as Scratch;
 }
 
 function at({ real }: Spectrum): number {

@@ -4,7 +4,8 @@ import { dispatch, type Handlers } from "@/packages/engine/peer";
 import type { Task } from "@/packages/engine/task";
 import { EditorError } from "@/packages/timeline/errors";
 import { createBridge, type Bridge } from "../bridge/app-end";
-import type { PhoneDevice, PhoneHostTasks } from "./contract";
+import type { OpenFile, PhoneDevice, PhoneHostTasks } from "./contract";
+import { gatherRanges, whileOpen, writeParts } from "./file-parts";
 
 /** How Android, iOS and FFmpeg each say it. */
 const DISK_FULL = /ENOSPC|No space left on device|out of space|enough space/i;
@@ -24,6 +25,14 @@ export function createPhoneBridge(device: PhoneDevice, post: (text: string) => v
     if (typeof source !== "string") return source.handle as string;
     if (!isStoredFile(source)) throw new EditorError("mediaMissing", { name: source });
     return device.storeUri + source;
+  }
+
+  function openSource(source: MediaSource): OpenFile {
+    try {
+      return device.open(uriOf(source), "read");
+    } catch {
+      throw new EditorError("mediaMissing", { name: typeof source === "string" ? source : source.name });
+    }
   }
 
   /** It keeps the file's ending, from which FFmpeg takes the format. */
@@ -77,9 +86,16 @@ export function createPhoneBridge(device: PhoneDevice, post: (text: string) => v
   const handlers: Handlers<PhoneHostTasks> = {
     h264Encoders: () => device.h264Encoders,
     sizeBytes: ({ source }) => device.sizeBytes(uriOf(source)),
-    read: ({ source, startByte, lengthBytes }) => device.readBase64(uriOf(source), startByte, lengthBytes),
+    read: async ({ source, startByte, lengthBytes }) => ({
+      base64: await device.readBase64(uriOf(source), startByte, lengthBytes),
+    }),
+    gather: ({ source, ranges }) => whileOpen(openSource(source), (file) => gatherRanges(file, ranges)),
     createDraft: ({ file }) => createDraft(file),
     write: ({ draft, positionByte, base64 }) => device.writeBase64(uriOf(draft), positionByte, base64),
+    writeParts: ({ draft, positionByte, parts }) =>
+      whileOpen(device.open(uriOf(draft), "update"), (file) =>
+        writeParts(file, parts, positionByte, openSource),
+      ),
     commit: ({ draft, file }) => commit(draft, file),
     async copy({ source, file }, { signal }) {
       const draft = await createDraft(file);
@@ -96,7 +112,7 @@ export function createPhoneBridge(device: PhoneDevice, post: (text: string) => v
   };
 
   async function onHostCall(name: string, input: unknown, task: Task): Promise<unknown> {
-    const work = Promise.resolve(dispatch(handlers, name, input, task));
+    const work = new Promise((resolve) => resolve(dispatch(handlers, name, input, task)));
     running.add(work);
     try {
       return await work;

@@ -1,0 +1,71 @@
+import type { EncodedPacket } from "mediabunny";
+import { Recent } from "@/packages/timeline/recent";
+import { INDEX_ONLY, type VideoFile } from "../decode/video-file";
+import type { StoredFile } from "../files";
+import type { ByteRange, EngineHost } from "../host";
+import { locateSamples, type SampleLocator } from "../import/inspect/mp4-samples";
+import type { CopyRun } from "./copy-runs";
+import { adaptOutline, outlineSamples } from "./h264/outline";
+import { isIdr, type SampleAdapter } from "./h264/stream-joiner";
+import { HollowSample } from "./hollow-samples";
+
+const BATCH_PACKETS = 240;
+const TABLES_KEPT = 8;
+
+export interface CopiedSample {
+  data: Uint8Array;
+  /** Only an IDR frame is sure to be a place where every player can start. */
+  type: EncodedPacket["type"];
+}
+
+/** Ends early where the file does. */
+export type CopiedSamples = (
+  video: VideoFile,
+  run: CopyRun,
+  adapt: SampleAdapter,
+) => AsyncGenerator<CopiedSample, void>;
+
+function wholeSample({ data, type }: EncodedPacket, { record }: CopyRun, adapt: SampleAdapter): CopiedSample {
+  return { data: adapt(data), type: type === "key" && isIdr(data, record) ? "key" : "delta" };
+}
+
+export const wholeSamples: CopiedSamples = async function* ({ packets }, run, adapt) {
+  for await (const packet of packets.packets((await packets.getPacket(run.startS))!))
+    yield wholeSample(packet, run, adapt);
+};
+
+/** Reads only the heads of each sample's units, and leaves the rest for the host to copy from file to file. */
+export function hollowSamples(host: EngineHost): CopiedSamples {
+  const locators = new Recent<StoredFile, Promise<SampleLocator>>(TABLES_KEPT);
+  return async function* ({ file, track, packets }, run, adapt) {
+    const locate = await locators.use(file, async () => locateSamples(await host.open(file), track.id));
+    const rangeOf = ({ sequenceNumber, byteLength }: EncodedPacket): ByteRange | undefined => {
+      const range = locate(sequenceNumber);
+      return range?.lengthBytes === byteLength ? range : undefined;
+    };
+    let next = await packets.getPacket(run.startS, INDEX_ONLY);
+    for (let left = run.frameNumbers.length; next && left > 0;) {
+      const batch: EncodedPacket[] = [];
+      for (; next && left > 0 && batch.length < BATCH_PACKETS; left--) {
+        batch.push(next);
+        next = await packets.getNextPacket(next, INDEX_ONLY);
+      }
+      const gather = (ranges: ByteRange[]): Promise<Uint8Array> => host.gather!(file, ranges);
+      const outlines = await outlineSamples(batch.map(rangeOf), run.record.lengthBytes, gather);
+      for (const [index, packet] of batch.entries()) {
+        const outline = outlines[index];
+        if (outline) {
+          const { parts, hasIdr } = adaptOutline(outline, run.record.lengthBytes, adapt);
+          const located = parts.map((part) =>
+            part instanceof Uint8Array ? part : { ...part, source: file },
+          );
+          yield { data: new HollowSample(located), type: packet.type === "key" && hasIdr ? "key" : "delta" };
+        } else {
+          const whole = await packets.getPacket(packet.timestamp);
+          if (whole?.sequenceNumber !== packet.sequenceNumber) return;
+          yield wholeSample(whole, run, adapt);
+        }
+      }
+    }
+  };
+}
