@@ -7,11 +7,7 @@ import { parseDocument } from "@/packages/timeline/parse";
 import type { ProjectDocument, Slot } from "@/packages/timeline/schema";
 import { compilePlan } from "@/packages/tools/plan/render-plan";
 
-vi.mock("@/build/sound.wasm", async () => {
-  const { readFile } = await import("node:fs/promises");
-  const { buildKernel } = await import("@/scripts/build-kernels");
-  return { default: `data:;base64,${await readFile(await buildKernel("sound"), "base64")}` };
-});
+vi.mock("@/build/sound.wasm", async () => (await import("./kernels")).kernelModule("sound"));
 
 export type Sound = Float32Array | Stereo;
 export type SoundSketch = Record<string, unknown> & { sound: Sound; slot?: Slot };

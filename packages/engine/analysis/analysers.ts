@@ -5,7 +5,7 @@ import { subtask } from "../task";
 import { defineAnalyser, defineSeriesAnalyser, type Analyser } from "./analyser";
 import { FootageMeter } from "./footage-meter";
 import { RegionTracker } from "./region-tracker";
-import { smallFramesIn, smallSize } from "./small-frames";
+import { smallFramesIn } from "./small-frames";
 
 /** Enough to take in the frame before a range, and one that starts just inside its end. */
 const OVERLAP_MS = 4 * EDGE_TOLERANCE_MS;
@@ -13,12 +13,13 @@ const OVERLAP_MS = 4 * EDGE_TOLERANCE_MS;
 const BACKWARD_STRETCH_MS = 3000;
 
 const footageAnalyser = defineSeriesAnalyser(footageAnalysis, async ({ asset, range }, host, task) => {
-  const { widthPx, heightPx } = smallSize(asset);
-  const meter = new FootageMeter(widthPx, heightPx);
+  let meter: FootageMeter | undefined;
   const wider = { startMs: Math.max(0, range.startMs - OVERLAP_MS), endMs: range.endMs + OVERLAP_MS };
   const samples: FootageSample[] = [];
-  for await (const frame of smallFramesIn(host, asset, wider, task))
+  for await (const frame of smallFramesIn(host, asset, wider, task)) {
+    meter ??= new FootageMeter(frame.width, frame.height);
     samples.push(meter.measure(frame, frame.atMs));
+  }
   return samples;
 });
 

@@ -1,4 +1,4 @@
-import { describe, expect, it } from "vitest";
+import { beforeAll, describe, expect, it, vi } from "vitest";
 import { mapPoint } from "@/packages/tools/plan/affine";
 import { cutIndices } from "@/packages/tools/smart/cuts";
 import { activityOf } from "@/packages/tools/smart/footage";
@@ -6,7 +6,13 @@ import { nudgeMap } from "@/packages/tools/smart/nudge";
 import { steadyFrames } from "@/packages/tools/smart/steady-path";
 import { HAND_HELD, jitterOf, seenAt, shakyFrames } from "@/tests/support/shaky-clips";
 import { FootageMeter } from "./footage-meter";
+import { loadKernels } from "./kernels";
 import { RegionTracker } from "./region-tracker";
+
+vi.mock("@/build/analysis.wasm", async () =>
+  (await import("@/tests/support/kernels")).kernelModule("analysis"),
+);
+beforeAll(loadKernels);
 
 const SHORT = { ...HAND_HELD, frames: 45, passerFrom: -0.6 };
 const ON_A_TRIPOD = { shake: 0, shakeRadians: 0, pan: 0 };

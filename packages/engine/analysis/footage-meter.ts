@@ -1,15 +1,7 @@
 import { ACTIVITY_STRIPS, activityDigits, type FootageSample } from "@/packages/tools/smart/footage";
 import { CameraTracker, type CameraMove } from "./camera-motion";
 import { roughShift } from "./optical-flow";
-import {
-  emptyPyramid,
-  fillPyramid,
-  levelAt,
-  meanOf,
-  type Plane,
-  type Pyramid,
-  type SmallFrame,
-} from "./pyramid";
+import { FramePair, levelAt, meanOf, type Plane, type SmallFrame } from "./pyramid";
 
 /** Differences below this many levels are noise and misalignment, not movement. */
 const NOISE_LEVELS = 3;
@@ -76,20 +68,18 @@ function differences(
 /** Measures a video's frames, given in order and all of one size. */
 export class FootageMeter {
   private readonly camera: CameraTracker;
-  private before: Pyramid;
-  private after: Pyramid;
+  private readonly frames: FramePair;
   private colours: Float32Array | undefined;
 
   constructor(width: number, height: number) {
     this.camera = new CameraTracker(width, height);
-    this.before = emptyPyramid(width, height);
-    this.after = emptyPyramid(width, height);
+    this.frames = new FramePair(width, height);
   }
 
   measure(frame: SmallFrame, atMs: number): FootageSample {
-    [this.before, this.after] = [this.after, this.before];
-    const { before, after, colours: earlierColours } = this;
-    fillPyramid(after, frame.luma);
+    this.frames.push(frame.luma);
+    const { before, after } = this.frames;
+    const earlierColours = this.colours;
     this.colours = colourSpread(frame);
     const first: FootageSample = {
       atMs: rounded(atMs, 3),

@@ -1,7 +1,11 @@
+import { createWorkspace, type Kernels } from "./kernels";
+
 export interface Plane {
   width: number;
   height: number;
+  /** In the memory of `kernels`. */
   levels: Float32Array;
+  kernels: Kernels;
 }
 
 /** A small upright picture, as the planes of I420. */
@@ -17,51 +21,40 @@ export interface SmallFrame {
 export type Pyramid = Plane[];
 
 const SMALLEST_SIDE = 24;
+/** After each plane, for the kernels to run over. */
+const PADDING_FLOATS = 16;
 
-export function emptyPyramid(width: number, height: number): Pyramid {
-  const plane = { width, height, levels: new Float32Array(width * height) };
-  return Math.min(width, height) < 2 * SMALLEST_SIDE
-    ? [plane]
-    : [plane, ...emptyPyramid(width >> 1, height >> 1)];
-}
+/** The latest two frames of a video, as pyramids. */
+export class FramePair {
+  before: Pyramid;
+  after: Pyramid;
+  private readonly scratch: Float32Array;
 
-let scratch = new Float32Array(0);
-
-/** Takes out aliasing and most noise, both of which would pass for movement. */
-function soften(source: ArrayLike<number>, { width, height, levels }: Plane): void {
-  if (scratch.length < levels.length) scratch = new Float32Array(levels.length);
-  const across = scratch;
-  for (let start = 0; start < levels.length; start += width) {
-    const last = start + width - 1;
-    let [left, middle] = [source[start], source[start]];
-    for (let at = start; at < last; at++) {
-      const right = source[at + 1];
-      across[at] = left + 2 * middle + right;
-      left = middle;
-      middle = right;
-    }
-    across[last] = left + 3 * middle;
+  constructor(width: number, height: number) {
+    const sizes = [{ width, height }];
+    for (let level = 1; Math.min(width, height) >> level >= SMALLEST_SIDE; level++)
+      sizes.push({ width: width >> level, height: height >> level });
+    // A pyramid takes less than one and a half times its finest plane.
+    const { kernels, take } = createWorkspace(4 * width * height + (2 * sizes.length + 1) * PADDING_FLOATS);
+    const padded = (length: number): Float32Array => take(length + PADDING_FLOATS).subarray(0, length);
+    this.scratch = padded(width * height);
+    [this.before, this.after] = [0, 1].map(() =>
+      sizes.map((size) => ({ ...size, kernels, levels: padded(size.width * size.height) })),
+    );
   }
-  for (let y = 0; y < height; y++) {
-    const [up, down] = [y > 0 ? width : 0, y < height - 1 ? width : 0];
-    for (let at = y * width, end = at + width; at < end; at++)
-      levels[at] = (across[at - up] + 2 * across[at] + across[at + down]) * 0.0625;
+
+  /** Makes this frame `after`. Softening takes out aliasing and most noise, both of which would pass for movement. */
+  push(luma: Uint8Array): void {
+    [this.before, this.after] = [this.after, this.before];
+    const { buffer, byteOffset: scratch } = this.scratch;
+    new Uint8Array(buffer, scratch).set(luma);
+    this.after.forEach(({ width, height, levels, kernels }, level) => {
+      const finer = level > 0 && this.after[level - 1];
+      if (finer) kernels.halve(levels.byteOffset, finer.levels.byteOffset, finer.width, width, height);
+      else kernels.widen(levels.byteOffset, scratch, luma.length);
+      kernels.soften(levels.byteOffset, scratch, width, height);
+    });
   }
-}
-
-function halve(from: Plane, { width, height, levels }: Plane): void {
-  const [source, stride] = [from.levels, from.width];
-  for (let y = 0, to = 0; y < height; y++)
-    for (let x = 0, at = 2 * y * stride; x < width; x++, at += 2)
-      levels[to++] = (source[at] + source[at + 1] + source[at + stride] + source[at + stride + 1]) * 0.25;
-}
-
-export function fillPyramid(pyramid: Pyramid, luma: Uint8Array): void {
-  pyramid[0].levels.set(luma);
-  pyramid.forEach((plane, level) => {
-    if (level > 0) halve(pyramid[level - 1], plane);
-    soften(plane.levels, plane);
-  });
 }
 
 /** Between pixels, with the edge repeated. Pixel centres are at whole numbers. */

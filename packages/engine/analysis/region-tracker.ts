@@ -3,7 +3,7 @@ import type { Region } from "@/packages/tools/plan/layer";
 import type { TrackedPlace } from "@/packages/tools/smart/motion-tracking";
 import { clamp } from "@/packages/timeline/time";
 import { followPoint, type Flow } from "./optical-flow";
-import { emptyPyramid, fillPyramid, type Pyramid, type SmallFrame } from "./pyramid";
+import { FramePair, type SmallFrame } from "./pyramid";
 
 /** Flow is followed at this many points a side of the region. */
 const GRID = 7;
@@ -53,8 +53,7 @@ function eachColour(
 export class RegionTracker {
   private readonly box: Box;
   private readonly firstReachX: number;
-  private before: Pyramid;
-  private after: Pyramid;
+  private readonly frames: FramePair;
   private step: [dx: number, dy: number] = [0, 0];
   private readonly inside = new Float32Array(COLOUR_BINS);
   private readonly outside = new Float32Array(COLOUR_BINS);
@@ -69,17 +68,15 @@ export class RegionTracker {
       reachY: Math.max(4, (height * first.height) / 2),
     };
     this.firstReachX = this.box.reachX;
-    this.before = emptyPyramid(first.width, first.height);
-    this.after = emptyPyramid(first.width, first.height);
-    fillPyramid(this.after, first.luma);
+    this.frames = new FramePair(first.width, first.height);
+    this.frames.push(first.luma);
     this.learnColours(first, 1, 1);
     this.anchor = this.ownColours(first);
   }
 
   follow(frame: SmallFrame): Omit<TrackedPlace, "atMs"> {
     const { box } = this;
-    [this.before, this.after] = [this.after, this.before];
-    fillPyramid(this.after, frame.luma);
+    this.frames.push(frame.luma);
     const { x, y } = box;
     const misfit = this.followFlow(frame);
     const { across, down, share } = this.ownColours(frame);
@@ -108,7 +105,7 @@ export class RegionTracker {
         Math.round(box.x + across * box.reachX),
         Math.round(box.y + down * box.reachY),
       ];
-      const flow = followPoint(this.before, this.after, place, this.step);
+      const flow = followPoint(this.frames.before, this.frames.after, place, this.step);
       if (flow) flows.push(flow);
     }
     if (flows.length < 4) {

@@ -7,13 +7,14 @@ import { framesIn } from "../decode";
 import type { EngineHost } from "../host";
 import { createCompositor } from "../picture/create-compositor";
 import type { Task } from "../task";
+import { loadKernels } from "./kernels";
 import type { SmallFrame } from "./pyramid";
 
 /** Fine enough to place a 1080p frame to a twentieth of a pixel, as hundreds of patches are averaged. */
 const LONG_SIDE_PX = 480;
 const LEAST_SIDE_PX = 32;
 
-export function smallSize({ width, height }: MediaAsset): Size {
+function smallSize({ width, height }: MediaAsset): Size {
   const scale = Math.min(1, LONG_SIDE_PX / Math.max(width, height));
   const even = (lengthPx: number): number => Math.max(LEAST_SIDE_PX, nearestEven(lengthPx * scale));
   return { widthPx: even(width), heightPx: even(height) };
@@ -30,7 +31,7 @@ export async function* smallFramesIn(
   const { widthPx: width, heightPx: height } = size;
   const area = width * height;
   // Reading a frame back from the GPU costs more than shrinking it here.
-  const compositor = await createCompositor("cpu");
+  const [compositor] = await Promise.all([createCompositor("cpu"), loadKernels()]);
   try {
     for await (const picture of framesIn(host, asset, range, task.signal)) {
       const atMs = picture.timestampMs;

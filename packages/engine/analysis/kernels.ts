@@ -1,0 +1,9 @@
+import kernelsUrl from "@/build/analysis.wasm";
+import { floatKernels, type KernelsNamed } from "../float-kernels";
+
+export type Kernels = KernelsNamed<
+  "widen" | "soften" | "halve" | "bestBlock" | "align" | "alignedX" | "alignedY"
+>;
+
+/** Reading small frames sees to the loading. */
+export const { loadKernels, createWorkspace } = floatKernels<Kernels>(kernelsUrl);
