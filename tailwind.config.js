@@ -6,6 +6,8 @@ module.exports = {
   presets: [require("nativewind/preset")],
   // ThemeScope sets the variables, so that one part of the app can be dark while the rest is light.
   darkMode: "class",
+  // Otherwise every element of the page declares fifty variables, which doubles what restyling it costs.
+  experimental: { optimizeUniversalDefaults: (process.env.NATIVEWIND_OS ?? "web") === "web" },
   theme: {
     extend: {
       colors: Object.fromEntries(

@@ -11,11 +11,9 @@ import { useAppDispatch, useAppSelector } from "@/packages/store/store";
 function useListedProjects(): ListedProject[] {
   const isFocused = useIsFocused();
   // Under the editor, the list would otherwise be sorted and drawn again after every edit.
-  const local = useAppSelector(
-    (state) => state.library.projects,
-    (before, now) => !isFocused || before === now,
-  );
-  const cloudOnly = useAppSelector(selectCloudOnlyProjects);
+  const seemsSame = (before: unknown, now: unknown): boolean => !isFocused || before === now;
+  const local = useAppSelector((state) => state.library.projects, seemsSame);
+  const cloudOnly = useAppSelector(selectCloudOnlyProjects, seemsSame);
   return useMemo(
     () => [
       ...Object.values(local),

@@ -18,8 +18,14 @@ export function changesBetween(before: ProjectDocument, after: ProjectDocument):
     before.project === after.project ? [] : [{ list: "project", value: after.project }];
   for (const list of ENTRY_LISTS) {
     if (before[list] === after[list]) continue;
-    const earlier = new Map<string, Entry>(before[list].map((entry) => [entry.id, entry]));
-    for (const value of after[list]) {
+    const [was, now]: Entry[][] = [before[list], after[list]];
+    // Most edits keep the order, and then no entry has to be looked up.
+    let index = 0;
+    for (; index < now.length && was[index]?.id === now[index].id; index++) {
+      if (was[index] !== now[index]) changes.push({ list, id: now[index].id, value: now[index] } as Change);
+    }
+    const earlier = new Map(was.slice(index).map((entry) => [entry.id, entry]));
+    for (const value of now.slice(index)) {
       if (earlier.get(value.id) !== value) changes.push({ list, id: value.id, value } as Change);
       earlier.delete(value.id);
     }

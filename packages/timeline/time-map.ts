@@ -106,3 +106,8 @@ export function timeMapOf(clip: Clip): TimeMap {
   }
   return map;
 }
+
+/** Where a clip starts has no bearing on its map, so a copy that has only moved need not work it out again. */
+export function shareTimeMap(clip: Clip, moved: Clip): void {
+  maps.set(moved, timeMapOf(clip));
+}

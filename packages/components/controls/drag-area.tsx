@@ -63,6 +63,8 @@ function createDrag(axis: "x" | "both", pinches: boolean, testID = ""): Drag {
   let last: DragPoint;
   let movedAtMs = 0;
   let pinched = false;
+  /** The browser's gesture handler takes Enter on a focused child for a press, at a place that means nothing. */
+  let byKey = false;
   const pointOf = (event: PanEvent): DragPoint => {
     const dx = event.absoluteX - pressed.absoluteX || 0;
     const dy = event.absoluteY - pressed.absoluteY || 0;
@@ -75,7 +77,8 @@ function createDrag(axis: "x" | "both", pinches: boolean, testID = ""): Drag {
       pressed = { ...event, touch: event.pointerType !== PointerType.MOUSE };
       last = pointOf(event);
       pinched = false;
-      handlers.onPress?.(last);
+      byKey = event.pointerType === PointerType.KEY;
+      if (!byKey) handlers.onPress?.(last);
     },
     start(event: PanEvent): void {
       handlers.onStart?.(last);
@@ -90,6 +93,7 @@ function createDrag(axis: "x" | "both", pinches: boolean, testID = ""): Drag {
       handlers.onEnd?.({ ...last, velocityX: flicked ? event.velocityX : 0 });
     },
     finalize(event: PanEvent): void {
+      if (byKey) return;
       const { dx, dy } = pointOf(event);
       const still = Math.hypot(dx, dy) < TAP_PT && event.numberOfPointers < 2 && !pinched;
       if (event.state === State.FAILED && still) handlers.onTap?.(last);

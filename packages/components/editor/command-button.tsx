@@ -3,6 +3,6 @@ import { IconButton } from "../ui";
 import type { CommandName } from "./commands";
 import { useCommand } from "./use-command";
 
-export function CommandButton({ name }: { name: CommandName }): ReactElement {
-  return <IconButton {...useCommand(name)} />;
+export function CommandButton({ name, className }: { name: CommandName; className?: string }): ReactElement {
+  return <IconButton {...useCommand(name)} className={className} />;
 }

@@ -1,5 +1,5 @@
 import type { TFunction } from "i18next";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "@/packages/i18n";
 import { selectActiveItem } from "@/packages/store/editor";
 import { useAppDispatch, useAppSelector } from "@/packages/store/store";
@@ -33,7 +33,11 @@ const ADDING: CommandName[] = ["addMedia", "addOverlay", "addMusic", "addText"];
 
 type Layout = Pick<TileProps, "columns"> & { onOpened?(): void };
 
-export function ToolTile({ tool, columns, onOpened }: Layout & { tool: Tool }): ReactElement {
+export const ToolTile = memo(function ToolTile({
+  tool,
+  columns,
+  onOpened,
+}: Layout & { tool: Tool }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const locked = useAppSelector((state) => isLocked(tool, state));
@@ -55,7 +59,7 @@ export function ToolTile({ tool, columns, onOpened }: Layout & { tool: Tool }): 
       {...{ label, locked, inUse, columns, onPress }}
     />
   );
-}
+});
 
 function CommandTile({ name, columns }: Layout & { name: CommandName }): ReactElement {
   return <Tile {...useCommand(name)} columns={columns} />;

@@ -2,17 +2,22 @@ import { clsx } from "clsx";
 import { useState, type ReactElement } from "react";
 import { ScrollView, View } from "react-native";
 import { useTranslation } from "@/packages/i18n";
-import { useAppSelector } from "@/packages/store/store";
+import { useAppStore, type RootState } from "@/packages/store/store";
 import { MediaList } from "../panels/editing/media-list";
 import { Dialog, Icon, IconButton, Text, TextField, Touchable } from "../ui";
 import { DRAWER_TABS, DrawerTiles, searchTools, TAB_ICONS, ToolTile, type DrawerTab } from "./drawer-tiles";
+import { useAfterPaint } from "./use-after-paint";
 
-/** Selecting something leaves the tab for adding, which has nothing more to offer it. */
-function useDrawerTab(): [DrawerTab, (tab: DrawerTab) => void] {
-  const activeId = useAppSelector((state) => state.editor.selectedIds.at(-1));
+const selectActiveId = (state: RootState): string | undefined => state.editor.selectedIds.at(-1);
+const selectNothing = (): undefined => undefined;
+
+/** With `followsSelection`, selecting something leaves the tab for adding, which has nothing more to offer it. */
+function useDrawerTab(followsSelection: boolean): [DrawerTab, (tab: DrawerTab) => void] {
+  const store = useAppStore();
+  const activeId = useAfterPaint(followsSelection ? selectActiveId : selectNothing);
   const [chosen, choose] = useState<{ tab: DrawerTab; forId?: string }>({ tab: "add" });
   const moved = chosen.tab === "add" && !!activeId && activeId !== chosen.forId;
-  return [moved ? "editing" : chosen.tab, (tab) => choose({ tab, forId: activeId })];
+  return [moved ? "editing" : chosen.tab, (tab) => choose({ tab, forId: selectActiveId(store.getState()) })];
 }
 
 function SearchResults({ query, onOpened }: { query: string; onOpened?(): void }): ReactElement {
@@ -58,7 +63,7 @@ function SearchField({
 /** At the thumb: a row of groups over a row of tools. */
 export function BottomDrawer(): ReactElement {
   const { t } = useTranslation();
-  const [tab, setTab] = useDrawerTab();
+  const [tab, setTab] = useDrawerTab(true);
   const [query, setQuery] = useState<string | null>(null);
   return (
     <View className="bg-surface">
@@ -108,10 +113,17 @@ export function BottomDrawer(): ReactElement {
   );
 }
 
+interface SideDrawerProps {
+  folded: boolean;
+  /** The selection's tools are offered there, so the media list can stay open while clips are added from it. */
+  hasInspector: boolean;
+  onUnfold(): void;
+}
+
 /** A rail of groups beside a grid of tools. Where the panel needs the room, only the rail stays. */
-export function SideDrawer({ folded, onUnfold }: { folded: boolean; onUnfold(): void }): ReactElement {
+export function SideDrawer({ folded, hasInspector, onUnfold }: SideDrawerProps): ReactElement {
   const { t } = useTranslation();
-  const [tab, setTab] = useDrawerTab();
+  const [tab, setTab] = useDrawerTab(!hasInspector);
   const [query, setQuery] = useState("");
   return (
     <View className="flex-row">

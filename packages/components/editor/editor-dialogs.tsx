@@ -12,6 +12,7 @@ import { useCommand } from "./use-command";
 const MORE: CommandName[] = [
   "copy",
   "paste",
+  "duplicate",
   "replace",
   "rippleDelete",
   "plainDelete",

@@ -78,7 +78,9 @@ export function Editor(): ReactElement {
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         {!filling && <TopBar wide={wide} />}
         <View className="min-h-0 flex-1 flex-row">
-          {wide && !filling && <SideDrawer folded={hasPanel && !roomy} onUnfold={closePanel} />}
+          {wide && !filling && (
+            <SideDrawer folded={hasPanel && !roomy} hasInspector={roomy} onUnfold={closePanel} />
+          )}
           <View className="min-w-0 flex-1">
             <Preview fullScreen={filling} />
             {filling ? (

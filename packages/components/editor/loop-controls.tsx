@@ -10,8 +10,8 @@ import { CommandButton } from "./command-button";
 function PointControls({ point, atMs }: { point: LoopPoint; atMs: number | undefined }): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="flex-row items-center">
-      <CommandButton name={`${point}Earlier`} />
+    <View className="shrink flex-row items-center">
+      <CommandButton name={`${point}Earlier`} className="shrink" />
       <View>
         <Touchable
           aria-label={t(point === "a" ? "commands.setA" : "commands.setB")}
@@ -28,7 +28,7 @@ function PointControls({ point, atMs }: { point: LoopPoint; atMs: number | undef
           </Text>
         </View>
       </View>
-      <CommandButton name={`${point}Later`} />
+      <CommandButton name={`${point}Later`} className="shrink" />
     </View>
   );
 }
@@ -37,7 +37,7 @@ function PointControls({ point, atMs }: { point: LoopPoint; atMs: number | undef
 export function LoopControls(): ReactElement {
   const range = useLoopRange();
   return (
-    <Direction fixed="ltr" className="flex-row items-center justify-center">
+    <Direction fixed="ltr" className="shrink flex-row items-center justify-center">
       <PointControls point="a" atMs={range?.startMs} />
       <PointControls point="b" atMs={range?.endMs} />
     </Direction>

@@ -1,5 +1,5 @@
-import { useState, type ReactElement } from "react";
-import { ScrollView, View } from "react-native";
+import { useState, type ReactElement, type ReactNode } from "react";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useTranslation } from "@/packages/i18n";
 import { desktop } from "@/packages/platform/desktop";
 import { selectActiveItem } from "@/packages/store/editor";
@@ -14,15 +14,35 @@ import { openDialog } from "./editor-view";
 import { LoopControls } from "./loop-controls";
 
 const CUTTING: CommandName[] = ["split", "trimStart", "trimEnd", "delete", "duplicate", "marker"];
+/** Below this, eight buttons do not fit in a row, and Duplicate is left to More actions. */
+const EIGHT_BUTTONS_PT = 360;
 const VIEWING: CommandName[] = ["magnetic", "snapping", "zoomOut", "zoomIn", "zoomToFit"];
 
 const buttons = (names: CommandName[]): ReactElement[] =>
   names.map((name) => <CommandButton key={name} name={name} />);
 
+function ScrollingRow({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      className="shrink-0 grow-0"
+      contentContainerClassName="grow items-center justify-between px-1"
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+function FixedRow({ children }: { children: ReactNode }): ReactElement {
+  return <View className="flex-row items-center justify-between px-1">{children}</View>;
+}
+
 export function TimelineToolbar(): ReactElement {
   const { t } = useTranslation();
   const store = useAppStore();
   const wide = useIsWide();
+  const cramped = useWindowDimensions().width < EIGHT_BUTTONS_PT;
   const looping = useLoopRange() !== null;
   const selectingSeveral = useAppSelector((state) => state.editor.selectingSeveral);
   // A phone has room for the loop's controls or for cutting, and editing goes on while it loops.
@@ -39,7 +59,13 @@ export function TimelineToolbar(): ReactElement {
   }
 
   const loopButton = (
-    <IconButton icon="repeat" label={t("loop.name")} selected={looping} onPress={toggleLoop} />
+    <IconButton
+      className="shrink"
+      icon="repeat"
+      label={t("loop.name")}
+      selected={looping}
+      onPress={toggleLoop}
+    />
   );
   const moreButton = (
     <IconButton
@@ -48,13 +74,10 @@ export function TimelineToolbar(): ReactElement {
       onPress={() => openDialog.set("commands")}
     />
   );
+  // Only a narrow window at a desk has more buttons than room. On a phone they squeeze up instead.
+  const Row = wide ? ScrollingRow : FixedRow;
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      className="shrink-0 grow-0"
-      contentContainerClassName="grow items-center justify-between px-1"
-    >
+    <Row>
       {wide ? (
         <>
           <View className="flex-row gap-1 py-0.5">
@@ -71,6 +94,7 @@ export function TimelineToolbar(): ReactElement {
       ) : showsLoop ? (
         <>
           <IconButton
+            className="shrink"
             icon="content-cut"
             label={t("commandGroups.editing")}
             onPress={() => setCutting(true)}
@@ -80,11 +104,15 @@ export function TimelineToolbar(): ReactElement {
         </>
       ) : (
         <>
-          {buttons(selectingSeveral ? ["selectSeveral", "split", "delete", "duplicate", "copy"] : CUTTING)}
+          {buttons(
+            selectingSeveral
+              ? ["selectSeveral", "split", "delete", "duplicate", "copy"]
+              : CUTTING.filter((name) => !cramped || name !== "duplicate"),
+          )}
           {loopButton}
           {moreButton}
         </>
       )}
-    </ScrollView>
+    </Row>
   );
 }

@@ -1,5 +1,5 @@
 import { clsx } from "clsx";
-import { useState, type ReactElement } from "react";
+import { memo, useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { useTranslation } from "@/packages/i18n";
 import { clamp, frameOnScreen, type TimeRange } from "@/packages/timeline/time";
@@ -15,13 +15,21 @@ import {
 } from "../preview/playback";
 import { useSignal } from "../preview/signal";
 import { timecode } from "../preview/timecode";
-import { Direction, IconButton, Text } from "../ui";
+import { Direction, IconButton, Text, type Tone } from "../ui";
 import { CommandButton } from "./command-button";
 
 const THUMB_PT = 12;
 /** Enough to see a transition. */
 const MARGIN_MS = 1000;
 const FRAME_MS = 42;
+
+const Time = memo(function Time({ text, tone }: { text: string; tone?: Tone }): ReactElement {
+  return (
+    <Text variant="time" tone={tone} maxFontSizeMultiplier={1.2}>
+      {text}
+    </Text>
+  );
+});
 
 function Clock({ withTotal }: { withTotal: boolean }): ReactElement {
   const { t } = useTranslation();
@@ -40,14 +48,8 @@ function Clock({ withTotal }: { withTotal: boolean }): ReactElement {
         onStep: stepFrames,
       })}
     >
-      <Text variant="time" maxFontSizeMultiplier={1.2}>
-        {text}
-      </Text>
-      {withTotal && (
-        <Text variant="time" tone="muted" maxFontSizeMultiplier={1.2}>
-          / {timecode(durationMs)}
-        </Text>
-      )}
+      <Time text={text} />
+      {withTotal && <Time text={`/ ${timecode(durationMs)}`} tone="muted" />}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from "react";
+import { memo, useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "@/packages/i18n";
 import { runEdit, selectDocument } from "@/packages/store/editor";
 import { toast } from "@/packages/store/notices";
@@ -10,7 +10,7 @@ import type { Tool } from "@/packages/tools/tool";
 import { usePreviewOverride } from "../preview";
 import { IconButton } from "../ui";
 
-function CompareButton({
+const CompareButton = memo(function CompareButton({
   id,
   type,
   disabled,
@@ -45,7 +45,7 @@ function CompareButton({
       onAccessibilityAction={() => setHeld(!held)}
     />
   );
-}
+});
 
 /** Back to the defaults. What was typed or imported into a graphic is its content, and stays. */
 function reset(tool: Tool, item: Item): Edit {

@@ -1,14 +1,18 @@
 import { useEffect, type ReactElement } from "react";
 import { panelOpened, selectActiveItem, selectDocument } from "@/packages/store/editor";
-import { useAppDispatch, useAppSelector } from "@/packages/store/store";
+import { useAppDispatch, useAppSelector, type RootState } from "@/packages/store/store";
+import type { Item } from "@/packages/timeline/edits";
+import type { ProjectDocument } from "@/packages/timeline/schema";
 import { findTool } from "@/packages/tools/catalogue";
 import { entryOf, toolFits } from "@/packages/tools/edits";
+import { useAfterPaint } from "../editor/use-after-paint";
 import { pictureQuestion } from "../preview/on-picture";
 import { ToolPanel } from "./tool-panel";
 
 /** The open tool's panel. It follows the selection, and closes where that is nothing it works on. */
 export function OpenPanel(): ReactElement | null {
   const dispatch = useAppDispatch();
+  const document = useAppSelector(selectDocument);
   const tool = useAppSelector((state) => findTool(state.editor.openPanel ?? ""));
   const item = useAppSelector((state) => {
     const active = selectActiveItem(state);
@@ -22,12 +26,30 @@ export function OpenPanel(): ReactElement | null {
     if (!works) dispatch(panelOpened(null));
   }, [dispatch, works]);
   useEffect(() => () => pictureQuestion.get()?.answer(null), [tool, item?.id]);
-  return works ? <ToolPanel key={`${tool.key} ${item?.id}`} tool={tool} item={item} /> : null;
+  return works ? <ToolPanel key={`${tool.key} ${item?.id}`} {...{ tool, item, document }} /> : null;
+}
+
+interface Inspected {
+  document: ProjectDocument;
+  item: Item | undefined;
+}
+
+function selectInspected(state: RootState): Inspected {
+  return { document: selectDocument(state), item: selectActiveItem(state) };
+}
+
+/** Edits to other clips change nothing in it. A project that has just closed has no document. */
+function looksTheSame(shown: Inspected, next: Inspected): boolean {
+  const parts = ["project", "assets", "tracks"] as const;
+  return (
+    !next.document ||
+    (shown.item === next.item && parts.every((part) => shown.document[part] === next.document[part]))
+  );
 }
 
 /** What a wide screen shows while no panel is open: the selection's effects, or the project's format. */
 export function Inspector(): ReactElement {
-  const item = useAppSelector(selectActiveItem);
+  const { document, item } = useAfterPaint(selectInspected, looksTheSame);
   const tool = findTool(item ? "effects" : "projectFormat")!;
-  return <ToolPanel key={item?.id} tool={tool} item={item} closable={false} />;
+  return <ToolPanel key={item?.id} {...{ tool, item, document }} closable={false} />;
 }

@@ -4,6 +4,7 @@ import { useTranslation } from "@/packages/i18n";
 import { runEdit } from "@/packages/store/editor";
 import { useAppDispatch } from "@/packages/store/store";
 import type { Item } from "@/packages/timeline/edits";
+import type { ProjectDocument } from "@/packages/timeline/schema";
 import { removeEffect, setEffect } from "@/packages/tools/edits";
 import type { Tool } from "@/packages/tools/tool";
 import { GeneratedControls } from "../controls";
@@ -55,16 +56,18 @@ function RunButton({ tool, values, close }: PanelProps): ReactElement {
 export function ToolPanel({
   tool,
   item,
+  document,
   closable = true,
 }: {
   tool: Tool;
   item?: Item;
+  document: ProjectDocument;
   closable?: boolean;
 }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const wide = useIsWide();
-  const props = usePanelProps(tool, item);
+  const props = usePanelProps(tool, item, document);
   const Controls = (customPanels[tool.key] ?? GeneratedControls) as ComponentType<PanelProps>;
   const [name, about] = [t(`tools.${tool.key}.name`), t(`tools.${tool.key}.about`)];
   const stored = tool.use === "effect" || tool.use === "graphic" ? item : undefined;

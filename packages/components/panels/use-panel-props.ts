@@ -1,8 +1,9 @@
 import { useEffect, useState } from "react";
-import { endGesture, panelOpened, runEdit, selectDocument } from "@/packages/store/editor";
-import { useAppDispatch, useAppSelector } from "@/packages/store/store";
+import { endGesture, panelOpened, runEdit } from "@/packages/store/editor";
+import { useAppDispatch } from "@/packages/store/store";
 import { isClip, type Item } from "@/packages/timeline/edits";
 import { assetOf } from "@/packages/timeline/queries";
+import type { ProjectDocument } from "@/packages/timeline/schema";
 import { bindTool } from "@/packages/tools/bind";
 import { entryOf, keyframeTimeAt, setEffect } from "@/packages/tools/edits";
 import { isAnimated, type Values } from "@/packages/tools/params";
@@ -12,9 +13,8 @@ import { useDerived } from "../preview/signal";
 import type { PanelProps } from "./panel";
 
 /** An effect's or graphic's values live in the document, and any other tool's in its panel. */
-export function usePanelProps(tool: Tool, item: Item | undefined): PanelProps {
+export function usePanelProps(tool: Tool, item: Item | undefined, document: ProjectDocument): PanelProps {
   const dispatch = useAppDispatch();
-  const document = useAppSelector(selectDocument);
   const [unstored, setUnstored] = useState(() => bindTool({ type: tool.key, params: {} }).valuesAt(0));
   const subject = tool.use === "effect" || tool.use === "graphic" ? item : undefined;
   const entry = subject && entryOf(subject, tool.key);

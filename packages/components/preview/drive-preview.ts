@@ -3,6 +3,7 @@ import { selectDurationMs } from "@/packages/store/editor";
 import type { AppStore } from "@/packages/store/store";
 import { changesBetween, type Change } from "@/packages/timeline/changes";
 import { EditorError } from "@/packages/timeline/errors";
+import { separateMoves } from "@/packages/timeline/moves";
 import type { ProjectDocument } from "@/packages/timeline/schema";
 import { loopRange, setLoopRange } from "./loop-points";
 import { missingAssetIds } from "./missing-media";
@@ -80,9 +81,9 @@ export function drivePreview(store: AppStore): () => void {
     sentFrom = [document, overrides];
     const previous = sent;
     sent = overrides.reduce((variant, override) => override(variant), document);
-    const changes = previous && previewChanges(previous, sent);
-    if (!changes) tellPreview("previewOpen", { document: sent });
-    else if (changes.length > 0) tellPreview("previewChange", { changes });
+    const changes = previous ? previewChanges(previous, sent) : [];
+    if (!previous) tellPreview("previewOpen", { document: sent });
+    else if (changes.length > 0) tellPreview("previewChange", separateMoves(previous, changes));
     followExtent(document.project.fps);
     if (!previous)
       [sendSize, sendLoop, sendWatchers, () => showFrame(playhead.get())].forEach((send) => send());

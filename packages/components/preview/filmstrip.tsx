@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { Image, View } from "react-native";
+import { Box, Tile } from "@/packages/platform/drawing";
 import type { MediaAsset } from "@/packages/timeline/schema";
 import { clamp } from "@/packages/timeline/time";
 import { useThumbnails } from "./use-thumbnails";
@@ -34,16 +34,17 @@ export function Filmstrip({ asset, height, fromX = 0, toX, sourceAt }: Filmstrip
   const urls = useThumbnails(asset, timesMs, THUMBNAIL_HEIGHT_PX);
   const standIn = urls.find(Boolean);
   return (
-    <View aria-hidden style={{ width: toX - fromX, height, overflow: "hidden", pointerEvents: "none" }}>
+    <Box aria-hidden className="pointer-events-none overflow-hidden" style={{ width: toX - fromX, height }}>
       {standIn &&
         tiles.map((tile, index) => (
-          <Image
+          <Tile
             key={tile}
-            source={{ uri: urls[index] ?? standIn }}
-            fadeDuration={0}
-            style={{ position: "absolute", left: tile * tileWidth - fromX, width: tileWidth, height }}
+            uri={urls[index] ?? standIn}
+            left={tile * tileWidth - fromX}
+            width={tileWidth}
+            height={height}
           />
         ))}
-    </View>
+    </Box>
   );
 }

@@ -1,6 +1,7 @@
 import { useEffect } from "react";
 import { engine } from "@/packages/platform/engine";
 import type { MediaAsset } from "@/packages/timeline/schema";
+import { clamp } from "@/packages/timeline/time";
 import { createSignal, useDerived } from "./signal";
 
 const KEPT_COUNT = 1500;
@@ -59,7 +60,7 @@ export function useThumbnails(
   const wish = {
     asset,
     heightPx,
-    timesMs: timesMs.map((ms) => Math.round(Math.min(lastMs, Math.max(0, ms)))),
+    timesMs: timesMs.map((ms) => Math.round(clamp(ms, 0, lastMs))),
   };
   const timesKey = wish.timesMs.join();
   useEffect(() => {

@@ -1,52 +1,64 @@
-import type { ReactElement } from "react";
-import { View } from "react-native";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "@/packages/i18n";
-import { useAppDispatch, useAppSelector } from "@/packages/store/store";
+import { Box } from "@/packages/platform/drawing";
+import { useAppSelector, useAppStore } from "@/packages/store/store";
 import { MAIN_SLOT } from "@/packages/timeline/edits";
-import { addMediaTo, addMainMedia } from "../editor/add-media";
+import { activatable } from "../controls/activatable";
 import { useDerived } from "../preview/signal";
-import { Icon, Text, Touchable } from "../ui";
+import { Icon, Text } from "../ui";
+import { addToTrack } from "./gestures";
+import { addButtonOf } from "./hit-test";
 import type { LaneFrame } from "./lanes";
 import { viewport } from "./viewport";
 
-/** An invitation on each empty track, and a plus at the end of the main one. */
-export function AddButtons({ lanes }: { lanes: readonly LaneFrame[] }): ReactElement[] {
+const PRESSABLE = "web:cursor-pointer web:active:opacity-60 absolute items-center";
+
+/**
+ * An invitation on each empty track, and a plus at the end of the main one. They are part of the timeline's
+ * surface, so that a swipe may start on them.
+ */
+export const AddButtons = memo(function AddButtons({
+  lanes,
+}: {
+  lanes: readonly LaneFrame[];
+}): ReactElement[] {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const readOnly = useAppSelector((state) => state.editor.readOnly);
-  const left = useDerived(viewport, ({ fixedX }) => fixedX ?? 20);
-  return lanes.flatMap(({ slot, isEmpty, top, height, track }) => {
-    if (!slot || slot === "CAP" || readOnly || track?.locked) return [];
+  const fixedX = useDerived(viewport, (view) => view.fixedX);
+  const width = useDerived(viewport, (view) => view.width);
+  return lanes.flatMap((lane) => {
+    const button = !readOnly && addButtonOf(lane, { fixedX, width });
+    if (!button) return [];
+    const { slot, ...place } = button;
+    const add = (): void => addToTrack(store, slot);
     if (slot === MAIN_SLOT) {
       return (
-        <Touchable
+        <Box
           key={slot}
-          aria-label={t("commands.addMedia")}
-          onPress={() => dispatch(addMainMedia())}
-          className="absolute right-1 h-11 w-11 items-center justify-center"
-          style={{ top: top + (height - 44) / 2 }}
+          {...activatable(t("commands.addMedia"), add)}
+          className={`${PRESSABLE} justify-center`}
+          style={place}
         >
-          <View className="h-8 w-8 items-center justify-center rounded-full bg-primary">
+          <Box className="h-8 w-8 items-center justify-center rounded-full bg-primary">
             <Icon name="add" tone="onPrimary" />
-          </View>
-        </Touchable>
+          </Box>
+        </Box>
       );
     }
-    if (!isEmpty) return [];
     const label = t(slot.startsWith("V") ? "timeline.emptyOverlay" : "timeline.emptySound");
     return (
-      <Touchable
+      <Box
         key={slot}
-        aria-label={`${label}, ${slot}`}
-        onPress={() => dispatch(addMediaTo([slot]))}
-        className="absolute flex-row items-center gap-1 px-2"
-        style={{ top, height, left }}
+        {...activatable(`${label}, ${slot}`, add)}
+        className={`${PRESSABLE} flex-row gap-1 ps-2`}
+        style={place}
       >
         <Icon name="add" size={16} tone="muted" />
-        <Text variant="caption" tone="muted" numberOfLines={1}>
+        <Text variant="caption" tone="muted" numberOfLines={1} className="shrink">
           {label}
         </Text>
-      </Touchable>
+      </Box>
     );
   });
-}
+});

@@ -2,8 +2,11 @@ import { desktop, type Wheel } from "@/packages/platform/desktop";
 import { haptics } from "@/packages/platform/haptics";
 import { panelOpened, selected } from "@/packages/store/editor";
 import type { AppStore } from "@/packages/store/store";
+import { MAIN_SLOT, type Item } from "@/packages/timeline/edits";
+import type { Slot } from "@/packages/timeline/schema";
 import { clamp } from "@/packages/timeline/time";
 import type { DragHandlers, DragPoint } from "../controls/drag-area";
+import { addMainMedia, addMediaTo } from "../editor/add-media";
 import { loopRange } from "../preview/loop-points";
 import { firstFrameFrom, pause, seekTo } from "../preview/playback";
 import { startLoopDrag, startMove, startScrub, startTrim, type Drag } from "./drags";
@@ -33,10 +36,15 @@ export function selectItem(store: AppStore, id: string, extend: boolean): void {
   else store.dispatch(selected(others.length < selectedIds.length ? others : [...others, id]));
 }
 
-export function openTransition(store: AppStore, { item, startMs }: Lane["items"][number]): void {
+export function openTransition(store: AppStore, { id, startMs }: Item): void {
   seekTo(firstFrameFrom(startMs));
-  store.dispatch(selected([item.id]));
+  store.dispatch(selected([id]));
   store.dispatch(panelOpened("transitions"));
+}
+
+export function addToTrack(store: AppStore, slot: Slot): void {
+  haptics.tap();
+  store.dispatch(slot === MAIN_SLOT ? addMainMedia() : addMediaTo([slot]));
 }
 
 /** Decides what each press on the timeline means. One surface takes them all, however many clips there are. */
@@ -137,11 +145,8 @@ export function createTimelineGestures(store: AppStore): TimelineGestures {
       held = frameRequest !== undefined;
       stopAnimating();
       last = point;
-      const scene = {
-        lanes: lanes(),
-        selectedIds: store.getState().editor.selectedIds,
-        loop: loopRange.get(),
-      };
+      const { selectedIds, readOnly } = store.getState().editor;
+      const scene = { lanes: lanes(), selectedIds, loop: loopRange.get(), readOnly };
       hit = hitAt(scene, point.x, point.y, point.touch, viewport.get().ptPerMs);
       if (!point.touch && viewport.get().fixedX === null) return;
       holdTimer = setTimeout(() => {
@@ -163,7 +168,8 @@ export function createTimelineGestures(store: AppStore): TimelineGestures {
     },
     onTap({ x }) {
       if (held) return;
-      if (hit.kind === "transition") return openTransition(store, hit.placed);
+      if (hit.kind === "add") return addToTrack(store, hit.slot);
+      if (hit.kind === "transition") return openTransition(store, hit.placed.item);
       if (hit.kind === "item" || hit.kind === "edge") {
         haptics.tick();
         return selectItem(store, hit.placed.item.id, desktop.clickExtendsSelection());

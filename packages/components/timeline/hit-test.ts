@@ -1,17 +1,21 @@
-import type { Edge } from "@/packages/timeline/edits";
+import { MAIN_SLOT, type Edge } from "@/packages/timeline/edits";
+import type { Slot } from "@/packages/timeline/schema";
 import type { TimeRange } from "@/packages/timeline/time";
 import type { LoopPoint } from "../preview/loop-points";
-import { laneAt, RULER_PT, type Lane, type Placed } from "./lanes";
-import { scrollY, xOfTime } from "./viewport";
+import { laneAt, RULER_PT, type Lane, type LaneFrame, type Placed } from "./lanes";
+import { scrollY, viewport, xOfTime, type Viewport } from "./viewport";
 
 export const HANDLE_PT = 16;
 const TRANSITION_REACH_PT = 14;
 /** Narrower clips keep all of their width for being selected. */
 const TRANSITION_NEEDS_PT = 48;
+const ADD_PT = 44;
+const INVITATION_PT = 120;
 
 export type Hit =
   | { kind: "ruler" }
   | { kind: "loop"; point: LoopPoint }
+  | { kind: "add"; slot: Slot }
   | { kind: "empty"; lane?: Lane }
   | { kind: "item" | "transition"; lane: Lane; placed: Placed }
   | { kind: "edge"; lane: Lane; placed: Placed; edge: Edge };
@@ -20,6 +24,17 @@ export interface Scene {
   lanes: readonly Lane[];
   selectedIds: readonly string[];
   loop: TimeRange | null;
+  readOnly: boolean;
+}
+
+/** Where a lane has its button for adding media, if it has one. */
+export function addButtonOf(
+  { slot, track, top, height, isEmpty }: LaneFrame,
+  view: Pick<Viewport, "width" | "fixedX">,
+): (Record<"left" | "top" | "width" | "height", number> & { slot: Slot }) | undefined {
+  if (!slot || slot === "CAP" || track?.locked) return undefined;
+  if (slot === MAIN_SLOT) return { slot, top, height, left: view.width - ADD_PT - 4, width: ADD_PT };
+  return isEmpty ? { slot, top, height, left: view.fixedX ?? 20, width: INVITATION_PT } : undefined;
 }
 
 /** Whether the cut before a clip has the button that opens its transition. */
@@ -46,7 +61,7 @@ function edgeAt({ startMs, endMs }: TimeRange, x: number, outside: number, insid
 }
 
 export function hitAt(
-  { lanes, selectedIds, loop }: Scene,
+  { lanes, selectedIds, loop, readOnly }: Scene,
   x: number,
   y: number,
   touch: boolean,
@@ -60,6 +75,9 @@ export function hitAt(
   const laneY = y - RULER_PT + scrollY.get();
   const lane = laneAt(lanes, laneY);
   if (!lane) return { kind: "empty" };
+  const adding = !readOnly && addButtonOf({ ...lane, isEmpty: lane.items.length === 0 }, viewport.get());
+  if (adding && x >= adding.left && x < adding.left + adding.width) return { kind: "add", slot: adding.slot };
+
   const trims = !lane.track?.locked;
 
   const only =

@@ -2,6 +2,7 @@ import { clsx } from "clsx";
 import { memo, type ReactElement } from "react";
 import { shallowEqual } from "react-redux";
 import { View } from "react-native";
+import { Box } from "@/packages/platform/drawing";
 import { isClip, type Item } from "@/packages/timeline/edits";
 import type { MediaAsset, Slot } from "@/packages/timeline/schema";
 import { timeMapOf } from "@/packages/timeline/time-map";
@@ -62,26 +63,26 @@ export const ItemFace = memo(function ItemFace(props: ItemFaceProps): ReactEleme
     ({ enabled, type }) => enabled && !["transform", "transitions"].includes(type),
   );
   return (
-    <View aria-hidden pointerEvents="none" className="flex-1">
+    <Box aria-hidden className="pointer-events-none flex-1">
       {strip && isPicture && <Filmstrip {...strip} height={height} />}
       {strip && isPicture && strip.asset.hasAudio && !silenced && (
-        <View className="absolute inset-x-0 bottom-0 bg-black/50">
+        <Box className="absolute inset-x-0 bottom-0 bg-black/50">
           <WaveformStrip {...strip} height={SOUND_PT} colour={colours.muted} from="bottom" />
-        </View>
+        </Box>
       )}
       {strip && !isPicture && (
-        <View className="absolute bottom-0.5">
+        <Box className="absolute bottom-0.5">
           <WaveformStrip
             {...strip}
             height={height - 20}
             colour={silenced ? colours.muted : colours.success}
             from="middle"
           />
-        </View>
+        </Box>
       )}
       {toX - fromX >= LABEL_NEEDS_PT && (caption.length > 0 || hasEffects) && (
-        <View className={clsx("absolute inset-x-1 flex-row", slot ? "top-0.5" : "inset-y-0 items-center")}>
-          <View
+        <Box className={clsx("absolute inset-x-1 flex-row", slot ? "top-0.5" : "inset-y-0 items-center")}>
+          <Box
             className={clsx("shrink flex-row items-center gap-1 rounded px-1", isPicture && "bg-black/70")}
           >
             {icon && <Icon name={icon} size={14} tone={missing ? "error" : slot ? "success" : "warning"} />}
@@ -96,8 +97,8 @@ export const ItemFace = memo(function ItemFace(props: ItemFaceProps): ReactEleme
               </Text>
             )}
             {hasEffects && <Icon name="auto-fix-high" size={14} />}
-          </View>
-        </View>
+          </Box>
+        </Box>
       )}
       {selected &&
         keyframeTimesMs(item).map((atMs) => (
@@ -111,7 +112,7 @@ export const ItemFace = memo(function ItemFace(props: ItemFaceProps): ReactEleme
             }}
           />
         ))}
-      {outline && <View className="absolute inset-0 rounded-md border-2" style={{ borderColor: outline }} />}
-    </View>
+      {outline && <Box className="absolute inset-0 rounded-md border-2" style={{ borderColor: outline }} />}
+    </Box>
   );
 }, looksTheSame);

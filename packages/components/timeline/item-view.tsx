@@ -1,26 +1,51 @@
 import { clsx } from "clsx";
 import { memo, type ReactElement } from "react";
-import { View } from "react-native";
-import { useTranslation } from "@/packages/i18n";
+import type { TFunction } from "@/packages/i18n";
+import { Box } from "@/packages/platform/drawing";
 import { useAppStore } from "@/packages/store/store";
 import { isClip, itemRange, type Item } from "@/packages/timeline/edits";
 import type { Clip, MediaAsset, Slot } from "@/packages/timeline/schema";
+import type { TimeRange } from "@/packages/timeline/time";
 import { itemName } from "../editor/item-name";
 import { useIsMissing } from "../preview/missing-media";
 import { timecode } from "../preview/timecode";
 import { activatable } from "../controls/activatable";
 import { selectItem } from "./gestures";
 import { ItemFace } from "./item-face";
-import type { Page } from "./viewport";
+import { xOnPage, type Page } from "./viewport";
 
 /** Between lanes. */
 export const INSET_PT = 2;
 
-export interface ItemViewProps {
+/** A long item is drawn in whole stretches of this length, and so not again for every turn of the page. */
+const STRETCH_PT = 512;
+
+interface Placement {
+  /** Of the item's start. */
+  x: number;
+  /** The part that is drawn, in points from there. */
+  fromX: number;
+  toX: number;
+  ptPerMs: number;
+}
+
+/** Only the part near the page is drawn, so an hour's clip costs no more than a short one. */
+export function placementOn(page: Page, { startMs, endMs }: TimeRange): Placement {
+  const { ptPerMs } = page;
+  const stretchesTo = (timeMs: number): number => (Math.max(0, timeMs - startMs) * ptPerMs) / STRETCH_PT;
+  const fromX = Math.floor(stretchesTo(Math.min(endMs, page.startMs))) * STRETCH_PT;
+  const toX = Math.min(
+    Math.ceil(stretchesTo(page.endMs)) * STRETCH_PT,
+    Math.round((endMs - startMs) * ptPerMs - 1),
+  );
+  return { x: xOnPage(startMs, page), fromX, toX: Math.max(fromX + 2, toX), ptPerMs };
+}
+
+interface ItemViewProps extends Placement {
+  t: TFunction;
   item: Item;
   asset?: MediaAsset;
   slot?: Slot;
-  page: Page;
   top: number;
   height: number;
   /** The colour of whoever has it selected. */
@@ -36,16 +61,12 @@ function speedLabel({ speedKeyframes }: Clip): string | undefined {
   return speeds.size === 0 || speeds.has(1) ? undefined : `${[...speeds][0]}×`;
 }
 
-/** Only the part of the item that lies on the page is drawn, so an hour's clip costs no more than a short one. */
 export const ItemView = memo(function ItemView(props: ItemViewProps): ReactElement {
-  const { item, asset, slot, page, top, outline, selected, silenced, dimmed } = props;
-  const { t } = useTranslation();
+  const { t, item, asset, slot, x, fromX, toX, ptPerMs, top, outline, selected, silenced, dimmed } = props;
   const store = useAppStore();
   const missing = useIsMissing(asset?.id);
   const { startMs, endMs } = itemRange(item);
   const height = props.height - 2 * INSET_PT;
-  const fromX = Math.round(Math.max(0, page.startMs - startMs) * page.ptPerMs);
-  const toX = Math.max(fromX + 2, Math.round((Math.min(endMs, page.endMs) - startMs) * page.ptPerMs - 1));
   const isPicture = !!slot?.startsWith("V");
   const name = missing ? t("errors.mediaMissing") : itemName(t, item, asset);
   const caption = [
@@ -60,7 +81,7 @@ export const ItemView = memo(function ItemView(props: ItemViewProps): ReactEleme
   const label = caption && caption !== name ? `${place}, ${caption}` : place;
 
   return (
-    <View
+    <Box
       {...activatable(label, (extend) => selectItem(store, item.id, extend))}
       {...{ "aria-pressed": !!selected }}
       accessibilityState={{ selected }}
@@ -69,7 +90,7 @@ export const ItemView = memo(function ItemView(props: ItemViewProps): ReactEleme
         missing ? "bg-errorSoft" : ground,
       )}
       style={{
-        left: (startMs - page.startMs) * page.ptPerMs + fromX,
+        left: x + fromX,
         top: top + INSET_PT,
         width: toX - fromX,
         height,
@@ -77,9 +98,8 @@ export const ItemView = memo(function ItemView(props: ItemViewProps): ReactEleme
       }}
     >
       <ItemFace
-        {...{ item, asset, slot, fromX, toX, height, caption, missing, outline, selected, silenced }}
-        ptPerMs={page.ptPerMs}
+        {...{ item, asset, slot, fromX, toX, ptPerMs, height, caption, missing, outline, selected, silenced }}
       />
-    </View>
+    </Box>
   );
 });

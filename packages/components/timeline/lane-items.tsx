@@ -1,8 +1,8 @@
 import { clsx } from "clsx";
-import { useMemo, type ReactElement } from "react";
+import { memo, useMemo, type ReactElement } from "react";
 import { View } from "react-native";
-import Svg, { Path } from "react-native-svg";
-import { useTranslation } from "@/packages/i18n";
+import { useTranslation, type TFunction } from "@/packages/i18n";
+import { Box, Shape } from "@/packages/platform/drawing";
 import { selectPeopleHere } from "@/packages/store/cloud";
 import { selectDocument } from "@/packages/store/editor";
 import { useAppSelector, useAppStore } from "@/packages/store/store";
@@ -18,10 +18,10 @@ import { activatable } from "../controls/activatable";
 import { carried, draft } from "./drags";
 import { openTransition } from "./gestures";
 import { hasTransitionButton } from "./hit-test";
-import { INSET_PT, ItemView } from "./item-view";
+import { INSET_PT, ItemView, placementOn } from "./item-view";
 import { layOutLanes, selectLanes, type Lane } from "./lanes";
 import { TrimHandles } from "./trim-handles";
-import type { Page } from "./viewport";
+import { pageWidth, xOnPage, type Page } from "./viewport";
 
 /** Narrower things are drawn together as one block, which bounds what any zoom costs. */
 const NARROWEST_PT = 12;
@@ -34,12 +34,14 @@ function onPage<Range extends TimeRange>(
   const drawn: Range[] = [];
   const blocks: TimeRange[] = [];
   const narrowestMs = NARROWEST_PT / page.ptPerMs;
+  // On a fixed grid, so that blocks keep their shape as the page turns.
+  const cellOf = (timeMs: number): number => Math.floor(timeMs / (2 * narrowestMs));
   for (const range of ranges) {
     const { startMs, endMs } = range;
     if (endMs < page.startMs || startMs > page.endMs) continue;
     const last = blocks.at(-1);
     if (endMs - startMs >= narrowestMs || alwaysDrawn(range)) drawn.push(range);
-    else if (last && endMs - last.startMs < 2 * narrowestMs && startMs - last.endMs < 2 / page.ptPerMs)
+    else if (last && cellOf(startMs) === cellOf(last.startMs) && startMs - last.endMs < 2 / page.ptPerMs)
       last.endMs = endMs;
     else blocks.push({ startMs, endMs });
   }
@@ -53,7 +55,7 @@ function boxOf(
 ): Record<"left" | "top" | "width" | "height", number> {
   const fromMs = Math.max(startMs, page.startMs);
   return {
-    left: (fromMs - page.startMs) * page.ptPerMs,
+    left: xOnPage(fromMs, page),
     top: lane.top + INSET_PT,
     width: Math.max(2, (Math.min(endMs, page.endMs) - fromMs) * page.ptPerMs - 1),
     height: lane.height - 2 * INSET_PT,
@@ -71,82 +73,101 @@ function Blocks({
 }): ReactElement | null {
   const colours = useColours();
   if (blocks.length === 0) return null;
+  const pageX = xOnPage(page.startMs, page);
   const path = blocks
     .map((block) => boxOf(block, lane, page))
     .map(
       ({ left, width, height }) =>
-        `M${left.toFixed(1)} ${INSET_PT}h${width.toFixed(1)}v${height}h-${width.toFixed(1)}z`,
+        `M${(left - pageX).toFixed(1)} ${INSET_PT}h${width.toFixed(1)}v${height}h-${width.toFixed(1)}z`,
     );
   return (
-    <View pointerEvents="none" className="absolute" style={{ top: lane.top }}>
-      <Svg width={(page.endMs - page.startMs) * page.ptPerMs} height={lane.height}>
-        <Path d={path.join("")} fill={colours.muted} fillOpacity={0.5} />
-      </Svg>
-    </View>
+    <Box className="pointer-events-none absolute" style={{ left: pageX, top: lane.top }}>
+      <Shape
+        width={pageWidth(page)}
+        height={lane.height}
+        path={path.join("")}
+        fill={colours.muted}
+        opacity={0.5}
+      />
+    </Box>
   );
 }
 
+const CueView = memo(function CueView({
+  text,
+  ...place
+}: ReturnType<typeof boxOf> & { text: string }): ReactElement {
+  return (
+    <Box
+      className="pointer-events-none absolute justify-center overflow-hidden rounded-md bg-primarySoft"
+      style={place}
+    >
+      <Text variant="caption" numberOfLines={2} className="px-1.5">
+        {text}
+      </Text>
+    </Box>
+  );
+});
+
 function CaptionCues({
-  document,
+  captions,
   lane,
   page,
 }: {
-  document: ProjectDocument;
+  captions: ProjectDocument["captions"];
   lane: Lane;
   page: Page;
 }): ReactElement {
-  const { drawn, blocks } = onPage(document.captions.flatMap(cuesOf), page);
+  const cues = useMemo(() => captions.flatMap(cuesOf).map((cue, index) => ({ ...cue, index })), [captions]);
+  const { drawn, blocks } = onPage(cues, page);
   return (
     <>
       <Blocks blocks={blocks} lane={lane} page={page} />
-      {drawn.map((cue, index) => (
-        <View
-          key={index}
-          pointerEvents="none"
-          className="absolute justify-center overflow-hidden rounded-md bg-primarySoft"
-          style={boxOf(cue, lane, page)}
-        >
-          <Text variant="caption" numberOfLines={2} className="px-1.5">
-            {cue.text}
-          </Text>
-        </View>
+      {drawn.map((cue) => (
+        <CueView key={cue.index} text={cue.text} {...boxOf(cue, lane, page)} />
       ))}
     </>
   );
 }
 
 const TRANSITION_ICON = <Icon name="animation" size={16} tone="onPrimary" />;
-const PLAIN_CUT_ICON = <View className="h-3 w-0.5 rounded-full bg-onPrimary" />;
+const PLAIN_CUT_ICON = <Box className="h-3 w-0.5 rounded-full bg-onPrimary" />;
 
-function TransitionButtons({ lane, page }: { lane: Lane; page: Page }): ReactElement[] {
-  const { t } = useTranslation();
-  const store = useAppStore();
-  const selectedIds = useAppSelector((state) => state.editor.selectedIds);
-  return lane.items.flatMap((placed, index) => {
-    const { item, startMs } = placed;
-    if (startMs < page.startMs || startMs > page.endMs) return [];
-    if (!hasTransitionButton(lane, index, selectedIds, page.ptPerMs)) return [];
-    const isSet = item.effects.some(({ type, enabled }) => enabled && type === "transitions");
-    return (
-      <View
-        key={item.id}
-        {...activatable(t("timeline.transitionAt", { time: timecode(startMs) }), () =>
-          openTransition(store, placed),
-        )}
-        className={clsx(
-          "web:cursor-pointer absolute h-6 w-6 items-center justify-center rounded-md",
-          isSet ? "bg-primary" : "bg-text",
-        )}
-        style={{ left: (startMs - page.startMs) * page.ptPerMs - 12, top: lane.top + lane.height / 2 - 12 }}
-      >
-        {isSet ? TRANSITION_ICON : PLAIN_CUT_ICON}
-      </View>
-    );
-  });
+interface TransitionButtonProps {
+  t: TFunction;
+  /** The clip after the cut. */
+  item: Item;
+  x: number;
+  y: number;
 }
 
+const TransitionButton = memo(function TransitionButton({
+  t,
+  item,
+  x,
+  y,
+}: TransitionButtonProps): ReactElement {
+  const store = useAppStore();
+  const isSet = item.effects.some(({ type, enabled }) => enabled && type === "transitions");
+  return (
+    <Box
+      {...activatable(t("timeline.transitionAt", { time: timecode(item.startMs) }), () =>
+        openTransition(store, item),
+      )}
+      className={clsx(
+        "web:cursor-pointer absolute h-6 w-6 items-center justify-center rounded-md",
+        isSet ? "bg-primary" : "bg-text",
+      )}
+      style={{ left: x - 12, top: y - 12 }}
+    >
+      {isSet ? TRANSITION_ICON : PLAIN_CUT_ICON}
+    </Box>
+  );
+});
+
 /** Everything on the lanes within a page. It does not render while the page merely scrolls or plays. */
-export function LaneItems({ page }: { page: Page }): ReactElement {
+export const LaneItems = memo(function LaneItems({ page }: { page: Page }): ReactElement {
+  const { t } = useTranslation();
   const restingLanes = useAppSelector(selectLanes);
   const colours = useColours();
   const saved = useAppSelector(selectDocument);
@@ -174,14 +195,16 @@ export function LaneItems({ page }: { page: Page }): ReactElement {
     <>
       {lanes.flatMap((lane) => {
         const { slot, track, top, height } = lane;
-        if (slot === "CAP") return [<CaptionCues key={slot} document={document} lane={lane} page={page} />];
+        if (slot === "CAP")
+          return [<CaptionCues key={slot} captions={document.captions} lane={lane} page={page} />];
         const { drawn, blocks } = onPage(lane.items, page, ({ item }) => item.id === selectedIds.at(-1));
         return [
           <Blocks key={lane.key} blocks={blocks} lane={lane} page={page} />,
-          ...drawn.map(({ item }) => (
+          ...drawn.map(({ item, ...range }) => (
             <ItemView
               key={item.id}
-              {...{ item, slot, page, top, height }}
+              {...{ t, item, slot, top, height }}
+              {...placementOn(page, range)}
               asset={assetOf(item)}
               selected={selection.has(item.id)}
               outline={outlineOf(item.id)}
@@ -191,7 +214,24 @@ export function LaneItems({ page }: { page: Page }): ReactElement {
           )),
         ];
       })}
-      {!drafted && lanes.map((lane) => <TransitionButtons key={lane.key} lane={lane} page={page} />)}
+      {!drafted &&
+        lanes.flatMap((lane) =>
+          lane.items
+            .filter(
+              ({ startMs }, index) =>
+                startMs >= page.startMs &&
+                startMs <= page.endMs &&
+                hasTransitionButton(lane, index, selectedIds, page.ptPerMs),
+            )
+            .map(({ item, startMs }) => (
+              <TransitionButton
+                key={item.id}
+                {...{ t, item }}
+                x={xOnPage(startMs, page)}
+                y={lane.top + lane.height / 2}
+              />
+            )),
+        )}
       {selectedIds.length === 1 &&
         !readOnly &&
         !inHand &&
@@ -204,7 +244,8 @@ export function LaneItems({ page }: { page: Page }): ReactElement {
       {inHand && (
         <View pointerEvents="none" className="absolute opacity-90">
           <ItemView
-            {...{ page, slot: inHand.slot, top: inHand.top, height: inHand.height }}
+            {...{ t, slot: inHand.slot, top: inHand.top, height: inHand.height }}
+            {...placementOn(page, inHand)}
             item={startingAt(inHand.item, inHand.startMs)}
             asset={assetOf(inHand.item)}
             outline={colours.text}
@@ -212,7 +253,7 @@ export function LaneItems({ page }: { page: Page }): ReactElement {
           {inHand.slot && (
             <View
               className="absolute w-12"
-              style={{ left: (inHand.startMs - page.startMs) * page.ptPerMs + 4, top: inHand.top + 6 }}
+              style={{ left: xOnPage(inHand.startMs, page) + 4, top: inHand.top + 6 }}
             >
               <Badge label={inHand.slot} tone="primary" />
             </View>
@@ -221,4 +262,4 @@ export function LaneItems({ page }: { page: Page }): ReactElement {
       )}
     </>
   );
-}
+});

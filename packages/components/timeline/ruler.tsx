@@ -1,18 +1,18 @@
 import { clsx } from "clsx";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
-import Svg, { Path } from "react-native-svg";
 import { useTranslation } from "@/packages/i18n";
+import { Box, Shape } from "@/packages/platform/drawing";
 import { selectDocument } from "@/packages/store/editor";
 import { useAppSelector } from "@/packages/store/store";
-import { frameOnScreen, frameToMs } from "@/packages/timeline/time";
+import { clamp, frameOnScreen, frameToMs } from "@/packages/timeline/time";
 import { adjustable } from "../controls";
 import { nudgeLoopPoint, useLoopRange, type LoopPoint } from "../preview/loop-points";
 import { extent } from "../preview/playback";
 import { clockTime, timecode } from "../preview/timecode";
 import { Text, useColours } from "../ui";
 import { RULER_PT } from "./lanes";
-import type { Page } from "./viewport";
+import { pageWidth, xOnPage, type Page } from "./viewport";
 
 const LABEL_NEEDS_PT = 68;
 const SECONDS_STEPS = [1, 2, 5, 10, 15, 30, 60, 120, 300, 600, 900, 1800, 3600, 7200, 21_600];
@@ -28,8 +28,7 @@ function LoopBand({ page, fps }: { page: Page; fps: number }): ReactElement | nu
   const { t } = useTranslation();
   const range = useLoopRange();
   if (!range) return null;
-  const xOf = (timeMs: number): number =>
-    (Math.min(Math.max(timeMs, page.startMs), page.endMs) - page.startMs) * page.ptPerMs;
+  const xOf = (timeMs: number): number => xOnPage(clamp(timeMs, page.startMs, page.endMs), page);
   const flag = (point: LoopPoint, atMs: number): ReactElement => (
     <View
       {...adjustable({
@@ -64,7 +63,30 @@ function LoopBand({ page, fps }: { page: Page; fps: number }): ReactElement | nu
   );
 }
 
-export function Ruler({ page }: { page: Page }): ReactElement {
+const Label = memo(function Label({
+  frame,
+  fps,
+  x,
+}: {
+  frame: number;
+  fps: number;
+  x: number;
+}): ReactElement {
+  return (
+    <Text
+      aria-hidden
+      variant="caption"
+      tone="muted"
+      maxFontSizeMultiplier={1.2}
+      className="pointer-events-none absolute top-1 w-16 text-center font-light"
+      style={{ left: x - 32, fontVariant: ["tabular-nums"] }}
+    >
+      {frame % fps === 0 ? clockTime(frame / fps) : timecode(frameToMs(frame, fps))}
+    </Text>
+  );
+});
+
+export const Ruler = memo(function Ruler({ page }: { page: Page }): ReactElement {
   const colours = useColours();
   const fps = useAppSelector((state) => selectDocument(state).project.fps);
   const markers = useAppSelector((state) => selectDocument(state).markers);
@@ -82,27 +104,20 @@ export function Ruler({ page }: { page: Page }): ReactElement {
     .filter(({ atMs }) => atMs >= page.startMs && atMs <= page.endMs)
     .map(({ atMs }) => xOf(atMs));
   const pins = [...new Set(markerXs)].map((x) => `M${x} ${RULER_PT}l-5 -6v-6h10v6z`).join("");
+  const size = { width: pageWidth(page), height: RULER_PT };
+  const left = Math.round(xOnPage(page.startMs, page));
   return (
     <>
-      <View aria-hidden pointerEvents="none" className="absolute">
-        <Svg width={xOf(page.endMs)} height={RULER_PT}>
-          <Path d={ticks} stroke={colours.muted} strokeOpacity={0.6} />
-          <Path d={pins} fill={colours.warning} />
-        </Svg>
-        {labelled.map((frame) => (
-          <Text
-            key={frame}
-            variant="caption"
-            tone="muted"
-            maxFontSizeMultiplier={1.2}
-            className="absolute top-1 w-16 text-center font-light"
-            style={{ left: xOf(frameToMs(frame, fps)) - 32, fontVariant: ["tabular-nums"] }}
-          >
-            {frame % fps === 0 ? clockTime(frame / fps) : timecode(frameToMs(frame, fps))}
-          </Text>
-        ))}
-      </View>
+      <Box aria-hidden className="pointer-events-none absolute" style={{ left }}>
+        <Shape {...size} path={ticks} stroke={colours.muted} opacity={0.6} />
+        <Box className="absolute">
+          {pins !== "" && <Shape {...size} path={pins} fill={colours.warning} />}
+        </Box>
+      </Box>
+      {labelled.map((frame) => (
+        <Label key={frame} frame={frame} fps={fps} x={Math.round(xOnPage(frameToMs(frame, fps), page))} />
+      ))}
       <LoopBand page={page} fps={fps} />
     </>
   );
-}
+});

@@ -1,4 +1,5 @@
 import {
+  memo,
   useEffect,
   useLayoutEffect,
   useMemo,
@@ -10,6 +11,7 @@ import {
 import { View } from "react-native";
 import { useTranslation } from "@/packages/i18n";
 import { desktop } from "@/packages/platform/desktop";
+import { Box } from "@/packages/platform/drawing";
 import { selectDocument } from "@/packages/store/editor";
 import { useAppSelector, useAppStore } from "@/packages/store/store";
 import { MAIN_SLOT } from "@/packages/timeline/edits";
@@ -19,7 +21,7 @@ import { useDerived, useSignal } from "../preview/signal";
 import { Direction, useIsWide } from "../ui";
 import { AddButtons } from "./add-buttons";
 import { snapLine } from "./drags";
-import { createTimelineGestures } from "./gestures";
+import { createTimelineGestures, type TimelineGestures } from "./gestures";
 import { LaneItems } from "./lane-items";
 import { lanesHeight, RULER_PT, sameFrames, selectLaneFrames, selectLanes, type LaneFrame } from "./lanes";
 import { Ruler } from "./ruler";
@@ -32,6 +34,7 @@ import {
   scrollY,
   viewport,
   xOfTime,
+  xOnPage,
   zoomForOpening,
   type Page,
 } from "./viewport";
@@ -41,9 +44,15 @@ const CLIPPED = "web:overflow-clip overflow-hidden";
 
 /** These two render as the view moves, and hand on children that React has no need to visit. */
 function ScrolledSideways({ page, children }: { page: Page; children: ReactNode }): ReactElement {
-  const translateX = useDerived(viewport, ({ leftMs }) => Math.round((page.startMs - leftMs) * page.ptPerMs));
-  const width = (page.endMs - page.startMs) * page.ptPerMs;
-  return <View style={{ flex: 1, width, transform: [{ translateX }] }}>{children}</View>;
+  const translateX = useDerived(viewport, ({ leftMs }) =>
+    Math.round((page.originMs - leftMs) * page.ptPerMs),
+  );
+  const style = { width: xOnPage(page.endMs, page), transform: [{ translateX }] };
+  return (
+    <View className="web:will-change-transform flex-1" style={style}>
+      {children}
+    </View>
+  );
 }
 
 function ScrolledUp({ lanes, children }: { lanes: readonly LaneFrame[]; children: ReactNode }): ReactElement {
@@ -57,7 +66,7 @@ function ScrolledUp({ lanes, children }: { lanes: readonly LaneFrame[]; children
   );
 }
 
-function Lines(): ReactElement {
+const Lines = memo(function Lines(): ReactElement {
   const view = useSignal(viewport);
   const playheadMs = useSignal(playhead);
   const snapMs = useSignal(snapLine);
@@ -77,7 +86,7 @@ function Lines(): ReactElement {
       </View>
     </View>
   );
-}
+});
 
 function Pages({ lanes }: { lanes: readonly LaneFrame[] }): ReactElement | null {
   const index = useDerived(viewport, pageIndexOf);
@@ -94,7 +103,7 @@ function Pages({ lanes }: { lanes: readonly LaneFrame[] }): ReactElement | null 
       </View>
       <ScrolledUp lanes={lanes}>
         {lanes.map(({ key, top, height }) => (
-          <View
+          <Box
             key={key}
             className="absolute inset-x-0 bg-surface/40"
             style={{ top: top + 2, height: height - 4 }}
@@ -103,19 +112,39 @@ function Pages({ lanes }: { lanes: readonly LaneFrame[] }): ReactElement | null 
         <ScrolledSideways page={page}>
           <LaneItems page={page} />
         </ScrolledSideways>
+        <AddButtons lanes={lanes} />
       </ScrolledUp>
       <Lines />
     </>
   );
 }
 
-/** Time runs left to right in every language. On a phone it scrolls under a playhead fixed at the centre. */
-export function Timeline(): ReactElement {
+interface RevealProps extends Pick<TimelineGestures, "reveal"> {
+  lanes: readonly LaneFrame[];
+  viewHeight: number;
+}
+
+/** On its own, so that a change of selection does not render the whole timeline. */
+function RevealActiveLane({ lanes, viewHeight, reveal }: RevealProps): null {
+  const activeId = useAppSelector((state) => state.editor.selectedIds.at(-1));
+  const activeKey = useAppSelector(
+    (state) =>
+      (activeId &&
+        selectLanes(state).find(({ items }) => items.some(({ item }) => item.id === activeId))?.key) ??
+      MAIN_SLOT,
+  );
+  const { top = 0, height = 0 } = lanes.find(({ key }) => key === activeKey) ?? {};
+  useEffect(() => {
+    if (viewHeight > 0) reveal({ top, height });
+  }, [reveal, top, height, activeId, viewHeight]);
+  return null;
+}
+
+function Tracks(): ReactElement {
   const { t } = useTranslation();
   const store = useAppStore();
   const wide = useIsWide();
   const assetCount = useAppSelector((state) => selectDocument(state).assets.length);
-  const activeId = useAppSelector((state) => state.editor.selectedIds.at(-1));
   const lanes = useAppSelector(selectLaneFrames, sameFrames);
   const [{ onWheel, setHeight, reveal, stop, ...dragHandlers }] = useState(() =>
     createTimelineGestures(store),
@@ -125,11 +154,6 @@ export function Timeline(): ReactElement {
   const surface = useRef<View>(null);
   const wheelArea = useRef<View>(null);
   const headerWidth = wide ? WIDE_HEADER_PT : NARROW_HEADER_PT;
-  const activeKey = useAppSelector(
-    (state) =>
-      selectLanes(state).find(({ items }) => items.some(({ item }) => item.id === activeId))?.key ??
-      MAIN_SLOT,
-  );
 
   useLayoutEffect(() => setHeight(size.height), [setHeight, lanes, size.height]);
   useLayoutEffect(() => {
@@ -141,21 +165,17 @@ export function Timeline(): ReactElement {
     if (measured && past.length + future.length === 0)
       zoomForOpening(selectLanes(store.getState()).find(({ slot }) => slot === MAIN_SLOT)!.items.length);
   }, [store, measured, assetCount]);
-  const { top = 0, height = 0 } = lanes.find(({ key }) => key === activeKey) ?? {};
-  useEffect(() => {
-    if (size.height > 0) reveal({ top, height });
-  }, [reveal, top, height, activeId, size.height]);
   useEffect(() => playhead.subscribe(followPlayhead), []);
   useEffect(() => desktop.onWheel(wheelArea.current!, onWheel), [onWheel]);
   useEffect(() => desktop.keepPointer(surface.current!), []);
   useEffect(() => stop, [stop]);
 
   return (
-    <Direction fixed="ltr" className="web:select-none min-h-0 flex-1 flex-row">
+    <>
       <View style={{ width: headerWidth, paddingTop: RULER_PT }}>
         <ScrolledUp lanes={lanes}>
-          {lanes.map((lane) => (
-            <TrackHeader key={lane.key} lane={lane} wide={wide} />
+          {lanes.map(({ key, slot, track, height }) => (
+            <TrackHeader key={key} {...{ slot, track, height, wide }} />
           ))}
         </ScrolledUp>
       </View>
@@ -174,12 +194,18 @@ export function Timeline(): ReactElement {
         >
           <Pages lanes={lanes} />
         </DragArea>
-        <View pointerEvents="box-none" className="absolute inset-x-0 bottom-0" style={{ top: RULER_PT }}>
-          <ScrolledUp lanes={lanes}>
-            <AddButtons lanes={lanes} />
-          </ScrolledUp>
-        </View>
       </View>
+      <RevealActiveLane lanes={lanes} viewHeight={size.height} reveal={reveal} />
+    </>
+  );
+}
+
+/** Time runs left to right in every language. On a phone it scrolls under a playhead fixed at the centre. */
+export function Timeline(): ReactElement {
+  // Apart from the tracks, because in a browser all views below a direction render whenever it does.
+  return (
+    <Direction fixed="ltr" className="web:select-none min-h-0 flex-1 flex-row">
+      <Tracks />
     </Direction>
   );
 }

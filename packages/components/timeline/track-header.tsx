@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { memo, useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { useTranslation } from "@/packages/i18n";
 import { runEdit } from "@/packages/store/editor";
@@ -11,8 +11,12 @@ export const NARROW_HEADER_PT = 44;
 export const WIDE_HEADER_PT = 136;
 
 /** A track's name, which opens its menu. Where there is room, mute and lock stand beside it. */
-export function TrackHeader({ lane, wide }: { lane: LaneFrame; wide: boolean }): ReactElement {
-  const { slot, track, height } = lane;
+export const TrackHeader = memo(function TrackHeader({
+  slot,
+  track,
+  height,
+  wide,
+}: Pick<LaneFrame, "slot" | "track" | "height"> & { wide: boolean }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [menuOpen, setMenuOpen] = useState(false);
@@ -87,4 +91,4 @@ export function TrackHeader({ lane, wide }: { lane: LaneFrame; wide: boolean }):
       </Dialog>
     </View>
   );
-}
+});

@@ -12,7 +12,7 @@ import { timecode } from "../preview/timecode";
 import { HANDLE_PT } from "./hit-test";
 import { INSET_PT } from "./item-view";
 import type { Lane, Placed } from "./lanes";
-import type { Page } from "./viewport";
+import { xOnPage, type Page } from "./viewport";
 
 interface TrimHandlesProps {
   lane: Lane;
@@ -43,7 +43,7 @@ export function TrimHandles({ lane, placed, page, fps }: TrimHandlesProps): Reac
           edge === "start" ? "rounded-l-md" : "rounded-r-md",
         )}
         style={{
-          left: (atMs - page.startMs) * page.ptPerMs - (edge === "start" ? HANDLE_PT - 3 : 4),
+          left: xOnPage(atMs, page) - (edge === "start" ? HANDLE_PT - 3 : 4),
           top: lane.top + INSET_PT,
           width: HANDLE_PT,
           height: lane.height - 2 * INSET_PT,

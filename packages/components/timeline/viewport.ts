@@ -1,4 +1,4 @@
-import { clamp } from "@/packages/timeline/time";
+import { clamp, type TimeRange } from "@/packages/timeline/time";
 import { extent, pause, playhead, seekTo } from "../preview/playback";
 import { createSignal } from "../preview/signal";
 
@@ -104,18 +104,37 @@ export function zoomForOpening(clipCount: number): void {
   settleView({ ...view, ptPerMs: Math.max(wanted, Math.min(legible, 0.2)), leftMs: -Infinity });
 }
 
-/** The part of the timeline that is drawn. It reaches past the view, and so seldom has to be drawn again. */
-export interface Page {
-  startMs: number;
-  endMs: number;
+/** The part of the timeline that is drawn: the view, and a little on both sides. */
+export interface Page extends TimeRange {
+  /** What is drawn is placed from here. It seldom moves, so a turn of the page renders only what it brings. */
+  originMs: number;
   ptPerMs: number;
 }
 
+/** Small, so that no single step of a scroll has many new clips to draw. */
+const PAGE_STEP_PT = 128;
+/** Near enough that places stay exact in a phone's single-precision layout. */
+const ORIGIN_STEPS = 256;
+
 export function pageIndexOf({ leftMs, ptPerMs, width }: Viewport): number {
-  return width > 0 ? Math.floor((leftMs * ptPerMs) / (width / 2)) : 0;
+  return width > 0 ? Math.floor((leftMs * ptPerMs) / PAGE_STEP_PT) : 0;
 }
 
 export function pageAt(index: number, ptPerMs: number, width: number): Page {
-  const stepMs = width / 2 / ptPerMs;
-  return { startMs: (index - 0.5) * stepMs, endMs: (index + 3.5) * stepMs, ptPerMs };
+  const stepMs = PAGE_STEP_PT / ptPerMs;
+  const originSteps = (Math.round((index - 1) / ORIGIN_STEPS) - 0.5) * ORIGIN_STEPS;
+  return {
+    originMs: originSteps * stepMs,
+    startMs: (index - 1) * stepMs,
+    endMs: (index + 2) * stepMs + width / ptPerMs,
+    ptPerMs,
+  };
+}
+
+export function xOnPage(timeMs: number, { originMs, ptPerMs }: Page): number {
+  return (timeMs - originMs) * ptPerMs;
+}
+
+export function pageWidth({ startMs, endMs, ptPerMs }: Page): number {
+  return Math.round((endMs - startMs) * ptPerMs);
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import Svg, { Path } from "react-native-svg";
+import { Shape } from "@/packages/platform/drawing";
 import type { Waveform } from "@/packages/platform/engine";
 import { useWaveform } from "../preview";
 import type { FilmstripProps } from "../preview/filmstrip";
@@ -33,9 +33,5 @@ export function WaveformStrip(
     const length = Math.max(1, Math.round(level * height));
     path += `M${Math.round(x - fromX + 1)} ${from === "middle" ? (height - length) / 2 : height - length}v${length}`;
   }
-  return (
-    <Svg width={toX - fromX} height={height}>
-      <Path d={path} stroke={colour} strokeWidth={2} />
-    </Svg>
-  );
+  return <Shape width={toX - fromX} height={height} path={path} stroke={colour} strokeWidth={2} />;
 }

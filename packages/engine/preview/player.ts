@@ -1,4 +1,5 @@
 import { applyChanges, type Change } from "@/packages/timeline/changes";
+import { movesAsChanges, type Moves } from "@/packages/timeline/moves";
 import { toEditorError } from "@/packages/timeline/errors";
 import type { Size } from "@/packages/timeline/queries";
 import type { ProjectDocument } from "@/packages/timeline/schema";
@@ -84,8 +85,9 @@ export class Player {
     this.refresh();
   }
 
-  change(changes: Change[]): void {
+  change(others: Change[], moves?: Moves): void {
     const { document } = this.scene.plan;
+    const changes = moves ? [...others, ...movesAsChanges(document, moves)] : others;
     const { fps, frameCount } = this.scene;
     this.scene.setDocument(applyChanges(document, changes));
     this.background.follow(this.scene.plan);

@@ -1,6 +1,7 @@
 import { createSlice, original, type PayloadAction } from "@reduxjs/toolkit";
 import { applyChanges, type Change } from "@/packages/timeline/changes";
 import type { Clipboard } from "@/packages/timeline/edits/arrange";
+import { findItems } from "@/packages/timeline/edits/items";
 import type { Step } from "@/packages/timeline/edits/revert";
 import type { ProjectDocument } from "@/packages/timeline/schema";
 
@@ -42,7 +43,7 @@ const initialState: EditorState = {
 };
 
 function withDocument(state: EditorState, document: ProjectDocument, history: History): EditorState {
-  const present = new Set([...document.clips, ...document.graphics].map(({ id }) => id));
+  const present = new Set(findItems(document, state.selectedIds).map(({ id }) => id));
   const kept = state.selectedIds.filter((id) => present.has(id));
   const selectedIds = kept.length === state.selectedIds.length ? state.selectedIds : kept;
   return { ...state, document, history, selectedIds };

@@ -3,6 +3,7 @@ import fc from "fast-check";
 import { describe, expect, it, vi } from "vitest";
 import { applyChanges, changesBetween } from "@/packages/timeline/changes";
 import * as edits from "@/packages/timeline/edits";
+import { movesAsChanges, separateMoves } from "@/packages/timeline/moves";
 import { parseDocument } from "@/packages/timeline/parse";
 import { checkTools } from "@/packages/tools/bind";
 import { addGraphic, removeEffect, setEffect } from "@/packages/tools/edits";
@@ -144,6 +145,29 @@ describe("any sequence of edits", () => {
       }),
       { seed: 3, numRuns: 150 },
     );
+  });
+
+  it("reaches the preview in full, where clips that only move are sent as their starts", () => {
+    let movedCount = 0;
+    fc.assert(
+      fc.property(fc.array(anyStep, { maxLength: 15, size: "max" }), (steps) => {
+        const store = open();
+        let copy = structuredClone(store.now());
+        for (const step of steps) {
+          const before = store.now();
+          store.dispatch(runEdit(editOf(step, before)));
+          const { changes, moves } = structuredClone(
+            separateMoves(before, changesBetween(before, store.now())),
+          );
+          copy = applyChanges(copy, [...changes, ...movesAsChanges(copy, moves)]);
+          movedCount += moves.ids.length;
+        }
+        const byId = ({ clips }) => Object.fromEntries(clips.map((clip) => [clip.id, clip]));
+        expect(byId(copy)).toEqual(byId(store.now()));
+      }),
+      { seed: 5, numRuns: 60 },
+    );
+    expect(movedCount).toBeGreaterThan(100);
   });
 
   it("stays valid when undone around a collaborator's edits", () => {

@@ -2,6 +2,7 @@ import { EditorError } from "../errors";
 import { clipEndMs } from "../queries";
 import type { Clip, Graphic, ProjectDocument } from "../schema";
 import type { TimeRange } from "../time";
+import { shareTimeMap } from "../time-map";
 
 /** What can be selected, moved and trimmed on the timeline. */
 export type Item = Clip | Graphic;
@@ -45,7 +46,10 @@ export function getClip(document: ProjectDocument, id: string): Clip {
 
 /** The same object where it is already there, so that it does not count as changed. */
 export function startingAt<Kind extends Item>(item: Kind, startMs: number): Kind {
-  return Math.abs(item.startMs - startMs) < 1e-6 ? item : { ...item, startMs: Math.max(0, startMs) };
+  if (Math.abs(item.startMs - startMs) < 1e-6) return item;
+  const moved = { ...item, startMs: Math.max(0, startMs) };
+  if (isClip(item)) shareTimeMap(item, moved as Clip);
+  return moved;
 }
 
 function put<Entry extends { id: string }>(list: Entry[], entries: Entry[]): Entry[] {

@@ -1,7 +1,7 @@
 import { clipEndMs } from "../queries";
 import type { Clip, Effect, Graphic } from "../schema";
 import type { Edit } from "./edit";
-import { getClip, getItem, isClip, withItems, withoutItems } from "./items";
+import { getClip, getItem, isClip, withItems } from "./items";
 import { shiftFrom } from "./place";
 
 /** Changes a clip. Where its end moves, the later clips of its track move with it. */
@@ -11,8 +11,8 @@ export function updateClip(id: string, update: (clip: Clip) => Clip): Edit {
     const updated = update(clip);
     if (updated === clip) return document;
     const endMs = clipEndMs(clip);
-    const others = shiftFrom(withoutItems(document, [clip]), clip.trackId, endMs, clipEndMs(updated) - endMs);
-    return withItems(document, [...others.clips, updated]);
+    const { clips } = shiftFrom(document, clip.trackId, endMs, clipEndMs(updated) - endMs);
+    return { ...document, clips: clips.map((other) => (other.id === id ? updated : other)) };
   };
 }
 

@@ -40,11 +40,11 @@ function tracksOf(item: Item): Track[] {
   );
 }
 
-export function KeyframesPanel({ clip, graphic }: PanelProps): ReactElement {
+export function KeyframesPanel({ document, clip, graphic }: PanelProps): ReactElement {
   const item = (clip ?? graphic)!;
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const placing = usePanelProps(transform as Tool, item);
+  const placing = usePanelProps(transform as Tool, item, document);
   const tracks = tracksOf(item);
   const { startMs, endMs } = itemRange(item);
   const allTimesMs = tracks.flatMap(({ stored }) => stored.keyframes.map(({ atMs }) => atMs));

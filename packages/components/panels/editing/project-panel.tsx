@@ -1,4 +1,4 @@
-import { memo, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { useTranslation } from "@/packages/i18n";
 import { endGesture, runEdit } from "@/packages/store/editor";
@@ -19,7 +19,7 @@ const ASPECT_ICONS: Record<Aspect, IconName> = {
   "4:5": "crop-portrait",
 };
 
-const ProjectControls = memo(function ProjectControls({ project }: { project: Project }): ReactElement {
+export function ProjectPanel({ document: { project } }: PanelProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [typed, setTyped] = useState<string | null>(null);
@@ -71,9 +71,4 @@ const ProjectControls = memo(function ProjectControls({ project }: { project: Pr
       />
     </View>
   );
-});
-
-/** It stands beside the picture on a wide screen, so it must not render again with every edit. */
-export function ProjectPanel({ document }: PanelProps): ReactElement {
-  return <ProjectControls project={document.project} />;
 }

@@ -1,0 +1,2 @@
+export { Box, Shape, Tile } from "./drawing";
+export type { BoxProps } from "./types";
