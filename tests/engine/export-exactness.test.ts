@@ -19,6 +19,7 @@ import {
   numberOn,
   patchColours,
   PATCHES,
+  X264,
 } from "../support/made-clips";
 import { plain, recoded, remade, saved, SETTINGS, SMALL, SOURCE } from "../support/exporting";
 
@@ -124,29 +125,50 @@ describe.each(PLATFORMS)("exact export on the %s", (platform) => {
     expect(largestDifference(colourAt(card, 0.5, 0.5), [0, 136, 0])).toBeLessThanOrEqual(2);
   });
 
-  it.runIf(platform === "browser")("follows a slow change of colour at even brightness", async () => {
+  /** How far the red in the middle strays from an even change, while one clip fades in over another. */
+  async function lagOfFade(under: string, over: string, outMs: number): Promise<number> {
     const opacity = {
       keyframes: [
         { atMs: 0, value: 0 },
-        { atMs: 1000, value: 1 },
+        { atMs: outMs, value: 1 },
       ],
     };
-    const over = {
-      path: colourCard("#6088a0", SMALL),
-      slot: "V2" as const,
-      outMs: 1000,
-      effects: [{ type: "transform", params: { opacity } }],
-    };
     const output = await session.render(
-      projectOf([{ path: colourCard("#a07878", SMALL), outMs: 1000 }, over]),
+      projectOf([
+        { path: under, outMs },
+        { path: over, slot: "V2", outMs, effects: [{ type: "transform", params: { opacity } }] },
+      ]),
     );
-    const reds = readFrames(output, 64, 36).map((frame) => colourAt(frame, 0.5, 0.5)[0]);
+    const redsOf = (path: string) =>
+      readFrames(path, 64, 36).map((frame) => colourAt(frame, 0.5, 0.5, 0.2)[0]);
+    const [[from], [to]] = [under, over].map(redsOf);
+    const frameCount = (30 * outMs) / 1000;
+    const even = Array.from({ length: frameCount }, (_, frame) => from + ((to - from) * frame) / frameCount);
+    return largestDifference(even, redsOf(output));
+  }
+
+  it.runIf(platform === "browser")("follows a slow change of colour at even brightness", async () => {
     expect(
-      largestDifference(
-        Array.from({ length: 30 }, (_, frame) => 160 - (64 * frame) / 30),
-        reds,
-      ),
+      await lagOfFade(colourCard("#a07878", SMALL), colourCard("#6088a0", SMALL), 1000),
     ).toBeLessThanOrEqual(4);
+  });
+
+  it.runIf(platform === "browser")("does so on a detailed still picture too", async () => {
+    const [under, over] = [128, 137].map((cr) =>
+      madeFile("mp4", [
+        ...[
+          "-f",
+          "lavfi",
+          "-i",
+          `color=s=320x180:r=30,geq=lum=128+25*sin(X*Y/400):cb=128:cr=${cr}`,
+          "-t",
+          "2",
+        ],
+        ...[...X264, "-qp", "4"],
+      ]),
+    );
+    // The whole change is 16 levels, and key frames two seconds apart would show none of it.
+    expect(await lagOfFade(under, over, 2000)).toBeLessThanOrEqual(8);
   });
 
   it("reads backwards and round a loop across key frames", async () => {

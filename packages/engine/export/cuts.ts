@@ -8,13 +8,22 @@ function footageIn(plan: FramePlan): Layer[] {
   return visibleLayers(plan).filter(({ source }) => source.kind !== "raster");
 }
 
-function lookOf(layer: Layer): string {
+function lookOf(layer: Partial<Layer>): string {
   return JSON.stringify({ ...layer, id: "", source: { ...layer.source, sourceMs: 0 } });
 }
 
 /** Whether a fade, a transition or an animated effect moves on between two frames. */
 export function isAnimating(before: FramePlan, after: FramePlan): boolean {
   return footageIn(before).map(lookOf).join() !== footageIn(after).map(lookOf).join();
+}
+
+/** Whether they do so by more than moving the picture. */
+export function isRecolouring(before: FramePlan, after: FramePlan): boolean {
+  const coloursOf = (plan: FramePlan): string =>
+    footageIn(plan)
+      .map((layer) => lookOf({ ...layer, geometry: undefined }))
+      .join();
+  return coloursOf(before) !== coloursOf(after);
 }
 
 function carriesOn(before: Layer, after: Layer): boolean {

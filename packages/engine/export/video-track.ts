@@ -1,5 +1,4 @@
 import { EncodedPacket } from "mediabunny";
-import type { FramePlan } from "@/packages/tools/plan/layer";
 import { BT709 } from "../decode/colour-space";
 import { DecoderPool } from "../decode/decoder-pool";
 import { readFailure } from "../decode/footage";
@@ -8,19 +7,16 @@ import { fileOf } from "../storage";
 import type { Task } from "../task";
 import { hollowSamples, wholeSamples, type CopiedSamples } from "./copied-samples";
 import { copiedFrameCount, type CopyRun } from "./copy-runs";
-import { isAnimating, isCut } from "./cuts";
 import { encodeFailure, type H264Encoder, type PacketListener } from "./encoder";
 import { createFfmpegEncoder } from "./ffmpeg-encoder";
 import { FrameMaker, type FrameSequence } from "./frame-maker";
 import { StreamJoiner, type AvcRecord, type SampleAdapter } from "./h264/stream-joiner";
+import { KeyFrames } from "./key-frames";
 import { Renderer } from "./renderer";
 import { createWebCodecsEncoder, encoderConfigFor } from "./webcodecs-encoder";
 
-const KEY_FRAME_INTERVAL_S = 2;
 /** Copying a frame takes about this share of the time of encoding one. */
 const COPY_EFFORT = 0.03;
-/** A key frame that takes less than this share of one frame's bits costs no quality. */
-const CHEAP_SHARE = 0.5;
 
 export interface VideoTrackJob extends FrameSequence {
   runs: CopyRun[];
@@ -54,8 +50,7 @@ class VideoTrackWriter {
   private encoder?: H264Encoder;
   private maker?: FrameMaker;
   private encoded?: { record: AvcRecord; adapt: SampleAdapter };
-  /** On a plain picture, where an encoder's lag behind a slow change of colour would show most. */
-  private keyFramesAreCheap?: boolean;
+  private readonly keyFrames: KeyFrames;
   private effortLeft = 0;
   private totalEffort = 0;
 
@@ -66,6 +61,7 @@ class VideoTrackWriter {
     private readonly task: Task,
   ) {
     this.files = new DecoderPool(host);
+    this.keyFrames = new KeyFrames(job.format);
     this.samplesOf = job.hollow ? hollowSamples(host) : wholeSamples;
   }
 
@@ -129,30 +125,23 @@ class VideoTrackWriter {
 
   private async encode(firstFrame: number, endFrame: number): Promise<void> {
     if (firstFrame === endFrame) return;
-    const { fps } = this.job.format;
     const encoder = (this.encoder ??= await this.openEncoder((packet, record) =>
       this.onEncoded(packet, record),
     ));
-    const keyFrameInterval = Math.ceil(KEY_FRAME_INTERVAL_S * fps);
     const { signal } = this.task;
     this.maker ??= new FrameMaker(await Renderer.open(this.host, this.job.compositor), this.job, signal);
-    let sinceKeyFrame = 0;
-    let previous: FramePlan | undefined;
+    this.keyFrames.restart();
     for await (const { frame, plan } of this.maker.frames(firstFrame, endFrame)) {
-      const animating = previous && this.keyFramesAreCheap !== false && isAnimating(previous, plan);
-      const refresh = (animating && this.keyFramesAreCheap) || (previous && isCut(previous, plan));
-      if (refresh || sinceKeyFrame === keyFrameInterval) sinceKeyFrame = 0;
-      previous = plan;
-      await encoder.encode(frame, sinceKeyFrame++ === 0);
-      // The first key frame's size decides what to do with the next frames, so it is waited for.
-      if (animating && this.keyFramesAreCheap === undefined) await encoder.flush();
+      const { isKey, mustWait } = this.keyFrames.choose(plan);
+      await encoder.encode(frame, isKey);
+      if (mustWait) await encoder.flush();
     }
     await encoder.flush();
   }
 
   private onEncoded({ data, type, timestamp }: EncodedPacket, record: AvcRecord): Promise<void> {
-    const { bitsPerSecond, fps } = this.job.format;
-    if (type === "key") this.keyFramesAreCheap = 8 * data.length < (CHEAP_SHARE * bitsPerSecond) / fps;
+    const { fps } = this.job.format;
+    this.keyFrames.notePacket(type === "key", data.length);
     if (this.encoded?.record !== record) {
       const adapt = this.config ? this.joiner.adapterFor(record) : this.joiner.add(record);
       if (!adapt) throw encodeFailure("the encoder changed its settings halfway");
