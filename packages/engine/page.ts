@@ -1,8 +1,15 @@
 import { EditorError } from "@/packages/timeline/errors";
+import { sleep } from "@/packages/timeline/sleep";
 import type { EngineClient } from "./contract";
+import { patiently } from "./decode/patience";
 import { createPeer, dispatch, type CallOptions, type Message, type Peer, type PeerSetup } from "./peer";
 import { createPreviewPage, type PreviewPage } from "./preview/page";
 import type { PlayerTasks } from "./preview/tasks";
+import type { PulseTasks } from "./serve";
+
+const PULSE_EVERY_MS = 5000;
+/** Far longer than the engine's script takes to load, or any one step keeps its thread. */
+const PULSE_PATIENCE_S = 60;
 
 export interface EnginePageSetup {
   stage: HTMLElement;
@@ -14,7 +21,7 @@ export interface EnginePageSetup {
 
 interface RunningEngine {
   worker: Worker;
-  peer: Peer<PlayerTasks>;
+  peer: Peer<PlayerTasks & PulseTasks>;
   preview: PreviewPage;
 }
 
@@ -32,9 +39,21 @@ export function createEnginePage(setup: EnginePageSetup): Pick<EngineClient, "ca
     setup.emit("stopped", null);
   }
 
+  /** A worker that is stuck, or that a web view has killed, raises no error. */
+  async function watchPulse(peer: RunningEngine["peer"]): Promise<void> {
+    try {
+      do {
+        await patiently(peer.call("pulse", null), undefined, PULSE_PATIENCE_S);
+        await sleep(PULSE_EVERY_MS);
+      } while (running?.peer === peer);
+    } catch {
+      if (running?.peer === peer) end(new EditorError("engineStopped", { cause: "it no longer answers" }));
+    }
+  }
+
   function start(): RunningEngine {
     const worker = setup.createWorker();
-    const peer = createPeer<PlayerTasks>({
+    const peer = createPeer<PlayerTasks & PulseTasks>({
       post: (message, transfer) => worker.postMessage(message, { transfer }),
       onCall: (name, input, task) => setup.onHostCall?.(name, input, task),
       onEvent: (name, payload) => preview.onWorkerEvent(name, payload),
@@ -42,6 +61,7 @@ export function createEnginePage(setup: EnginePageSetup): Pick<EngineClient, "ca
     const preview = createPreviewPage({ stage: setup.stage, callWorker: peer.call, emit: setup.emit });
     worker.onmessage = (event: MessageEvent<Message>) => peer.receive(event.data);
     worker.onerror = (event) => end(new EditorError("engineStopped", { cause: event.message ?? "" }));
+    void watchPulse(peer);
     return { worker, peer, preview };
   }
 

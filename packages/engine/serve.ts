@@ -12,6 +12,11 @@ import { createPlayerTasks } from "./preview/tasks";
 import { soundAnalysers } from "./sound/analysers";
 import { stillTasks } from "./stills";
 
+export interface PulseTasks {
+  /** Answered at once, for as long as the worker's thread runs. */
+  pulse(input: null): void;
+}
+
 type HostFactory<HostTasks> = (callPage: Caller<HostTasks>) => EngineHost | Promise<EngineHost>;
 
 /** Makes this worker the engine. `createHost` may call back to whatever started the worker. */
@@ -20,6 +25,7 @@ export function serveEngine<HostTasks>(createHost: HostFactory<HostTasks>): void
   const peer: Peer<HostTasks> = createPeer<HostTasks>({
     post: (message, transfer) => self.postMessage(message, { transfer }),
     async onCall(name, input, task) {
+      if (name === "pulse") return;
       const { engine, handlers } = await started;
       return dispatch(handlers, name, input, { ...engine, ...task });
     },

@@ -1,5 +1,6 @@
 import type { PickedFile, StoredFile } from "@/packages/engine/files";
 import { serveOverBridge } from "@/packages/platform/host/bridge/page-end";
+import { startWatchedWorker } from "@/packages/platform/host/browser/lifeline";
 
 declare global {
   interface Window {
@@ -23,7 +24,7 @@ window.upload = async (file, url) => {
 };
 
 serveOverBridge({
-  createWorker: () => new Worker("/engine/worker.js", { type: "module" }),
+  createWorker: () => startWatchedWorker("/engine/worker.js"),
   adaptInput(input) {
     const file = (input as { file?: PickedFile } | null)?.file;
     if (typeof file?.handle === "string") {

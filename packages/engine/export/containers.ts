@@ -7,12 +7,13 @@ import {
 } from "mediabunny";
 import type { RenderPlan } from "@/packages/tools/plan/render-plan";
 import type { Engine } from "../context";
+import { patiently } from "../decode/patience";
 import { newFile, type StoredFile } from "../files";
 import type { EngineHost } from "../host";
 import { AAC_FRAME_SAMPLES, SAMPLE_RATE_HZ } from "../sound/contract";
 import { targetFor, writeFile } from "../storage";
 import { subtask, type Task } from "../task";
-import { encodeFailure } from "./encoder";
+import { encodeFailure, encoderStep } from "./encoder";
 import { lastLogLine } from "./ffmpeg-log";
 import { SOUND_BITS_PER_SECOND } from "./format";
 import { SampleFiller } from "./hollow-samples";
@@ -28,6 +29,8 @@ const AAC_OPTIONS = "-c:a aac -aac_coder fast -aac_pns 0 -aac_is 0 -aac_tns 0".s
 const MDAT_HEAD_BYTES = 16;
 /** The share of a phone's export that FFmpeg's last step takes, roughly. */
 const FINISHING_SHARE = 0.05;
+/** Cancelling waits for the encoders, and one of them may be what failed. */
+const CANCEL_PATIENCE_S = 3;
 
 export interface Content {
   plan: RenderPlan;
@@ -48,9 +51,9 @@ export function writeContainer(
     output.setMetadataTags({ creationTime: null });
     try {
       await fill(output);
-      await output.finalize();
+      await encoderStep(output.finalize());
     } catch (error) {
-      await output.cancel().catch(() => {});
+      await patiently(output.cancel(), undefined, CANCEL_PATIENCE_S).catch(() => {});
       throw error;
     }
   });

@@ -1,6 +1,7 @@
 import type { EncodedPacket } from "mediabunny";
 import { EditorError } from "@/packages/timeline/errors";
 import type { Size } from "@/packages/timeline/queries";
+import { patiently } from "../decode/patience";
 import type { AvcRecord } from "./h264/stream-joiner";
 
 export interface EncoderSettings extends Size {
@@ -22,4 +23,11 @@ export interface H264Encoder {
 
 export function encodeFailure(cause: unknown): EditorError {
   return new EditorError("encodeFailed", { cause: cause instanceof Error ? cause.message : String(cause) });
+}
+
+/** Waits for a library's encoder, which may run in a worker that dies without a word. */
+export function encoderStep(step: Promise<void>): Promise<void> {
+  return patiently(step).catch((error: unknown) => {
+    throw error instanceof EditorError ? error : encodeFailure(error);
+  });
 }

@@ -9,6 +9,7 @@ import type { RenderPlan } from "@/packages/tools/plan/render-plan";
 import type { Engine } from "../context";
 import { SAMPLE_RATE_HZ, type Mixer, type Stereo } from "../sound/contract";
 import { createMixer } from "../sound/mixer";
+import { encoderStep } from "./encoder";
 import { SOUND_BITS_PER_SECOND } from "./format";
 
 const BLOCK_SAMPLES = SAMPLE_RATE_HZ / 2;
@@ -117,7 +118,9 @@ export class SoundTrack {
   private async write(startSample: number): Promise<void> {
     if (this.closed) return;
     const count = Math.min(BLOCK_SAMPLES, this.sampleCount - startSample);
-    await this.encoder.add(await this.mixer.read(startSample, count), startSample / SAMPLE_RATE_HZ);
+    await encoderStep(
+      this.encoder.add(await this.mixer.read(startSample, count), startSample / SAMPLE_RATE_HZ),
+    );
     if (startSample + count === this.sampleCount) this.source.close();
   }
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import type { EngineClient } from "@/packages/engine/contract";
 import { createEventHub } from "@/packages/engine/events";
 import { createEnginePage } from "@/packages/engine/page";
+import { startWatchedWorker } from "../host/browser/lifeline";
 import type { PreviewSurfaceProps } from "./types";
 
 const events = createEventHub();
@@ -13,7 +14,7 @@ export const engine: EngineClient = {
   ...createEnginePage({
     stage,
     emit: events.emit,
-    createWorker: () => new Worker("/engine/worker.js", { type: "module" }),
+    createWorker: () => startWatchedWorker("/engine/worker.js"),
   }),
 };
 

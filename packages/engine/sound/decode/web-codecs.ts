@@ -6,6 +6,7 @@ import {
   type InputAudioTrack,
 } from "mediabunny";
 import type { MediaAsset } from "@/packages/timeline/schema";
+import { patiently } from "../../decode/patience";
 import type { EngineHost } from "../../host";
 import { fileOf, openInput } from "../../storage";
 import { SAMPLE_RATE_HZ, type SoundSource, type Stereo } from "../contract";
@@ -53,7 +54,7 @@ async function decodePcm(track: InputAudioTrack, startS: number, endS: number): 
 /** Takes each time from its packet, because decoders close up gaps. A damaged packet becomes silence. */
 async function decodePackets(config: AudioDecoderConfig, packets: EncodedPacket[]): Promise<Decoded[]> {
   const decoded: Decoded[] = [];
-  let failure: unknown;
+  let failure: DOMException | undefined;
   for (let next = 0; next < packets.length; next++) {
     const first = next;
     const decoder = new AudioDecoder({
@@ -66,9 +67,14 @@ async function decodePackets(config: AudioDecoderConfig, packets: EncodedPacket[
         packet.clone({ timestamp: packet.timestamp - packets[first].timestamp }).toEncodedAudioChunk(),
       );
     }
-    await decoder.flush().catch(() => {});
-    if (decoder.state !== "closed") {
-      decoder.close();
+    let survived = false;
+    await patiently(decoder.flush().catch(() => {})).finally(() => {
+      survived = decoder.state !== "closed";
+      if (survived) decoder.close();
+    });
+    // The system took the decoder back, which is no fault of the packet's.
+    if (failure?.name === "QuotaExceededError") throw failure;
+    if (survived) {
       // A decoder may swallow a stream's first packet, so the outputs are those of the last ones.
       const swallowed = packets.length - next;
       if (first === 0 && swallowed > 0)
@@ -129,9 +135,14 @@ export async function openWebCodecsDecoder(host: EngineHost, asset: MediaAsset):
     const config = await track?.getDecoderConfig();
     if (!track || !config) return [];
     if (/^(pcm|ulaw|alaw)/.test(config.codec)) return decodePcm(track, startS, endS);
-    return decodePackets(config, await packetsBetween(track, startS, endS)).catch((error: Error) => {
-      throw undecodable(asset, error.message);
-    });
+    const packets = await packetsBetween(track, startS, endS);
+    const attempt = (): Promise<Decoded[]> => decodePackets(config, packets);
+    // A decoder that fails is replaced once, as the picture's is.
+    return attempt()
+      .catch(attempt)
+      .catch((error: Error) => {
+        throw undecodable(asset, error.message);
+      });
   }
 
   return {

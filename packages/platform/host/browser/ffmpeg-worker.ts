@@ -2,6 +2,7 @@ import { Recent } from "@/packages/timeline/recent";
 import { createBackPressure } from "./back-pressure";
 import { startCore, type FfmpegCore, type StreamOperations } from "./ffmpeg-core";
 import { INPUT_FOLDER, OUTPUT_FOLDER, type FfmpegMessage, type FfmpegRequest } from "./ffmpeg-messages";
+import { holdLifeline } from "./lifeline";
 
 declare const FileReaderSync: new () => { readAsArrayBuffer(blob: Blob): ArrayBuffer };
 
@@ -64,8 +65,10 @@ function mountOutputs({ FS }: FfmpegCore, names: string[]): void {
   }
 }
 
+const watched = holdLifeline();
+
 async function run({ args, inputs, outputNames }: FfmpegRequest): Promise<void> {
-  const core = await startCore();
+  const [core] = await Promise.all([startCore(), watched]);
   const lines: string[] = [];
   core.setLogger(({ message }) => {
     if (lines.push(message) > LOG_HEAD_LINES + LOG_TAIL_LINES) lines.splice(LOG_HEAD_LINES, 1);

@@ -10,6 +10,7 @@ import type { Task } from "@/packages/engine/task";
 import { EditorError } from "@/packages/timeline/errors";
 import { clamp } from "@/packages/timeline/time";
 import { INPUT_FOLDER, OUTPUT_FOLDER, type FfmpegMessage, type FfmpegRequest } from "./ffmpeg-messages";
+import { startWatchedWorker } from "./lifeline";
 
 interface Files extends Pick<EngineHost, "create"> {
   blobOf(source: MediaSource): Promise<Blob>;
@@ -21,7 +22,7 @@ const IDLE_WORKER_LIFE_MS = 10_000;
 let idle: { worker: Worker; timer: ReturnType<typeof setTimeout> } | undefined;
 
 function takeWorker(): Worker {
-  if (!idle) return new Worker(new URL("ffmpeg-worker.js", self.location.href), { type: "module" });
+  if (!idle) return startWatchedWorker(new URL("ffmpeg-worker.js", self.location.href));
   const { worker, timer } = idle;
   clearTimeout(timer);
   idle = undefined;
@@ -30,7 +31,12 @@ function takeWorker(): Worker {
 
 function restWorker(worker: Worker): void {
   if (idle) return worker.terminate();
-  idle = { worker, timer: setTimeout(() => takeWorker().terminate(), IDLE_WORKER_LIFE_MS) };
+  const dismiss = (): void => takeWorker().terminate();
+  worker.onerror = (event) => {
+    event.preventDefault();
+    dismiss();
+  };
+  idle = { worker, timer: setTimeout(dismiss, IDLE_WORKER_LIFE_MS) };
 }
 
 /** Settles only once `handle` is at rest, so nothing is written afterwards. */
@@ -58,7 +64,7 @@ async function converse(
     worker.postMessage(request);
     for (;;) {
       const message = (await messages.read()).value!;
-      if (message.type === "crashed") throw new EditorError("unexpected", { cause: message.cause });
+      if (message.type === "crashed") throw new EditorError("engineStopped", { cause: message.cause });
       if (message.type === "ended") {
         restWorker(worker);
         return { succeeded: message.succeeded, log: message.log };

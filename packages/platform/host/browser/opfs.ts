@@ -5,11 +5,13 @@ import { EditorError, toEditorError } from "@/packages/timeline/errors";
 /** The parts of OPFS that only workers have, which the DOM's types leave out. */
 interface WorkerFileHandle extends FileSystemFileHandle {
   move(folder: FileSystemDirectoryHandle, name: string): Promise<void>;
-  createSyncAccessHandle(): Promise<{
-    write(bytes: Uint8Array, options: { at: number }): number;
-    flush(): void;
-    close(): void;
-  }>;
+  createSyncAccessHandle(): Promise<SyncAccess>;
+}
+
+interface SyncAccess {
+  write(bytes: Uint8Array, options: { at: number }): number;
+  flush(): void;
+  close(): void;
 }
 
 /** Each scratch file in use is named by a Web Lock, which ends with its tab. That tells it from a leftover. */
@@ -61,14 +63,21 @@ function rethrow(error: unknown): never {
   throw toEditorError(error);
 }
 
+async function openDraft(draft: StoredFile): Promise<{ handle: WorkerFileHandle; access: SyncAccess }> {
+  await claim(draft);
+  try {
+    const [scratch, name] = await locate(draft);
+    const handle = (await scratch.getFileHandle(name, { create: true })) as WorkerFileHandle;
+    return { handle, access: await handle.createSyncAccessHandle() };
+  } catch (error) {
+    await removeFile(draft).catch(() => release(draft));
+    return rethrow(error);
+  }
+}
+
 export async function createFile(file: StoredFile): Promise<ByteWriter> {
   const draft = newFile("scratch", "part");
-  await claim(draft);
-  const [scratch, draftName] = await locate(draft).catch(rethrow);
-  const handle = (await scratch
-    .getFileHandle(draftName, { create: true })
-    .catch(rethrow)) as WorkerFileHandle;
-  const access = await handle.createSyncAccessHandle();
+  const { handle, access } = await openDraft(draft);
 
   async function write(bytes: Uint8Array, positionByte: number): Promise<void> {
     // A full disk shows as an exception or as a short write, depending on the browser.

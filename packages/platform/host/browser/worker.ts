@@ -1,4 +1,5 @@
 import { serveEngine } from "@/packages/engine/serve";
 import { createBrowserHost } from "./host";
+import { holdLifeline } from "./lifeline";
 
-serveEngine(createBrowserHost);
+serveEngine(() => holdLifeline().then(createBrowserHost));
