@@ -41,7 +41,7 @@ export function readRecord(description: AllowSharedBufferSource): AvcRecord {
   const lengthBytes = (bytes[4] & 3) + 1;
   const [spsList, ppsList] = [readList(31), readList(255)];
   // Firefox's encoder writes each set's first byte twice. No profile has that byte's number, so an SPS shows it.
-  if (spsList.some((sps) => sps[0] === sps[1])) {
+  if (spsList.some((sps) => sps.length > 1 && sps[0] === sps[1])) {
     const mended = (sets: Uint8Array[]): Uint8Array[] =>
       sets.map((set) => (set[0] === set[1] ? set.subarray(1) : set));
     return readRecord(describeSets(mended(spsList), mended(ppsList), lengthBytes).description);
