@@ -15,16 +15,22 @@ function checkLocks(before: ProjectDocument, changes: readonly Change[]): void {
   }
 }
 
+function checkCount({ length }: readonly unknown[], limit: number): void {
+  if (length > limit) throw new EditorError("tooMany", { limit });
+}
+
+/** A document past any of these would be saved, and then refused when it is next opened. */
 function checkLimits(after: ProjectDocument, changes: readonly Change[]): void {
-  for (const list of ["assets", "clips", "graphics", "markers"] as const) {
-    if (after[list].length > LIMITS[list]) throw new EditorError("tooMany", { limit: LIMITS[list] });
-  }
+  for (const list of ["assets", "clips", "graphics", "markers"] as const)
+    checkCount(after[list], LIMITS[list]);
+  checkCount(after.captions, LIMITS.graphics);
   for (const change of changes) {
-    if ((change.list !== "clips" && change.list !== "graphics") || !change.value) continue;
+    if (!change.value) continue;
+    if (change.list === "captions") checkCount(change.value.words, LIMITS.captionWords);
+    if (change.list === "clips") checkCount(change.value.speedKeyframes, LIMITS.keyframes);
+    if (change.list !== "clips" && change.list !== "graphics") continue;
     if (itemRange(change.value).endMs > LIMITS.durationMs) throw new EditorError("timelineTooLong");
-    if (change.value.effects.length > LIMITS.effectsPerClip) {
-      throw new EditorError("tooMany", { limit: LIMITS.effectsPerClip });
-    }
+    checkCount(change.value.effects, LIMITS.effectsPerClip);
   }
 }
 
