@@ -77,7 +77,14 @@ describe.each(PLATFORMS)("importing on the %s", (platform) => {
       "blank",
       (bytes) => void bytes.fill(0, bytes.indexOf("mdat") + 4, bytes.indexOf("moov") - 4),
     );
+    // Version 1.0, profile 5, level 4, with a base layer that suits no other standard.
+    const dolbyVision5 = altered(
+      hdrClip("smpte2084", "-c:v libx265 -x265-params log-level=none", "mp4"),
+      "dv5",
+      (bytes) => void bytes.write("dvcC\x01\0\x0a\x25\0", bytes.indexOf("btrt"), "latin1"),
+    );
     const refusals = [
+      [dolbyVision5, "convertDolbyVision"],
       [written("empty.mp4", ""), "convertEmpty"],
       [written("words.mov", "Not a film at all.\n".repeat(500)), "convertUnknown"],
       [written("drawing.png", '<svg xmlns="http://www.w3.org/2000/svg"/>'), "convertUnknown"],
@@ -144,13 +151,30 @@ describe.each(PLATFORMS)("importing on the %s", (platform) => {
 
   it("lets lower tracks show through transparent footage, and never shows what alpha hides", async () => {
     // White throughout, which the left third hides. The right third is red, and half see-through where it can be.
+    // The top row changes, or WebP would keep one frame.
     const graph =
-      "color=s=192x108:r=10:d=1,format=rgba,geq=r=255:g=255*lt(X\\,128):b=255*lt(X\\,128):a='if(lt(X,64),0,if(lt(X,128),255,153))'";
+      "color=s=192x108:r=10:d=1,format=rgba,geq=r=255-20*N*lt(Y\\,1):g=255*lt(X\\,128):b=255*lt(X\\,128):a='if(lt(X,64),0,if(lt(X,128),255,153))'";
     const to709 = `-vf scale=out_color_matrix=bt709,setparams=colorspace=bt709 ${BT709_TAGS.join(" ")}`;
     const overlays = [
       made("apng", graph, "-plays 0"),
       made("mov", `${graph}[out0];sine=d=1[out1]`, `${to709} -c:v prores_ks -pix_fmt yuva444p10le`),
       made("webm", graph, `${to709} -c:v libvpx-vp9 -lossless 1 -pix_fmt yuva420p`),
+      made("webp", graph, "-c:v libwebp_anim -lossless 1 -pix_fmt bgra"),
+      made(
+        "avif",
+        `${graph},split[a][b];[a]scale=out_color_matrix=bt709,format=yuv420p[out0];[b]format=rgba,alphaextract,format=gray[out1]`,
+        `-map 0:0 -map 0:1 -c:v libaom-av1 -cpu-used 8 -crf 4 ${BT709_TAGS.join(" ")} -color_range:v:1 pc`,
+      ),
+      // The engine does not read this matrix, so FFmpeg must find the alpha.
+      ...(platform === "browser"
+        ? [
+            made(
+              "webm",
+              graph,
+              "-vf scale=out_color_matrix=bt2020 -colorspace bt2020nc -color_primaries bt709 -color_trc bt709 -c:v libvpx-vp9 -lossless 1 -pix_fmt yuva420p",
+            ),
+          ]
+        : []),
       made("gif", `${graph},split[a][b];[a]palettegen[p];[b][p]paletteuse`, "-loop 0"),
     ];
     const clips = overlays.map((path, index) => ({
@@ -161,7 +185,7 @@ describe.each(PLATFORMS)("importing on the %s", (platform) => {
       startMs: 100 * index,
     }));
     const frames = readFrames(
-      await engine.render(projectOf([{ path: colourCard("#0000c8"), outMs: 400 }, ...clips])),
+      await engine.render(projectOf([{ path: colourCard("#0000c8"), outMs: 100 * clips.length }, ...clips])),
       64,
       36,
     );

@@ -1,4 +1,5 @@
 import type { InputVideoTrack } from "mediabunny";
+import type { Rgb } from "@/packages/tools/plan/layer";
 import { isFirefox } from "../browser";
 
 export const BT709 = {
@@ -7,6 +8,9 @@ export const BT709 = {
   matrix: "bt709",
   fullRange: false,
 } as const satisfies VideoColorSpaceInit;
+
+/** The shares of red, green and blue in its luma. */
+export const BT709_LUMA: Rgb = [0.2126, 0.7152, 0.0722];
 
 /** What players take untagged video to be: BT.601 up to SD sizes, BT.709 above. */
 export function assumedMatrix({ width, height }: { width: number; height: number }): "bt709" | "smpte170m" {

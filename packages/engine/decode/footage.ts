@@ -9,6 +9,7 @@ import { fileOf } from "../storage";
 import { DecoderPool } from "./decoder-pool";
 import { Lane } from "./lane";
 import { decodeStill } from "./still";
+import { withTrueBlue } from "./true-blue";
 import { openVideoFile, type VideoFile } from "./video-file";
 
 const DEVICE_GB = (globalThis.navigator as { deviceMemory?: number } | undefined)?.deviceMemory ?? 4;
@@ -156,7 +157,7 @@ export class Footage {
       : { frame: await lane.read(packet, read), frameS: packet.timestamp };
     const picture: DecodedPicture = {
       key: `${video.file} ${frameS}`,
-      frame,
+      frame: await withTrueBlue(frame),
       rotationDegrees: video.rotationDegrees,
       timestampMs: frameS * 1000 + (request.proxy?.startMs ?? 0),
       exact: frameS === packet.timestamp,
@@ -167,9 +168,12 @@ export class Footage {
       const share = next ? (fileMs / 1000 - frameS) / (next.timestamp - frameS) : 0;
       if (!next || share < LEAST_SHARE) return picture;
       const key = `${video.file} ${next.timestamp}`;
-      return { ...picture, next: { key, share, frame: await lane.readPartner(next, read) } };
+      return {
+        ...picture,
+        next: { key, share, frame: await lane.readPartner(next, read).then(withTrueBlue) },
+      };
     } catch (error) {
-      frame.close();
+      picture.frame.close();
       throw error;
     }
   }

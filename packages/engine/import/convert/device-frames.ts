@@ -1,6 +1,8 @@
 import { EncodedPacketSink, VideoSampleSink, type InputVideoTrack, type Rotation } from "mediabunny";
 import type { Size } from "@/packages/timeline/queries";
 import { BT709, colourSpaceOf } from "../../decode";
+import { patiently } from "../../decode/patience";
+import { withTrueBlue } from "../../decode/true-blue";
 import { SAME_FRAME_S } from "../../decode/video-file";
 import { stretchPicture } from "../../export/renderer";
 import { createCompositor } from "../../picture/create-compositor";
@@ -70,16 +72,28 @@ export async function* decodedPictures(
   { track, leadS, endS }: SurveyedPicture,
   originS: number,
   wideColour: WideColour | undefined,
+  signal: AbortSignal,
 ): AsyncGenerator<DevicePicture> {
   // The track gives this same object to every decoder.
   (await track.getDecoderConfig())!.colorSpace = await colourSpaceOf(track);
   const rotationDegrees = await track.getRotation();
   const mapPlanes = wideColour && planeMapperFor(wideColour);
-  for await (const sample of new VideoSampleSink(track).samples(leadS + SAME_FRAME_S, leadS + endS)) {
-    const timeS = Math.max(0, sample.timestamp - leadS - originS);
-    const frame = sample.toVideoFrame();
-    sample.close();
-    yield { frame: mapPlanes ? await toneMapped(frame, mapPlanes) : frame, timeS, rotationDegrees };
+  const samples = new VideoSampleSink(track).samples(leadS + SAME_FRAME_S, leadS + endS);
+  try {
+    for (;;) {
+      const { value: sample } = await patiently(samples.next(), signal);
+      if (!sample) return;
+      const timeS = Math.max(0, sample.timestamp - leadS - originS);
+      const frame = sample.toVideoFrame();
+      sample.close();
+      yield {
+        frame: await (mapPlanes ? toneMapped(frame, mapPlanes) : withTrueBlue(frame)),
+        timeS,
+        rotationDegrees,
+      };
+    }
+  } finally {
+    await samples.return();
   }
 }
 

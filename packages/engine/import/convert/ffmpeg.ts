@@ -72,9 +72,10 @@ export async function runOnOriginal(
   const seek = seekS > 0 ? ["-noaccurate_seek", "-ss", seekS.toFixed(6)] : [];
   // A start before 0 is only an encoder's priming. FFmpeg would delay everything to make room for it.
   const offset = ["-itsoffset", (Math.min(0, probe.startS) + seekS).toFixed(6)];
+  const decoder = probe.picture?.decoder ? ["-c:v", probe.picture.decoder] : [];
   const { succeeded, log } = await job.host.ffmpeg(
     {
-      args: [...seek, ...offset, ...INPUT, ...args],
+      args: [...seek, ...offset, ...decoder, ...INPUT, ...args],
       inputs: { ...inputs, original: job.original },
       outputs,
       streams,

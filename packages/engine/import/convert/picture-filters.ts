@@ -50,15 +50,19 @@ function scaled(picture: ProbedPicture, { widthPx, heightPx }: Size, options: st
  * Both layers are decoded under the colour's header, and alpha must be full range, so the colour is too.
  * A decoder that takes everything as limited range widens both by itself.
  */
+export function layerColour(): VideoColorSpaceInit {
+  return { ...BT709, fullRange: decodersHeedColours() };
+}
+
 function layerFilters(picture: ProbedPicture, size: Size): PictureFilters {
-  const fullRange = decodersHeedColours();
-  const range = `out_range=${fullRange ? "pc" : "tv"}`;
+  const colour = layerColour();
+  const range = `out_range=${colour.fullRange ? "pc" : "tv"}`;
   const asLuma = ["format=gbrap", "alphaextract", `scale=in_range=pc:${range}`];
   const filters =
     picture.layer === "alpha"
       ? [...scaled(picture, size, EXACT), ...asLuma]
       : scaled(picture, size, `out_color_matrix=bt709:${range}:${EXACT}`);
-  return { filters: [...filters, "format=yuv420p"], colour: { ...BT709, fullRange } };
+  return { filters: [...filters, "format=yuv420p"], colour };
 }
 
 /** To 8-bit limited range. BT.601 stays as it is, since the compositor converts it in passing. */

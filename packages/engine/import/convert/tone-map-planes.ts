@@ -1,7 +1,8 @@
 import type { Size } from "@/packages/timeline/queries";
 import type { Rgb } from "@/packages/tools/plan/layer";
+import { BT709_LUMA } from "../../decode/colour-space";
 import type { WideColour } from "../picture-rules";
-import { BT2020_LUMA, BT709_LUMA, dot, toneMap } from "./tone-map";
+import { BT2020_LUMA, dot, toneMap } from "./tone-map";
 
 /** The table has a point every 8 of the 1024 codes, and one past the last. */
 const STEP_BITS = 3;

@@ -1,6 +1,7 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
-import { BT709_LUMA, dot, toneMap } from "./tone-map";
+import { BT709_LUMA } from "../../decode/colour-space";
+import { dot, toneMap } from "./tone-map";
 import { planeMapperFor } from "./tone-map-planes";
 
 const SEEDED = { seed: 2, numRuns: 300 };

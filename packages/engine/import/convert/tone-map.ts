@@ -13,7 +13,6 @@ const KNEE = 0.3;
 const HIGHLIGHT_FADE = 0.3;
 
 export const BT2020_LUMA: Rgb = [0.2627, 0.678, 0.0593];
-export const BT709_LUMA: Rgb = [0.2126, 0.7152, 0.0722];
 /** ITU-R BT.2087. */
 const BT2020_TO_BT709: Rgb[] = [
   [1.6605, -0.5876, -0.0728],

@@ -40,7 +40,7 @@ export async function transcodeWays(
   // The device's decoders neither deinterlace nor mirror.
   const deviceDecodes = surveyed?.decodable && !picture.interlaced && !(await surveyed.track.getFlip());
   const deviceAlone: Write = (file) => {
-    const pictures = decodedPictures(surveyed!, originS, picture.wideColour);
+    const pictures = decodedPictures(surveyed!, originS, picture.wideColour, job.signal);
     return encodeFeed(job, file, framesFromDevice(pictures, size, picture.shownSize));
   };
   const byDevice = deviceDecodes ? [deviceAlone] : [];

@@ -2,7 +2,7 @@ import { EncodedPacketSink, VideoSampleSink, type Input, type InputVideoTrack } 
 import { patiently } from "../../decode/patience";
 import { newFile, type StoredFile } from "../../files";
 import { readWhole } from "../../storage";
-import type { Probe, ProbedPicture } from "../inspect/probe";
+import type { Layer, Probe, ProbedPicture } from "../inspect/probe";
 import { stageOf, throwIfFinal, type ImportJob } from "../job";
 import { runOnOriginal } from "./ffmpeg";
 import { muxWithFfmpegSound, withScratchInput, type PictureFeed } from "./mux";
@@ -10,10 +10,11 @@ import { hasAlphaChannel } from "./picture-filters";
 import { transcodeWays } from "./transcode-ways";
 
 /** Many files have an alpha channel that is all opaque. Those that use it do so from the start. */
-const FRAMES_LOOKED_AT = 30;
+export const FRAMES_LOOKED_AT = 30;
 const NEARLY_OPAQUE = 250;
+const LIBVPX_DECODERS: Record<string, string> = { vp8: "libvpx", vp9: "libvpx-vp9" };
 
-function showsThrough(alpha: Uint8Array): boolean {
+export function showsThrough(alpha: Uint8Array | Uint8ClampedArray): boolean {
   return alpha.some((level) => level < NEARLY_OPAQUE);
 }
 
@@ -30,9 +31,12 @@ export async function isTransparent(job: ImportJob, probe: Probe, picture: Probe
 }
 
 /** For alpha that travels beside the picture, as in WebM. */
-export async function hasTransparentSideData(track: InputVideoTrack): Promise<boolean> {
+export async function hasTransparentSideData(track: InputVideoTrack, signal: AbortSignal): Promise<boolean> {
   if (!(await track.canBeTransparent())) return false;
-  const sample = await patiently(new VideoSampleSink(track).getSample(await track.getFirstTimestamp()));
+  const sample = await patiently(
+    new VideoSampleSink(track).getSample(await track.getFirstTimestamp()),
+    signal,
+  );
   try {
     if (sample?.format !== "I420A") return Boolean(sample?.hasAlpha);
     const planes = new Uint8Array(sample.allocationSize());
@@ -41,6 +45,13 @@ export async function hasTransparentSideData(track: InputVideoTrack): Promise<bo
   } finally {
     sample?.close();
   }
+}
+
+/** FFmpeg reads such alpha only through libvpx, which the browser's build has and the phone's lacks. */
+export function readingSideAlpha(probe: Probe): Probe {
+  const { picture } = probe;
+  const decoder = picture?.hasSideAlpha && LIBVPX_DECODERS[picture.codec];
+  return decoder ? { ...probe, picture: { ...picture, decoder, pixelFormat: "yuva420p" } } : probe;
 }
 
 /** Each packet of the colour, with the alpha's as its side data. Both must come from one encoder's settings. */
@@ -65,17 +76,33 @@ async function paired(colourInput: Input, alphaInput: Input): Promise<PictureFee
 }
 
 /** H.264 has no alpha, so that is encoded as a grey picture of its own, and Matroska carries the two together. */
+export function writeInLayers(
+  job: ImportJob,
+  writeLayer: (part: ImportJob, layer: Layer, output: StoredFile) => Promise<void>,
+  mux: (part: ImportJob, feed: PictureFeed) => Promise<void>,
+): Promise<void> {
+  const [colourFile, alphaFile] = [newFile("scratch", "mp4"), newFile("scratch", "mp4")];
+  return withScratchInput(
+    job.host,
+    colourFile,
+    writeLayer(stageOf(job, 0, 0.5), "colour", colourFile),
+    (colour) =>
+      withScratchInput(
+        job.host,
+        alphaFile,
+        writeLayer(stageOf(job, 0.5, 0.9), "alpha", alphaFile),
+        async (alpha) => mux(stageOf(job, 0.9, 1), await paired(colour, alpha)),
+      ),
+  );
+}
+
 export function transcodeTransparent(
   job: ImportJob,
   probe: Probe,
   picture: ProbedPicture,
   file: StoredFile,
 ): Promise<void> {
-  async function writeLayer(
-    part: ImportJob,
-    layer: ProbedPicture["layer"],
-    output: StoredFile,
-  ): Promise<void> {
+  async function writeLayer(part: ImportJob, layer: Layer, output: StoredFile): Promise<void> {
     const silent = {
       probe: { ...probe, sound: undefined },
       picture: { ...picture, layer },
@@ -92,23 +119,7 @@ export function transcodeTransparent(
     throw failure;
   }
 
-  const [colourFile, alphaFile] = [newFile("scratch", "mp4"), newFile("scratch", "mp4")];
-  return withScratchInput(
-    job.host,
-    colourFile,
-    writeLayer(stageOf(job, 0, 0.5), "colour", colourFile),
-    (colour) =>
-      withScratchInput(
-        job.host,
-        alphaFile,
-        writeLayer(stageOf(job, 0.5, 0.9), "alpha", alphaFile),
-        async (alpha) =>
-          muxWithFfmpegSound(
-            stageOf(job, 0.9, 1),
-            probe,
-            { copySound: false, file },
-            await paired(colour, alpha),
-          ),
-      ),
+  return writeInLayers(job, writeLayer, (part, feed) =>
+    muxWithFfmpegSound(part, probe, { copySound: false, file }, feed),
   );
 }

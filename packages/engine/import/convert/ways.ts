@@ -1,5 +1,6 @@
 import { EditorError } from "@/packages/timeline/errors";
 import type { Size } from "@/packages/timeline/queries";
+import { decodersHeedColours } from "../../decode/colour-space";
 import { SAME_FRAME_S } from "../../decode/video-file";
 import type { StoredFile } from "../../files";
 import { originOf, type Survey } from "../inspect/survey";
@@ -8,7 +9,12 @@ import { canCopySound, extractSound, probeOriginal, soundArguments } from "./ffm
 import { muxWithFfmpegSound, muxPackets } from "./mux";
 import { copiedPicture, ffmpegMayRepack, repackInFfmpeg } from "./repack";
 import { transcodeWays } from "./transcode-ways";
-import { hasTransparentSideData, isTransparent, transcodeTransparent } from "./transparency";
+import {
+  hasTransparentSideData,
+  isTransparent,
+  readingSideAlpha,
+  transcodeTransparent,
+} from "./transparency";
 
 /** One way to turn the original into a file that the engine reads. */
 export interface Way {
@@ -55,7 +61,8 @@ export async function* waysToConvert(job: ImportJob, survey: Survey | undefined)
   const native = host.ffmpegBuild === "native";
   // On a phone the engine's bytes cross the bridge, so it repacks only what FFmpeg cannot.
   const engineRepacks = survey && (!native || (await survey.picture?.track.getCodec()) === "vp8");
-  const hasSideAlpha = survey?.picture?.suits && (await hasTransparentSideData(survey.picture.track));
+  const hasSideAlpha =
+    survey?.picture?.suits && (await hasTransparentSideData(survey.picture.track, job.signal));
 
   if (engineRepacks && everyStreamSuits(survey) && !hasSideAlpha) {
     const originS = originOf(survey);
@@ -72,8 +79,11 @@ export async function* waysToConvert(job: ImportJob, survey: Survey | undefined)
     };
   }
 
-  const probe = await probeOriginal(converting);
-  if (!probe) return;
+  const described = await probeOriginal(converting);
+  if (!described) return;
+  // A decoder that takes everything as limited range would stretch the alpha.
+  const keepsPackets = survey?.picture?.suits && (!hasSideAlpha || decodersHeedColours());
+  const probe = native || keepsPackets ? described : readingSideAlpha(described);
   if (!probe.picture && !probe.sound) throw new EditorError("convertUnknown");
   const { picture, sound, format } = probe;
   const originS = Math.max(0, probe.startS);
@@ -85,6 +95,7 @@ export async function* waysToConvert(job: ImportJob, survey: Survey | undefined)
     return;
   }
   if (picture.storedSize.widthPx === 0) throw new EditorError("convertDamaged");
+  if (picture.needsDolbyVision) throw new EditorError("convertDolbyVision");
 
   const facts = {
     ...common,
@@ -92,7 +103,7 @@ export async function* waysToConvert(job: ImportJob, survey: Survey | undefined)
     lastsS: format === "gif" && probe.durationMs ? probe.durationMs / 1000 : undefined,
   };
   const surveyed = survey?.picture;
-  if ((engineRepacks || hasSideAlpha) && surveyed?.suits) {
+  if ((engineRepacks || hasSideAlpha) && surveyed && keepsPackets) {
     const copied = await copiedPicture(surveyed, originS);
     yield {
       ...facts,

@@ -1,25 +1,14 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
+import { damaged, readerOf } from "@/tests/support/damage";
 import { readMp4Layout } from "./mp4-layout";
+import { locateSamples } from "./mp4-samples";
 import { pictureFormatOf } from "./picture-format";
 import { parseProbe } from "./probe";
 import { isAnimation, kindOf } from "./sniff";
 
 const SEEDED = { seed: 2, numRuns: 500 };
 const latin1 = (text: string) => Uint8Array.from(text, (character) => character.charCodeAt(0));
-
-/** A valid input with some bytes changed and its end cut off. */
-const damaged = (valid: Uint8Array) =>
-  fc
-    .tuple(
-      fc.array(fc.tuple(fc.nat(valid.length - 1), fc.nat(255)), { maxLength: 8 }),
-      fc.nat(2 * valid.length),
-    )
-    .map(([changes, length]) => {
-      const bytes = Uint8Array.from(valid);
-      for (const [index, value] of changes) bytes[index] = value;
-      return bytes.subarray(0, length);
-    });
 
 describe("an MP4's layout", () => {
   const words = (...values: number[]) => Buffer.from(Int32Array.from(values).buffer).swap32();
@@ -52,8 +41,7 @@ describe("an MP4's layout", () => {
     ),
     box("mdat", words(1, 2, 3)),
   ]);
-  const layoutOf = (bytes: Uint8Array) =>
-    readMp4Layout({ sizeBytes: bytes.length, read: async (start, end) => bytes.subarray(start, end) });
+  const layoutOf = (bytes: Uint8Array) => readMp4Layout(readerOf(bytes));
 
   it("gives a delayed edit's span, and refuses a track of two edits", async () => {
     expect(await layoutOf(movie)).toEqual({
@@ -73,6 +61,35 @@ describe("an MP4's layout", () => {
       }),
       SEEDED,
     ));
+
+  const tables = box(
+    "stbl",
+    box("stsz", words(0, 0, 3, 10, 20, 30)),
+    box("stsc", words(0, 2, 1, 2, 1, 2, 1, 1)),
+    box("co64", words(0, 2, 0, 100, 1, 0)),
+  );
+  const indexed = box(
+    "moov",
+    box("trak", box("tkhd", words(0, 0, 0, 7, 0, 0)), box("mdia", box("minf", tables))),
+  );
+  const placesIn = async (bytes: Uint8Array) => [0, 1, 2, 3].map(await locateSamples(readerOf(bytes), 7));
+
+  it("locates samples past 4 GB, and gives whole places or none however its tables are damaged", async () => {
+    expect((await placesIn(indexed)).map((place) => place?.startByte)).toEqual([
+      100,
+      110,
+      2 ** 32,
+      undefined,
+    ]);
+    await fc.assert(
+      fc.asyncProperty(damaged(indexed), async (bytes) =>
+        (await placesIn(bytes))
+          .flatMap((place) => Object.values(place ?? {}))
+          .every((value) => Number.isInteger(value) && value >= 0),
+      ),
+      SEEDED,
+    );
+  });
 });
 
 describe("a stream's picture format", () => {
@@ -132,6 +149,16 @@ At least one output file must be specified`;
       sound: { index: 3, codec: "aac", profile: "LC", sampleRateHz: 44_100, layout: "5.1" },
     });
     expect(parseProbe("/in/original: Invalid data found when processing input")).toBeUndefined();
+  });
+
+  it.each([
+    ["5, level: 4, rpu flag: 1, el flag: 0, bl flag: 1, compatibility id: 0", true],
+    ["10, level: 4, rpu flag: 1, el flag: 0, bl flag: 1, compatibility id: 0", true],
+    ["10, level: 4, rpu flag: 1, el flag: 0, bl flag: 1, compatibility id: 1", false],
+    ["8, level: 5, rpu flag: 1, el flag: 0, bl flag: 1, compatibility id: 4", false],
+  ])("knows whether Dolby Vision profile %s has a base layer", (record, needsDolbyVision) => {
+    const sideData = `Side data:\n      DOVI configuration record: version: 1.0, profile: ${record}`;
+    expect(parseProbe(log.replace("Side data:", sideData)).picture).toMatchObject({ needsDolbyVision });
   });
 
   it("gives only finite numbers however it is damaged", () =>

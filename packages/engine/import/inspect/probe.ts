@@ -7,6 +7,8 @@ interface ProbedStream {
   codec: string;
 }
 
+export type Layer = "colour" | "alpha";
+
 export interface ProbedPicture extends ProbedStream {
   pixelFormat: string;
   storedSize: Size;
@@ -19,8 +21,14 @@ export interface ProbedPicture extends ProbedStream {
   /** FFmpeg's name for it. */
   matrix?: string;
   wideColour?: WideColour;
+  /** Its colours are Dolby Vision's own, with no HLG or HDR10 beneath them, as in profile 5. */
+  needsDolbyVision: boolean;
+  /** It says that alpha travels beside the picture, as in WebM. */
+  hasSideAlpha: boolean;
+  /** The one to use in place of FFmpeg's own choice. */
+  decoder?: string;
   /** Which half of a transparent picture is being converted. Without it, the picture is laid on black. */
-  layer?: "colour" | "alpha";
+  layer?: Layer;
 }
 
 export interface ProbedSound extends ProbedStream {
@@ -49,6 +57,7 @@ interface StreamText extends ProbedStream {
 /** For these, what FFmpeg calls the duration counts from 0 and not from the start. */
 const STATES_ITS_END = ["matroska", "mov", "flv"];
 const FIELD_ORDER = /^(top|bottom) (coded )?first/;
+const DOLBY_VISION_ALONE = /^ +DOVI configuration record: .*profile: (5,|[12]0,.*compatibility id: 0)/m;
 
 function parsePicture({ index, codec, line, block }: StreamText): ProbedPicture {
   const [, pixelFormat = "", notes = "", widthPx = "0", heightPx = "0"] =
@@ -74,6 +83,8 @@ function parsePicture({ index, codec, line, block }: StreamText): ProbedPicture 
     fullRange: traits.includes("pc") || pixelFormat.startsWith("yuvj"),
     matrix: /^(unknown|reserved|)$/.test(matrix) ? undefined : matrix,
     wideColour: wideColourOf(transfer, primaries),
+    needsDolbyVision: DOLBY_VISION_ALONE.test(block),
+    hasSideAlpha: /^ +alpha_mode +: 1$/im.test(block),
   };
 }
 
