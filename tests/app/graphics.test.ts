@@ -75,8 +75,10 @@ it("opens a subtitle file, cuts a word from the video, and saves the rest", asyn
   expect(readFileSync(path, "utf8")).toBe("WEBVTT\n\n1\n00:00:00.000 --> 00:00:02.000\nred sky\n");
 });
 
-it("remembers the logo for the next project", async () => {
+it("refuses a sound as the logo, and remembers a picture for the next project", async () => {
   await openTool("Logo", "logo");
+  await pick(page, "Choose a logo", [["tone.wav", madeFile("wav", ["-f", "lavfi", "-i", "sine=d=1"])]]);
+  await see(page, /“tone.wav” has no picture/);
   await pick(page, "Choose a logo", [
     madeFile("png", ["-f", "lavfi", "-i", "color=red:s=200x100,format=rgba", "-frames:v", "1"]),
   ]);

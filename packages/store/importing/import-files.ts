@@ -51,10 +51,16 @@ function pickOne(kinds: readonly PickKind[]): AppThunk<Promise<PickedFile | unde
     );
 }
 
+/** A picker's filter is only a hint, so the file is held to what was asked for: sound, or else a picture. */
 export function importOneAsset(kinds: readonly PickKind[]): AppThunk<Promise<MediaAsset | undefined>> {
   return async (dispatch) => {
     const file = await dispatch(pickOne(kinds));
-    return file && dispatch(importAsset(file));
+    async function check({ kind, hasAudio, name }: MediaAsset): Promise<void> {
+      const wantsSound = kinds.includes("audio");
+      if (wantsSound && !hasAudio) throw new EditorError("noSoundInFile", { name });
+      if (!wantsSound && kind === "audio") throw new EditorError("noPictureInFile", { name });
+    }
+    return file && dispatch(importAnd(file, check));
   };
 }
 
