@@ -8,6 +8,10 @@ function invalid(path: string, cause: string): EditorError {
   return new EditorError("invalidProject", { path, cause });
 }
 
+function checkEnd(path: string, endMs: number): void {
+  if (endMs > LIMITS.durationMs) throw invalid(path, "it ends after the limit of 24 hours");
+}
+
 /** Sorts the keyframes; of two at one time, the later in the file stays. */
 function tidySpeedKeyframes(clip: Clip): void {
   const byTime = new Map(clip.speedKeyframes.map((keyframe) => [keyframe.atMs, keyframe]));
@@ -32,9 +36,9 @@ export function checkDocument(document: ProjectDocument): void {
     if (!assetIds.has(clip.assetId)) throw invalid(`clips.${index}.assetId`, "no asset has this id");
     if (!trackIds.has(clip.trackId)) throw invalid(`clips.${index}.trackId`, "no track has this id");
     if (clip.outMs <= clip.inMs) throw invalid(`clips.${index}.outMs`, "it must be after inMs");
-    if (clipEndMs(clip) > LIMITS.durationMs)
-      throw invalid(`clips.${index}`, "it ends after the limit of 24 hours");
+    checkEnd(`clips.${index}`, clipEndMs(clip));
   });
+  document.graphics.forEach(({ startMs, durationMs }, index) => checkEnd(`graphics.${index}`, startMs + durationMs));
   for (const track of document.tracks) {
     clipsOnTrack(document, track.id).forEach((clip, index, clips) => {
       // Both edges are rounded, so each may be off by the tolerance.
@@ -52,8 +56,9 @@ export function parseDocument(value: unknown): ProjectDocument {
     throw new EditorError("newerProject", { version });
   const result = documentSchema.safeParse(value);
   if (!result.success) {
-    const [{ path, message }] = result.error.issues;
-    throw invalid(path.join(".") || "document", message);
+    const [issue] = result.error.issues;
+    const cause = issue.code === "too_big" ? `it is past the limit of ${issue.maximum}` : issue.message;
+    throw invalid(issue.path.join(".") || "document", cause);
   }
   result.data.clips.forEach(tidySpeedKeyframes);
   checkDocument(result.data);
