@@ -44,7 +44,9 @@ describe("parseDocument", () => {
 
   it("names the limit that a document is past", () => {
     const graphics = [{ id: "late", type: "shapes", startMs: 86_000_000, durationMs: 500_000 }];
-    expect(() => parseDocument({ ...written, graphics })).toThrow("graphics.0: it ends after the limit of 24 hours");
+    expect(() => parseDocument({ ...written, graphics })).toThrow(
+      "graphics.0: it ends after the limit of 24 hours",
+    );
     const clips = [{ ...clip, effects: Array(65).fill({ type: "blur" }) }];
     expect(() => parseDocument({ ...written, clips })).toThrow("clips.0.effects: it is past the limit of 64");
   });

@@ -38,7 +38,9 @@ export function checkDocument(document: ProjectDocument): void {
     if (clip.outMs <= clip.inMs) throw invalid(`clips.${index}.outMs`, "it must be after inMs");
     checkEnd(`clips.${index}`, clipEndMs(clip));
   });
-  document.graphics.forEach(({ startMs, durationMs }, index) => checkEnd(`graphics.${index}`, startMs + durationMs));
+  document.graphics.forEach(({ startMs, durationMs }, index) =>
+    checkEnd(`graphics.${index}`, startMs + durationMs),
+  );
   for (const track of document.tracks) {
     clipsOnTrack(document, track.id).forEach((clip, index, clips) => {
       // Both edges are rounded, so each may be off by the tolerance.

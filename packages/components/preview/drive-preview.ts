@@ -61,6 +61,12 @@ export function drivePreview(store: AppStore): () => void {
     tellPreview("previewWatch", { meter: watchers.get().meter > 0, scopes: watchers.get().scopes > 0 }),
   );
 
+  function sendPlayhead(): void {
+    showFrame(playhead.get());
+    // Play may have been pressed while there was no engine to hear it.
+    if (playRate.get() !== 0) tellPreview("previewPlay", { rate: playRate.get() });
+  }
+
   function followExtent(fps: number): void {
     const durationMs = selectDurationMs(store.getState());
     const known = extent.get();
@@ -85,8 +91,7 @@ export function drivePreview(store: AppStore): () => void {
     if (!previous) tellPreview("previewOpen", { document: sent });
     else if (changes.length > 0) tellPreview("previewChange", separateMoves(previous, changes));
     followExtent(document.project.fps);
-    if (!previous)
-      [sendSize, sendLoop, sendWatchers, () => showFrame(playhead.get())].forEach((send) => send());
+    if (!previous) [sendSize, sendLoop, sendWatchers, sendPlayhead].forEach((send) => send());
   }
 
   function onStopped(): void {
