@@ -2,10 +2,15 @@ import { nearestEven } from "@/packages/timeline/numbers";
 import type { Size } from "@/packages/timeline/queries";
 import type { MediaAsset } from "@/packages/timeline/schema";
 import type { TimeRange } from "@/packages/timeline/time";
-import { plainLayer } from "@/packages/tools/plan/layer";
+import { IDENTITY } from "@/packages/tools/plan/layer";
 import { framesIn } from "../decode";
 import type { EngineHost } from "../host";
-import { createCompositor } from "../picture/create-compositor";
+import { createCpuDevice } from "../picture/cpu/cpu-device";
+import { createHeap } from "../picture/cpu/heap";
+import type { ColourPlanes } from "../picture/plane";
+import { project } from "../picture/project";
+import { createSourceLoader, evenGrid, standardise, type Source } from "../picture/sources";
+import { Workspace } from "../picture/workspace";
 import type { Task } from "../task";
 import { loadKernels } from "./kernels";
 import type { SmallFrame } from "./pyramid";
@@ -20,6 +25,21 @@ function smallSize({ width, height }: MediaAsset): Size {
   return { widthPx: even(width), heightPx: even(height) };
 }
 
+/** Plain means take a quarter of the work of a cubic filter, and the pyramid softens them anyway. */
+function shrunk(work: Workspace, source: Source, { widthPx: width, heightPx: height }: Size): SmallFrame {
+  return work.scope(() => {
+    const planes = source.colour.map((plane, index) => {
+      const [columns, rows] = index === 0 ? [width, height] : [width / 2, height / 2];
+      const small = work.plane(columns, rows, evenGrid(columns, rows));
+      project(work, small, plane, IDENTITY, "box");
+      return small;
+    });
+    standardise(work, planes as ColourPlanes, source.encoding);
+    const [luma, cb, cr] = planes.map((plane) => work.device.read(plane));
+    return { width, height, luma, cb, cr };
+  });
+}
+
 /** Every frame of a range, upright and small, whatever its format. It reports its own progress. */
 export async function* smallFramesIn(
   host: EngineHost,
@@ -28,33 +48,15 @@ export async function* smallFramesIn(
   task: Task,
 ): AsyncGenerator<SmallFrame & { atMs: number }, void> {
   const size = smallSize(asset);
-  const { widthPx: width, heightPx: height } = size;
-  const area = width * height;
   // Reading a frame back from the GPU costs more than shrinking it here.
-  const [compositor] = await Promise.all([createCompositor("cpu"), loadKernels()]);
-  try {
-    for await (const picture of framesIn(host, asset, range, task.signal)) {
-      const atMs = picture.timestampMs;
-      const layer = plainLayer(asset.id, { kind: "media", asset, sourceMs: atMs, blendFrames: false });
-      layer.geometry.fit = "fill";
-      const frame = await compositor.compose(
-        { ...size, timelineMs: atMs, layers: [layer] },
-        new Map([[layer, picture]]),
-        0,
-      );
-      const bytes = new Uint8Array(1.5 * area);
-      const isInterleaved = frame.format === "NV12";
-      await frame.copyTo(bytes).finally(() => frame.close());
-      const colour = bytes.subarray(area);
-      const [cb, cr] = [0, 1].map((plane) =>
-        isInterleaved
-          ? colour.filter((_, at) => at % 2 === plane)
-          : colour.subarray((plane * area) / 4, ((plane + 1) * area) / 4),
-      );
-      yield { atMs, width, height, luma: bytes.subarray(0, area), cb, cr };
-      task.report({ fraction: Math.max(0, (atMs - range.startMs) / (range.endMs - range.startMs)) });
-    }
-  } finally {
-    compositor.dispose();
+  const [heap] = await Promise.all([createHeap(), loadKernels()]);
+  const work = new Workspace(createCpuDevice(heap), heap);
+  const loader = createSourceLoader(work);
+  for await (const picture of framesIn(host, asset, range, task.signal)) {
+    const atMs = picture.timestampMs;
+    const frame = shrunk(work, await loader.picture(picture, "whileUsed"), size);
+    work.endFrame();
+    yield { ...frame, atMs };
+    task.report({ fraction: Math.max(0, (atMs - range.startMs) / (range.endMs - range.startMs)) });
   }
 }
