@@ -8,6 +8,8 @@ module.exports = {
   darkMode: "class",
   // Otherwise every element of the page declares fifty variables, which doubles what restyling it costs.
   experimental: { optimizeUniversalDefaults: (process.env.NATIVEWIND_OS ?? "web") === "web" },
+  // A tap would otherwise leave its button looking hovered.
+  future: { hoverOnlyWhenSupported: true },
   theme: {
     extend: {
       colors: Object.fromEntries(

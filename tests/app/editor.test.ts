@@ -2,7 +2,7 @@ import { afterAll, beforeAll, describe, expect, test } from "vitest";
 import { startApp, type TestApp } from "../support/app";
 import { eventually, middleOf, openEditorOn, trackOf, type EditorOn } from "../support/editor";
 import { colourAt } from "../support/judge";
-import { colourCard, numberedClip, numberOn } from "../support/made-clips";
+import { colourCard, madeSound, numberedClip, numberOn } from "../support/made-clips";
 import { accessibilityFaults, button, pick, see, startProject } from "../support/screens";
 
 let app: TestApp;
@@ -57,6 +57,14 @@ describe("at a desk", () => {
     await keys("Control+z", "Control+z", "Control+z", "Control+z");
     await eventually(spans).toEqual(UNTOUCHED);
     expect(await button(editor.page, "Undo").isDisabled()).toBe(true);
+  });
+
+  test("Enter selects the clip that has the focus, and does nothing else", async () => {
+    await keys("Home", "Tab");
+    await editor.item("two.mp4").press("Enter");
+    await eventually(() => editor.item("two.mp4").getAttribute("aria-pressed")).toBe("true");
+    expect(await editor.playheadMs()).toBe(0);
+    await keys("Escape");
   });
 
   test("a trim handle shows the frame under it, snaps to a marker and is one step", async () => {
@@ -185,35 +193,98 @@ describe("at a desk", () => {
   });
 });
 
-test("on a phone the playhead stays put, two fingers zoom, and a panel leaves the picture clear", async () => {
-  const editor = await openTwoClips("phone");
-  const { page, touch } = editor;
-  await editor.goTo(5000);
-  await eventually(async () => numberOn(await editor.shown())).toBe(1030);
-  const scale = await editor.ptPerMs();
-  expect((await editor.item("two.mp4").boundingBox()).x).toBeCloseTo(195 - 1000 * scale, -0.7);
+// Each test goes on from the last.
+describe("on a phone", () => {
+  let editor: EditorOn;
+  const placeOfOverlay = async () => trackOf(await editor.saved(), "V2")[0]?.effects[0].params;
+  beforeAll(async () => void (editor = await openTwoClips("phone")));
+  afterAll(() => editor.context.close());
 
-  const { y } = await middleOf(editor.timeline);
-  const fingers = (apart: number) => [
-    { x: 200 - apart, y: y + 80, id: 0 },
-    { x: 200 + apart, y: y + 80, id: 1 },
-  ];
-  await touch("touchStart", ...fingers(30));
-  for (const apart of [45, 60, 90, 120]) await touch("touchMove", ...fingers(apart));
-  await touch("touchEnd");
-  await eventually(editor.ptPerMs).toBeGreaterThan(1.5 * scale);
-  expect(await editor.playheadMs()).toBe(5000);
+  test("the playhead stays put, two fingers zoom, and a panel leaves the picture clear", async () => {
+    const { page } = editor;
+    await editor.goTo(5000);
+    await eventually(async () => numberOn(await editor.shown())).toBe(1030);
+    const scale = await editor.ptPerMs();
+    expect((await editor.item("two.mp4").boundingBox()).x).toBeCloseTo(195 - 1000 * scale, -0.7);
 
-  await editor.tab("Sound");
-  await editor.press("Volume");
-  const slider = page.getByRole("slider", { name: "Volume" });
-  await slider.tap({ position: { x: 40, y: 22 } });
-  await eventually(
-    async () => trackOf(await editor.saved(), "V1")[1].effects[0]?.params.gainDb ?? 0,
-  ).toBeLessThan(-6);
-  const [picture, panel] = await Promise.all(
-    [page.locator("canvas"), page.getByRole("region")].map((part) => part.boundingBox()),
-  );
-  expect(panel.y).toBeGreaterThan(picture.y + picture.height);
-  expect(editor.pageErrors).toEqual([]);
+    const { y } = await middleOf(editor.timeline);
+    await editor.pinch({ x: 200, y: y + 80, apart: 60, degrees: 0 }, { apart: 120 });
+    await eventually(async () => (await editor.ptPerMs()) / scale).toBeCloseTo(2, 1);
+    expect(await editor.playheadMs()).toBe(5000);
+
+    await editor.tab("Sound");
+    await editor.press("Volume");
+    const slider = page.getByRole("slider", { name: "Volume" });
+    await slider.tap({ position: { x: 40, y: 22 } });
+    await eventually(
+      async () => trackOf(await editor.saved(), "V1")[1].effects[0]?.params.gainDb ?? 0,
+    ).toBeLessThan(-6);
+    const [picture, panel] = await Promise.all(
+      [page.locator("canvas"), page.getByRole("region")].map((part) => part.boundingBox()),
+    );
+    expect(panel.y).toBeGreaterThan(picture.y + picture.height);
+    await editor.press("Done");
+  });
+
+  test("a tap just beyond a handle selects the neighbour, and one near a marker goes to it", async () => {
+    const { x, y } = (await editor.item("two.mp4").boundingBox())!;
+    await editor.tapAt({ x: x - 24, y: y + 20 });
+    await eventually(() => editor.item("one.mp4").getAttribute("aria-pressed")).toBe("true");
+
+    await editor.press("Add or remove marker");
+    const rulerY = (await editor.timeline.boundingBox())!.y + 12;
+    await editor.tapAt({ x: 195 + 60, y: rulerY });
+    await eventually(editor.playheadMs).toBeGreaterThan(5200);
+    await editor.tapAt({ x: 195 - 60 + 6, y: rulerY });
+    await eventually(editor.playheadMs).toBe(5000);
+  });
+
+  test("a swipe from an empty track's label scrubs, and a tap on it asks for a file", async () => {
+    const { page } = editor;
+    await editor.drag(await middleOf(button(page, "Overlay, V2")), { x: 1000 * (await editor.ptPerMs()) });
+    await eventually(async () => Math.round((await editor.playheadMs()) / 500)).toBe(8);
+    await pick(page, "Overlay, V2", [["card.mp4", colourCard("#008800")]]);
+    await eventually(placeOfOverlay).toEqual({ scale: 0.5 });
+  });
+
+  test("two fingers size, turn and move a layer as one step, and so does its corner button", async () => {
+    const knob = editor.page.getByTestId("corner button");
+    await knob.waitFor();
+    const centre = await middleOf(editor.picture);
+    const { width, height } = (await editor.picture.boundingBox())!;
+    // One finger above the picture and one below it.
+    const from = { ...centre, apart: height + 40, degrees: 90 };
+    await editor.pinch(from, { apart: from.apart * 0.8, degrees: 120, x: centre.x - width / 10 });
+    const near = (value: number) => expect.closeTo(value, 2);
+    await eventually(placeOfOverlay).toEqual({ scale: near(0.4), rotation: 30, x: near(-0.1), y: near(0) });
+    // The outline comes from the engine, a moment after each change.
+    await eventually(async () => (await middleOf(knob)).x).toBeLessThan(centre.x + width / 12);
+    await editor.press("Undo");
+    await eventually(placeOfOverlay).toEqual({ scale: 0.5 });
+
+    await eventually(async () => (await middleOf(knob)).x).toBeGreaterThan(centre.x + width / 4);
+    const corner = await middleOf(knob);
+    const [across, down] = [corner.x - centre.x, corner.y - centre.y];
+    await editor.drag(corner, { x: -0.8 * down - across, y: 0.8 * across - down });
+    await eventually(placeOfOverlay).toEqual({ scale: near(0.4), rotation: 90 });
+  });
+
+  test("the Edit tab offers only what fits the selection, and 320 points hold every button", async () => {
+    const { page } = editor;
+    await editor.tab("Edit");
+    await button(page, "Crop").waitFor();
+    await pick(page, "Music, A1", [["song.wav", madeSound("0.1*sin(2*PI*220*t)", { durationS: 2 })]]);
+    await button(page, "Crop").waitFor({ state: "detached" });
+    await button(page, "Volume").waitFor();
+
+    await page.setViewportSize({ width: 320, height: 568 });
+    const rightOf = (name: string) =>
+      button(page, name).evaluate((part) => part.getBoundingClientRect().right);
+    await eventually(() => rightOf("More actions")).toBeLessThanOrEqual(320);
+    await editor.press("Loop playback");
+    await button(page, "B a frame later").waitFor();
+    expect(await rightOf("Loop playback")).toBeLessThanOrEqual(320);
+    expect(await accessibilityFaults(page)).toEqual([]);
+    expect(editor.pageErrors).toEqual([]);
+  });
 });

@@ -104,3 +104,23 @@ test("a free user's second overlay opens the Paywall, and no V3 is made", async 
   await screen.findByRole("button", { name: "Buy Pro" });
   expect(slots()).toEqual(["V1", "V2"]);
 });
+
+test("cancelling the stabiliser's analysis stops it and switches the effect off, until it is asked for again", async () => {
+  const { clips } = await openEditor();
+  const analyses: AbortSignal[] = [];
+  // An earlier test's spy would otherwise end up calling itself.
+  jest.spyOn(engine, "call").mockRestore();
+  const { call } = engine;
+  jest.spyOn(engine, "call").mockImplementation((name, input, options) => {
+    if (name !== "reportSteadying") return call(name, input, options);
+    analyses.push(options.signal);
+    return new Promise(() => {});
+  });
+  await press("Smart", "tab");
+  await press("Stabilise");
+  await press("Cancel");
+  expect(clips()[0].effects).toMatchObject([{ type: "stabilise", enabled: false }]);
+  await press("Switch on Stabilise");
+  await screen.findByText("Analysing camera movement");
+  expect(analyses.map(({ aborted }) => aborted)).toEqual([true, false]);
+});

@@ -11,6 +11,7 @@ import { readFrames } from "./judge";
 import { button, savedProjects } from "./screens";
 
 type Point = { x: number; y: number };
+type Pose = Point & { apart: number; degrees: number };
 
 export const eventually = <Value>(read: () => Promise<Value>) =>
   expect.poll(read, { timeout: 60_000, interval: 100 });
@@ -61,6 +62,22 @@ export async function openEditorOn(app: TestApp, size: ScreenSize) {
     await (byTouch ? touch("touchEnd") : page.mouse.up());
   }
 
+  /** Two fingers from one pose to another. A pose is their centre, how far apart they are and their angle. */
+  async function pinch(from: Pose, to: Partial<Pose>) {
+    const fingersAt = (share: number) => {
+      const between = (name: keyof Pose) => from[name] + ((to[name] ?? from[name]) - from[name]) * share;
+      const [reach, angle] = [between("apart") / 2, (between("degrees") * Math.PI) / 180];
+      return [-1, 1].map((side, id) => ({
+        id,
+        x: between("x") + side * reach * Math.cos(angle),
+        y: between("y") + side * reach * Math.sin(angle),
+      }));
+    };
+    await touch("touchStart", ...fingersAt(0));
+    for (const share of [0.25, 0.5, 0.75, 1]) await touch("touchMove", ...fingersAt(share));
+    await touch("touchEnd");
+  }
+
   async function playheadMs() {
     const [minutes, seconds] = (await clock.getAttribute("aria-valuetext"))!.split(":").map(Number);
     return Math.round((minutes * 60 + seconds) * 1000);
@@ -92,6 +109,7 @@ export async function openEditorOn(app: TestApp, size: ScreenSize) {
     tapAt,
     drag,
     touch,
+    pinch,
     playheadMs,
     ptPerMs,
     press: (name: string | RegExp) => tap(button(page, name).last()),

@@ -6,6 +6,7 @@ import {
   PointerType,
   State,
   type ComposedGesture,
+  type GestureTouchEvent,
   type GestureUpdateEvent,
   type PanGestureHandlerEventPayload,
 } from "react-native-gesture-handler";
@@ -23,6 +24,12 @@ export interface DragPoint {
   touch: boolean;
 }
 
+/** Where two fingers are centred, and how they have changed since the last call. */
+export interface Pinch extends Pick<DragPoint, "x" | "y" | "dx" | "dy"> {
+  scale: number;
+  degrees: number;
+}
+
 export interface DragHandlers {
   /** At once, before it is known whether a tap or a drag follows. */
   onPress?(point: DragPoint): void;
@@ -34,8 +41,7 @@ export interface DragHandlers {
   onTap?(point: DragPoint): void;
   /** After every `onPress`, last of all. */
   onRelease?(): void;
-  /** Two fingers. Each value is the change since the last call. */
-  onPinch?(change: { scale: number; degrees: number }): void;
+  onPinch?(change: Pinch): void;
   onPinchEnd?(): void;
 }
 
@@ -52,6 +58,25 @@ const RESTING_MS = 80;
 
 type PanEvent = GestureUpdateEvent<PanGestureHandlerEventPayload>;
 
+interface Fingers {
+  x: number;
+  y: number;
+  apartPt: number;
+  degrees: number;
+}
+
+function fingersOf({ allTouches, numberOfTouches }: GestureTouchEvent): Fingers | undefined {
+  if (numberOfTouches !== 2 || allTouches.length !== 2) return undefined;
+  const [first, second] = [...allTouches].sort((a, b) => a.id - b.id);
+  const [across, down] = [second.x - first.x, second.y - first.y];
+  return {
+    x: first.x + across / 2,
+    y: first.y + down / 2,
+    apartPt: Math.max(1, Math.hypot(across, down)),
+    degrees: (Math.atan2(down, across) * 180) / Math.PI,
+  };
+}
+
 interface Drag {
   gesture: ComposedGesture;
   setHandlers(handlers: DragHandlers): void;
@@ -63,6 +88,7 @@ function createDrag(axis: "x" | "both", pinches: boolean, testID = ""): Drag {
   let last: DragPoint;
   let movedAtMs = 0;
   let pinched = false;
+  let fingers: Fingers | undefined;
   /** The browser's gesture handler takes Enter on a focused child for a press, at a place that means nothing. */
   let byKey = false;
   const pointOf = (event: PanEvent): DragPoint => {
@@ -99,20 +125,32 @@ function createDrag(axis: "x" | "both", pinches: boolean, testID = ""): Drag {
       if (event.state === State.FAILED && still) handlers.onTap?.(last);
       handlers.onRelease?.();
     },
-    pinch({ scaleChange = 1, rotationChange = 0 }: { scaleChange?: number; rotationChange?: number }): void {
+    // From the touches, since a browser's recogniser drops the first 45 points of every pinch.
+    touches(event: GestureTouchEvent): void {
+      const [was, now] = [fingers, fingersOf(event)];
+      if (!now) return on.pinchEnd();
+      fingers = now;
       pinched = true;
-      handlers.onPinch?.({ scale: scaleChange, degrees: (rotationChange * 180) / Math.PI });
+      if (!was) return;
+      const { x, y } = now;
+      const turned = now.degrees - was.degrees;
+      const degrees = turned - 360 * Math.round(turned / 360);
+      handlers.onPinch?.({ x, y, dx: x - was.x, dy: y - was.y, scale: now.apartPt / was.apartPt, degrees });
     },
-    pinchEnd: () => handlers.onPinchEnd?.(),
+    pinchEnd(): void {
+      if (fingers) handlers.onPinchEnd?.();
+      fingers = undefined;
+    },
   };
   const pan = Gesture.Pan().runOnJS(true).maxPointers(1).withTestId(testID);
   pan.onBegin(on.begin).onStart(on.start).onUpdate(on.update).onEnd(on.end).onFinalize(on.finalize);
   if (axis === "x") pan.activeOffsetX([-START_PT, START_PT]).failOffsetY([-2 * TAP_PT, 2 * TAP_PT]);
   else pan.minDistance(START_PT);
-  const pinch = Gesture.Pinch().runOnJS(true).onChange(on.pinch).onEnd(on.pinchEnd);
-  const turn = Gesture.Rotation().runOnJS(true).onChange(on.pinch).onEnd(on.pinchEnd);
+  const pinch = Gesture.Pinch().runOnJS(true).withTestId(`${testID} pinch`);
+  pinch.onTouchesDown(on.touches).onTouchesMove(on.touches).onTouchesUp(on.pinchEnd);
+  pinch.onTouchesCancelled(on.pinchEnd).onFinalize(on.pinchEnd);
   return {
-    gesture: pinches ? Gesture.Simultaneous(pan, pinch, turn) : Gesture.Simultaneous(pan),
+    gesture: pinches ? Gesture.Simultaneous(pan, pinch) : Gesture.Simultaneous(pan),
     setHandlers: (latest) => void (handlers = latest),
   };
 }

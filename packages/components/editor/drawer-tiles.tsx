@@ -1,15 +1,18 @@
 import type { TFunction } from "i18next";
 import { memo, type ReactElement } from "react";
+import { shallowEqual } from "react-redux";
 import { useTranslation } from "@/packages/i18n";
-import { selectActiveItem } from "@/packages/store/editor";
-import { useAppDispatch, useAppSelector } from "@/packages/store/store";
+import { selectActiveItem, selectDocument } from "@/packages/store/editor";
+import { useAppDispatch, useAppSelector, type RootState } from "@/packages/store/store";
+import { isClip } from "@/packages/timeline/edits";
 import { ALL_TOOLS, findTool } from "@/packages/tools/catalogue";
-import { entryOf } from "@/packages/tools/edits";
+import { entryOf, toolFits } from "@/packages/tools/edits";
 import { TOOL_GROUPS, type Tool } from "@/packages/tools/tool";
 import type { IconName } from "../ui";
 import type { CommandName } from "./commands";
 import { isLocked, openTool } from "./open-tool";
 import { Tile, type TileProps } from "./tile";
+import { useAfterPaint } from "./use-after-paint";
 import { useCommand } from "./use-command";
 
 export const DRAWER_TABS = ["add", ...TOOL_GROUPS] as const;
@@ -65,20 +68,38 @@ function CommandTile({ name, columns }: Layout & { name: CommandName }): ReactEl
   return <Tile {...useCommand(name)} columns={columns} />;
 }
 
-export function DrawerTiles({ tab, columns }: Layout & { tab: DrawerTab }): ReactElement[] {
-  const graphicType = useAppSelector((state) => {
-    const item = selectActiveItem(state);
-    return item && "type" in item ? item.type : undefined;
-  });
-  if (tab === "add") return ADDING.map((name) => <CommandTile key={name} name={name} columns={columns} />);
-  const inGroup = ALL_TOOLS.filter(({ group }) => group === tab);
-  // A selected graphic's own tool leads the editing tab, and what is free comes before what may be locked.
-  const own = tab === "editing" && graphicType ? findTool(graphicType) : undefined;
-  const tools = [
-    ...(own ? [own] : []),
-    ...["free", "pro"].flatMap((wanted) => inGroup.filter(({ tier }) => tier === wanted)),
-  ];
+/** What is free comes before what may be locked. */
+function toolsIn(tab: DrawerTab): Tool[] {
+  return ["free", "pro"].flatMap((wanted) =>
+    ALL_TOOLS.filter(({ group, tier }) => group === tab && tier === wanted),
+  );
+}
+
+/** A phone has no inspector to offer these, some of which belong to other groups. */
+const LEADING_ON_PHONES = ["trim", "split", "speed", "volume", "transitions", "crop", "filters", "fade"];
+
+/** A selected graphic's own tool leads, and what does not fit the selection is left out. */
+function editingTools(state: RootState, leading: readonly string[]): Tool[] {
+  const item = selectActiveItem(state);
+  if (!item) return toolsIn("editing");
+  const fitting = [...new Set([...leading.map((key) => findTool(key)!), ...toolsIn("editing")])].filter(
+    (tool) => tool.appliesTo.includes("project") || toolFits(tool, selectDocument(state), item),
+  );
+  return isClip(item) ? fitting : [findTool(item.type)!, ...fitting];
+}
+
+const selectRowOfTools = (state: RootState): Tool[] => editingTools(state, LEADING_ON_PHONES);
+const selectGridOfTools = (state: RootState): Tool[] => editingTools(state, []);
+
+function EditingTiles({ columns }: Layout): ReactElement[] {
+  const tools = useAfterPaint(columns ? selectGridOfTools : selectRowOfTools, shallowEqual);
   return tools.map((tool) => <ToolTile key={tool.key} tool={tool} columns={columns} />);
+}
+
+export function DrawerTiles({ tab, columns }: Layout & { tab: DrawerTab }): ReactElement | ReactElement[] {
+  if (tab === "add") return ADDING.map((name) => <CommandTile key={name} name={name} columns={columns} />);
+  if (tab === "editing") return <EditingTiles columns={columns} />;
+  return toolsIn(tab).map((tool) => <ToolTile key={tool.key} tool={tool} columns={columns} />);
 }
 
 const folded = (text: string): string =>

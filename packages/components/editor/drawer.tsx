@@ -2,6 +2,8 @@ import { clsx } from "clsx";
 import { useState, type ReactElement } from "react";
 import { ScrollView, View } from "react-native";
 import { useTranslation } from "@/packages/i18n";
+import { selectActiveItem } from "@/packages/store/editor";
+import { isClip } from "@/packages/timeline/edits";
 import { useAppStore, type RootState } from "@/packages/store/store";
 import { MediaList } from "../panels/editing/media-list";
 import { Dialog, Icon, IconButton, Text, TextField, Touchable } from "../ui";
@@ -9,6 +11,12 @@ import { DRAWER_TABS, DrawerTiles, searchTools, TAB_ICONS, ToolTile, type Drawer
 import { useAfterPaint } from "./use-after-paint";
 
 const selectActiveId = (state: RootState): string | undefined => state.editor.selectedIds.at(-1);
+/** Its track, or its kind of graphic. */
+function selectActiveKind(state: RootState): string | undefined {
+  const item = selectActiveItem(state);
+  return item && (isClip(item) ? item.trackId : item.type);
+}
+
 const selectNothing = (): undefined => undefined;
 
 /** With `followsSelection`, selecting something leaves the tab for adding, which has nothing more to offer it. */
@@ -65,6 +73,7 @@ export function BottomDrawer(): ReactElement {
   const { t } = useTranslation();
   const [tab, setTab] = useDrawerTab(true);
   const [query, setQuery] = useState<string | null>(null);
+  const kind = useAfterPaint(selectActiveKind);
   return (
     <View className="bg-surface">
       <View className="flex-row ps-1">
@@ -97,7 +106,8 @@ export function BottomDrawer(): ReactElement {
         </ScrollView>
       </View>
       <ScrollView
-        key={tab}
+        // Another kind of selection has other tools, and their row starts from its beginning.
+        key={tab === "editing" ? `${tab} ${kind}` : tab}
         horizontal
         showsHorizontalScrollIndicator={false}
         className="grow-0"

@@ -31,6 +31,9 @@ const THREE_COLUMNS_PT = 1120;
 /** Below this, as on a phone held sideways, a panel also needs the height of the timeline. */
 const SHORT_PT = 520;
 
+/** Below this, as on a small phone or above a keyboard, the top bar gives its room to the picture while a sheet is up. */
+const LOW_PT = 640;
+
 const leaveFullScreen = (): void => fullScreen.set(false);
 
 function PanelTransport(): ReactElement {
@@ -76,7 +79,7 @@ export function Editor(): ReactElement {
   return (
     <View className="flex-1 bg-background" style={{ paddingLeft: insets.left, paddingRight: insets.right }}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        {!filling && <TopBar wide={wide} />}
+        {!filling && !(hasSheet && window.height < LOW_PT) && <TopBar wide={wide} />}
         <View className="min-h-0 flex-1 flex-row">
           {wide && !filling && (
             <SideDrawer folded={hasPanel && !roomy} hasInspector={roomy} onUnfold={closePanel} />

@@ -31,14 +31,18 @@ const Time = memo(function Time({ text, tone }: { text: string; tone?: Tone }): 
   );
 });
 
-function Clock({ withTotal }: { withTotal: boolean }): ReactElement {
+/** A phone has no room for the length beside the time, and shows it below. */
+function Clock({ total }: { total?: "beside" | "below" }): ReactElement {
   const { t } = useTranslation();
   const { durationMs, fps } = useSignal(extent);
   const playheadMs = usePlayheadMs();
   const text = timecode(playheadMs);
   return (
     <View
-      className="min-h-11 flex-row flex-wrap content-center items-center gap-x-1 rounded-md px-2"
+      className={clsx(
+        "min-h-11 justify-center rounded-md",
+        total === "below" ? "px-1" : "flex-row items-center gap-1 px-2",
+      )}
       {...adjustable({
         label: t("editor.playhead"),
         value: frameOnScreen(playheadMs, fps),
@@ -49,7 +53,7 @@ function Clock({ withTotal }: { withTotal: boolean }): ReactElement {
       })}
     >
       <Time text={text} />
-      {withTotal && <Time text={`/ ${timecode(durationMs)}`} tone="muted" />}
+      {total && <Time text={`${total === "beside" ? "/ " : ""}${timecode(durationMs)}`} tone="muted" />}
     </View>
   );
 }
@@ -111,9 +115,7 @@ export function Transport({ wide }: { wide: boolean }): ReactElement {
   return (
     <Direction fixed="ltr" className={ROW}>
       <View className="min-w-0 flex-1 flex-row">
-        <View className="shrink">
-          <Clock withTotal />
-        </View>
+        <Clock total={wide ? "beside" : "below"} />
       </View>
       <CommandButton name="previousFrame" />
       <PlayButton />
@@ -133,7 +135,7 @@ export function SlimTransport({ marked, onLeave }: { marked?: TimeRange; onLeave
   return (
     <Direction fixed="ltr" className={ROW}>
       <PlayButton />
-      <Clock withTotal={!!onLeave} />
+      <Clock total={onLeave && "beside"} />
       <Scrubber marked={marked} />
       {onLeave ? (
         <IconButton icon="fullscreen-exit" label={t("editor.leaveFullScreen")} onPress={onLeave} />

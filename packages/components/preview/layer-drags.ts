@@ -1,5 +1,12 @@
 import { haptics } from "@/packages/platform/haptics";
-import { endGesture, runEdit, selectActiveItem, selectDocument, selected } from "@/packages/store/editor";
+import {
+  endGesture,
+  panelOpened,
+  runEdit,
+  selectActiveItem,
+  selectDocument,
+  selected,
+} from "@/packages/store/editor";
 import type { AppStore } from "@/packages/store/store";
 import { findItem, isClip, isMainTrack, type Item } from "@/packages/timeline/edits";
 import type { ProjectDocument } from "@/packages/timeline/schema";
@@ -18,14 +25,29 @@ type Transform = Record<"x" | "y" | "scale" | "rotation", number>;
 
 const KNOB_REACH_PT = 22;
 export const KNOB_PT = 24;
+const UNPINCHED = { scale: 1, degrees: 0, dx: 0, dy: 0 };
 
 /** In points on the picture. */
 export const guides = createSignal<{ x?: number; y?: number }>({});
 
-/** At the bottom right corner, but inside the picture, where it can be reached. */
-export function knobOf(corners: readonly Point[], { width, height }: PictureSize): Point {
-  const inset = KNOB_PT / 2 + 2;
-  return [clamp(corners[2][0], inset, width - inset), clamp(corners[2][1], inset, height - inset)];
+/** The picture, and how far the stage reaches beyond it on each side. Fingers may lie there too. */
+export interface Stage extends PictureSize {
+  marginX: number;
+  marginY: number;
+}
+
+/** Just off the bottom right corner, so that it leaves a small layer clear, but never out of reach. */
+export function knobOf(corners: readonly Point[], { width, height, marginX, marginY }: Stage): Point {
+  const [[cornerX, cornerY], [centreX, centreY]] = [corners[2], centreOf(corners)];
+  const outwards = KNOB_PT / 3 / Math.max(1, Math.hypot(cornerX - centreX, cornerY - centreY));
+  const within = (at: number, length: number, margin: number): number => {
+    const beyond = Math.min(margin, KNOB_PT) - KNOB_PT / 2 - 2;
+    return clamp(at, -beyond, length + beyond);
+  };
+  return [
+    within(cornerX + (cornerX - centreX) * outwards, width, marginX),
+    within(cornerY + (cornerY - centreY) * outwards, height, marginY),
+  ];
 }
 
 export function isBackdrop(document: ProjectDocument, item: Item): boolean {
@@ -40,9 +62,9 @@ interface Grip {
 }
 
 /** Moves, scales and turns layers right on the picture, through their `transform` effect. */
-export function createLayerDrags(store: AppStore, size: PictureSize): DragHandlers {
+export function createLayerDrags(store: AppStore, size: Stage): DragHandlers {
   let grip: Grip | undefined;
-  let pinch = { scale: 1, degrees: 0 };
+  let pinch = UNPINCHED;
 
   function layers(): { item: Item; corners: Point[] }[] {
     const document = selectDocument(store.getState());
@@ -54,7 +76,8 @@ export function createLayerDrags(store: AppStore, size: PictureSize): DragHandle
 
   const activeLayer = (): ReturnType<typeof layers>[number] | undefined =>
     layers().find(({ item }) => item === selectActiveItem(store.getState()));
-  const layerAt = ({ x, y }: DragPoint): ReturnType<typeof layers>[number] | undefined =>
+  const onPicture = ({ x, y }: Pick<DragPoint, "x" | "y">): Point => [x - size.marginX, y - size.marginY];
+  const layerAt = ([x, y]: Point): ReturnType<typeof layers>[number] | undefined =>
     layers()
       .filter(({ corners }) => contains(corners, x, y))
       .at(-1);
@@ -84,63 +107,85 @@ export function createLayerDrags(store: AppStore, size: PictureSize): DragHandle
     if (!store.dispatch(runEdit(edit, { gesture: "layer" }))) grip = undefined;
   }
 
-  function scaleAndTurn(held: Grip, scale: number, degrees: number): void {
-    set(held, { scale: held.from.scale * scale, rotation: caughtAngle(held.from.rotation + degrees) });
+  const scaledAndTurned = ({ from }: Grip, scale: number, degrees: number): Partial<Transform> => ({
+    scale: from.scale * scale,
+    rotation: caughtAngle(from.rotation + degrees),
+  });
+
+  /** Caught where any of the points meets a guide. */
+  function shifted({ from }: Grip, points: Point[], dx: number, dy: number): Partial<Transform> {
+    const { width, height } = size;
+    const across = caughtShift(
+      points.map(([x]) => x),
+      dx,
+      width,
+    );
+    const down = caughtShift(
+      points.map(([, y]) => y),
+      dy,
+      height,
+    );
+    const shown = guides.get();
+    if ((across.guide ?? shown.x) !== shown.x || (down.guide ?? shown.y) !== shown.y) haptics.tick();
+    guides.set({ x: across.guide, y: down.guide });
+    return { x: from.x + across.shift / width, y: from.y + down.shift / height };
   }
 
   function letGo(): void {
     grip = undefined;
-    pinch = { scale: 1, degrees: 0 };
+    pinch = UNPINCHED;
     guides.set({});
     store.dispatch(endGesture());
   }
 
   return {
     onTap(point) {
-      const layer = layerAt(point);
-      store.dispatch(selected(layer ? [layer.item.id] : []));
+      const [x, y] = onPicture(point);
+      const layer = x >= 0 && x <= size.width && y >= 0 && y <= size.height ? layerAt([x, y]) : undefined;
+      // A second tap on a title is for changing its words.
+      if (layer && layer.item === activeLayer()?.item && !isClip(layer.item))
+        store.dispatch(panelOpened(layer.item.type));
+      else store.dispatch(selected(layer ? [layer.item.id] : []));
     },
     onStart(point) {
+      const [x, y] = onPicture(point);
       const active = activeLayer();
+      const isOnActive = !!active && contains(active.corners, x, y);
       const [knobX, knobY] = active ? knobOf(active.corners, size) : [NaN, NaN];
-      if (Math.hypot(point.x - knobX, point.y - knobY) < KNOB_REACH_PT) return take(active, true);
+      if (Math.hypot(x - knobX, y - knobY) < (isOnActive ? KNOB_PT / 2 + 2 : KNOB_REACH_PT))
+        return take(active, true);
       const document = selectDocument(store.getState());
-      if (active && !isBackdrop(document, active.item) && contains(active.corners, point.x, point.y))
-        return take(active, false);
+      if (isOnActive && !isBackdrop(document, active.item)) return take(active, false);
       // The main picture is moved only on purpose, once it is selected.
-      const top = layerAt(point);
+      const top = layerAt([x, y]);
       if (top && (!isBackdrop(document, top.item) || top.item === active?.item)) take(top, false);
     },
-    onMove({ x, y, dx, dy }) {
+    onMove(point) {
       if (!grip) return;
-      const { corners, from } = grip;
-      if (grip.byKnob) {
-        const [centreX, centreY] = centreOf(corners);
-        const [nowX, nowY, thenX, thenY] = [x - centreX, y - centreY, x - dx - centreX, y - dy - centreY];
-        const degrees = ((Math.atan2(nowY, nowX) - Math.atan2(thenY, thenX)) * 180) / Math.PI;
-        return scaleAndTurn(grip, Math.hypot(nowX, nowY) / Math.max(1, Math.hypot(thenX, thenY)), degrees);
-      }
-      const { width, height } = size;
-      const across = caughtShift(
-        corners.map(([cornerX]) => cornerX),
-        dx,
-        width,
+      const { dx, dy } = point;
+      if (!grip.byKnob) return set(grip, shifted(grip, grip.corners, dx, dy));
+      const [[x, y], [centreX, centreY]] = [onPicture(point), centreOf(grip.corners)];
+      const [nowX, nowY, thenX, thenY] = [x - centreX, y - centreY, x - dx - centreX, y - dy - centreY];
+      const degrees = ((Math.atan2(nowY, nowX) - Math.atan2(thenY, thenX)) * 180) / Math.PI;
+      set(
+        grip,
+        scaledAndTurned(grip, Math.hypot(nowX, nowY) / Math.max(1, Math.hypot(thenX, thenY)), degrees),
       );
-      const down = caughtShift(
-        corners.map(([, cornerY]) => cornerY),
-        dy,
-        height,
-      );
-      const shown = guides.get();
-      if ((across.guide ?? shown.x) !== shown.x || (down.guide ?? shown.y) !== shown.y) haptics.tick();
-      guides.set({ x: across.guide, y: down.guide });
-      set(grip, { x: from.x + across.shift / width, y: from.y + down.shift / height });
     },
     onEnd: letGo,
-    onPinch({ scale, degrees }) {
-      if (!grip) take(activeLayer(), false);
-      pinch = { scale: pinch.scale * scale, degrees: pinch.degrees + degrees };
-      if (grip) scaleAndTurn(grip, pinch.scale, pinch.degrees);
+    onPinch(change) {
+      if (!grip) take(activeLayer() ?? layerAt(onPicture(change)), false);
+      if (!grip) return;
+      pinch = {
+        scale: pinch.scale * change.scale,
+        degrees: pinch.degrees + change.degrees,
+        dx: pinch.dx + change.dx,
+        dy: pinch.dy + change.dy,
+      };
+      set(grip, {
+        ...scaledAndTurned(grip, pinch.scale, pinch.degrees),
+        ...shifted(grip, [centreOf(grip.corners)], pinch.dx, pinch.dy),
+      });
     },
     onPinchEnd: letGo,
   };

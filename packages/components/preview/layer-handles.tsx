@@ -6,13 +6,14 @@ import { useAppSelector, useAppStore } from "@/packages/store/store";
 import { DragArea } from "../controls/drag-area";
 import { SafeAreas } from "../panels/smart/safe-areas";
 import { Icon, useColours } from "../ui";
-import { createLayerDrags, guides, isBackdrop, KNOB_PT, knobOf } from "./layer-drags";
+import { createLayerDrags, guides, isBackdrop, KNOB_PT, knobOf, type Stage } from "./layer-drags";
 import { cornersInPoints } from "./layer-geometry";
-import { useLayerOutline, type PictureSize } from "./on-picture";
+import { useLayerOutline } from "./on-picture";
 import { useIsPlaying } from "./playback";
 import { useSignal } from "./signal";
 
-function Outline({ width, height }: PictureSize): ReactElement | null {
+function Outline(stage: Stage): ReactElement | null {
+  const { width, height } = stage;
   const colours = useColours();
   const outline = useLayerOutline(useAppSelector((state) => state.editor.selectedIds.at(-1)));
   const isPlaced = useAppSelector((state) => {
@@ -22,7 +23,7 @@ function Outline({ width, height }: PictureSize): ReactElement | null {
   const { x, y } = useSignal(guides);
   if (!outline) return null;
   const corners = cornersInPoints(outline, { width, height });
-  const [knobX, knobY] = knobOf(corners, { width, height });
+  const [knobX, knobY] = knobOf(corners, stage);
   return (
     <View aria-hidden pointerEvents="none">
       {isPlaced && <SafeAreas width={width} height={height} />}
@@ -32,6 +33,7 @@ function Outline({ width, height }: PictureSize): ReactElement | null {
         {y !== undefined && <Line y1={y} y2={y} x2={width} stroke={colours.warning} strokeWidth={1.5} />}
       </Svg>
       <View
+        testID="corner button"
         className="absolute items-center justify-center rounded-full bg-text"
         style={{ left: knobX - KNOB_PT / 2, top: knobY - KNOB_PT / 2, width: KNOB_PT, height: KNOB_PT }}
       >
@@ -42,13 +44,21 @@ function Outline({ width, height }: PictureSize): ReactElement | null {
 }
 
 /** The Transform panel is the keyboard's way to the same values. */
-export function LayerHandles({ width, height }: PictureSize): ReactElement {
+export function LayerHandles({ width, height, marginX, marginY }: Stage): ReactElement {
   const store = useAppStore();
   const playing = useIsPlaying();
-  const drags = useMemo(() => createLayerDrags(store, { width, height }), [store, width, height]);
+  const stage = useMemo(() => ({ width, height, marginX, marginY }), [width, height, marginX, marginY]);
+  const drags = useMemo(() => createLayerDrags(store, stage), [store, stage]);
   return (
-    <DragArea testID="picture" className="absolute inset-0" {...drags}>
-      {!playing && <Outline width={width} height={height} />}
+    <DragArea
+      testID="stage"
+      className="absolute items-center justify-center"
+      style={{ left: -marginX, right: -marginX, top: -marginY, bottom: -marginY }}
+      {...drags}
+    >
+      <View testID="picture" style={{ width, height }}>
+        {!playing && <Outline {...stage} />}
+      </View>
     </DragArea>
   );
 }

@@ -103,7 +103,7 @@ export function BackgroundWork(): ReactElement | null {
     <View pointerEvents="none" className="absolute inset-x-1.5 top-1.5 flex-row">
       <Text
         variant="caption"
-        numberOfLines={1}
+        numberOfLines={3}
         className="shrink overflow-hidden rounded bg-black/70 px-2 py-0.5"
       >
         {t(job.kind === "proxy" ? "editor.makingProxy" : "editor.analysing", {

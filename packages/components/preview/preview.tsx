@@ -9,8 +9,9 @@ import { findTool } from "@/packages/tools/catalogue";
 import type { ToolGroup } from "@/packages/tools/tool";
 import { Direction, ThemeScope } from "../ui";
 import { canvasSize, drivePreview } from "./drive-preview";
+import type { Stage } from "./layer-drags";
 import { LayerHandles } from "./layer-handles";
-import { panelDrawing, pictureQuestion, type PictureSize } from "./on-picture";
+import { panelDrawing, pictureQuestion } from "./on-picture";
 import { PicturePicker } from "./picture-picker";
 import { pause } from "./playback";
 import { BackgroundWork, PreviewStatus } from "./preview-status";
@@ -22,7 +23,8 @@ const MOST_PIXEL_RATIO = 2;
 /** While these are adjusted, the picture is for looking at, and has no handles on it. */
 const JUDGED_GROUPS: (ToolGroup | undefined)[] = ["colour", "looks", "sound"];
 
-function Handles(size: PictureSize): ReactElement | null {
+function Handles(stage: Stage): ReactElement | null {
+  const size = { width: stage.width, height: stage.height };
   const question = useSignal(pictureQuestion);
   const drawing = useSignal(panelDrawing);
   const judging = useAppSelector((state) =>
@@ -30,7 +32,7 @@ function Handles(size: PictureSize): ReactElement | null {
   );
   if (question) return <PicturePicker {...size} question={question} />;
   if (drawing) return <>{drawing.draw(size)}</>;
-  return judging ? null : <LayerHandles {...size} />;
+  return judging ? null : <LayerHandles {...stage} />;
 }
 
 export function Preview({ fullScreen }: { fullScreen: boolean }): ReactElement {
@@ -65,7 +67,11 @@ export function Preview({ fullScreen }: { fullScreen: boolean }): ReactElement {
             {!fullScreen && (
               <ThemeScope scheme="dark" className="web:select-none absolute inset-0">
                 <Direction fixed="ltr">
-                  <Handles width={width} height={height} />
+                  <Handles
+                    {...{ width, height }}
+                    marginX={(stage.width - width) / 2}
+                    marginY={(stage.height - height) / 2}
+                  />
                   <BackgroundWork />
                 </Direction>
               </ThemeScope>

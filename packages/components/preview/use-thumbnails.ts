@@ -25,6 +25,11 @@ function keyOf({ asset, heightPx }: Wish, timeMs: number): string {
 }
 
 function nextBatch(): Wish | undefined {
+  // One picture stands in for a whole strip, so every strip gets one before any is filled.
+  for (const wish of wishes) {
+    if (wish.timesMs.length > 0 && !wish.timesMs.some((timeMs) => pictures.has(keyOf(wish, timeMs))))
+      return { ...wish, timesMs: wish.timesMs.slice(0, 1) };
+  }
   for (const wish of wishes) {
     const lacking = [...new Set(wish.timesMs)].filter((timeMs) => !pictures.has(keyOf(wish, timeMs)));
     if (lacking.length > 0) return { ...wish, timesMs: lacking.slice(0, BATCH_COUNT).sort((a, b) => a - b) };

@@ -1,6 +1,6 @@
 import { desktop, type Wheel } from "@/packages/platform/desktop";
 import { haptics } from "@/packages/platform/haptics";
-import { panelOpened, selected } from "@/packages/store/editor";
+import { panelOpened, selectDocument, selected } from "@/packages/store/editor";
 import type { AppStore } from "@/packages/store/store";
 import { MAIN_SLOT, type Item } from "@/packages/timeline/edits";
 import type { Slot } from "@/packages/timeline/schema";
@@ -12,6 +12,7 @@ import { firstFrameFrom, pause, seekTo } from "../preview/playback";
 import { startLoopDrag, startMove, startScrub, startTrim, type Drag } from "./drags";
 import { hitAt, type Hit } from "./hit-test";
 import { lanesHeight, RULER_PT, selectLanes, type Lane } from "./lanes";
+import { snapShift } from "./snapping";
 import { scrollTo, scrollY, setLeftMs, timeAtX, viewport, zoomBy } from "./viewport";
 
 const HOLD_MS = 350;
@@ -20,6 +21,8 @@ const FRICTION = 0.003;
 const EDGE_PT = 28;
 const EDGE_PT_PER_MS = 0.5;
 const FLICK_PT_PER_S = 250;
+/** A tap on the ruler this near a marker goes to it, which is also how a finger gets to remove one. */
+const MARKER_REACH_PT = 10;
 
 export interface TimelineGestures extends DragHandlers {
   onWheel(wheel: Wheel): void;
@@ -172,13 +175,24 @@ export function createTimelineGestures(store: AppStore): TimelineGestures {
       if (hit.kind === "transition") return openTransition(store, hit.placed.item);
       if (hit.kind === "item" || hit.kind === "edge") {
         haptics.tick();
-        return selectItem(store, hit.placed.item.id, desktop.clickExtendsSelection());
+        const { item } = hit.kind === "edge" ? hit.tapped : hit.placed;
+        return selectItem(store, item.id, desktop.clickExtendsSelection());
       }
       if (hit.kind === "empty") store.dispatch(selected([]));
       const onCaptions = hit.kind === "empty" && hit.lane?.slot === "CAP";
       if (hit.kind === "ruler" || onCaptions || (hit.kind === "empty" && viewport.get().fixedX === null)) {
         pause();
-        seekTo(timeAtX(x));
+        const markersMs =
+          hit.kind === "ruler" ? selectDocument(store.getState()).markers.map(({ atMs }) => atMs) : [];
+        const reachMs = MARKER_REACH_PT / viewport.get().ptPerMs;
+        seekTo(
+          snapShift(
+            markersMs.sort((a, b) => a - b),
+            [timeAtX(x)],
+            0,
+            reachMs,
+          )?.atMs ?? timeAtX(x),
+        );
       }
       if (onCaptions) store.dispatch(panelOpened("captions"));
     },

@@ -18,7 +18,8 @@ export type Hit =
   | { kind: "add"; slot: Slot }
   | { kind: "empty"; lane?: Lane }
   | { kind: "item" | "transition"; lane: Lane; placed: Placed }
-  | { kind: "edge"; lane: Lane; placed: Placed; edge: Edge };
+  /** A finger drags a handle from further off than it is drawn, but a tap there is meant for the neighbour. */
+  | { kind: "edge"; lane: Lane; placed: Placed; edge: Edge; tapped: Placed };
 
 export interface Scene {
   lanes: readonly Lane[];
@@ -80,10 +81,14 @@ export function hitAt(
 
   const trims = !lane.track?.locked;
 
+  const under = lane.items.filter(({ startMs, endMs }) => x >= xOfTime(startMs) && x < xOfTime(endMs)).at(-1);
   const only =
     selectedIds.length === 1 ? lane.items.find(({ item }) => item.id === selectedIds[0]) : undefined;
   const handle = trims && only && edgeAt(only, x, outside, inside);
-  if (only && handle) return { kind: "edge", lane, placed: only, edge: handle };
+  if (only && handle) {
+    const tapped = edgeAt(only, x, HANDLE_PT, inside) ? only : (under ?? only);
+    return { kind: "edge", lane, placed: only, edge: handle, tapped };
+  }
 
   const nearMiddle = Math.abs(laneY - lane.top - lane.height / 2) < (touch ? 22 : 12);
   const cut = lane.items.findIndex(({ startMs }) => Math.abs(xOfTime(startMs) - x) < TRANSITION_REACH_PT);
@@ -91,9 +96,10 @@ export function hitAt(
     return { kind: "transition", lane, placed: lane.items[cut] };
   }
 
-  const under = lane.items.filter(({ startMs, endMs }) => x >= xOfTime(startMs) && x < xOfTime(endMs)).at(-1);
   if (!under) return { kind: "empty", lane };
   // A mouse is exact enough to trim a clip without selecting it first.
   const edge = trims && !touch && edgeAt(under, x, 0, inside);
-  return edge ? { kind: "edge", lane, placed: under, edge } : { kind: "item", lane, placed: under };
+  return edge
+    ? { kind: "edge", lane, placed: under, edge, tapped: under }
+    : { kind: "item", lane, placed: under };
 }

@@ -1,4 +1,3 @@
-import { clsx } from "clsx";
 import { memo, type ReactElement } from "react";
 import { shallowEqual } from "react-redux";
 import { View } from "react-native";
@@ -6,14 +5,12 @@ import { Box } from "@/packages/platform/drawing";
 import { isClip, type Item } from "@/packages/timeline/edits";
 import type { MediaAsset, Slot } from "@/packages/timeline/schema";
 import { timeMapOf } from "@/packages/timeline/time-map";
-import { findTool } from "@/packages/tools/catalogue";
 import { timelineTimeOfKeyframe } from "@/packages/tools/edits";
 import { isAnimated } from "@/packages/tools/params";
 import { Filmstrip } from "../preview";
-import { Icon, Text, useColours, type IconName } from "../ui";
+import { useColours } from "../ui";
 import { WaveformStrip } from "./waveform-strip";
 
-const LABEL_NEEDS_PT = 44;
 const SOUND_PT = 10;
 
 interface ItemFaceProps {
@@ -25,7 +22,6 @@ interface ItemFaceProps {
   toX: number;
   ptPerMs: number;
   height: number;
-  caption: string;
   missing: boolean;
   outline?: string;
   selected?: boolean;
@@ -48,20 +44,14 @@ function looksTheSame(
   return shallowEqual(before, after) && shallowEqual({ ...was, startMs: 0 }, { ...now, startMs: 0 });
 }
 
-/** An item's frames, waveform, label and keyframes. */
+/** An item's frames, waveform and keyframes. */
 export const ItemFace = memo(function ItemFace(props: ItemFaceProps): ReactElement {
-  const { item, asset, slot, fromX, toX, ptPerMs, height, caption, missing, outline, selected, silenced } =
-    props;
+  const { item, asset, slot, fromX, toX, ptPerMs, height, missing, outline, selected, silenced } = props;
   const colours = useColours();
   const isPicture = !!slot?.startsWith("V");
   const strip = isClip(item) &&
     asset &&
     !missing && { asset, fromX, toX, sourceAt: (x: number) => timeMapOf(item).sourceAt(x / ptPerMs) };
-  const ownIcon = isClip(item) ? (isPicture ? undefined : "music-note") : findTool(item.type)?.icon;
-  const icon = (missing ? "link-off" : ownIcon) as IconName | undefined;
-  const hasEffects = item.effects.some(
-    ({ enabled, type }) => enabled && !["transform", "transitions"].includes(type),
-  );
   return (
     <Box aria-hidden className="pointer-events-none flex-1">
       {strip && isPicture && <Filmstrip {...strip} height={height} />}
@@ -78,26 +68,6 @@ export const ItemFace = memo(function ItemFace(props: ItemFaceProps): ReactEleme
             colour={silenced ? colours.muted : colours.success}
             from="middle"
           />
-        </Box>
-      )}
-      {toX - fromX >= LABEL_NEEDS_PT && (caption.length > 0 || hasEffects) && (
-        <Box className={clsx("absolute inset-x-1 flex-row", slot ? "top-0.5" : "inset-y-0 items-center")}>
-          <Box
-            className={clsx("shrink flex-row items-center gap-1 rounded px-1", isPicture && "bg-black/70")}
-          >
-            {icon && <Icon name={icon} size={14} tone={missing ? "error" : slot ? "success" : "warning"} />}
-            {caption.length > 0 && (
-              <Text
-                variant="caption"
-                numberOfLines={1}
-                className="shrink"
-                style={{ fontVariant: ["tabular-nums"] }}
-              >
-                {caption}
-              </Text>
-            )}
-            {hasEffects && <Icon name="auto-fix-high" size={14} />}
-          </Box>
         </Box>
       )}
       {selected &&

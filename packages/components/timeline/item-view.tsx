@@ -6,12 +6,15 @@ import { useAppStore } from "@/packages/store/store";
 import { isClip, itemRange, type Item } from "@/packages/timeline/edits";
 import type { Clip, MediaAsset, Slot } from "@/packages/timeline/schema";
 import type { TimeRange } from "@/packages/timeline/time";
+import { findTool } from "@/packages/tools/catalogue";
 import { itemName } from "../editor/item-name";
 import { useIsMissing } from "../preview/missing-media";
 import { timecode } from "../preview/timecode";
+import type { IconName } from "../ui";
 import { activatable } from "../controls/activatable";
 import { selectItem } from "./gestures";
 import { ItemFace } from "./item-face";
+import { ItemLabel, LABEL_NEEDS_PT } from "./item-label";
 import { xOnPage, type Page } from "./viewport";
 
 /** Between lanes. */
@@ -75,6 +78,11 @@ export const ItemView = memo(function ItemView(props: ItemViewProps): ReactEleme
   ]
     .filter(Boolean)
     .join("  ");
+  const ownIcon = isClip(item) ? (isPicture ? undefined : "music-note") : findTool(item.type)?.icon;
+  const icon = (missing ? "link-off" : ownIcon) as IconName | undefined;
+  const hasEffects = item.effects.some(
+    ({ enabled, type }) => enabled && !["transform", "transitions"].includes(type),
+  );
   const ground = isPicture ? "bg-raised" : slot ? "bg-successSoft" : "bg-warningSoft";
   const times = { start: timecode(startMs), end: timecode(endMs) };
   const place = t("timeline.item", { name, slot: slot ?? t("groups.graphics"), ...times });
@@ -98,8 +106,15 @@ export const ItemView = memo(function ItemView(props: ItemViewProps): ReactEleme
       }}
     >
       <ItemFace
-        {...{ item, asset, slot, fromX, toX, ptPerMs, height, caption, missing, outline, selected, silenced }}
+        {...{ item, asset, slot, fromX, toX, ptPerMs, height, missing, outline, selected, silenced }}
       />
+      {toX - fromX >= LABEL_NEEDS_PT && (caption.length > 0 || hasEffects) && (
+        <ItemLabel
+          {...{ slot, icon, caption, missing, hasEffects }}
+          fromMs={startMs + fromX / ptPerMs}
+          width={toX - fromX}
+        />
+      )}
     </Box>
   );
 });

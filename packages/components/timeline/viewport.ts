@@ -81,7 +81,12 @@ export function zoomBy(factor: number, aroundX?: number): void {
 }
 
 export function zoomToFit(): void {
-  settleView({ ...viewport.get(), ptPerMs: wholeProjectScale(), leftMs: -Infinity });
+  const view = viewport.get();
+  // A fixed playhead has to fit only the longer of the parts before and after it.
+  const longerMs = Math.max(1000, playhead.get(), extent.get().durationMs - playhead.get());
+  const ptPerMs =
+    view.fixedX === null ? wholeProjectScale() : Math.max(1, view.fixedX - MARGIN_PT / 2) / longerMs;
+  settleView({ ...view, ptPerMs, leftMs: -Infinity });
 }
 
 export function resetView(): void {

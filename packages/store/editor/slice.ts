@@ -45,8 +45,9 @@ const initialState: EditorState = {
 function withDocument(state: EditorState, document: ProjectDocument, history: History): EditorState {
   const present = new Set(findItems(document, state.selectedIds).map(({ id }) => id));
   const kept = state.selectedIds.filter((id) => present.has(id));
-  const selectedIds = kept.length === state.selectedIds.length ? state.selectedIds : kept;
-  return { ...state, document, history, selectedIds };
+  if (kept.length === state.selectedIds.length) return { ...state, document, history };
+  const selectingSeveral = state.selectingSeveral && kept.length > 0;
+  return { ...state, document, history, selectedIds: kept, selectingSeveral };
 }
 
 const slice = createSlice({

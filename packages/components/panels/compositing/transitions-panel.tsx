@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement } from "react";
+import { useEffect, useRef, type ReactElement, type RefObject } from "react";
 import { useTranslation } from "@/packages/i18n";
 import type { transitions, TransitionValues } from "@/packages/tools/compositing/transitions";
 import { compilePlan } from "@/packages/tools/plan/render-plan";
@@ -19,22 +19,32 @@ const STYLE_ICONS: Record<TransitionValues["style"], IconName> = {
 /** How much of each clip is played round the transition. */
 const RUN_UP_MS = 400;
 
-/** Plays a stretch once, then rests on `restMs`. Pausing, or closing the panel, ends the watch. */
+interface Watch {
+  stop(): void;
+  restMs: number;
+}
+
+function finishWatch(watch: RefObject<Watch | undefined>): void {
+  const finished = watch.current;
+  watch.current = undefined;
+  finished?.stop();
+  if (!finished || playRate.get() === 0) return;
+  pause();
+  seekTo(finished.restMs);
+}
+
+/** Plays a stretch once, then rests on `restMs`. Pausing ends the watch, and closing the panel ends the play. */
 function usePlayThrough(): (startMs: number, endMs: number, restMs: number) => void {
-  const stopWatching = useRef(() => {});
-  useEffect(() => () => stopWatching.current(), []);
+  const watch = useRef<Watch>(undefined);
+  useEffect(() => () => finishWatch(watch), []);
   return (startMs, endMs, restMs) => {
-    stopWatching.current();
+    watch.current?.stop();
     seekTo(startMs);
     play();
-    stopWatching.current = playhead.subscribe(() => {
-      const isPlaying = playRate.get() !== 0;
-      if (isPlaying && playhead.get() < endMs) return;
-      stopWatching.current();
-      if (!isPlaying) return;
-      pause();
-      seekTo(restMs);
+    const stop = playhead.subscribe(() => {
+      if (playRate.get() === 0 || playhead.get() >= endMs) finishWatch(watch);
     });
+    watch.current = { stop, restMs };
   };
 }
 

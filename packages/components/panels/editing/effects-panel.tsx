@@ -17,7 +17,17 @@ import { MediaSummary } from "./media-summary";
 import { OrderedList } from "./ordered-list";
 
 /** Offered beside the list where there is room, as far as they fit the selection. */
-const EVERYDAY_TOOLS = ["trim", "transform", "speed", "volume", "filters", "transitions", "fade"];
+const EVERYDAY_TOOLS = [
+  "trim",
+  "transform",
+  "crop",
+  "speed",
+  "volume",
+  "fade",
+  "filters",
+  "transitions",
+  "rotate",
+];
 
 function EffectRow({ item, effect, index }: { item: Item; effect: Effect; index: number }): ReactElement {
   const { t } = useTranslation();
@@ -65,7 +75,7 @@ export function EffectsPanel({ document, clip, asset, graphic }: PanelProps): Re
   const offered = EVERYDAY_TOOLS.map((key) => findTool(key)!).filter((tool) =>
     toolFits(tool, document, item),
   );
-  const tools = (isClip(item) ? offered : [findTool(item.type)!, ...offered]).slice(0, 6);
+  const tools = isClip(item) ? offered : [findTool(item.type)!, ...offered];
   const header = (
     <View className="gap-2 px-4 pb-1">
       <View className="flex-row">
