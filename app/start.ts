@@ -1,6 +1,7 @@
 import { AppState } from "react-native";
 import { notifyAboutExports } from "@/packages/components/export/notify";
 import { setLanguage } from "@/packages/i18n";
+import { deviceLanguageTags } from "@/packages/platform/locale";
 import { keepAppOffline } from "@/packages/platform/offline";
 import { refreshEntitlement } from "@/packages/store/billing/actions";
 import { flushSaves } from "@/packages/store/library";
@@ -20,6 +21,13 @@ export async function startApp(store: AppStore): Promise<void> {
   startAppListening({
     predicate: (_action, now, before) => now.settings.language !== before.settings.language,
     effect: applyLanguage,
+  });
+  // Android does not restart the app when its language is changed in the system's settings.
+  let deviceLanguages = deviceLanguageTags().join();
+  AppState.addEventListener("change", () => {
+    const before = deviceLanguages;
+    deviceLanguages = deviceLanguageTags().join();
+    if (deviceLanguages !== before) void applyLanguage();
   });
   notifyAboutExports();
   // The system may end an app that has left the screen, and a subscription may run out while it is away.

@@ -14,6 +14,9 @@ export type MediaFolder = (typeof MEDIA_FOLDERS)[number];
 /** A file of the media store. Its name is always the app's own, never a user's. */
 export type StoredFile = `${MediaFolder}/${string}`;
 
+/** A phone keeps an empty file that starts with this while it imports or exports, in case the system ends the app. */
+export const AT_WORK_PREFIX = "scratch/at-work-";
+
 /** A user's original, which is only ever read. */
 export interface PickedFile {
   name: string;

@@ -10,9 +10,9 @@ import { cancelImport, isActive } from "./importing";
 import { loadLibrary, noteChangeElsewhere, restoreProject } from "./library/manage";
 import { flushSaves, saveEdited } from "./library/saving";
 import { projectRemoved, restoreRequested } from "./library/slice";
-import { findLeftovers } from "./library/tidy";
+import { findLeftovers, wasWorkCutShort } from "./library/tidy";
 import { startAppListening } from "./listeners";
-import { reportError } from "./notices";
+import { reportError, toast } from "./notices";
 import { followSlice } from "./persist";
 import { deviceWiped } from "./privacy/forget";
 import { eraseStores, stopAllWork } from "./privacy/wipe";
@@ -95,6 +95,11 @@ export async function startStore(store: AppStore): Promise<void> {
       message.type === "stateChanged" ? followSlice(message.key) : noteChangeElsewhere(message.projectId);
     dispatch(follow).catch(report);
   });
-  const [removeLeftovers] = await Promise.all([findLeftovers().catch(() => undefined), load()]);
+  const [removeLeftovers, wasCutShort] = await Promise.all([
+    findLeftovers().catch(() => undefined),
+    wasWorkCutShort().catch(() => false),
+    load(),
+  ]);
+  if (wasCutShort) dispatch(toast("errors.workCutShort"));
   setTimeout(() => void removeLeftovers?.().catch(() => {}), TIDY_AFTER_MS);
 }

@@ -33,6 +33,9 @@ export interface SessionHost {
 
 export interface EngineSession extends Pick<SessionHost, "pick" | "save" | "close"> {
   engine: EngineClient;
+  bridge: Bridge;
+  /** Starts the page again, also after its process has died. */
+  reloadPage(): Promise<unknown>;
   workFolder: string;
   profileFolder: string;
 }
@@ -93,7 +96,9 @@ export async function startSession(platform: Platform, chromiumFlags: string[] =
       page.on("Runtime.bindingCalled", ({ name }) => name === "toApp" && resolve());
       openPage(page, host.pageUrl).catch(reject);
     });
-    return { engine: host.bridge.engine, workFolder, profileFolder, pick: host.pick, save: host.save, close };
+    const { bridge, pick, save } = host;
+    const reloadPage = (): Promise<unknown> => page.send("Page.reload");
+    return { engine: bridge.engine, bridge, reloadPage, workFolder, profileFolder, pick, save, close };
   } catch (error) {
     await close();
     throw error;

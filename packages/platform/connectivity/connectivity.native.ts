@@ -1,4 +1,5 @@
 import NetInfo from "@react-native-community/netinfo";
+import { AppState } from "react-native";
 
 // The reachability check calls an outside server, and a guest's editing sends nothing.
 NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -11,6 +12,12 @@ NetInfo.addEventListener(({ isConnected }) => {
   online = !online;
   listeners.forEach((listener) => listener(online));
 });
+
+// iOS tells a suspended app of no change, then or afterwards.
+AppState.addEventListener(
+  "change",
+  (state) => void (state === "active" && NetInfo.refresh().catch(() => {})),
+);
 
 export function isOnline(): boolean {
   return online;

@@ -1,17 +1,40 @@
 import { Asset } from "expo-asset";
 import { createRef, useEffect, useLayoutEffect, useRef, useState, useSyncExternalStore } from "react";
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View, type LayoutRectangle } from "react-native";
+import { AppState, StyleSheet, View, type LayoutRectangle } from "react-native";
 import { WebView } from "react-native-webview";
 import enginePage from "@/build/engine.html";
 import { createPhoneBridge } from "../host/phone/device-host";
 import { nativeDevice } from "../host/phone/native-device";
+import { superviseEngine, type Presence } from "../host/phone/supervisor";
 import type { PreviewSurfaceProps } from "./types";
 
 const webView = createRef<WebView>();
 const bridge = createPhoneBridge(nativeDevice, (text) => webView.current?.postMessage(text));
 
-export const { engine } = bridge;
+const presence: Presence = {
+  isAway: () => AppState.currentState === "background",
+  onChange(listener) {
+    const subscription = AppState.addEventListener("change", listener);
+    return () => subscription.remove();
+  },
+};
+
+let remountView: (() => void) | undefined;
+
+function replacePage(cause: string): void {
+  bridge.pageLost(cause);
+  remountView?.();
+}
+
+export const engine = superviseEngine({ bridge, device: nativeDevice, presence, replacePage });
+
+/** Android keeps the page in a cache, which it may clear at any time, so each web view has it looked for anew. */
+async function findPage(): Promise<string | null> {
+  const asset = Asset.fromModule(enginePage);
+  if (asset.localUri && (await nativeDevice.sizeBytes(asset.localUri)) === null) asset.downloaded = false;
+  return (await asset.downloadAsync()).localUri;
+}
 
 interface Placement {
   /** In the window. */
@@ -45,16 +68,21 @@ export function EngineView(): ReactElement | null {
   const [generation, setGeneration] = useState(0);
 
   useEffect(() => {
-    Asset.fromModule(enginePage)
-      .downloadAsync()
-      .then((asset) => setPageUri(asset.localUri))
-      .catch((error: unknown) => bridge.pageLost(String(error)));
+    findPage().then(setPageUri, (error: unknown) => bridge.pageLost(String(error)));
+  }, [generation]);
+  useEffect(() => {
+    remountView = () => {
+      setPageUri(null);
+      setGeneration((count) => count + 1);
+    };
+    // Android can destroy the app's window, and the web view in it, while this script lives on.
+    return () => {
+      remountView = undefined;
+      bridge.pageLost("the app's window was closed");
+    };
   }, []);
 
-  function replaceDeadView(): void {
-    bridge.pageLost("the system ended the web view");
-    setGeneration((count) => count + 1);
-  }
+  const replaceDeadView = (): void => replacePage("the system ended the web view");
 
   if (!pageUri) return null;
   const { x: left, y: top, width, height } = placed?.bounds ?? {};
@@ -66,7 +94,6 @@ export function EngineView(): ReactElement | null {
         importantForAccessibility="no-hide-descendants"
       >
         <WebView
-          key={generation}
           ref={webView}
           source={{ uri: pageUri }}
           style={styles.page}

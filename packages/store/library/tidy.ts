@@ -1,4 +1,4 @@
-import { cachePrefix } from "@/packages/platform/engine";
+import { AT_WORK_PREFIX, cachePrefix } from "@/packages/platform/engine";
 import { files } from "@/packages/platform/files";
 import { tabs } from "@/packages/platform/tabs";
 import { unusedAmong } from "./media";
@@ -11,6 +11,11 @@ export async function removeOldExports(): Promise<void> {
     const facts = await files.describe(file);
     if (facts && facts.modifiedAtMs < Date.now() - EXPORT_KEPT_MS) await files.remove(file);
   }
+}
+
+/** Ask it before this run starts any work. */
+export async function wasWorkCutShort(): Promise<boolean> {
+  return (await files.list("scratch")).some((file) => file.startsWith(AT_WORK_PREFIX));
 }
 
 /**

@@ -10,10 +10,18 @@ import { File, Paths } from "expo-file-system";
 
 let fileCount = 0;
 
+/** The system's hold on the web view. `beforeCommit` runs while a file is half written. */
+export const system = {
+  beforeCommit: async (_file: string): Promise<unknown> => undefined,
+  /** Unless it is `reported`, the view only falls silent. */
+  killView: (_how: { reported: boolean }) => {},
+};
+
 function createEngine(post) {
   async function store(file: string, text: string) {
     const draft = await peer.call("createDraft", { file });
     await peer.call("write", { draft, positionByte: 0, base64: Buffer.from(text).toString("base64") });
+    await system.beforeCommit(file);
     await peer.call("commit", { draft, file });
   }
   const tasks = {
@@ -51,11 +59,23 @@ function createEngine(post) {
   return peer;
 }
 
-export function WebView({ ref, onMessage }) {
-  const [peer] = useState(() =>
-    createEngine((message) => setTimeout(() => onMessage({ nativeEvent: { data: toWire(message) } }))),
-  );
-  useImperativeHandle(ref, () => ({ postMessage: (text) => peer.receive(fromWire(text)) }));
-  useEffect(() => void peer.emit("ready", null), [peer]);
+export function WebView({ ref, onMessage, onContentProcessDidTerminate }) {
+  const [{ peer, process }] = useState(() => {
+    const process = { isAlive: true };
+    const post = (message) =>
+      setTimeout(() => process.isAlive && onMessage({ nativeEvent: { data: toWire(message) } }));
+    system.killView = ({ reported }) => {
+      process.isAlive = false;
+      if (reported) onContentProcessDidTerminate();
+    };
+    return { peer: createEngine(post), process };
+  });
+  useImperativeHandle(ref, () => ({
+    postMessage: (text) => process.isAlive && peer.receive(fromWire(text)),
+  }));
+  useEffect(() => {
+    peer.emit("ready", null);
+    return () => void (process.isAlive = false);
+  }, [peer, process]);
   return null;
 }

@@ -1,6 +1,6 @@
 import { createEnginePage } from "@/packages/engine/page";
-import { createPeer } from "@/packages/engine/peer";
-import { fromWire, toWire } from "./wire";
+import { createPeer, dispatch, type Handlers } from "@/packages/engine/peer";
+import { fromWire, toWire, type PageTasks } from "./wire";
 
 declare global {
   interface Window {
@@ -16,10 +16,13 @@ export interface BridgedPageSetup {
 
 /** Makes this page an engine that is driven by string messages, from React Native or from Node. */
 export function serveOverBridge({ createWorker, adaptInput = (input) => input }: BridgedPageSetup): void {
+  const own: Handlers<PageTasks> = { stop: () => engine.stop(), ping: () => {} };
   const peer = createPeer<Record<string, (input: unknown) => unknown>>({
     post: (message) => window.ReactNativeWebView.postMessage(toWire(message)),
     onCall: (name, input, task) =>
-      name === "stop" ? engine.stop() : engine.call(name as never, adaptInput(input) as never, task),
+      name in own
+        ? dispatch(own, name, input, task)
+        : engine.call(name as never, adaptInput(input) as never, task),
   });
   const engine = createEnginePage({
     stage: document.body,

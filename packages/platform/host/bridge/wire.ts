@@ -1,6 +1,12 @@
 import { fromByteArray, toByteArray } from "base64-js";
 import type { Message } from "@/packages/engine/peer";
 
+/** What the page answers itself, without its worker. */
+export interface PageTasks {
+  stop(input: null): void;
+  ping(input: null): void;
+}
+
 const BYTES_KEY = "$bytes";
 /** A string under this key is bulk bytes. It follows the JSON as it is, so that nothing scans or escapes it. */
 const BULK_KEY = "base64";

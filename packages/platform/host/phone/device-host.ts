@@ -3,7 +3,7 @@ import { ffmpegArguments, type FfmpegJob, type FfmpegResult } from "@/packages/e
 import { dispatch, type Handlers } from "@/packages/engine/peer";
 import type { Task } from "@/packages/engine/task";
 import { EditorError } from "@/packages/timeline/errors";
-import { createBridge, type Bridge } from "../bridge/app-end";
+import { createBridge, type AppHost, type Bridge } from "../bridge/app-end";
 import type { OpenFile, PhoneDevice, PhoneHostTasks } from "./contract";
 import { gatherRanges, whileOpen, writeParts } from "./file-parts";
 
@@ -14,12 +14,13 @@ function pathOf(uri: string): string {
   return decodeURIComponent(uri.replace(/^file:\/\//, ""));
 }
 
-/** React Native's half of the phone's host: it answers the web view with files and FFmpeg. */
-export function createPhoneBridge(device: PhoneDevice, post: (text: string) => void): Bridge {
-  /** Drafts and other scratch files, which go with the engine that made them. */
+let draftCount = 0;
+
+/** Serves one engine, from its start to its end. */
+function createDeviceHost(device: PhoneDevice): AppHost {
+  /** Scratch files, and media and exports that the app has not been told of. They go with the engine. */
   const unfinished = new Set<StoredFile>();
   const running = new Set<Promise<unknown>>();
-  let draftCount = 0;
 
   function uriOf(source: MediaSource): string {
     if (typeof source !== "string") return source.handle as string;
@@ -46,7 +47,7 @@ export function createPhoneBridge(device: PhoneDevice, post: (text: string) => v
   async function commit(draft: StoredFile, file: StoredFile): Promise<void> {
     await device.move(uriOf(draft), uriOf(file));
     unfinished.delete(draft);
-    if (file.startsWith("scratch/")) unfinished.add(file);
+    if (!file.startsWith("cache/")) unfinished.add(file);
   }
 
   async function remove(file: StoredFile): Promise<void> {
@@ -123,11 +124,20 @@ export function createPhoneBridge(device: PhoneDevice, post: (text: string) => v
     }
   }
 
-  async function stopHost(): Promise<void> {
-    const abandoned = [...unfinished];
-    await Promise.allSettled([...running]);
-    await Promise.allSettled(abandoned.map(remove));
-  }
+  return {
+    onCall: onHostCall,
+    onResult(text) {
+      for (const file of unfinished)
+        if (!file.startsWith("scratch/") && text.includes(file)) unfinished.delete(file);
+    },
+    async stop() {
+      await Promise.allSettled([...running]);
+      await Promise.allSettled([...unfinished].map(remove));
+    },
+  };
+}
 
-  return createBridge({ post, onHostCall, stopHost });
+/** React Native's half of the phone's host: it answers the web view with files and FFmpeg. */
+export function createPhoneBridge(device: PhoneDevice, post: (text: string) => void): Bridge {
+  return createBridge({ post, createHost: () => createDeviceHost(device) });
 }
