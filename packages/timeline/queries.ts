@@ -7,6 +7,13 @@ export interface Size {
   heightPx: number;
 }
 
+/** A size after some quarter turns, or before them. */
+export function turned({ widthPx, heightPx }: Size, rotationDegrees: number): Size {
+  return Math.abs(rotationDegrees) % 180 === 90
+    ? { widthPx: heightPx, heightPx: widthPx }
+    : { widthPx, heightPx };
+}
+
 export function clipEndMs(clip: Clip): number {
   return clip.startMs + timeMapOf(clip).durationMs;
 }

@@ -1,6 +1,6 @@
 import type { FrameRateMetrics, Rotation } from "mediabunny";
 import { evenAtLeast } from "@/packages/timeline/numbers";
-import { frameSize, type Size } from "@/packages/timeline/queries";
+import { frameSize, turned, type Size } from "@/packages/timeline/queries";
 import type { Aspect } from "@/packages/timeline/schema";
 import { clamp } from "@/packages/timeline/time";
 import type { RenderPlan } from "@/packages/tools/plan/render-plan";
@@ -31,11 +31,6 @@ export interface VideoFormat extends EncoderSettings {
   rotationDegrees: Rotation;
   /** The mean rate of the first clip's file, where matching footage may be copied. */
   copiedBitsPerSecond?: number;
-}
-
-/** A size after a turn, or before it. */
-export function turned({ widthPx, heightPx }: Size, rotationDegrees: Rotation): Size {
-  return rotationDegrees % 180 === 0 ? { widthPx, heightPx } : { widthPx: heightPx, heightPx: widthPx };
 }
 
 export function bitsPerSecondFor({ widthPx, heightPx }: Size, fps: number, quality: Quality): number {

@@ -1,4 +1,5 @@
 import type { Rotation } from "mediabunny";
+import { turned } from "@/packages/timeline/queries";
 import { frameToMs } from "@/packages/timeline/time";
 import type { AnalysisLookup } from "@/packages/tools/analysis";
 import { planFrame } from "@/packages/tools/plan/frame-plan";
@@ -8,7 +9,7 @@ import { closePicture } from "../decode/footage";
 import type { CompositorChoice } from "../picture/compositor";
 import { Composer, composerCount } from "./composer";
 import { analysisKey } from "./composer-worker";
-import { turned, type VideoFormat } from "./format";
+import type { VideoFormat } from "./format";
 import { stretchPicture, type Renderer } from "./renderer";
 
 /** Composing is judged over stretches of this long. */

@@ -1,5 +1,5 @@
 import { nearestEven } from "@/packages/timeline/numbers";
-import type { Size } from "@/packages/timeline/queries";
+import { turned, type Size } from "@/packages/timeline/queries";
 
 /** BT.2020 footage, by its transfer. All three are mapped to BT.709 on import. */
 export type WideColour = "pq" | "hlg" | "sdr";
@@ -9,10 +9,6 @@ export function wideColourOf(transfer?: string | null, primaries?: string | null
   if (transfer === "pq" || transfer === "smpte2084") return "pq";
   if (transfer === "hlg" || transfer === "arib-std-b67") return "hlg";
   return primaries === "bt2020" ? "sdr" : undefined;
-}
-
-export function turned(size: Size, rotationDegrees: number): Size {
-  return Math.abs(rotationDegrees) % 180 === 90 ? { widthPx: size.heightPx, heightPx: size.widthPx } : size;
 }
 
 export function shownSize({ widthPx, heightPx }: Size, pixelAspect: number, rotationDegrees: number): Size {

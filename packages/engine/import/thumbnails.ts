@@ -1,6 +1,6 @@
 import { fromByteArray } from "base64-js";
 import { toRadians } from "@/packages/timeline/numbers";
-import type { Size } from "@/packages/timeline/queries";
+import { turned, type Size } from "@/packages/timeline/queries";
 import type { MediaAsset } from "@/packages/timeline/schema";
 import { clamp } from "@/packages/timeline/time";
 import type { TaskContext } from "../context";
@@ -8,7 +8,6 @@ import { openFrameReader, type DecodedPicture } from "../decode";
 import { cacheFile, type StoredFile } from "../files";
 import { fileOf } from "../storage";
 import { cachedBytes, createQueue, readCached } from "./cache";
-import { turned } from "./picture-rules";
 
 const MAX_SIDE_PX = 2048;
 const JPEG_QUALITY = 0.8;

@@ -1,5 +1,5 @@
-import type { Size } from "@/packages/timeline/queries";
-import { shownSize, turned, wideColourOf, type WideColour } from "../picture-rules";
+import { turned, type Size } from "@/packages/timeline/queries";
+import { shownSize, wideColourOf, type WideColour } from "../picture-rules";
 
 interface ProbedStream {
   index: number;
