@@ -1,4 +1,5 @@
 import { EncodedPacket } from "mediabunny";
+import { isFirefox } from "../browser";
 import { patiently } from "../decode/patience";
 import { encodeFailure, type EncoderSettings, type H264Encoder, type PacketListener } from "./encoder";
 import { readRecord, type AvcRecord } from "./h264/stream-joiner";
@@ -18,6 +19,11 @@ const LEVELS = [
   { id: 52, blocksPerSecond: 2_073_600, blocks: 36_864, bitsPerSecond: 240e6 },
   { id: 62, blocksPerSecond: Infinity, blocks: Infinity, bitsPerSecond: Infinity },
 ];
+
+async function isSupported(config: VideoEncoderConfig): Promise<boolean> {
+  // Some web views throw where they should say no.
+  return (await VideoEncoder.isConfigSupported(config).catch(() => undefined))?.supported === true;
+}
 
 /** The best form in which this device encodes such video, if it does. */
 export async function encoderConfigFor(settings: EncoderSettings): Promise<VideoEncoderConfig | undefined> {
@@ -39,9 +45,7 @@ export async function encoderConfigFor(settings: EncoderSettings): Promise<Video
       latencyMode: "quality",
       avc: { format: "avc" },
     };
-    // Some web views throw where they should say no.
-    const support = await VideoEncoder.isConfigSupported(config).catch(() => undefined);
-    if (support?.supported) return config;
+    if (await isSupported(config)) return config;
   }
   return undefined;
 }
@@ -55,13 +59,16 @@ export function createWebCodecsEncoder(
   let record: AvcRecord;
   let owedPackets = 0;
   let failure: unknown;
+  let isWarm = false;
+  let owesSpare = false;
   let wake = (): void => {};
 
   const encoder = new VideoEncoder({
     output(chunk, metadata) {
       const description = metadata?.decoderConfig?.description;
       if (description) record = readRecord(description);
-      ready.push([EncodedPacket.fromEncodedChunk(chunk), record]);
+      if (!owesSpare) ready.push([EncodedPacket.fromEncodedChunk(chunk), record]);
+      owesSpare = false;
       owedPackets--;
       wake();
     },
@@ -73,6 +80,23 @@ export function createWebCodecsEncoder(
   // Older web views have no such event, and there each packet does the waking.
   encoder.ondequeue = () => wake();
   encoder.configure(config);
+
+  /**
+   * Chromium's software encoder makes its very first picture coarser than any later key frame, at any bitrate, and
+   * on a still picture never makes up for it. So it is first given a spare copy, whose packet is thrown away.
+   */
+  async function warmUpWith(frame: VideoFrame): Promise<void> {
+    isWarm = true;
+    if (isFirefox() || (await isSupported({ ...config, hardwareAcceleration: "prefer-hardware" }))) return;
+    const spare = new VideoFrame(frame, { timestamp: frame.timestamp - Math.round(1e6 / config.framerate!) });
+    try {
+      encoder.encode(spare, { keyFrame: true });
+    } finally {
+      spare.close();
+    }
+    owedPackets++;
+    owesSpare = true;
+  }
 
   async function guarded(step: () => Promise<void>): Promise<void> {
     try {
@@ -89,6 +113,7 @@ export function createWebCodecsEncoder(
     encode: (frame, keyFrame) =>
       guarded(async () => {
         try {
+          if (!isWarm) await warmUpWith(frame);
           encoder.encode(frame, { keyFrame });
         } finally {
           frame.close();
