@@ -1,14 +1,18 @@
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
 import { parseDocument } from "@/packages/timeline/parse";
+import { packLut } from "@/packages/tools/colour/lut";
+import { keyPlateAnalysis } from "@/packages/tools/compositing/chroma-key";
 import { TRANSITION_STYLES } from "@/packages/tools/compositing/transitions";
 import { planFrame } from "@/packages/tools/plan/frame-plan";
 import { BLEND_MODES, type Rgb } from "@/packages/tools/plan/layer";
 import { compilePlan } from "@/packages/tools/plan/render-plan";
 import { inForm, rawFrame, startCompositor, type LayerSketch, type PictureForm } from "../support/compositor";
 import type { Request } from "../support/compositor-page";
+import { activityAt, footageSamples } from "../support/footage-samples";
 import { colourAt, ffmpeg, largestDifference, meanDifference } from "../support/judge";
 import { PATCHES } from "../support/made-clips";
-import { PICTURE_EFFECTS } from "../support/picture-tools";
+import { PICTURE_EFFECTS, PICTURE_TOOLS } from "../support/picture-tools";
+import { screenScene } from "../support/screen-scene";
 
 const size = { widthPx: 320, heightPx: 180 };
 const large = { widthPx: 640, heightPx: 360 };
@@ -177,6 +181,31 @@ describe("the CPU compositor", () => {
     }
   });
 
+  test.each(["cinematicPolish", "vignette"])(
+    "dithers %s with no stripes down a flat colour",
+    async (type) => {
+      const planes = await page.planes(
+        request(
+          [
+            {
+              asset: "grey",
+              ...effect(type, type === "vignette" ? { amount: 10 } : { grain: 0, vignette: 10 }),
+            },
+          ],
+          { size: large },
+        ),
+      );
+      const columnMean = (x: number) =>
+        Array.from({ length: 48 }, (_, row) => planes[(156 + row) * large.widthPx + x]).reduce(
+          (sum, level) => sum + level,
+        ) / 48;
+      const steps = Array.from({ length: large.widthPx - 1 }, (_, x) =>
+        Math.abs(columnMean(x + 1) - columnMean(x)),
+      );
+      expect(Math.max(...steps)).toBeLessThan(0.3);
+    },
+  );
+
   test("blends on the gamma-encoded values in every mode", async () => {
     const formulas: Record<string, (below: number, above: number) => number> = {
       normal: (_, above) => above,
@@ -276,6 +305,80 @@ describe("the GPU compositor", () => {
       if ((await expectAgreement(one.type, pair([one]))).equals(plain)) idle.push(one.type);
     }
     expect(idle).toEqual([]);
+  });
+
+  test("agrees for the tools that need an analysis, a file or a mask", async () => {
+    const footage = footageSamples(60, (frame) => ({
+      x: 0.01 * Math.sin(2 * frame),
+      y: 0.008 * Math.cos(3 * frame),
+      turn: 0.01 * Math.sin(frame),
+      activity: activityAt(0.8),
+    }));
+    const mask = { assetId: "ramp" };
+    const needy: Record<string, object> = {
+      stabilise: {},
+      reframe: {},
+      lutImport: { lut: packLut(9, (colour) => void colour.reverse()) },
+      speed: { blendFrames: true },
+      magicMask: mask,
+      backgroundBlur: mask,
+      textBehindPerson: mask,
+    };
+    const graphics = [{ id: "card", type: "shapes", durationMs: 2000 }];
+    const speedKeyframes = [{ atMs: 0, speed: 0.5 }];
+    const clipWith = (effects: object): Request => ({
+      document: page.documentOf([{ asset: "busy", speedKeyframes, ...effects }], { graphics }),
+      size: { widthPx: 240, heightPx: 180 },
+      timelineMs: 500,
+      analysis: { footage },
+    });
+    const plain = await page.planes(clipWith({}));
+    for (const [type, params] of Object.entries(needy))
+      expect((await expectAgreement(type, clipWith(effect(type, params)))).equals(plain), type).toBe(false);
+
+    const covered = [...PICTURE_EFFECTS.map(({ type }) => type), ...Object.keys(needy)];
+    expect(PICTURE_TOOLS.map(({ key }) => key).filter((key) => !covered.includes(key))).toEqual([]);
+  });
+
+  test("agrees for every preset of the looks", async () => {
+    const small = { size: { widthPx: 160, heightPx: 90 }, timelineMs: 500 };
+    for (const { key, presets = {} } of PICTURE_TOOLS.filter(({ group }) => group === "looks")) {
+      for (const [name, params] of Object.entries(presets))
+        await expectAgreement(
+          `${key} ${name}`,
+          request([{ asset: "smooth", ...effect(key, params) }], small),
+        );
+    }
+  });
+
+  test("agrees for a blur and an overlay that follow a track", async () => {
+    const along = (from: number, to: number) => ({
+      keyframes: [
+        { atMs: 0, value: from },
+        { atMs: 1000, value: to },
+      ],
+    });
+    const layers = [
+      { asset: "busy", ...effect("regionBlur", { x: along(30, 70), y: along(60, 40), style: "pixelate" }) },
+      { asset: "sticker", ...effect("transform", { x: along(-0.3, 0.2), scale: along(0.3, 0.5) }) },
+    ];
+    const early = await expectAgreement("early", request(layers, { timelineMs: 133 }));
+    expect((await expectAgreement("late", request(layers, { timelineMs: 767 }))).equals(early)).toBe(false);
+  });
+
+  test("agrees for hair, glass and a coloured veil keyed with a plate, and for their matte", async () => {
+    const scene = screenScene({ width: 320, height: 180, frames: 1, veil: [230, 60, 60], hasGlass: true });
+    await page.addPicture("filmed", ffmpeg("-i", scene.foreground, "-f", "rawvideo", "-"), size);
+    const study = keyPlateAnalysis.request(
+      await page.engine.importFile(scene.foreground),
+      { startMs: 0, endMs: 1 },
+      { keyColour: scene.keyColour },
+    );
+    const analysis = { keyPlate: await page.engine.engine.call("analyse", study) };
+    for (const showMatte of [false, true]) {
+      const layers = [{ asset: "smooth" }, { asset: "filmed", ...effect("chromaKey", { showMatte }) }];
+      await expectAgreement(`matte ${showMatte}`, request(layers, { analysis }));
+    }
   });
 
   test("agrees for transitions, blends, mattes, titles and odd sources", async () => {

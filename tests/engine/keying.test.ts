@@ -1,10 +1,11 @@
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
-import { screenGuessAnalysis } from "@/packages/tools/compositing/chroma-key";
+import { keyPlateAnalysis, screenGuessAnalysis } from "@/packages/tools/compositing/chroma-key";
+import { startCompositor } from "../support/compositor";
 import { PLATFORMS, projectOf, startEngine, type TestEngine } from "../support/engine";
 import { colourAt, ffmpeg, largestDifference, readFrames } from "../support/judge";
 import { colourCard, madeFile, TO_BT709, X264 } from "../support/made-clips";
 import { hasRealMedia, realMedia } from "../support/real-media";
-import { screenScene, TO_RGB } from "../support/screen-scene";
+import { screenScene, type Scene } from "../support/screen-scene";
 
 const SCENES = [
   screenScene(),
@@ -16,11 +17,7 @@ const SCENES = [
     exposureDrift: 0.05,
     lightAt: (x, y) => 1.15 - 1.1 * ((x - 0.4) ** 2 + (y - 0.4) ** 2),
   }),
-].map((scene) => {
-  const errors = scene.ffmpegComposites().map(scene.errorsOf);
-  const best = (zone: "hair" | "sheer") => Math.min(...errors.map((error) => error[zone]));
-  return { ...scene, ffmpegBest: { hair: best("hair"), sheer: best("sheer") } };
-});
+].map((scene) => ({ ...scene, best: scene.ffmpegBest() }));
 const SCENE_MS = 100;
 
 const keyed = (params: object) => ({ slot: "V2" as const, effects: [{ type: "chromaKey", params }] });
@@ -36,17 +33,13 @@ describe.each(PLATFORMS)("keying on the %s", (platform) => {
       { path: foreground, startMs: index * SCENE_MS, outMs: SCENE_MS, ...keyed({ keyColour }) },
     ]);
     const path = await engine.render(projectOf(clips), { quality: "high" });
-    const frames = [2, 5].map((frame) =>
-      ffmpeg("-i", path, "-vf", `select=eq(n\\,${frame}),${TO_RGB}`, "-frames:v", "1", "-f", "rawvideo", "-"),
-    );
-    SCENES.forEach(({ errorsOf, ffmpegBest }, index) => {
-      const errors = errorsOf(frames[index]);
+    SCENES.forEach(({ errorsOfExport, best, frames }, index) => {
+      const errors = errorsOfExport(path, index * frames);
 
       expect.soft(errors.screen).toBeLessThanOrEqual(2);
       expect.soft(errors.solid).toBeLessThanOrEqual(2);
-      expect.soft(errors.sheer).toBeLessThanOrEqual(ffmpegBest.sheer / 2);
-      // Most of what is left on hair alone comes from the encoder, which FFmpeg's composite is spared.
-      expect.soft(errors.hair).toBeLessThanOrEqual(ffmpegBest.hair * 0.6);
+      expect.soft(errors.veil).toBeLessThanOrEqual(best.veil / 2);
+      expect.soft(errors.hair).toBeLessThanOrEqual(best.hair / 2);
     });
   });
 
@@ -64,8 +57,6 @@ describe.each(PLATFORMS)("keying on the %s", (platform) => {
       ...X264,
     ]);
     const cases = [
-      // Not read: the encoder rounds its very first picture by as much as spill changes it.
-      { showMatte: true },
       {},
       { tolerance: 80 },
       { showMatte: true },
@@ -85,7 +76,7 @@ describe.each(PLATFORMS)("keying on the %s", (platform) => {
     const path = await engine.render(
       projectOf([{ path: colourCard("#4040e0"), outMs: 100 * cases.length }, ...clips]),
     );
-    const [, plain, tolerant, matte, masked, shrunk, feathered, spilt, hard, wrong] = readFrames(
+    const [plain, tolerant, matte, masked, shrunk, feathered, spilt, hard, wrong] = readFrames(
       path,
       1280,
       720,
@@ -147,4 +138,92 @@ describe.each(PLATFORMS)("keying on the %s", (platform) => {
       }
     },
   );
+});
+
+describe("the keyer, before any encoder", () => {
+  const size = { widthPx: 640, heightPx: 360 };
+  let page: Awaited<ReturnType<typeof startCompositor>>;
+  beforeAll(async () => void (page = await startCompositor()));
+  afterAll(() => page.close());
+
+  /** A small scene, and a way to key any of its frames with the plate that an export would use. */
+  async function staged(changes: Partial<Scene>) {
+    const scene = screenScene({ width: size.widthPx, height: size.heightPx, hasGlass: true, ...changes });
+    const { keyColour, foreground, background } = scene;
+    const asset = await page.engine.importFile(foreground);
+    const study = keyPlateAnalysis.request(asset, { startMs: 0, endMs: asset.durationMs }, { keyColour });
+    const analysis = { keyPlate: await page.engine.engine.call("analyse", study) };
+    const [filmed, backdrop] = [foreground, background].map((path) =>
+      ffmpeg("-i", path, "-f", "rawvideo", "-"),
+    );
+    const frameBytes = filmed.length / scene.frames;
+    await page.addPicture("backdrop", backdrop.subarray(0, frameBytes), size);
+    async function keyFrame(frame: number, params = {}) {
+      await page.addPicture("filmed", filmed.subarray(frame * frameBytes, (frame + 1) * frameBytes), size);
+      const document = page.documentOf([
+        { asset: "backdrop" },
+        { asset: "filmed", ...keyed({ keyColour, ...params }) },
+      ]);
+      return (await page.rgba({ document, size, analysis })).filter((_, index) => index % 4 < 3);
+    }
+    /** From 0 to 255, for each frame. */
+    async function mattes() {
+      const all = [];
+      for (let frame = 0; frame < scene.frames; frame++)
+        all.push((await keyFrame(frame, { showMatte: true })).filter((_, index) => index % 3 === 1));
+      return all;
+    }
+    return { ...scene, keyFrame, mattes };
+  }
+  const meanOver = (pixels: number[], valueAt: (at: number) => number) =>
+    pixels.reduce((sum, at) => sum + valueAt(at), 0) / pixels.length;
+
+  test.each<[string, Partial<Scene>, number]>([
+    ["a pink veil and blond hair", { veil: [240, 150, 190], hair: [214, 180, 120] }, 8],
+    [
+      "a blue veil and red hair on a dull screen",
+      { screen: [70, 140, 85], veil: [120, 160, 235], hair: [150, 60, 30] },
+      4,
+    ],
+    ["a black veil and motion blur", { veil: [30, 30, 30], blurPx: 12 }, 4],
+    [
+      "a red veil on blue, close up",
+      { screen: [10, 60, 220], veil: [230, 60, 60], shirt: [60, 60, 60], zoom: 1.6, hasGlass: false },
+      8,
+    ],
+  ])("leaves %s as clear as they were", async (_, changes, mostVeilError) => {
+    const { errorsOf, keyFrame, mattes, zones, subjects, hasGlass } = await staged({ ...changes, frames: 1 });
+    const errors = errorsOf(await keyFrame(0));
+    const [matte] = await mattes();
+
+    expect.soft(Math.max(errors.screen, errors.solid)).toBeLessThanOrEqual(2);
+    expect.soft(errors.veil).toBeLessThan(mostVeilError);
+    if (hasGlass) expect.soft(errors.glass).toBeLessThan(4);
+    const hairOpacity =
+      meanOver(zones.hair, (at) => matte[at]) / meanOver(zones.hair, (at) => 255 * subjects[0][4 * at + 3]);
+    expect.soft(Math.abs(hairOpacity - 1)).toBeLessThan(0.12);
+  });
+
+  test("does not flicker on a still, noisy scene", async () => {
+    const { mattes, zones } = await staged({ step: 0, noise: 6, crf: 10, frames: 4 });
+    const all = await mattes();
+    for (let frame = 1; frame < all.length; frame++) {
+      const changeAt = (at: number) => all[frame][at] - all[frame - 1][at];
+      const boiling = (zone: number[]) => meanOver(zone, (at) => Math.abs(changeAt(at)));
+      expect.soft(Math.max(boiling(zones.screen), boiling(zones.solid))).toBeLessThan(0.2);
+      expect.soft(boiling(zones.veil)).toBeLessThan(6);
+      for (const zone of [zones.hair, zones.veil, zones.glass])
+        expect.soft(Math.abs(meanOver(zone, changeAt))).toBeLessThan(3);
+    }
+  });
+
+  test("does not pulse as the subject moves and the light changes", async () => {
+    const { mattes, subjects } = await staged({ step: 0.03, exposureDrift: -0.04, noise: 4, frames: 4 });
+    const biases = (await mattes()).map((matte, frame) => {
+      const alphaAt = (at: number) => subjects[frame][4 * at + 3];
+      const sheer = [...matte.keys()].filter((at) => alphaAt(at) > 0 && alphaAt(at) < 1);
+      return meanOver(sheer, (at) => matte[at] - 255 * alphaAt(at));
+    });
+    expect(Math.max(...biases) - Math.min(...biases)).toBeLessThan(3);
+  });
 });

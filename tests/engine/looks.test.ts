@@ -1,9 +1,8 @@
 import { afterAll, beforeAll, describe, expect, it } from "vitest";
 import { chromaOf, hueOf, hueStep } from "@/packages/tools/colour/hue";
-import { lumaOf } from "@/packages/tools/plan/rgb";
 import { PLATFORMS, projectOf, startEngine } from "../support/engine";
 import { HAND_HELD, shakyClip, stabiliseWithVidStab, steadinessOf } from "../support/shaky-clips";
-import { colourAt, largestDifference, meanDifference, readFrames } from "../support/judge";
+import { colourAt, ffmpeg, largestDifference, meanDifference, readFrames } from "../support/judge";
 import { madeFile, TO_BT709, X264 } from "../support/made-clips";
 import { hasRealMedia, realMedia } from "../support/real-media";
 import { cutIndices } from "@/packages/tools/smart/cuts";
@@ -67,6 +66,13 @@ const rowOf = ({ rgb }, y, channel = 1, rows = 16) =>
 const stepsOf = (levels) => levels.slice(1).map((level, x) => Math.abs(level - levels[x]));
 const patch = (frame, x) => colourAt(frame, x, 0.5).map((level) => level / 255);
 
+/** Along the ramp, in levels of RGB. It reads luma itself: rounding to RGB can turn one level of that into two. */
+function steepestStep(luma) {
+  const rows = Array.from({ length: 48 }, (_, row) => (0.2 * HEIGHT - 24 + row) * WIDTH);
+  const columnMean = (x) => rows.reduce((sum, start) => sum + luma[start + x], 0) / rows.length;
+  return (255 / 219) * Math.max(...stepsOf(Array.from({ length: WIDTH }, (_, x) => columnMean(x))));
+}
+
 function whiteCentrePx(frame, channel) {
   const weights = rowOf(frame, 0.5, channel).map((level, x) =>
     Math.abs(x - WHITE * WIDTH) < 80 ? level - GROUND : 0,
@@ -82,6 +88,7 @@ let vidStabJitterPx;
 describe.each(PLATFORMS)("on the %s", (platform) => {
   let session;
   let shown;
+  let barsLuma;
   beforeAll(async () => {
     session = await startEngine(platform);
     const path = await session.render(chartProject(Object.values(LOOKS)), { quality: "high" });
@@ -91,6 +98,18 @@ describe.each(PLATFORMS)("on the %s", (platform) => {
       WIDTH,
       HEIGHT,
       names.map((_, index) => FRAMES_EACH * index + 2),
+    );
+    const barsFrame = FRAMES_EACH * names.indexOf("bars") + 2;
+    barsLuma = ffmpeg(
+      "-i",
+      path,
+      "-vf",
+      `select=eq(n\\,${barsFrame})`,
+      "-frames:v",
+      "1",
+      "-f",
+      "rawvideo",
+      "-",
     );
     shown = Object.fromEntries(names.map((name, index) => [name, frames[index]]));
   });
@@ -136,11 +155,7 @@ describe.each(PLATFORMS)("on the %s", (platform) => {
       colourAt(polish, WHITE - 0.14, 0.5)[0] + 5,
     );
     expect(colourAt(polish, 0.02, 0.97)[1]).toBeLessThan(colourAt(polish, 0.5, 0.7)[1] - 10);
-    const ramp = [0, 1, 2].map((channel) => rowOf(bars, 0.2, channel, 48));
-    // The source's own steps are 1.16 levels, and the curve steepens them. A band would be two at once.
-    expect(Math.max(...stepsOf(ramp[0].map((red, x) => lumaOf([red, ramp[1][x], ramp[2][x]]))))).toBeLessThan(
-      2,
-    );
+    expect(steepestStep(barsLuma)).toBeLessThan(1.5);
     expect([0.11, 0.15].map((y) => colourAt(bars, 0.5, y)[1] < 2)).toEqual([true, false]);
   });
 

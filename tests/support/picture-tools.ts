@@ -27,8 +27,12 @@ function strongEffect({ key, startsOn, presets = {} }: Tool): PictureEffect {
   return { type: key, params: STRONGER[key] ?? (startsOn ? {} : Object.values(presets)[0]) ?? {} };
 }
 
-/** One effect for each tool of the catalogue that changes a clip's picture. */
-export const PICTURE_EFFECTS = ALL_TOOLS.filter(
-  ({ key, use, group, picture, appliesTo }) =>
-    use === "effect" && group !== "ai" && picture && appliesTo.includes("video") && !NOT_ALONE.includes(key),
+/** The tools of the catalogue that change a clip's picture. */
+export const PICTURE_TOOLS = ALL_TOOLS.filter(
+  ({ picture, appliesTo }) => picture && appliesTo.includes("video"),
+);
+
+/** One effect for each of them that needs nothing else. */
+export const PICTURE_EFFECTS = PICTURE_TOOLS.filter(
+  ({ key, use, group }) => use === "effect" && group !== "ai" && !NOT_ALONE.includes(key),
 ).map(strongEffect);

@@ -23,6 +23,18 @@ const SCENE = {
     1.08 - 0.22 * y - 0.5 * (x - 0.35) ** 2 + 0.03 * Math.sin(7 * x + 3 * y),
   /** How much brighter the screen is in each frame than the last. */
   exposureDrift: 0,
+  /** The camera's compression, as x264's rate factor. */
+  crf: 16,
+  /** Of the figure. At 2.5 it fills most of the frame. */
+  zoom: 1,
+  /** How far the figure moves in a frame, in frame widths. At 0 its veil is still too. */
+  step: 0.004,
+  /** How far the shutter smears it across. */
+  blurPx: 0,
+  /** Whether a tinted pane with highlights stands at the left. */
+  hasGlass: false,
+  strandPx: 1,
+  seed: 0,
 };
 export type Scene = typeof SCENE;
 
@@ -31,22 +43,37 @@ export const TO_RGB = "scale=in_color_matrix=bt709:flags=bicubic+accurate_rnd+fu
 const SKIN = [224, 172, 140];
 const unit = (value: number) => Math.min(1, Math.max(0, value));
 
-/** Premultiplied RGBA, with alpha from 0 to 1. */
-function drawSubject({ width, height, hair, veil, shirt, veilOpacity }: Scene, frame: number): Float32Array {
+const GLASS = { colour: [205, 215, 230], rightEdge: 0.16 };
+
+function smeared(pixels: Float32Array, width: number, blurPx: number): Float32Array {
+  const result = new Float32Array(pixels.length);
+  for (let at = 0; at < pixels.length; at++) {
+    const column = (at >> 2) % width;
+    for (let back = 0; back <= blurPx; back++)
+      result[at] += pixels[at - 4 * Math.min(back, column)] / (blurPx + 1);
+  }
+  return result;
+}
+
+/** Premultiplied RGBA, with alpha from 0 to 1, and how much of each pixel is veil. */
+function drawSubject(scene: Scene, frame: number): { pixels: Float32Array; veiled: Float32Array } {
+  const { width, height, hair, veil, shirt, veilOpacity, zoom, step } = scene;
   const pixels = new Float32Array(width * height * 4);
+  const veiled = new Float32Array(width * height);
   const lay = (x: number, y: number, colour: number[], alpha: number, shade = 1) => {
     const at = (y * width + x) * 4;
     if (alpha <= 0 || x < 0 || x >= width || y < 0 || y >= height) return;
     for (let c = 0; c < 4; c++) pixels[at + c] += ((c < 3 ? colour[c] * shade : 1) - pixels[at + c]) * alpha;
   };
-  const centreX = width * (0.42 + 0.004 * frame);
-  const [headY, headRadius] = [0.4 * height, 0.15 * height];
-  for (let strand = 0; strand < 150; strand++) {
-    const random = (part: number) => randomAt(strand, part);
+  const centreX = width * (0.42 + step * frame);
+  const unitPx = zoom * height;
+  const [headY, headRadius] = [0.4 * height, 0.15 * unitPx];
+  for (let strand = 0; strand < 150 * zoom; strand++) {
+    const random = (part: number) => randomAt(strand + 1000 * scene.seed, part);
     const [angle, curl, thickness] = [
       Math.PI * (0.85 + 1.3 * random(1)),
       random(2) - 0.5,
-      0.4 + 1.1 * random(3),
+      scene.strandPx * (0.4 + 1.1 * random(3)),
     ];
     const covered = new Map<number, number>();
     for (let along = 0; along < headRadius * (0.4 + 0.7 * random(4)); along += 0.5) {
@@ -65,21 +92,21 @@ function drawSubject({ width, height, hair, veil, shirt, veilOpacity }: Scene, f
     for (const [at, share] of covered)
       lay(at % width, Math.floor(at / width), hair, 0.85 * share, 0.8 + 0.4 * random(5));
   }
+  const sway = (frame * step) / 0.012;
   for (let y = 0; y < height; y++) {
     for (let x = 0; x < width; x++) {
-      const [across, down] = [(x - centreX) / height, y / height];
+      const [across, down] = [(x - centreX) / unitPx, 0.4 + (y - headY) / unitPx];
       const hem = Math.min(across - 0.15, 0.72 - across, down - 0.5 + 0.25 * across, 0.95 - down);
-      lay(
-        x,
-        y,
-        veil,
-        unit(hem * 120) * veilOpacity * (1 + 0.38 * Math.sin(34 * across + 9 * down + frame / 3)),
-      );
+      if (hem > 0) {
+        const folds = 1 + 0.38 * Math.sin(34 * across + 9 * down + sway);
+        veiled[y * width + x] = unit(hem * 120) * veilOpacity * folds;
+        lay(x, y, veil, veiled[y * width + x]);
+      }
       lay(
         x,
         y,
         shirt,
-        unit((1 - Math.hypot(across / 0.3, (down - 1) / 0.47)) * 0.3 * height),
+        unit((1 - Math.hypot(across / 0.3, (down - 1) / 0.47)) * 0.3 * unitPx),
         1 - 0.5 * Math.abs(across),
       );
       const fromHead = Math.hypot(x - centreX, y - headY) - headRadius;
@@ -88,12 +115,17 @@ function drawSubject({ width, height, hair, veil, shirt, veilOpacity }: Scene, f
         x,
         y,
         SKIN,
-        unit((1 - Math.hypot(across / 0.13, (down - 0.44) / 0.14)) * 0.13 * height),
+        unit((1 - Math.hypot(across / 0.13, (down - 0.44) / 0.14)) * 0.13 * unitPx),
         1 - 0.8 * Math.abs(across),
       );
+      const acrossGlass = (x / width - 0.1) / (GLASS.rightEdge - 0.1);
+      if (scene.hasGlass && Math.abs(acrossGlass) < 1 && Math.abs(y / height - 0.7) < 0.2) {
+        lay(x, y, GLASS.colour, 0.12 + 0.5 * acrossGlass ** 6);
+        lay(x, y, [255, 255, 255], 0.8 * Math.exp(-(((acrossGlass + 0.4) / 0.08) ** 2)));
+      }
     }
   }
-  return pixels;
+  return { pixels: scene.blurPx ? smeared(pixels, width, scene.blurPx) : pixels, veiled };
 }
 
 const backgroundAt = (x: number, y: number) => [
@@ -102,24 +134,25 @@ const backgroundAt = (x: number, y: number) => [
   200 - 130 * y,
 ];
 
-function encode(frames: Uint8ClampedArray[], { width, height }: Scene): string {
+function encode(frames: Uint8ClampedArray[], { width, height, crf }: Scene): string {
   const bytes = Buffer.concat(frames.map((frame) => new Uint8Array(frame.buffer)));
   const raw = join(PACKAGE_ROOT, ".cache", `${createHash("sha1").update(bytes).digest("hex")}.rgb`);
   mkdirSync(join(raw, ".."), { recursive: true });
   writeFileSync(raw, bytes);
   const input = ["-f", "rawvideo", "-pix_fmt", "rgb24", "-s", `${width}x${height}`, "-r", "30", "-i", raw];
-  const path = madeFile("mp4", [...input, "-vf", TO_BT709, ...X264]);
+  const path = madeFile("mp4", [...input, "-vf", TO_BT709, ...X264, "-crf", String(crf)]);
   rmSync(raw);
   return path;
 }
 
-/** `sheer` is all that is partly clear, and `hair` that without the veil. */
-export type Errors = Record<"screen" | "solid" | "hair" | "sheer", number>;
+/** `hair` is all that is partly clear but neither veil nor glass, so it has the figure's outline too. */
+export type Errors = Record<"screen" | "solid" | "hair" | "veil" | "glass", number>;
 
 export function screenScene(changes: Partial<Scene> = {}) {
   const scene = { ...SCENE, ...changes };
   const { width, height, screen, noise, exposureDrift } = scene;
-  const subjects = Array.from({ length: scene.frames }, (_, frame) => drawSubject(scene, frame));
+  const drawn = Array.from({ length: scene.frames }, (_, frame) => drawSubject(scene, frame));
+  const subjects = drawn.map(({ pixels }) => pixels);
   const painted = (colourAt: (x: number, y: number) => number[]) => {
     const rgb = new Float32Array(width * height * 3);
     for (let at = 0; at < width * height; at++)
@@ -143,14 +176,16 @@ export function screenScene(changes: Partial<Scene> = {}) {
   const truth = over(subjects[judged], backdrop);
   const alphaAt = (at: number) => subjects[judged][at * 4 + 3];
   const around = [-6, 0, 6].flatMap((down) => [-6, 0, 6].map((across) => down * width + across));
-  const zones: Record<keyof Errors, number[]> = { screen: [], solid: [], hair: [], sheer: [] };
+  const zones: Record<keyof Errors, number[]> = { screen: [], solid: [], hair: [], veil: [], glass: [] };
+  const sheerZoneAt = (at: number) => {
+    if (drawn[judged].veiled[at] > 0) return zones.veil;
+    return scene.hasGlass && at % width <= GLASS.rightEdge * width + scene.blurPx ? zones.glass : zones.hair;
+  };
   for (let at = 0; at < width * height; at++) {
-    if (alphaAt(at) > 0.02 && alphaAt(at) < 0.98) zones.sheer.push(at);
+    if (alphaAt(at) > 0.02 && alphaAt(at) < 0.98) sheerZoneAt(at).push(at);
     else if (around.every((step) => !(alphaAt(at + step) > 0))) zones.screen.push(at);
     else if (around.every((step) => alphaAt(at + step) > 0.999)) zones.solid.push(at);
   }
-
-  zones.hair = zones.sheer.filter((at) => at < 0.3 * height * width || at % width < 0.5 * width);
 
   /** The mean error, in levels of RGB, of the last frame of a composite. */
   function errorsOf(rgb: Uint8Array): Errors {
@@ -212,5 +247,41 @@ export function screenScene(changes: Partial<Scene> = {}) {
     return settings.map((_, index) => all.subarray(index * truth.length, (index + 1) * truth.length));
   }
 
-  return { ...scene, keyColour, foreground, background, judged, truth, errorsOf, ffmpegComposites };
+  /** In each zone, at whichever setting suits that best. */
+  function ffmpegBest(): Errors {
+    const all = ffmpegComposites().map(errorsOf);
+    const names = Object.keys(zones) as (keyof Errors)[];
+    return Object.fromEntries(
+      names.map((zone) => [zone, Math.min(...all.map((errors) => errors[zone]))]),
+    ) as Errors;
+  }
+
+  /** The errors of an export whose frame number `first` shows the scene's first. */
+  const errorsOfExport = (path: string, first = 0) =>
+    errorsOf(
+      ffmpeg(
+        "-i",
+        path,
+        "-vf",
+        `select=eq(n\\,${first + judged}),${TO_RGB}`,
+        "-frames:v",
+        "1",
+        "-f",
+        "rawvideo",
+        "-",
+      ),
+    );
+
+  return {
+    ...scene,
+    keyColour,
+    foreground,
+    background,
+    truth,
+    zones,
+    subjects,
+    errorsOf,
+    errorsOfExport,
+    ffmpegBest,
+  };
 }

@@ -7,16 +7,16 @@ import type { EngineHost } from "../host";
 import type { Task } from "../task";
 import { createCpuDevice } from "./cpu/cpu-device";
 import { createHeap } from "./cpu/heap";
-import { meanCells } from "./key/read-cells";
+import { readProbes } from "./key/read-probes";
 import { guessScreen } from "./key/guess-screen";
-import type { Cells } from "./key/grid";
+import { cellsOf, type Cells } from "./key/grid";
 import { studyScreen } from "./key/study-screen";
 import { createSourceLoader } from "./sources";
 import { Workspace } from "./workspace";
 
 const SAMPLE_FRAMES = 8;
 
-/** A few frames from across the range; key frames where the exact ones would take long. */
+/** The probes of a few frames from across the range; key frames where the exact ones would take long. */
 async function sampleFrames(
   { asset, range }: AnalysisRequest,
   host: EngineHost,
@@ -32,7 +32,7 @@ async function sampleFrames(
       const sourceMs = range.startMs + ((range.endMs - range.startMs) * index) / SAMPLE_FRAMES;
       const picture = await reader.frameAt(sourceMs, { near: true, signal });
       if (!frames.has(picture.key))
-        frames.set(picture.key, meanCells(work, await loader.picture(picture, "whileUsed")));
+        frames.set(picture.key, readProbes(work, await loader.picture(picture, "whileUsed")));
       work.endFrame();
       report({ fraction: (index + 1) / SAMPLE_FRAMES });
     }
@@ -48,6 +48,6 @@ export const pictureAnalysers: Analyser[] = [
     return { plate: studyScreen(await sampleFrames(request, host, task), colour) };
   }),
   defineAnalyser(screenGuessAnalysis, async (request, host, task) => ({
-    keyColour: hexOfRgb(rgbOfYuv(...guessScreen(await sampleFrames(request, host, task)))),
+    keyColour: hexOfRgb(rgbOfYuv(...guessScreen((await sampleFrames(request, host, task)).map(cellsOf)))),
   })),
 ];

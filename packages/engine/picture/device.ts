@@ -50,7 +50,7 @@ export interface Light {
   gain: Rgb;
 }
 
-/** All are shares of alpha but for the slopes and `spill`. */
+/** All are shares of alpha but for the slopes, `spill` and the grains. */
 export interface KeySettings {
   /** What a step aside from the screen's hue counts for, to either side; 0 for a grey screen. */
   leftSlope: number;
@@ -63,6 +63,9 @@ export interface KeySettings {
   solidFrom: number;
   solidAt: number;
   spill: number;
+  /** In levels: how far nine neighbouring blocks differ through noise alone, in luma and in guessed alpha. */
+  lumaGrain: number;
+  alphaGrain: number;
 }
 
 /** Planes of chroma's size. */
@@ -70,7 +73,7 @@ export interface KeyGuess {
   alpha: Plane;
   /** Luma less the screen's, about level 128. */
   contrast: Plane;
-  /** Of the neighbourhood. */
+  /** How little sign of the screen there is: first in each block, and for `keyOut` in its neighbourhood. */
   solidity: Plane;
 }
 
@@ -111,9 +114,12 @@ export interface Device {
   grade(picture: ColourPlanes, table: Store): void;
   light(picture: ColourPlanes, light: Light): void;
   blend(picture: ColourPlanes, below: ColourPlanes, mode: BlendMode): void;
-  /** Writes the contrast, and each block's own solidity as its alpha. All of `screen` has chroma's size. */
+  /** Writes the contrast, and each block's own solidity. All of `screen` has chroma's size. */
   keySolidity(guess: KeyGuess, picture: ColourPlanes, screen: ColourPlanes, settings: KeySettings): void;
-  /** Betters the alpha where the neighbourhood is partly clear. Only for a screen that has a hue. */
+  /**
+   * Guesses alpha, which comes holding the solidity of each block's wide surroundings, and lowers the solidity of
+   * blurred edges. `reaches` has a plate's two tables, one under the other. Only for a screen that has a hue.
+   */
   keyGuess(
     guess: KeyGuess,
     picture: ColourPlanes,

@@ -144,8 +144,12 @@ export interface Plate {
   columns: number;
   rows: number;
   planes: number[][];
-  /** How far the subject's solid colours lie from the screen's, by their direction from it. */
+  /** By a colour's direction from the screen's: how far the colours of sheer things lie when they are solid. */
   reaches: number[];
+  /** Likewise, how far the nearest solid colour lies. */
+  nearestSolids: number[];
+  /** Whether a fabric is so strongly coloured that its folds show no sign of the screen. */
+  hasDenseFabric: boolean;
 }
 
 /** Takes a screen's share out of every pixel. Its settings are 0 to 1 unless they are lengths. */

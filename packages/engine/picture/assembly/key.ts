@@ -2,6 +2,7 @@
 import {
   greater,
   lengthOf,
+  lesser,
   loadEvens,
   loadFour,
   loadOdds,
@@ -15,10 +16,12 @@ import {
   toUnit,
 } from "./lanes";
 
-// As in ../key/wedge.ts.
+// As in ../key/reaches.ts.
 const REACH_SIDE: f32 = 32;
-const REACH_UNIT: f32 = 100;
-const SURELY_SOLID = 250;
+const REACH_UNIT: f32 = 64;
+// As in ../gpu/picture-shaders.ts: how solid the surroundings are where the subject's rim ends.
+const RIM_FROM: f32 = 244;
+const RIM_TO: f32 = 254;
 
 function positive(value: v128): v128 {
   return greater(value, f32x4.splat(0));
@@ -120,10 +123,10 @@ export function keySolidityRows(
   }
 }
 
-/** Turns each block's solidity into a first guess at alpha, unless its neighbourhood settles that anyway. */
+/** `guesses` comes holding the solidity of each block's wide surroundings. */
 export function keyGuessRow(
   guesses: usize,
-  nearSolidities: usize,
+  solidities: usize,
   contrasts: usize,
   cbs: usize,
   crs: usize,
@@ -136,10 +139,12 @@ export function keyGuessRow(
 ): void {
   for (let x = 0; x < count; x += 4) {
     if (
-      allWithin(nearSolidities + x, 0, i32(noise * 255)) ||
-      allWithin(nearSolidities + x, SURELY_SOLID, 255)
-    )
+      allWithin(solidities + x, 0, i32(noise * 255)) ||
+      (allWithin(guesses + x, i32(RIM_TO), 255) && allWithin(solidities + x, 255, 255))
+    ) {
+      store<u32>(guesses + x, load<u32>(solidities + x));
       continue;
+    }
     const cb = loadChroma(cbs + x);
     const cr = loadChroma(crs + x);
     const screenCb = loadChroma(screenCbs + x);
@@ -152,8 +157,13 @@ export function keyGuessRow(
     const columns = reachIndex(f32x4.mul(turned, perDistance));
     const lighter = f32x4.mul(loadChroma(contrasts + x), f32x4.sqrt(scale));
     const rows = reachIndex(times(f32x4.mul(lighter, perDistance), 0.5));
-    const reach = gathered(reaches, i32x4.add(columns, i32x4.mul(rows, i32x4.splat(reachStride))));
-    storeFour(guesses + x, f32x4.div(times(distance, 255 * REACH_UNIT), reach));
+    const entries = i32x4.add(columns, i32x4.mul(rows, i32x4.splat(reachStride)));
+    const levels = times(distance, 255 * REACH_UNIT);
+    const inside = times(ramp(loadFour(guesses + x), RIM_FROM, RIM_TO), 255);
+    const nearestSolid = gathered(reaches + i32(REACH_SIDE) * reachStride, entries);
+    const most = greater(inside, f32x4.div(levels, nearestSolid));
+    storeFour(solidities + x, lesser(loadFour(solidities + x), most));
+    storeFour(guesses + x, f32x4.div(levels, gathered(reaches, entries)));
   }
 }
 
@@ -181,6 +191,31 @@ function smoothed(address: usize, up: i32, down: i32, level: i16): v128 {
     sumAcross(address, from),
   );
   return times(f32x4.convert_i32x4_s(i32x4.extend_low_i16x8_u(sums)), 1.0 / 9);
+}
+
+function mostAcross(address: usize, flip: v128): v128 {
+  const left = v128.xor(v128.load32_zero(address - 1), flip);
+  const right = v128.xor(v128.load32_zero(address + 1), flip);
+  return i8x16.max_u(i8x16.max_u(left, right), v128.xor(v128.load32_zero(address), flip));
+}
+
+/** With all bits set in `flip`, the least instead. */
+function mostAround(address: usize, up: i32, down: i32, flip: v128): v128 {
+  const outer = i8x16.max_u(mostAcross(address + up, flip), mostAcross(address + down, flip));
+  return v128.xor(i8x16.max_u(outer, mostAcross(address, flip)), flip);
+}
+
+/** 0 where the nine blocks round each of four differ by no more than `grain`, and 1 at twice that. */
+function detailAround(address: usize, up: i32, down: i32, grain: f32): v128 {
+  const range = i8x16.sub(
+    mostAround(address, up, down, i8x16.splat(0)),
+    mostAround(address, up, down, i8x16.splat(-1)),
+  );
+  return ramp(
+    f32x4.convert_i32x4_s(i32x4.extend_low_i16x8_u(i16x8.extend_low_i8x16_u(range))),
+    grain,
+    2 * grain,
+  );
 }
 
 /** The byte before a row is padding too: that of the row, or the store, before it. */
@@ -224,6 +259,8 @@ export function keyOutRows(
   solidFrom: f32,
   solidAt: f32,
   spill: f32,
+  lumaGrain: f32,
+  alphaGrain: f32,
   count: i32,
 ): void {
   repeatEnds(guesses, up, down, count);
@@ -254,37 +291,52 @@ export function keyOutRows(
       const solidity = loadShare(solidities + x);
       const present = ramp(solidity, noise, 2 * noise);
       const core = ramp(solidity, solidFrom, solidAt);
-      const guess = loadShare(guesses + x);
       const screenY = loadFour(screenYs + x);
       const nearGuess = times(smoothed(guesses + x, up, down, 0), 1.0 / 255);
-      const contrast = plus(smoothed(contrasts + x, up, down, 0), -128);
-      // Luma says nothing of alpha where a light thing meets a dark one.
-      const agreement = f32x4.div(
-        plus(f32x4.abs(contrast), 8),
-        plus(smoothed(contrasts + x, up, down, 128), 8),
+      // Where nothing stands out from the grain, alpha is the neighbourhood's, so that the matte does not boil.
+      const detail = greater(
+        detailAround(contrasts + x, up, down, lumaGrain),
+        detailAround(guesses + x, up, down, alphaGrain),
       );
-      const isTelling = f32x4.mul(ramp(greater(guess, nearGuess), 1, 0.85), ramp(agreement, 0.7, 0.9));
-      const trust = f32x4.div(isTelling, plus(f32x4.mul(contrast, contrast), 25));
-      const perLevel = f32x4.mul(f32x4.mul(nearGuess, contrast), trust);
-      const fromChroma = oneMinus(f32x4.mul(f32x4.mul(contrast, contrast), trust));
+      const even = f32x4.mul(nearGuess, oneMinus(detail));
+      const guess = f32x4.add(even, f32x4.mul(loadShare(guesses + x), detail));
+      const hasDetail = v128.any_true(detail);
+      let perLevel = detail;
+      let fromChroma = detail;
+      if (hasDetail) {
+        const contrast = plus(smoothed(contrasts + x, up, down, 0), -128);
+        // Luma says nothing of alpha where a light thing meets a dark one.
+        const agreement = f32x4.div(
+          plus(f32x4.abs(contrast), 8),
+          plus(smoothed(contrasts + x, up, down, 128), 8),
+        );
+        const isTelling = f32x4.mul(ramp(greater(guess, nearGuess), 1, 0.85), ramp(agreement, 0.7, 0.9));
+        const trust = f32x4.div(f32x4.mul(isTelling, detail), plus(f32x4.mul(contrast, contrast), 25));
+        perLevel = f32x4.mul(f32x4.mul(nearGuess, contrast), trust);
+        fromChroma = f32x4.sub(detail, f32x4.mul(f32x4.mul(contrast, contrast), trust));
+      }
       let alphaSum = f32x4.splat(0);
       for (let row = 0; row < 2; row++) {
         const luma = (row ? lower : upper) + at;
-        const far = guesses + x + (row ? down : up);
-        const left = between(guesses + x, far);
-        const right = times(f32x4.add(left, between(guesses + x + 1, far + 1)), 0.5);
         const evens = loadEvens(luma);
         const odds = loadOdds(luma);
-        const evenAlpha = refined(
-          f32x4.mul(left, fromChroma),
-          f32x4.mul(f32x4.sub(evens, screenY), perLevel),
-          core,
-        );
-        const oddAlpha = refined(
-          f32x4.mul(right, fromChroma),
-          f32x4.mul(f32x4.sub(odds, screenY), perLevel),
-          core,
-        );
+        let evenAlpha = even;
+        let oddAlpha = even;
+        if (hasDetail) {
+          const far = guesses + x + (row ? down : up);
+          const left = between(guesses + x, far);
+          const right = times(f32x4.add(left, between(guesses + x + 1, far + 1)), 0.5);
+          evenAlpha = f32x4.add(
+            even,
+            f32x4.add(f32x4.mul(left, fromChroma), f32x4.mul(f32x4.sub(evens, screenY), perLevel)),
+          );
+          oddAlpha = f32x4.add(
+            even,
+            f32x4.add(f32x4.mul(right, fromChroma), f32x4.mul(f32x4.sub(odds, screenY), perLevel)),
+          );
+        }
+        evenAlpha = hardened(evenAlpha, core);
+        oddAlpha = hardened(oddAlpha, core);
         alphaSum = f32x4.add(alphaSum, f32x4.add(evenAlpha, oddAlpha));
         const evenKept = f32x4.mul(present, ramp(evenAlpha, clearBelow, keptFrom));
         const oddKept = f32x4.mul(present, ramp(oddAlpha, clearBelow, keptFrom));
@@ -313,8 +365,8 @@ export function keyOutRows(
   }
 }
 
-function refined(fromChroma: v128, fromLuma: v128, core: v128): v128 {
-  return oneMinus(f32x4.mul(oneMinus(toUnit(f32x4.add(fromChroma, fromLuma))), oneMinus(core)));
+function hardened(alpha: v128, core: v128): v128 {
+  return oneMinus(f32x4.mul(oneMinus(toUnit(alpha)), oneMinus(core)));
 }
 
 function subjectLuma(luma: v128, screenY: v128, alpha: v128, kept: v128): v128 {

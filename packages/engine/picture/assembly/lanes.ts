@@ -107,9 +107,22 @@ export function loadShares(address: usize): v128 {
   return i16x8.shr_u(interleaveLow(bytes, bytes), 1);
 }
 
-const BAYER = memory.data<f32>([0, 8, 2, 10, 12, 4, 14, 6, 3, 11, 1, 9, 15, 7, 13, 5], 16);
+/**
+ * A magic square, in place of Bayer's: each row and column is spread evenly, so a gradient gets no stripes. Each row
+ * is there twice, so that it can be read from any of its places.
+ */
+const THRESHOLDS = memory.data<f32>(
+  [
+    0, 11, 6, 13, 0, 11, 6, 13, 14, 5, 8, 3, 14, 5, 8, 3, 9, 2, 15, 4, 9, 2, 15, 4, 7, 12, 1, 10, 7, 12, 1,
+    10,
+  ],
+  16,
+);
 
-/** A row of an ordered dither, between -0.5 and 0.5: whole levels stay as they are, and gradients do not band. */
+/**
+ * A row of an ordered dither, between -0.5 and 0.5: whole levels stay as they are, and gradients do not band. The
+ * square moves along every four rows, so that each column meets all of it.
+ */
 export function dither(row: i32): v128 {
-  return times(plus(v128.load(BAYER + ((row & 3) << 4)), -7.5), 1.0 / 16);
+  return times(plus(v128.load(THRESHOLDS + ((row & 3) << 5) + (row & 12)), -7.5), 1.0 / 16);
 }

@@ -145,7 +145,63 @@ function fourOfManyTaps(words: usize, starts: usize, weights: usize, rowBytes: i
   return totals(first, second, third, fourth);
 }
 
-/** `taps` is 4 or a multiple of 8, planned for a multiple of 8 outputs. A `ditherRow` below 0 rounds plainly. */
+/** Four taps along a row of 16-bit samples, into another such row. */
+export function enlargeColumns(target: usize, words: usize, starts: usize, weights: usize, count: i32): void {
+  const half = i32x4.splat(1 << (WEIGHT_BITS - 1));
+  for (let x = 0; x < count; x += 8, starts += 32, weights += 64) {
+    const first = i32x4.shr_s(i32x4.add(fourOfFourTaps(words, starts, weights), half), WEIGHT_BITS);
+    const second = i32x4.shr_s(
+      i32x4.add(fourOfFourTaps(words, starts + 16, weights + 32), half),
+      WEIGHT_BITS,
+    );
+    v128.store(target + (x << 1), i16x8.narrow_i32x4_s(first, second));
+  }
+}
+
+export function widenRow(words: usize, row: usize, count: i32): void {
+  for (let x = 0; x < count; x += 8)
+    v128.store(words + (x << 1), i16x8.shl(v128.load8x8_u(row + x), SPARE_BITS));
+}
+
+/** What rounds a sum of weighted 16-bit samples. A `ditherRow` below 0 rounds plainly. */
+function roundingOf(ditherRow: i32): v128 {
+  const offsets = ditherRow < 0 ? f32x4.splat(0) : dither(ditherRow);
+  return rounded(times(plus(offsets, 0.5), f32(1 << (WEIGHT_BITS + SPARE_BITS))));
+}
+
+/** Weighs four rows of 16-bit samples into one of bytes. */
+export function enlargeRows(
+  target: usize,
+  rows: usize,
+  stride: i32,
+  weights: usize,
+  count: i32,
+  ditherRow: i32,
+): void {
+  const shift = WEIGHT_BITS + SPARE_BITS;
+  const half = roundingOf(ditherRow);
+  const upperPair = v128.load32_splat(weights);
+  const lowerPair = v128.load32_splat(weights + 4);
+  for (let x = 0; x < count; x += 8, rows += 16) {
+    const a = v128.load(rows);
+    const b = v128.load(rows + stride);
+    const c = v128.load(rows + 2 * stride);
+    const d = v128.load(rows + 3 * stride);
+    const left = weighPairs(weighPairs(half, leftPairs(a, b), upperPair), leftPairs(c, d), lowerPair);
+    const right = weighPairs(weighPairs(half, rightPairs(a, b), upperPair), rightPairs(c, d), lowerPair);
+    v128.store64_lane(target + x, toBytes(i32x4.shr_s(left, shift), i32x4.shr_s(right, shift)), 0);
+  }
+}
+
+function leftPairs(first: v128, second: v128): v128 {
+  return i16x8.shuffle(first, second, 0, 8, 1, 9, 2, 10, 3, 11);
+}
+
+function rightPairs(first: v128, second: v128): v128 {
+  return i16x8.shuffle(first, second, 4, 12, 5, 13, 6, 14, 7, 15);
+}
+
+/** `taps` is 4 or a multiple of 8, planned for a multiple of 8 outputs. */
 export function filterColumns(
   target: usize,
   words: usize,
@@ -156,8 +212,7 @@ export function filterColumns(
   ditherRow: i32,
 ): void {
   const shift = WEIGHT_BITS + SPARE_BITS;
-  const offsets = ditherRow < 0 ? f32x4.splat(0) : dither(ditherRow);
-  const half = rounded(times(plus(offsets, 0.5), f32(1 << shift)));
+  const half = roundingOf(ditherRow);
   if (taps === 4) {
     for (let x = 0; x < count; x += 8, starts += 32, weights += 64) {
       const first = i32x4.shr_s(i32x4.add(fourOfFourTaps(words, starts, weights), half), shift);

@@ -1,4 +1,4 @@
-import { toBytes, totals } from "./lanes";
+import { dither, plus, rounded, times, toBytes, totals } from "./lanes";
 
 // As in colour-table.ts: a node every 4 levels of luma and every 8 of chroma.
 const LUMA_NODES = 65;
@@ -50,6 +50,10 @@ function lookUp(column: usize, weights: usize, luma: u32): v128 {
   return i32x4.dot_i16x8_s(v128.load(column + ((luma & 252) << 1)), v128.load(weights + ((luma & 3) << 4)));
 }
 
+function roundingOf(row: i32): v128 {
+  return rounded(times(plus(dither(row), 0.5), f32(1 << 14)));
+}
+
 /** Two rows of luma and their row of chroma through the table, trilinearly. Chroma goes by its block's mean luma. */
 export function gradeRows(
   upper: usize,
@@ -60,8 +64,11 @@ export function gradeRows(
   row: i32,
   count: i32,
 ): void {
-  const lumaDither = i32x4(1 << 11, 5 << 11, 7 << 11, 3 << 11);
-  let chromaDither = i32x4.splat(row & 1 ? 7 << 11 : 1 << 11);
+  const upperRounding = roundingOf(2 * row);
+  const lowerRounding = roundingOf(2 * row + 1);
+  let lumaDither = i64x2.shuffle(upperRounding, lowerRounding, 0, 2);
+  const toNextBlock = v128.xor(lumaDither, i64x2.shuffle(upperRounding, lowerRounding, 1, 3));
+  let chromaDither = roundingOf(row);
   for (let x = 0; x < count; x++, upper += 2, lower += 2) {
     const blue = u32(load<u8>(cb + x));
     const red = u32(load<u8>(cr + x));
@@ -90,6 +97,7 @@ export function gradeRows(
     v128.store16_lane(lower, bytes, 1);
     v128.store8_lane(cb + x, bytes, 4);
     v128.store8_lane(cr + x, bytes, 5);
-    chromaDither = v128.xor(chromaDither, i32x4.splat(4 << 11));
+    lumaDither = v128.xor(lumaDither, toNextBlock);
+    chromaDither = i32x4.shuffle(chromaDither, chromaDither, 1, 2, 3, 0);
   }
 }

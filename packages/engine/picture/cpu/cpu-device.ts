@@ -19,6 +19,8 @@ function eachRow({ height }: Plane, work: (row: number) => void): void {
 }
 
 const KEPT_TAP_PLANS = 64;
+/** With fewer source rows than this for each of the target's, it pays to filter across first. */
+const MOST_ENLARGED_SHARE = 0.7;
 
 interface Taps {
   store: HeapStore;
@@ -66,6 +68,41 @@ export function createCpuDevice(heap: Heap): Device {
       reach,
     );
     return { store, starts, weights, taps };
+  }
+
+  function start({ starts }: Taps, index: number): number {
+    return heap.integers()[starts / 4 + index];
+  }
+
+  /** Filtering along a row costs most, so where rows multiply it is done first, on the few that there are. */
+  function enlarge(
+    target: Plane,
+    source: Plane,
+    columns: Taps,
+    rows: Taps,
+    ditherRow: (row: number) => number,
+  ): void {
+    const ends = [start(rows, 0), start(rows, target.height - 1)];
+    const [first, end] = [Math.min(...ends), Math.max(...ends) + rows.taps];
+    const words = heap.allocate(2 * (source.width + columns.taps), 1);
+    const wide = heap.allocate(2 * target.width, end - first);
+    const wideRow = (row: number): number => wide.address + (row - first) * wide.stride;
+    for (let row = first; row < end; row++) {
+      kernels.widenRow(words.address, at(source, row), source.width);
+      kernels.enlargeColumns(wideRow(row), words.address, columns.starts, columns.weights, target.width);
+    }
+    eachRow(target, (row) => {
+      const weights = rows.weights + 2 * row * rows.taps;
+      kernels.enlargeRows(
+        at(target, row),
+        wideRow(start(rows, row)),
+        wide.stride,
+        weights,
+        target.width,
+        ditherRow(row),
+      );
+    });
+    [words, wide].forEach(heap.free);
   }
 
   return {
@@ -118,9 +155,11 @@ export function createCpuDevice(heap: Heap): Device {
     resample(target, source, filter, across, down) {
       const columns = planTaps(roundUp(target.width, 8), source.width, filter, across, 8);
       const rows = planTaps(target.height, source.height, filter, down, 2);
+      const rowCount = Math.abs(start(rows, target.height - 1) - start(rows, 0)) + rows.taps;
+      const ditherRow = (row: number): number => (filter === "spline" ? row : -1);
+      if (columns.taps + rows.taps === 8 && rowCount < MOST_ENLARGED_SHARE * target.height)
+        return enlarge(target, source, columns, rows, ditherRow);
       const words = heap.allocate(2 * (source.width + columns.taps), 1);
-      const numbers = new Int32Array(heap.bytes().buffer);
-      const start = ({ starts }: Taps, index: number): number => numbers[starts / 4 + index];
       const ends = [start(columns, 0), start(columns, target.width - 1)];
       const first = Math.min(...ends);
       const count = Math.min(source.width, Math.max(...ends) + columns.taps) - first;
@@ -129,7 +168,6 @@ export function createCpuDevice(heap: Heap): Device {
         const samples = at(source, start(rows, row)) + first;
         const weights = rows.weights + 2 * row * rows.taps;
         kernels.filterRows(words.address + 2 * first, samples, strideOf(source), weights, rowTaps, count);
-        const ditherRow = filter === "spline" ? row : -1;
         kernels.filterColumns(
           at(target, row),
           words.address,
@@ -137,7 +175,7 @@ export function createCpuDevice(heap: Heap): Device {
           columns.weights,
           columns.taps,
           target.width,
-          ditherRow,
+          ditherRow(row),
         );
       });
       heap.free(words);
@@ -254,11 +292,11 @@ export function createCpuDevice(heap: Heap): Device {
       );
     },
 
-    keySolidity({ alpha, contrast }, [y, cb, cr], screen, { leftSlope, rightSlope }) {
+    keySolidity({ solidity, contrast }, [y, cb, cr], screen, { leftSlope, rightSlope }) {
       eachRow(cb, (row) => {
         const blocks = [cb, cr, ...screen].map((plane) => at(plane, row));
         kernels.keySolidityRows(
-          at(alpha, row),
+          at(solidity, row),
           at(contrast, row),
           at(y, 2 * row),
           at(y, 2 * row + 1),
@@ -293,6 +331,8 @@ export function createCpuDevice(heap: Heap): Device {
         s.solidFrom,
         s.solidAt,
         s.spill,
+        s.lumaGrain,
+        s.alphaGrain,
       ];
       eachRow(cb, (row) => {
         const [up, down] = [row > 0 ? -1 : 0, row < cb.height - 1 ? 1 : 0].map(

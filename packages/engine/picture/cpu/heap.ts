@@ -12,6 +12,7 @@ export interface Heap {
   kernels: Kernels;
   /** Ask again after any `allocate`, which may move it. */
   bytes(): Uint8Array<ArrayBuffer>;
+  integers(): Int32Array<ArrayBuffer>;
   /** Its contents are whatever was there before. */
   allocate(rowBytes: number, rows: number): HeapStore;
   free(store: Store): void;
@@ -31,10 +32,12 @@ export async function createHeap(): Promise<Heap> {
   /** In order of address. Taking the first gap reuses the same few addresses, which are still in the cache. */
   const taken: HeapStore[] = [];
   let view = new Uint8Array(memory.buffer);
+  let integers = new Int32Array(memory.buffer);
 
   return {
     kernels,
     bytes: () => view,
+    integers: () => integers,
     allocate(rowBytes, rows) {
       const stride = roundUp(rowBytes + ROW_PADDING_BYTES, 32);
       const sizeBytes = stride * (rows === 1 ? 2 : roundUp(rows + 1, TILE_ROWS));
@@ -46,6 +49,7 @@ export async function createHeap(): Promise<Heap> {
       if (address + sizeBytes > view.length) {
         memory.grow(Math.ceil((address + sizeBytes - view.length) / PAGE_BYTES));
         view = new Uint8Array(memory.buffer);
+        integers = new Int32Array(memory.buffer);
       }
       const store = { address, stride, sizeBytes };
       taken.splice(index, 0, store);

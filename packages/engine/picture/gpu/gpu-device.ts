@@ -187,14 +187,14 @@ export function createGpuDevice(gl: WebGL2RenderingContext, heap: Heap): Device 
       });
     },
 
-    keySolidity({ alpha, contrast }, picture, screen, settings) {
-      run(pictureShaders.KEY_SOLIDITY, [alpha, contrast], { ...keyInputs(picture, screen), ...settings });
+    keySolidity({ solidity, contrast }, picture, screen, settings) {
+      run(pictureShaders.KEY_SOLIDITY, [solidity, contrast], { ...keyInputs(picture, screen), ...settings });
     },
 
-    keyGuess({ alpha: own, contrast, solidity }, picture, screen, reaches, settings) {
-      run(pictureShaders.KEY_GUESS, [own], {
+    keyGuess({ alpha, contrast, solidity }, picture, screen, reaches, settings) {
+      run(pictureShaders.KEY_GUESS, [alpha, solidity], {
         ...keyInputs(picture, screen),
-        own,
+        surroundings: alpha,
         contrast,
         solidity,
         reaches,

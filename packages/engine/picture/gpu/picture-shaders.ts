@@ -1,6 +1,6 @@
 // These take a whole picture as `y`, `cb` and `cr`. Each is the twin of a kernel in ../assembly.
 import { CHROMA_NODES, LUMA_NODES } from "../colour-table";
-import { REACH_SIDE, REACH_UNIT } from "../key/wedge";
+import { REACH_SIDE, REACH_UNIT } from "../key/reaches";
 import { blockMean, DITHER } from "./plane-shaders";
 
 const PICTURE = `${blockMean("y")}
@@ -20,12 +20,11 @@ vec3 yuvOf(vec3 rgb) {
   return vec3(16. + 219. * luma, 128. + (rgb.br - luma) / PER_CHROMA);
 }`;
 
-export const GRADE = `${PICTURE}
+export const GRADE = `${PICTURE}${DITHER}
 uniform highp sampler3D table;
 float level(ivec2 p) {
   vec3 node = vec3(floor(lumaOf(p) + .5) / 4., cb(blockOf(p)) / 8., cr(blockOf(p)) / 8.);
-  float dither = (vec4(1, 5, 7, 3)[(p.y & 1) * 2 + (p.x & 1)] - 4.) / 8.;
-  return texture(table, (node + .5) / vec3(${LUMA_NODES}, ${CHROMA_NODES}, ${CHROMA_NODES}))[part] + dither;
+  return texture(table, (node + .5) / vec3(${LUMA_NODES}, ${CHROMA_NODES}, ${CHROMA_NODES}))[part] + dither(p + ivec2(part / 2, 0));
 }`;
 
 export const LIGHT = `${PICTURE}${RGB}${DITHER}
@@ -59,6 +58,7 @@ float level(ivec2 p) {
 }`;
 
 const SCREEN = `${PICTURE}
+float ramp(float value, float from, float to) { return clamp((value - from) / (to - from), 0., 1.); }
 vec2 chromaAt(ivec2 block) { return vec2(cb(block), cr(block)) - 128.; }
 vec2 screenAt(ivec2 block) { return vec2(screenCb(block), screenCr(block)) - 128.; }
 float perSquare(vec2 screen) { return 1. / (dot(screen, screen) + 1.); }
@@ -75,26 +75,30 @@ float level(ivec2 p) {
   return 255. * (1. - (dot(chroma, screen) - offHue(across(chroma, screen))) * perSquare(screen));
 }`;
 
+/** Its parts are alpha and solidity. */
 export const KEY_GUESS = `${SCREEN}
 float level(ivec2 p) {
-  if (solidity(p) <= 255. * noise || solidity(p) > 249.5) return own(p);
+  if (solidity(p) <= 255. * noise) return solidity(p);
   vec2 chroma = chromaAt(p), screen = screenAt(p);
   float lighter = contrast(p) - 128.;
   float paler = 1. - dot(chroma, screen) * perSquare(screen);
   float turned = across(chroma, screen) * perSquare(screen);
   float away = length(vec2(max(paler, 0.), turned)) + 1e-4;
   vec2 direction = clamp(vec2(turned, lighter * sqrt(perSquare(screen)) / 2.) / away / 2. + .5, 0., 1.);
-  return 255. * ${REACH_UNIT}. * away / reaches(ivec2(roundEven(direction * ${REACH_SIDE - 1}.)));
+  ivec2 entry = ivec2(roundEven(direction * ${REACH_SIDE - 1}.)) + ivec2(0, part * ${REACH_SIDE});
+  float reached = 255. * ${REACH_UNIT}. * away / reaches(entry);
+  float inside = 255. * ramp(surroundings(p), 244., 254.);
+  if (min(inside, solidity(p)) > 254.5) return 255.;
+  return part == 0 ? reached : min(solidity(p), max(inside, reached));
 }`;
 
 /** Its parts are Y, Cb and Cr, then alpha for luma and for chroma. */
 export const KEY_OUT = `${SCREEN}
-float ramp(float value, float from, float to) { return clamp((value - from) / (to - from), 0., 1.); }
-float core, perLevel, fromChroma;
+float core, even, perLevel, fromChroma;
 float alphaAt(ivec2 p) {
   ivec2 block = p / 2, far = block + ivec2(0, (p.y & 1) * 2 - 1), next = ivec2(p.x & 1, 0);
   float between = (3. * (guess(block) + guess(block + next)) + guess(far) + guess(far + next)) / 8. / 255.;
-  return mix(clamp(between * fromChroma + (y(p) - screenY(block)) * perLevel, 0., 1.), 1., core);
+  return mix(clamp(even + between * fromChroma + (y(p) - screenY(block)) * perLevel, 0., 1.), 1., core);
 }
 float level(ivec2 p) {
   bool isPixel = part == 0 || part == 3;
@@ -102,19 +106,26 @@ float level(ivec2 p) {
   float present = ramp(solidity(block) / 255., noise, 2. * noise);
   core = ramp(solidity(block) / 255., solidFrom, solidAt);
   vec3 near = vec3(0);
+  vec2 least = vec2(255), most = vec2(0);
   for (int tap = 0; tap < 9; tap++) {
     ivec2 q = block + ivec2(tap % 3, tap / 3) - 1;
-    near += vec3(guess(q) / 255., contrast(q) - 128., abs(contrast(q) - 128.)) / 9.;
+    vec2 levels = vec2(guess(q), contrast(q));
+    near += vec3(levels.x / 255., levels.y - 128., abs(levels.y - 128.)) / 9.;
+    least = min(least, levels);
+    most = max(most, levels);
   }
+  float detail = ramp(max((most.x - least.x) / alphaGrain, (most.y - least.y) / lumaGrain), 1., 2.);
+  even = near.x * (1. - detail);
+  float blockGuess = even + detail * guess(block) / 255.;
   float agreement = ramp((abs(near.y) + 8.) / (near.z + 8.), .7, .9);
-  float trust = ramp(max(guess(block) / 255., near.x), 1., .85) * agreement / (near.y * near.y + 25.);
+  float trust = detail * ramp(max(blockGuess, near.x), 1., .85) * agreement / (near.y * near.y + 25.);
   perLevel = near.x * near.y * trust;
-  fromChroma = 1. - near.y * near.y * trust;
+  fromChroma = detail - near.y * near.y * trust;
   if (isPixel) {
     float alpha = alphaAt(p), kept = present * ramp(alpha, clearBelow, keptFrom);
     return part == 3 ? 255. * alpha * kept : 16. + kept * (y(p) - 16. - (screenY(block) - 16.) * (1. - alpha));
   }
-  float screenShare = (1. - guess(p) / 255.) * (1. - core);
+  float screenShare = (1. - blockGuess) * (1. - core);
   float kept = present * ramp(1. - screenShare, clearBelow, keptFrom);
   if (part == 4) {
     float sum = 0.;

@@ -2,8 +2,8 @@
 
 export const DITHER = `
 float dither(ivec2 p) {
-  const float BAYER[16] = float[](0., 8., 2., 10., 12., 4., 14., 6., 3., 11., 1., 9., 15., 7., 13., 5.);
-  return (BAYER[(p.y & 3) * 4 + (p.x & 3)] - 7.5) / 16.;
+  const float THRESHOLDS[16] = float[](0., 11., 6., 13., 14., 5., 8., 3., 9., 2., 15., 4., 7., 12., 1., 10.);
+  return (THRESHOLDS[(p.y & 3) * 4 + ((p.x + (p.y >> 2)) & 3)] - 7.5) / 16.;
 }`;
 
 /** Declares `<plane>Mean`, the mean of the 2 by 2 samples of a block. */

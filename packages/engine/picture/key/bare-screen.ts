@@ -1,5 +1,15 @@
 import type { Yuv } from "@/packages/tools/plan/rgb";
-import { chromaOf, coloursOf, LEAST_CHROMA, likeness, medianColour, type Cells, type Leeway } from "./grid";
+import {
+  around,
+  chromaOf,
+  coloursOf,
+  LEAST_CHROMA,
+  likeness,
+  medianColour,
+  patchesOf,
+  type Cells,
+  type Leeway,
+} from "./grid";
 
 /** A screen's hue may be this far from the colour that was picked. */
 const HUE_REACH_RADIANS = 0.5;
@@ -36,17 +46,6 @@ export function screenColour(frames: readonly Cells[], key: Yuv): Yuv | undefine
   return medianColour(alike.sort((a, b) => purity(b) - purity(a)).slice(0, Math.ceil(alike.length / 2)));
 }
 
-/** The cells `distance` away to the left, right, top and bottom. */
-function around({ columns, rows }: Cells, cell: number, distance: number): number[] {
-  const [column, row] = [cell % columns, Math.floor(cell / columns)];
-  return [
-    ...(column >= distance ? [cell - distance] : []),
-    ...(column + distance < columns ? [cell + distance] : []),
-    ...(row >= distance ? [cell - distance * columns] : []),
-    ...(row + distance < rows ? [cell + distance * columns] : []),
-  ];
-}
-
 /** The stretches of the screen's tint that have no edge in them, the most screen-like first. */
 function evenPatches(frame: Cells, flat: Cells): number[][] {
   const [usual] = coloursOf([flat]);
@@ -60,14 +59,10 @@ function evenPatches(frame: Cells, flat: Cells): number[][] {
       ? likeness(frame, cell, flat, cell, leeway) * Math.sign(likeness(flat, cell, frame, cell, [4, 4, 0.5]))
       : 0;
   });
-  const open = new Set([...scores.keys()].filter((cell) => scores[cell] > 0));
-  const patches = [];
-  for (const start of open) {
-    const cells = [start];
-    open.delete(start);
-    for (const cell of cells) cells.push(...around(frame, cell, 1).filter((other) => open.delete(other)));
-    patches.push({ cells, score: cells.reduce((sum, cell) => sum + scores[cell], 0) });
-  }
+  const patches = patchesOf(frame, (cell) => scores[cell] > 0).map((cells) => ({
+    cells,
+    score: cells.reduce((sum, cell) => sum + scores[cell], 0),
+  }));
   return patches.sort((a, b) => b.score - a.score).map(({ cells }) => cells);
 }
 

@@ -8,6 +8,16 @@ export interface Cells {
   planes: readonly Float32Array[];
 }
 
+/** The means of a frame's probes. */
+export interface MeanCells extends Cells {
+  /** How far each cell's probes stray from their mean, in levels. */
+  roughness: Float32Array;
+}
+
+/** A cell's mean is of this many probes squared. */
+export const CELL_PROBES = 5;
+export const SIDE_PROBES = 36 * CELL_PROBES;
+
 /** Below this much chroma, in levels, a screen has no hue to go by. */
 export const LEAST_CHROMA = 14;
 /** A dark screen's colours are compared as if it were this bright. */
@@ -33,6 +43,76 @@ export function medianColour(colours: readonly Yuv[]): Yuv {
   ) as Yuv;
 }
 
+/** The cells `distance` away to the left, right, top and bottom. */
+export function around({ columns, rows }: Cells, cell: number, distance: number): number[] {
+  const column = cell % columns;
+  const cells = [];
+  if (column >= distance) cells.push(cell - distance);
+  if (column + distance < columns) cells.push(cell + distance);
+  if (cell >= distance * columns) cells.push(cell - distance * columns);
+  if (cell < (rows - distance) * columns) cells.push(cell + distance * columns);
+  return cells;
+}
+
+/** The connected stretches of the cells that count, joined wherever two neighbours may be. */
+export function patchesOf(
+  grid: Cells,
+  counts: (cell: number) => boolean,
+  mayJoin: (cell: number, other: number) => boolean = () => true,
+): number[][] {
+  const open = new Uint8Array(grid.columns * grid.rows).map((_, cell) => Number(counts(cell)));
+  const patches = [];
+  for (let start = open.indexOf(1); start >= 0; start = open.indexOf(1, start)) {
+    const cells = [start];
+    open[start] = 0;
+    for (const cell of cells) {
+      for (const other of around(grid, cell, 1)) {
+        if (!open[other] || !mayJoin(cell, other)) continue;
+        open[other] = 0;
+        cells.push(other);
+      }
+    }
+    patches.push(cells);
+  }
+  return patches;
+}
+
+export function cellsOf(probes: Cells): MeanCells {
+  const [columns, rows] = [probes.columns / CELL_PROBES, probes.rows / CELL_PROBES];
+  const variances = new Float32Array(columns * rows);
+  const planes = probes.planes.map((levels) => {
+    const means = new Float32Array(columns * rows);
+    for (let cell = 0; cell < means.length; cell++) {
+      let start = CELL_PROBES * (Math.floor(cell / columns) * probes.columns + (cell % columns));
+      let sum = 0;
+      let squares = 0;
+      for (let row = 0; row < CELL_PROBES; row++, start += probes.columns) {
+        for (let at = start; at < start + CELL_PROBES; at++) {
+          sum += levels[at];
+          squares += levels[at] * levels[at];
+        }
+      }
+      const mean = sum / CELL_PROBES ** 2;
+      means[cell] = mean;
+      variances[cell] += Math.max(0, squares / CELL_PROBES ** 2 - mean * mean);
+    }
+    return means;
+  });
+  return { columns, rows, planes, roughness: variances.map(Math.sqrt) };
+}
+
+/** One probe from the middle of each cell, noise and all. */
+export function middlesOf(probes: Cells): Cells {
+  const [columns, rows] = [probes.columns / CELL_PROBES, probes.rows / CELL_PROBES];
+  const middle = (cell: number): number => CELL_PROBES * cell + (CELL_PROBES >> 1);
+  const planes = probes.planes.map((levels) =>
+    new Float32Array(columns * rows).map(
+      (_, cell) => levels[middle(Math.floor(cell / columns)) * probes.columns + middle(cell % columns)],
+    ),
+  );
+  return { columns, rows, planes };
+}
+
 export function flatCells({ columns, rows }: Cells, colour: Yuv): Cells {
   return { columns, rows, planes: colour.map((level) => new Float32Array(columns * rows).fill(level)) };
 }
@@ -40,24 +120,52 @@ export function flatCells({ columns, rows }: Cells, colour: Yuv): Cells {
 /** How a colour may differ from a screen's, as shares of that. More or less light changes only the first two. */
 export type Leeway = readonly [brighter: number, darker: number, tint: number];
 
+/** Of a change from a colour, which is given less black. */
+function likenessOf(
+  y: number,
+  cb: number,
+  cr: number,
+  dy: number,
+  dCb: number,
+  dCr: number,
+  leeway: Leeway,
+): number {
+  const perSquare = 1 / Math.max(LEAST_LENGTH * LEAST_LENGTH, y * y + cb * cb + cr * cr);
+  const brighter = (dy * y + dCb * cb + dCr * cr) * perSquare;
+  const tinted = (dy * dy + dCb * dCb + dCr * dCr) * perSquare - brighter * brighter;
+  const unlit = brighter / leeway[brighter > 0 ? 0 : 1];
+  const misfit = unlit * unlit + tinted / (leeway[2] * leeway[2]);
+  return misfit < 1 ? (1 - misfit) * (1 - misfit) : 0;
+}
+
 /** 1 where two cells have the same colour, falling smoothly to 0 at the end of the leeway. */
 export function likeness(
-  { planes: seen }: Cells,
+  seen: Cells,
   seenCell: number,
   { planes }: Cells,
   cell: number,
   leeway: Leeway,
 ): number {
-  const y = planes[0][cell] - BLACK[0];
-  const cb = planes[1][cell] - BLACK[1];
-  const cr = planes[2][cell] - BLACK[2];
-  const dy = seen[0][seenCell] - planes[0][cell];
-  const dCb = seen[1][seenCell] - planes[1][cell];
-  const dCr = seen[2][seenCell] - planes[2][cell];
-  const square = Math.max(LEAST_LENGTH * LEAST_LENGTH, y * y + cb * cb + cr * cr);
-  const brighter = (dy * y + dCb * cb + dCr * cr) / square;
-  const tinted = (dy * dy + dCb * dCb + dCr * dCr) / square - brighter * brighter;
-  const unlit = brighter / leeway[brighter > 0 ? 0 : 1];
-  const misfit = unlit * unlit + tinted / (leeway[2] * leeway[2]);
-  return misfit < 1 ? (1 - misfit) * (1 - misfit) : 0;
+  const [y, cb, cr] = planes.map((levels, index) => levels[cell] - BLACK[index]);
+  const [dy, dCb, dCr] = planes.map((levels, index) => seen.planes[index][seenCell] - levels[cell]);
+  return likenessOf(y, cb, cr, dy, dCb, dCr, leeway);
+}
+
+/** The likeness of each cell to the same one of a plate. This runs many times a frame. */
+export function likenesses(seen: Cells, { planes: [y, cb, cr] }: Cells, leeway: Leeway): Float32Array {
+  const [seenY, seenCb, seenCr] = seen.planes;
+  const [black, grey] = BLACK;
+  const shares = new Float32Array(y.length);
+  for (let at = 0; at < shares.length; at++) {
+    shares[at] = likenessOf(
+      y[at] - black,
+      cb[at] - grey,
+      cr[at] - grey,
+      seenY[at] - y[at],
+      seenCb[at] - cb[at],
+      seenCr[at] - cr[at],
+      leeway,
+    );
+  }
+  return shares;
 }

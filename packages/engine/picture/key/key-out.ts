@@ -1,6 +1,6 @@
 /**
  * A pixel in front of a screen is the subject times alpha, plus the screen times the rest. With a plate of the bare
- * screen, alpha is how far the pixel's chroma has gone from the plate's towards grey, and taking the plate's share
+ * screen, alpha is how far the pixel's chroma has gone from the plate's towards the subject's, and taking the plate's share
  * away leaves the subject with no fringe. Luma, which is twice as sharp, then shares alpha out within each block.
  */
 import { clamp } from "@/packages/timeline/time";
@@ -12,37 +12,63 @@ import { BLACK, shareOf, type ColourPlanes, type Image, type Plane } from "../pl
 import { blur, project, soften, stretchLevels } from "../project";
 import { evenGrid, type Source } from "../sources";
 import type { Stage } from "../stage";
-import { meanCells, middleCells } from "./read-cells";
-import { chromaOf, flatCells, LEAST_CHROMA, likeness, type Cells, type Leeway } from "./grid";
-import { BARE_LEEWAY, followPlate } from "./plate";
-import { studyScreen } from "./study-screen";
-import { learnReaches, meanColourOf, REACH_SIDE, wedgeSlopes } from "./wedge";
+import {
+  cellsOf,
+  chromaOf,
+  flatCells,
+  LEAST_CHROMA,
+  likenesses,
+  middlesOf,
+  type Cells,
+  type Leeway,
+} from "./grid";
+import { BARE_LEEWAY, fitPlate, followPlate } from "./plate";
+import { learnReaches, REACH_SIDE } from "./reaches";
+import { readProbes } from "./read-probes";
+import { meanColourOf, wedgeSlopes } from "./wedge";
 
 const NOISY_LEEWAY: Leeway = [0.5, 0.3, 0.2];
 const LEAST_NOISE = 0.015;
 const MOST_NOISE = 0.2;
+/** The range of nine noisy blocks is seldom more than this many times the mean noise of a pixel. */
+const GRAIN_RANGE = 3.5;
 /** The side of the neighbourhood that decides what is noise and what is solid. */
 const NEIGHBOURHOOD = 0.005;
+const LEAST_CELL_PX = 3;
+const RIM = 0.06;
+const FABRIC_RIM = 0.2;
 
-/** How far single pixels of the bare screen stray from the plate, as a share of alpha. */
-function noiseOf(plate: Cells, means: Cells, middles: Cells, screen: Yuv): number {
-  const isGrey = chromaOf(screen) < LEAST_CHROMA;
-  let [sum, total] = [0, 1e-6];
-  for (let cell = 0; cell < plate.columns * plate.rows; cell++) {
-    const weight =
-      likeness(means, cell, plate, cell, BARE_LEEWAY) * likeness(middles, cell, plate, cell, NOISY_LEEWAY);
-    const [y, cb, cr] = [0, 1, 2].map((index) => middles.planes[index][cell] - plate.planes[index][cell]);
-    sum += weight * (isGrey ? Math.hypot(y / 60, cb / 24, cr / 24) : Math.hypot(cb, cr) / chromaOf(screen));
-    total += weight;
-  }
-  return sum / total;
+/** How far single pixels of the bare screen stray from the plate, on average. */
+interface Noise {
+  alpha: number;
+  lumaLevels: number;
 }
 
-function settingsOf({ tolerance, softness, spill }: Key, screen: Yuv, noise: number): KeySettings {
+function noiseOf(plate: Cells, means: Cells, middles: Cells, screen: Yuv): Noise {
+  const chroma = chromaOf(screen);
+  const bare = likenesses(means, plate, BARE_LEEWAY);
+  const plausible = likenesses(middles, plate, NOISY_LEEWAY);
+  let [alpha, lumaLevels, total] = [0, 0, 1e-6];
+  for (let cell = 0; cell < plate.columns * plate.rows; cell++) {
+    const weight = bare[cell] * plausible[cell];
+    if (weight === 0) continue;
+    const lighter = middles.planes[0][cell] - plate.planes[0][cell];
+    const tint = Math.sqrt(
+      (middles.planes[1][cell] - plate.planes[1][cell]) ** 2 +
+        (middles.planes[2][cell] - plate.planes[2][cell]) ** 2,
+    );
+    alpha += weight * (chroma < LEAST_CHROMA ? Math.hypot(lighter / 60, tint / 24) : tint / chroma);
+    lumaLevels += weight * Math.abs(lighter);
+    total += weight;
+  }
+  return { alpha: alpha / total, lumaLevels: lumaLevels / total };
+}
+
+function settingsOf({ tolerance, softness, spill }: Key, screen: Yuv, noise: Noise): KeySettings {
   const clearBelow = 0.7 * tolerance ** 2.5;
   const solidAt = Math.max(clearBelow + 0.1, 0.45 + 0.55 * softness);
   const [leftSlope, rightSlope] = wedgeSlopes(screen);
-  const floor = Math.min(MOST_NOISE, (LEAST_NOISE + 2 * noise) * Math.max(1, leftSlope, rightSlope));
+  const floor = Math.min(MOST_NOISE, (LEAST_NOISE + 2 * noise.alpha) * Math.max(1, leftSlope, rightSlope));
   return {
     leftSlope,
     rightSlope,
@@ -52,7 +78,14 @@ function settingsOf({ tolerance, softness, spill }: Key, screen: Yuv, noise: num
     solidFrom: solidAt - 0.1,
     solidAt,
     spill: chromaOf(screen) < LEAST_CHROMA ? 0 : spill,
+    lumaGrain: 1 + GRAIN_RANGE * noise.lumaLevels,
+    alphaGrain: 255 * (LEAST_NOISE + GRAIN_RANGE * noise.alpha),
   };
+}
+
+/** Only this near to the screen may a colour that shows no sign of it be taken for blur, or for a fold. */
+function rimOf({ plate, softness }: Key): number {
+  return (plate?.hasDenseFabric ? FABRIC_RIM : RIM) * clamp(2 * softness - 0.8, 0, 1);
 }
 
 /** Pulls in and softens the outline of all that shows, leaving what is sheer inside it as it is. */
@@ -77,12 +110,14 @@ function trimEdge({ work, unitPx }: Stage, image: Image, { shrink, feather }: Ke
 export function keyOut(stage: Stage, image: Image, source: Source, key: Key): void {
   const { work, placement, unitPx } = stage;
   const named = yuvOfRgb(key.colour);
-  const means = meanCells(work, source);
-  const studied = key.plate ?? studyScreen([means], named);
-  const known = studied && { ...studied, planes: studied.planes.map((levels) => new Float32Array(levels)) };
+  const probes = readProbes(work, source);
+  const means = cellsOf(probes);
+  const known = key.plate
+    ? { ...key.plate, planes: key.plate.planes.map((levels) => new Float32Array(levels)) }
+    : fitPlate([means], named);
   const plate = known ? followPlate(known, means) : flatCells(means, named);
   const screen = meanColourOf(known ?? plate);
-  const settings = settingsOf(key, screen, noiseOf(plate, means, middleCells(work, source), screen));
+  const settings = settingsOf(key, screen, noiseOf(plate, means, middlesOf(probes), screen));
 
   const { alpha: ownAlpha, colour } = image;
   if (ownAlpha)
@@ -102,10 +137,14 @@ export function keyOut(stage: Stage, image: Image, source: Source, key: Key): vo
       return plane;
     }) as ColourPlanes;
     const guess = { alpha: blocks(), contrast: blocks(), solidity: blocks() };
-    const reaches = work.planeOf(known?.reaches ?? learnReaches(plate, []), REACH_SIDE, IDENTITY);
     work.device.keySolidity(guess, colour, screenPlanes, settings);
-    soften(work, guess.solidity, guess.alpha, Math.max(3, NEIGHBOURHOOD * unitPx));
-    if (settings.leftSlope > 0) work.device.keyGuess(guess, colour, screenPlanes, reaches, settings);
+    if (settings.leftSlope > 0) {
+      const { reaches, nearestSolids } = key.plate ?? learnReaches([]);
+      const tables = work.planeOf([...reaches, ...nearestSolids], REACH_SIDE, IDENTITY);
+      soften(work, guess.alpha, guess.solidity, Math.max(LEAST_CELL_PX, rimOf(key) * unitPx));
+      work.device.keyGuess(guess, colour, screenPlanes, tables, settings);
+    } else work.device.copy(guess.alpha, guess.solidity);
+    soften(work, guess.solidity, guess.solidity, Math.max(LEAST_CELL_PX, NEIGHBOURHOOD * unitPx));
     work.device.keyOut(image.colour, alpha, guess, screenPlanes, settings);
   });
   image.alpha = alpha;

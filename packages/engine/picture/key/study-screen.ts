@@ -1,13 +1,25 @@
 import type { Plate } from "@/packages/tools/plan/layer";
 import type { Yuv } from "@/packages/tools/plan/rgb";
-import type { Cells } from "./grid";
-import { fitPlate } from "./plate";
-import { learnReaches } from "./wedge";
+import { cellsOf, type Cells } from "./grid";
+import { fitPlate, followPlate } from "./plate";
+import { learnReaches } from "./reaches";
+import { surveySubject } from "./survey";
+import { meanColourOf, wedgeSlopes } from "./wedge";
 
-/** What some frames tell of their screen and their subject. Undefined where they show no screen of that colour. */
+/** What the probes of some frames tell of their screen and their subject. Undefined where they show no such screen. */
 export function studyScreen(frames: readonly Cells[], key: Yuv): Plate | undefined {
-  const plate = fitPlate(frames, key);
+  const cells = frames.map(cellsOf);
+  const plate = fitPlate(cells, key);
   if (!plate) return undefined;
-  const planes = plate.planes.map((levels) => Array.from(levels, Math.round));
-  return { ...plate, planes, reaches: learnReaches(plate, frames) };
+  const slopes = wedgeSlopes(meanColourOf(plate));
+  const surveys = (slopes[0] > 0 ? frames : []).map((probes, index) =>
+    surveySubject(probes, followPlate(plate, cells[index]), slopes),
+  );
+  const planes = plate.planes.map((levels) => Array.from(levels, (level) => Math.round(10 * level) / 10));
+  return {
+    ...plate,
+    planes,
+    ...learnReaches(surveys),
+    hasDenseFabric: surveys.some((survey) => survey.hasDenseFabric),
+  };
 }
