@@ -82,6 +82,12 @@ describe("a failure gives one clear last line and no file", () => {
     });
   });
 
+  it("with a Chromium that ends at once", async () => {
+    // Node refuses Chromium's flags.
+    const result = await render(cut(), ["out.mp4"], { env: { CHROMIUM_PATH: process.execPath } });
+    expect(result).toMatchObject({ code: 1, added: [], lastLine: expect.stringContaining("did not start") });
+  });
+
   it("when interrupted", async () => {
     const long = cut({ inMs: 0, outMs: 4000, speedKeyframes: [{ atMs: 0, speed: 0.1 }] });
     expect(await render(long, ["out.mp4"], { interruptAt: "Exporting" })).toMatchObject({
