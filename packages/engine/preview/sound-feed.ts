@@ -1,17 +1,19 @@
 import { SAMPLE_RATE_HZ, type Mixer, type Stereo } from "../sound/contract";
+import { copyInto, SAMPLES_PER_MS } from "../sound/samples";
 import type { Course } from "./course";
+import { CourseSound, STEP_SAMPLES } from "./course-sound";
 import type { SpeakerReport, ToSpeaker } from "./speaker-processor";
 
-const SAMPLES_PER_MS = SAMPLE_RATE_HZ / 1000;
-/** A tick is a whole number of these at every frame rate. */
-const STEP_SAMPLES = 400;
 /** Enough to ride out a slow frame, or the opening of the next clip's file. */
 const QUEUED_MS = 400;
-/** While the sound is being edited, so that each change is heard at once. */
-const QUEUED_WHILE_EDITING_MS = 48;
-const EDITING_LASTS_MS = 1500;
-/** After a seek the mixer fades in, so it is started this early and that part is not used. */
-const RUN_UP_SAMPLES = 2 * STEP_SAMPLES;
+/** While the sound is being edited it is mixed a second time, only this far ahead, and played over the queue. */
+const OVERLAY_LEAD_MS = 40;
+/** The lead grows a step each time that the overlay comes late, as far as this. */
+const LONGEST_OVERLAY_LEAD_MS = 56;
+/** By then the queue has the last edit too. */
+const OVERLAY_LASTS_MS = 1500;
+/** Edits closer together than this are one drag. */
+const DRAG_GAP_MS = 200;
 /** An audio device that has said nothing for this long is taken to be absent or blocked. */
 const WAKE_LIMIT_MS = 1500;
 /** Reports come in bursts, as the device takes its buffers, so the clock is moved only a little by each. */
@@ -31,12 +33,8 @@ export interface SoundFeedSetup {
   onFailure(error: unknown): void;
 }
 
-/** Faster or slower like a tape. It is only for finding one's place, so the nearest sample will do. */
-function stretched([left, right]: Stereo, count: number): Stereo {
-  if (left.length === count) return [left, right];
-  const pick = (channel: Float32Array): Float32Array =>
-    Float32Array.from({ length: count }, (_, index) => channel[Math.floor((index * channel.length) / count)]);
-  return [pick(left), pick(right)];
+function wholeSteps(samples: number): number {
+  return Math.max(0, STEP_SAMPLES * Math.floor(samples / STEP_SAMPLES));
 }
 
 let lastRun = 0;
@@ -47,18 +45,22 @@ export class SoundFeed {
   private readonly tickSamples: number;
   private written = 0;
   private rewindTo?: number;
-  private nextTimelineSample?: number;
+  private readonly queueSound: CourseSound;
+  private readonly overlaySound: CourseSound;
   private unheard: { endSample: number; samples: Stereo }[] = [];
   private filling?: Promise<void>;
   private report?: SpeakerReport;
   /** The `Date.now` at which the speaker played, or would have played, sample 0. */
   private originMs = 0;
+  private readonly overlay = { written: 0, endSample: 0, leadSamples: OVERLAY_LEAD_MS * SAMPLES_PER_MS };
   private editedAtMs = -Infinity;
-  private editingQueueMs = QUEUED_WHILE_EDITING_MS;
+  private overlaying?: Promise<void>;
   private stopped = false;
 
   constructor(private readonly setup: SoundFeedSetup) {
     this.tickSamples = SAMPLE_RATE_HZ / setup.fps;
+    this.queueSound = new CourseSound(setup.mixer, setup.course, this.tickSamples);
+    this.overlaySound = new CourseSound(setup.mixer.twin(), setup.course, this.tickSamples);
     setup.port.onmessage = ({ data }: MessageEvent<SpeakerReport>) => this.onReport(data);
     this.send({ type: "prepare", run: this.run });
   }
@@ -83,8 +85,14 @@ export class SoundFeed {
 
   /** For when the mixer has a plan that sounds different. */
   edited(): void {
-    // The first edit replaces the long queue. The mixer glides through the rest, with little queued.
-    if (!this.isEditing()) this.replaceFrom(this.played() + (QUEUED_WHILE_EDITING_MS - 8) * SAMPLES_PER_MS);
+    const { overlay } = this;
+    const played = this.played();
+    if (!this.overlaying && overlay.written < played)
+      overlay.written = wholeSteps(played + overlay.leadSamples);
+    overlay.endSample = played + OVERLAY_LASTS_MS * SAMPLES_PER_MS;
+    this.fillOverlay();
+    // A switch or a preset is a big step, which a late overlay must not undo for a moment.
+    if (Date.now() - this.editedAtMs > DRAG_GAP_MS) this.replaceFrom(played + overlay.leadSamples);
     this.editedAtMs = Date.now();
   }
 
@@ -101,11 +109,7 @@ export class SoundFeed {
   async stop(): Promise<void> {
     if (!this.stopped) this.send({ type: "stop" });
     this.stopped = true;
-    await this.filling;
-  }
-
-  private isEditing(): boolean {
-    return Date.now() - this.editedAtMs < EDITING_LASTS_MS;
+    await Promise.all([this.filling, this.overlaying]);
   }
 
   private played(): number {
@@ -113,7 +117,7 @@ export class SoundFeed {
   }
 
   private replaceFrom(sample: number): void {
-    const from = Math.max(0, STEP_SAMPLES * Math.floor(sample / STEP_SAMPLES));
+    const from = wholeSteps(sample);
     if (from < this.written) this.rewindTo = Math.min(from, this.rewindTo ?? from);
     void this.fill();
   }
@@ -123,52 +127,65 @@ export class SoundFeed {
     const errorMs = report.atMs - report.playedSamples / SAMPLES_PER_MS - this.originMs;
     const starved = report.starvedSamples > (this.report?.starvedSamples ?? 0);
     this.originMs += !this.report || starved || Math.abs(errorMs) > JUMP_MS ? errorMs : SLEW * errorMs;
-    // Where the device cannot keep up, whole sound matters more than prompt sound.
-    if (starved && this.isEditing()) this.editingQueueMs = Math.min(QUEUED_MS, this.editingQueueMs + 20);
     this.report = report;
     while (this.unheard[0]?.endSample <= report.playedSamples)
       this.setup.onHeard(this.unheard.shift()!.samples);
+    this.fillOverlay();
     void this.fill();
   }
 
   private fill(): Promise<void> {
-    return (this.filling ??= this.writeWanted()
-      .catch((error: unknown) => void (this.stopped || this.setup.onFailure(error)))
-      .finally(() => (this.filling = undefined)));
+    return (this.filling ??= this.guarded(this.writeWanted()).finally(() => (this.filling = undefined)));
+  }
+
+  private fillOverlay(): void {
+    if (this.overlay.written >= this.overlay.endSample) return;
+    this.overlaying ??= this.guarded(this.writeOverlay()).finally(() => (this.overlaying = undefined));
+  }
+
+  private guarded(work: Promise<void>): Promise<void> {
+    return work.catch((error: unknown) => void (this.stopped || this.setup.onFailure(error)));
   }
 
   private async writeWanted(): Promise<void> {
     await this.setup.mixerFree;
     while (!this.stopped) {
-      const queuedMs = !this.report ? QUEUED_MS / 2 : this.isEditing() ? this.editingQueueMs : QUEUED_MS;
+      const queuedMs = this.report ? QUEUED_MS : QUEUED_MS / 2;
       const { rewindTo } = this;
       const atSample = rewindTo ?? this.written;
       const lacking = this.played() + queuedMs * SAMPLES_PER_MS - atSample;
       if (lacking <= 0 && rewindTo === undefined) return;
       this.rewindTo = undefined;
-      const tickLeft = this.tickSamples - (atSample % this.tickSamples);
-      const count = Math.min(tickLeft, STEP_SAMPLES * Math.max(1, Math.ceil(lacking / STEP_SAMPLES)));
-      const samples = await this.mix(atSample, count, rewindTo !== undefined);
+      const samples = await this.queueSound.read(atSample, lacking);
       if (this.stopped) return;
       this.send({ type: "write", atSample, samples });
-      this.written = atSample + count;
+      this.written = atSample + samples[0].length;
       if (rewindTo !== undefined)
         this.unheard = this.unheard.filter(({ endSample }) => endSample <= atSample);
       this.unheard.push({ endSample: this.written, samples });
     }
   }
 
-  /** Samples of the run, all within one tick. */
-  private async mix(atSample: number, count: number, rewound: boolean): Promise<Stereo> {
-    const { course, mixer } = this.setup;
-    const tick = Math.floor(atSample / this.tickSamples);
-    const intoTick = atSample - tick * this.tickSamples;
-    const start = Math.round(course.positionAt(tick) * this.tickSamples + course.rate * intoTick);
-    if (rewound && start >= RUN_UP_SAMPLES) await mixer.read(start - RUN_UP_SAMPLES, RUN_UP_SAMPLES);
-    const wrapped = !rewound && this.nextTimelineSample !== undefined && this.nextTimelineSample !== start;
-    const length = Math.round(count * course.rate);
-    this.nextTimelineSample = start + length;
-    return stretched(await mixer.read(start, length, wrapped), count);
+  private async writeOverlay(): Promise<void> {
+    const { overlay } = this;
+    await this.setup.mixerFree;
+    if (this.report && overlay.written < this.played() + STEP_SAMPLES)
+      overlay.leadSamples = Math.min(
+        LONGEST_OVERLAY_LEAD_MS * SAMPLES_PER_MS,
+        overlay.leadSamples + STEP_SAMPLES,
+      );
+    while (!this.stopped && overlay.written < overlay.endSample) {
+      const lacking = this.played() + overlay.leadSamples - overlay.written;
+      if (lacking <= 0) return;
+      const atSample = overlay.written;
+      const samples = await this.overlaySound.read(atSample, lacking);
+      if (this.stopped) return;
+      this.send({ type: "overlay", atSample, samples });
+      overlay.written += samples[0].length;
+      // The meter shows what is heard.
+      for (const queued of this.unheard)
+        copyInto(queued.samples, samples, atSample - queued.endSample + queued.samples[0].length);
+    }
   }
 
   private send(message: ToSpeaker): void {

@@ -1,4 +1,5 @@
 import { expect, it } from "vitest";
+import { largestDifference } from "@/tests/support/judge";
 import { SPEAKER_CODE, type SpeakerReport, type ToSpeaker } from "./speaker-processor";
 
 function startSpeaker() {
@@ -19,9 +20,9 @@ function startSpeaker() {
     send,
     reports,
     played,
-    write: (atSample: number, count: number, level: number) =>
+    write: (atSample: number, count: number, level: number, type: "write" | "overlay" = "write") =>
       send({
-        type: "write",
+        type,
         atSample,
         samples: [new Float32Array(count).fill(level), new Float32Array(count).fill(level)],
       }),
@@ -60,4 +61,18 @@ it("never steps: not at the start, a rewrite, a gap in the supply, a new run or 
   expect(Math.max(...played.map((level, index) => Math.abs(level - (played[index - 1] ?? 0))))).toBeLessThan(
     0.005,
   );
+});
+
+it("plays an overlay in place of the queue, and fades to the queue while the overlay is late", () => {
+  const { send, write, run, played, reports } = startSpeaker();
+  send({ type: "prepare", run: 1 });
+  write(0, 8000, 0.5);
+  write(800, 800, -0.5, "overlay");
+  send({ type: "play" });
+  run(16);
+  write(1600, 1600, -0.5, "overlay");
+  run(16);
+  expect([700, 1200, 1800, 2500, 3500].map((at) => played[at])).toEqual([0.5, -0.5, 0.5, -0.5, 0.5]);
+  expect(reports.at(-1).starvedSamples).toBe(0);
+  expect(largestDifference(played.slice(1), played.slice(0, -1))).toBeLessThan(0.005);
 });

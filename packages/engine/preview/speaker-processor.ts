@@ -5,6 +5,8 @@ export type ToSpeaker =
   | { type: "prepare"; run: number }
   /** Writing over what is already queued fades across to the new samples, and drops whatever followed. */
   | { type: "write"; atSample: number; samples: Stereo }
+  /** Played in place of what is queued. Where these run out or come late, it fades back to that. */
+  | { type: "overlay"; atSample: number; samples: Stereo }
   | { type: "play" }
   | { type: "stop" };
 
@@ -32,6 +34,16 @@ class Voice {
   constructor(run) {
     Object.assign(this, { run, played: 0, written: 0, starved: 0, gain: 0, playing: false, stopped: false });
     this.channels = [new Float32Array(RING), new Float32Array(RING)];
+    Object.assign(this, { overlaidFrom: 0, overlaidTo: 0, overlayShare: 0 });
+    this.overlays = [new Float32Array(RING), new Float32Array(RING)];
+  }
+
+  overlay(atSample, samples) {
+    if (atSample !== this.overlaidTo) this.overlaidFrom = atSample;
+    this.overlaidTo = atSample + samples[0].length;
+    this.overlays.forEach((ring, channel) => {
+      for (let at = atSample; at < this.overlaidTo; at++) ring[at % RING] = samples[channel][at - atSample];
+    });
   }
 
   write(atSample, samples) {
@@ -53,9 +65,11 @@ class Voice {
       const queued = this.written - this.played;
       if (queued === 0) return void (this.starved += left.length - index);
       this.gain = Math.max(0, Math.min(1, (queued - 1) / FADE, this.gain + (this.stopped ? -1 : 1) / FADE));
+      const overlaid = this.played < this.overlaidFrom ? 0 : this.overlaidTo - this.played;
+      const share = (this.overlayShare = Math.max(0, Math.min(1, (overlaid - 1) / FADE, this.overlayShare + 1 / FADE)));
       const at = this.played++ % RING;
-      left[index] += this.gain * this.channels[0][at];
-      right[index] += this.gain * this.channels[1][at];
+      left[index] += this.gain * ((1 - share) * this.channels[0][at] + share * this.overlays[0][at]);
+      right[index] += this.gain * ((1 - share) * this.channels[1][at] + share * this.overlays[1][at]);
     }
   }
 }
@@ -74,6 +88,7 @@ registerProcessor("${SPEAKER_PROCESSOR}", class extends AudioWorkletProcessor {
     if (message.type === "prepare") this.voices.unshift(new Voice(message.run));
     const [voice] = this.voices;
     if (message.type === "write") voice.write(message.atSample, message.samples);
+    if (message.type === "overlay") voice.overlay(message.atSample, message.samples);
     if (message.type === "play") voice.playing = true;
     if (message.type === "stop") voice.stopped = true;
   }

@@ -25,5 +25,7 @@ export interface Mixer {
   read(startSample: number, sampleCount: number, joined?: boolean): Promise<Stereo>;
   /** Heard from the next read, without a crackle. */
   setPlan(plan: RenderPlan): void;
+  /** A second reader of the same plan and open files, with a position of its own. */
+  twin(): Pick<Mixer, "read">;
   close(): void;
 }

@@ -43,6 +43,7 @@ export function createMixer(
   let splice: { atSample: number; tail: Stereo } | undefined;
   /** Where the last read ended. The voices are the guard's look-ahead beyond it. */
   let position: number | undefined;
+  let twin: Mixer | undefined;
   let isClosed = false;
 
   async function readAsset(asset: MediaAsset, startSample: number, sampleCount: number): Promise<Stereo> {
@@ -151,7 +152,12 @@ export function createMixer(
     },
     setPlan(next) {
       plan = next;
+      twin?.setPlan(next);
     },
+    twin: () =>
+      (twin ??= createMixer(engine, plan, {
+        openSource: async (asset) => ({ read: readerOf(asset), close() {} }),
+      })),
     close() {
       isClosed = true;
       sources.clear();

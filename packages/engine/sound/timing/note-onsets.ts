@@ -20,6 +20,7 @@ const PROBE = 512;
 /** More than the longest frame spans at the highest speed. */
 const ONSETS_KEPT = 256;
 
+const COSINES = Float32Array.from({ length: SIZE }, (_, i) => Math.cos((2 * Math.PI * i) / SIZE));
 const spectrum = emptySpectrum(SIZE);
 const probed = emptySpectrum(2 * SEARCH + PROBE);
 
@@ -76,9 +77,8 @@ export class NoteOnsets {
     const levels = new Float32Array((2 * SEARCH) / SEARCH_STEP);
     for (const channel of this.buffer.samples) {
       for (let i = 0; i < real.length; i++) {
-        const angle = (2 * Math.PI * bin * i) / SIZE;
-        real[i] = channel[first + i] * Math.cos(angle);
-        imaginary[i] = channel[first + i] * Math.sin(angle);
+        real[i] = channel[first + i] * COSINES[(bin * i) % SIZE];
+        imaginary[i] = channel[first + i] * COSINES[(bin * i + SIZE / 4) % SIZE];
       }
       for (let step = 0; step < levels.length; step++) {
         let sumRe = 0;
