@@ -2,7 +2,7 @@ import { Recent } from "@/packages/timeline/recent";
 import type { ByteReader, EngineHost } from "../host";
 import { joined } from "./h264/bits";
 
-/** One message of the phone's bridge. */
+/** A few messages of the phone's bridge. */
 const BLOCK_BYTES = 768 * 1024;
 const KEPT_BLOCKS = 3;
 

@@ -24,8 +24,11 @@ export class Envelope {
   private readonly notes: NoteOnsets;
   private nextBlock: number;
 
-  constructor(private readonly buffer: SlidingBuffer) {
-    this.notes = new NoteOnsets(buffer);
+  constructor(
+    private readonly buffer: SlidingBuffer,
+    joins: readonly number[],
+  ) {
+    this.notes = new NoteOnsets(buffer, joins);
     this.nextBlock = buffer.start / BLOCK;
   }
 

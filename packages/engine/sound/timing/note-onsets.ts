@@ -1,3 +1,4 @@
+import { countLeading } from "@/packages/timeline/time";
 import { emptySpectrum, fftOf } from "../fft";
 import type { SlidingBuffer } from "./sliding-buffer";
 
@@ -17,12 +18,14 @@ const CALM_FRAMES = 5;
 const SEARCH = SIZE;
 const SEARCH_STEP = 32;
 const PROBE = 512;
+/** Once the note is moved down to 0 Hz, this many samples can be taken as one. */
+const GROUP = 8;
 /** More than the longest frame spans at the highest speed. */
 const ONSETS_KEPT = 256;
 
 const COSINES = Float32Array.from({ length: SIZE }, (_, i) => Math.cos((2 * Math.PI * i) / SIZE));
 const spectrum = emptySpectrum(SIZE);
-const probed = emptySpectrum(2 * SEARCH + PROBE);
+const probed = emptySpectrum((2 * SEARCH + PROBE) / GROUP);
 
 /** Where notes start over a sustained sound, which they need not make any louder. */
 export class NoteOnsets {
@@ -34,7 +37,10 @@ export class NoteOnsets {
   private calmFrames = 0;
   private middle: number;
 
-  constructor(private readonly buffer: SlidingBuffer) {
+  constructor(
+    private readonly buffer: SlidingBuffer,
+    private readonly joins: readonly number[],
+  ) {
     this.middle = buffer.start + SEARCH + PROBE;
   }
 
@@ -42,10 +48,16 @@ export class NoteOnsets {
   catchUp(): void {
     for (; this.middle + SEARCH + PROBE <= this.buffer.end; this.middle += HOP) {
       const bin = this.strongestNewBin();
-      if (bin && this.calmFrames >= CALM_FRAMES) this.found.push(this.startOfNote(bin));
+      if (bin && this.calmFrames >= CALM_FRAMES && !this.holdsJoin()) this.found.push(this.startOfNote(bin));
       if (this.found.length > ONSETS_KEPT) this.found.shift();
       this.calmFrames = bin ? 0 : this.calmFrames + 1;
     }
+  }
+
+  /** A sustained note's phase jumps at a loop's join, which looks like a new note. */
+  private holdsJoin(): boolean {
+    const next = countLeading(this.joins, (join) => join < this.middle - SIZE);
+    return this.joins[next] < this.middle + SIZE / 2;
   }
 
   /** 0 where there is no new note. */
@@ -73,19 +85,23 @@ export class NoteOnsets {
   private startOfNote(bin: number): number {
     const first = this.middle - SEARCH - PROBE / 2 - this.buffer.start;
     const { real, imaginary } = probed;
-    const { window } = fftOf(PROBE);
+    const { window } = fftOf(PROBE / GROUP);
     const levels = new Float32Array((2 * SEARCH) / SEARCH_STEP);
     for (const channel of this.buffer.samples) {
-      for (let i = 0; i < real.length; i++) {
-        real[i] = channel[first + i] * COSINES[(bin * i) % SIZE];
-        imaginary[i] = channel[first + i] * COSINES[(bin * i + SIZE / 4) % SIZE];
+      real.fill(0);
+      imaginary.fill(0);
+      for (let i = 0; i < GROUP * real.length; i++) {
+        const group = Math.floor(i / GROUP);
+        real[group] += channel[first + i] * COSINES[(bin * i) % SIZE];
+        imaginary[group] += channel[first + i] * COSINES[(bin * i + SIZE / 4) % SIZE];
       }
       for (let step = 0; step < levels.length; step++) {
+        const offset = (step * SEARCH_STEP) / GROUP;
         let sumRe = 0;
         let sumIm = 0;
-        for (let i = 0; i < PROBE; i++) {
-          sumRe += window[i] * real[step * SEARCH_STEP + i];
-          sumIm += window[i] * imaginary[step * SEARCH_STEP + i];
+        for (let i = 0; i < window.length; i++) {
+          sumRe += window[i] * real[offset + i];
+          sumIm += window[i] * imaginary[offset + i];
         }
         levels[step] = Math.hypot(levels[step], sumRe, sumIm);
       }

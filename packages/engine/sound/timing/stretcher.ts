@@ -1,6 +1,6 @@
 import { clamp, countLeading } from "@/packages/timeline/time";
 import type { Stereo } from "../contract";
-import { copyInto, partOf, silence } from "../samples";
+import { silence } from "../samples";
 import { JOIN_SAMPLES } from "../splice";
 import { Envelope, ENVELOPE_REACH } from "./envelope";
 import { holdsLowChord } from "./low-chord";
@@ -45,7 +45,7 @@ export class Stretcher {
     this.middle = firstSample - LONGEST_FRAME / 4;
     this.sumStart = this.middle - LONGEST_FRAME / 2;
     this.buffer = new SlidingBuffer(path.read, this.spanOf(LONGEST_FRAME)[0] - MARGIN);
-    this.envelope = new Envelope(this.buffer);
+    this.envelope = new Envelope(this.buffer, path.joins);
     this.vocoder = new Vocoder(this.buffer);
   }
 
@@ -63,12 +63,14 @@ export class Stretcher {
         continue;
       }
       const offset = sample - this.sumStart;
-      const [left, right] = partOf(this.sum, offset, offset + count);
+      const { sum, weights } = this;
+      const [left, right] = block;
+      const [leftSum, rightSum] = sum;
       for (let i = 0; i < count; i++) {
-        left[i] /= this.weights[offset + i];
-        right[i] /= this.weights[offset + i];
+        const scale = 1 / weights[offset + i];
+        left[done + i] = leftSum[offset + i] * scale;
+        right[done + i] = rightSum[offset + i] * scale;
       }
-      copyInto(block, [left, right], done);
       done += count;
     }
     return block;

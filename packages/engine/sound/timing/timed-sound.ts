@@ -8,6 +8,8 @@ import { varispeed } from "./varispeed";
 
 /** Two pitch effects on one clip add up, as far as this. */
 const MAX_SEMITONES = 24;
+/** A shift changes only between reads, so it is resampled in long stretches. */
+const SHIFT_CELL_SAMPLES = 4096;
 
 /** A run at its speed and pitch, by timeline sample. Reads must follow each other. */
 export interface TimedSound {
@@ -40,10 +42,14 @@ function shifted(path: Path, firstTiming: Timing, firstSample: number): TimedSou
       path.positionAt(anchor.sample + (stretched - anchor.stretched) / ratio),
     timelineSampleAt: (position: number) => stretchedAt(path.timelineSampleAt(position)),
   };
-  const read = varispeed((first) => {
-    const stretcher = new Stretcher(course, first, () => (keepFormants ? ratio : 1));
-    return (start, count) => stretcher.read(start, count);
-  }, stretchedAt);
+  const read = varispeed(
+    (first) => {
+      const stretcher = new Stretcher(course, first, () => (keepFormants ? ratio : 1));
+      return (start, count) => stretcher.read(start, count);
+    },
+    stretchedAt,
+    SHIFT_CELL_SAMPLES,
+  );
   return {
     read(startSample, sampleCount) {
       nextSample = startSample + sampleCount;

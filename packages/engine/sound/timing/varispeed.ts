@@ -3,7 +3,7 @@ import { resample, resampleReach } from "../resample";
 import { partOf, silence } from "../samples";
 import { SlidingBuffer } from "./sliding-buffer";
 
-/** The speed is steady for this long. */
+/** A changing speed is taken as steady for this long. */
 const CELL_SAMPLES = 64;
 /** Above any speed or pitch ratio. */
 const MAX_STEP = 17;
@@ -17,28 +17,35 @@ const CHUNK_SAMPLES = 512;
 export function varispeed(
   openInput: (firstSample: number) => ReadSamples,
   positionAt: (sample: number) => number,
+  /** For how long the speed may be taken as steady. */
+  cellSamples = CELL_SAMPLES,
 ): ReadSamples {
   let buffer: SlidingBuffer | undefined;
   let input: ReadSamples | undefined;
   return async (startSample, sampleCount) => {
     const block = silence(sampleCount);
     const endSample = startSample + sampleCount;
-    let cell = Math.floor(startSample / CELL_SAMPLES) * CELL_SAMPLES;
-    let from = positionAt(cell);
-    buffer ??= new SlidingBuffer(
-      (start, count) => (input ??= openInput(start))(start, count),
-      from - REACH_SAMPLES,
-      CHUNK_SAMPLES,
-    );
-    for (; cell < endSample; cell += CELL_SAMPLES) {
-      const to = positionAt(cell + CELL_SAMPLES);
-      const step = (to - from) / CELL_SAMPLES;
-      const neededEnd = to + resampleReach(step);
+    let cell = Math.floor(startSample / cellSamples) * cellSamples;
+    let cellStart = positionAt(cell);
+    for (; cell < endSample; cell += cellSamples) {
+      const cellEnd = positionAt(cell + cellSamples);
+      const step = (cellEnd - cellStart) / cellSamples;
+      const [first, end] = [Math.max(cell, startSample), Math.min(cell + cellSamples, endSample)];
+      const from = cellStart + (first - cell) * step;
+      buffer ??= new SlidingBuffer(
+        (start, count) => (input ??= openInput(start))(start, count),
+        from - REACH_SAMPLES,
+        CHUNK_SAMPLES,
+      );
+      const neededEnd = from + (end - first) * step + resampleReach(step);
       if (neededEnd > buffer.end) await buffer.cover(from - REACH_SAMPLES, neededEnd);
-      const first = Math.max(cell, startSample);
-      const part = partOf(block, first - startSample, cell + CELL_SAMPLES - startSample);
-      resample(buffer.samples, part, from + (first - cell) * step - buffer.start, step);
-      from = to;
+      resample(
+        buffer.samples,
+        partOf(block, first - startSample, end - startSample),
+        from - buffer.start,
+        step,
+      );
+      cellStart = cellEnd;
     }
     return block;
   };

@@ -5,10 +5,10 @@ import { EditorError } from "@/packages/timeline/errors";
 import { decodeInto, toBase64 } from "./base64";
 import type { PhoneHostTasks } from "./contract";
 
-/** Small enough that one message never stalls React Native's thread. */
-const PIECE_BYTES = 768 * 1024;
+/** Small enough that one message never stalls React Native's thread. Larger strings also cost more for each byte. */
+const PIECE_BYTES = 192 * 1024;
 /** So that the web view, the bridge and the disk all work at once. */
-const MESSAGES_UNDER_WAY = 3;
+const MESSAGES_UNDER_WAY = 12;
 /** More than this is worth a message of its own, which native code decodes. */
 const INLINE_BYTES = 2048;
 
