@@ -45,7 +45,7 @@ async function sampleFrames(
 export const pictureAnalysers: Analyser[] = [
   defineAnalyser(keyPlateAnalysis, async (request, host, task) => {
     const colour = yuvOfRgb(rgbOfHex(request.options.keyColour));
-    return { plate: studyScreen(await sampleFrames(request, host, task), colour) };
+    return { plate: await studyScreen(await sampleFrames(request, host, task), colour, task.signal) };
   }),
   defineAnalyser(screenGuessAnalysis, async (request, host, task) => ({
     keyColour: hexOfRgb(rgbOfYuv(...guessScreen((await sampleFrames(request, host, task)).map(cellsOf)))),

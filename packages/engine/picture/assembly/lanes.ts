@@ -73,7 +73,12 @@ export function storeFour(address: usize, levels: v128): void {
 }
 
 export function storeEvensAndOdds(address: usize, evens: v128, odds: v128): void {
-  const bytes = toBytes(rounded(evens), rounded(odds));
+  storeInterleaved(address, rounded(evens), rounded(odds));
+}
+
+/** Two sets of four integers, in turn, as eight bytes. */
+export function storeInterleaved(address: usize, evens: v128, odds: v128): void {
+  const bytes = toBytes(evens, odds);
   v128.store64_lane(address, i8x16.shuffle(bytes, bytes, 0, 4, 1, 5, 2, 6, 3, 7, 0, 0, 0, 0, 0, 0, 0, 0), 0);
 }
 

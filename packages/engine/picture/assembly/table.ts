@@ -1,12 +1,9 @@
-import { dither, plus, rounded, times, toBytes, totals } from "./lanes";
+import { dither, plus, rounded, storeInterleaved, times, toBytes, totals } from "./lanes";
 
 // As in colour-table.ts: a node every 4 levels of luma and every 8 of chroma.
 const LUMA_NODES = 65;
 const CHROMA_NODES = 33;
-/**
- * For each cell of chroma, a column along luma that holds its four corners at each node, in 64ths of a level.
- * One load then fetches all eight corners round a colour.
- */
+/** For each cell of chroma, a column along luma that holds its four corners at each node, in 64ths of a level. */
 const COLUMN_BYTES = LUMA_NODES * 8;
 const CHANNEL_BYTES = 32 * 32 * COLUMN_BYTES;
 /** The weights of those corners, in 256ths, by the low bits of Cr, Cb and luma. */
@@ -46,12 +43,68 @@ export function packTable(table: usize, nodes: usize): void {
   }
 }
 
-function lookUp(column: usize, weights: usize, luma: u32): v128 {
-  return i32x4.dot_i16x8_s(v128.load(column + ((luma & 252) << 1)), v128.load(weights + ((luma & 3) << 4)));
+/** Sums have this many bits below a level. */
+const FINE_BITS = 14;
+/** Blocks whose addresses are worked out, four at a time, before any is looked up. */
+const RUN_BLOCKS = 64;
+/** For each four blocks: four corners and their mean, each with four addresses of nodes and four of weights. */
+const GROUP_BYTES = 5 * 32;
+const ADDRESSES = memory.data((RUN_BLOCKS / 4) * GROUP_BYTES, 16);
+
+function storeAddresses(slot: usize, columns: v128, weights: v128, lumas: v128): void {
+  const fraction = v128.and(lumas, i32x4.splat(3));
+  v128.store(slot, i32x4.add(columns, i32x4.shl(i32x4.sub(lumas, fraction), 1)));
+  v128.store(slot, i32x4.add(weights, i32x4.shl(fraction, 4)), 16);
+}
+
+function loadIntegers(address: usize): v128 {
+  return i32x4.extend_low_i16x8_u(v128.load8x8_u(address));
+}
+
+function planLookUps(upper: usize, lower: usize, cb: usize, cr: usize, table: usize, count: i32): void {
+  const seven = i32x4.splat(7);
+  const lowWord = i32x4.splat(0xffff);
+  for (let x = 0, slot = ADDRESSES; x < count; x += 4, slot += GROUP_BYTES) {
+    const blue = loadIntegers(cb + x);
+    const red = loadIntegers(cr + x);
+    const cells = i32x4.add(i32x4.shl(v128.andnot(red, seven), 2), i32x4.shr_u(blue, 3));
+    const columns = i32x4.add(i32x4.dot_i16x8_s(cells, i32x4.splat(COLUMN_BYTES)), i32x4.splat(table));
+    const fractions = i32x4.add(i32x4.shl(v128.and(red, seven), 9), i32x4.shl(v128.and(blue, seven), 6));
+    const weights = i32x4.add(fractions, i32x4.splat(WEIGHTS));
+    const top = v128.load8x8_u(upper + (x << 1));
+    const bottom = v128.load8x8_u(lower + (x << 1));
+    const sums = i32x4.dot_i16x8_s(i16x8.add(top, bottom), i16x8.splat(1));
+    storeAddresses(slot, columns, weights, v128.and(top, lowWord));
+    storeAddresses(slot + 32, columns, weights, i32x4.shr_u(top, 16));
+    storeAddresses(slot + 64, columns, weights, v128.and(bottom, lowWord));
+    storeAddresses(slot + 96, columns, weights, i32x4.shr_u(bottom, 16));
+    storeAddresses(slot + 128, columns, weights, i32x4.shr_u(i32x4.add(sums, i32x4.splat(2)), 2));
+  }
+}
+
+/** One load fetches all eight corners round a colour. */
+function lookUp(slot: usize, channel: usize): v128 {
+  return i32x4.dot_i16x8_s(v128.load(load<u32>(slot) + channel), v128.load(load<u32>(slot, 16)));
+}
+
+function lookUpFour(slot: usize, channel: usize, rounding: v128): v128 {
+  const sums = totals(
+    lookUp(slot, channel),
+    lookUp(slot + 4, channel),
+    lookUp(slot + 8, channel),
+    lookUp(slot + 12, channel),
+  );
+  return i32x4.shr_s(i32x4.add(sums, rounding), FINE_BITS);
 }
 
 function roundingOf(row: i32): v128 {
-  return rounded(times(plus(dither(row), 0.5), f32(1 << 14)));
+  return rounded(times(plus(dither(row), 0.5), f32(1 << FINE_BITS)));
+}
+
+function gradeLuma(luma: usize, slot: usize, rounding: v128): void {
+  const evens = lookUpFour(slot, 0, i32x4.shuffle(rounding, rounding, 0, 2, 0, 2));
+  const odds = lookUpFour(slot + 32, 0, i32x4.shuffle(rounding, rounding, 1, 3, 1, 3));
+  storeInterleaved(luma, evens, odds);
 }
 
 /** Two rows of luma and their row of chroma through the table, trilinearly. Chroma goes by its block's mean luma. */
@@ -66,38 +119,17 @@ export function gradeRows(
 ): void {
   const upperRounding = roundingOf(2 * row);
   const lowerRounding = roundingOf(2 * row + 1);
-  let lumaDither = i64x2.shuffle(upperRounding, lowerRounding, 0, 2);
-  const toNextBlock = v128.xor(lumaDither, i64x2.shuffle(upperRounding, lowerRounding, 1, 3));
-  let chromaDither = roundingOf(row);
-  for (let x = 0; x < count; x++, upper += 2, lower += 2) {
-    const blue = u32(load<u8>(cb + x));
-    const red = u32(load<u8>(cr + x));
-    const column = table + (((red & 248) << 2) + (blue >> 3)) * COLUMN_BYTES;
-    const weights = WEIGHTS + ((red & 7) << 9) + ((blue & 7) << 6);
-    const a = u32(load<u8>(upper));
-    const b = u32(load<u8>(upper, 1));
-    const c = u32(load<u8>(lower));
-    const d = u32(load<u8>(lower, 1));
-    const lumas = totals(
-      lookUp(column, weights, a),
-      lookUp(column, weights, b),
-      lookUp(column, weights, c),
-      lookUp(column, weights, d),
-    );
-    const mean = (a + b + c + d + 2) >> 2;
-    const blues = lookUp(column + CHANNEL_BYTES, weights, mean);
-    const reds = lookUp(column + 2 * CHANNEL_BYTES, weights, mean);
-    const halves = i32x4.add(i32x4.shuffle(blues, reds, 0, 4, 1, 5), i32x4.shuffle(blues, reds, 2, 6, 3, 7));
-    const chromas = i32x4.add(halves, i64x2.shuffle(halves, halves, 1, 1));
-    const bytes = toBytes(
-      i32x4.shr_s(i32x4.add(lumas, lumaDither), 14),
-      i32x4.shr_s(i32x4.add(chromas, chromaDither), 14),
-    );
-    v128.store16_lane(upper, bytes, 0);
-    v128.store16_lane(lower, bytes, 1);
-    v128.store8_lane(cb + x, bytes, 4);
-    v128.store8_lane(cr + x, bytes, 5);
-    lumaDither = v128.xor(lumaDither, toNextBlock);
-    chromaDither = i32x4.shuffle(chromaDither, chromaDither, 1, 2, 3, 0);
+  const chromaRounding = roundingOf(row);
+  for (let start = 0; start < count; start += RUN_BLOCKS) {
+    const end = min(count, start + RUN_BLOCKS);
+    planLookUps(upper + (start << 1), lower + (start << 1), cb + start, cr + start, table, end - start);
+    for (let x = start, slot = ADDRESSES; x < end; x += 4, slot += GROUP_BYTES) {
+      const blues = lookUpFour(slot + 128, CHANNEL_BYTES, chromaRounding);
+      const chromas = toBytes(blues, lookUpFour(slot + 128, 2 * CHANNEL_BYTES, chromaRounding));
+      v128.store32_lane(cb + x, chromas, 0);
+      v128.store32_lane(cr + x, chromas, 1);
+      gradeLuma(upper + (x << 1), slot, upperRounding);
+      gradeLuma(lower + (x << 1), slot + 64, lowerRounding);
+    }
   }
 }

@@ -24,7 +24,7 @@ export const GRADE = `${PICTURE}${DITHER}
 uniform highp sampler3D table;
 float level(ivec2 p) {
   vec3 node = vec3(floor(lumaOf(p) + .5) / 4., cb(blockOf(p)) / 8., cr(blockOf(p)) / 8.);
-  return texture(table, (node + .5) / vec3(${LUMA_NODES}, ${CHROMA_NODES}, ${CHROMA_NODES}))[part] + dither(p + ivec2(part / 2, 0));
+  return texture(table, (node + .5) / vec3(${LUMA_NODES}, ${CHROMA_NODES}, ${CHROMA_NODES}))[part] + dither(p);
 }`;
 
 export const LIGHT = `${PICTURE}${RGB}${DITHER}

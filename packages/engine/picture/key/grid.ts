@@ -146,8 +146,12 @@ export function likeness(
   cell: number,
   leeway: Leeway,
 ): number {
-  const [y, cb, cr] = planes.map((levels, index) => levels[cell] - BLACK[index]);
-  const [dy, dCb, dCr] = planes.map((levels, index) => seen.planes[index][seenCell] - levels[cell]);
+  const y = planes[0][cell] - BLACK[0];
+  const cb = planes[1][cell] - BLACK[1];
+  const cr = planes[2][cell] - BLACK[2];
+  const dy = seen.planes[0][seenCell] - planes[0][cell];
+  const dCb = seen.planes[1][seenCell] - planes[1][cell];
+  const dCr = seen.planes[2][seenCell] - planes[2][cell];
   return likenessOf(y, cb, cr, dy, dCb, dCr, leeway);
 }
 
