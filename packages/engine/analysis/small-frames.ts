@@ -40,6 +40,13 @@ function shrunk(work: Workspace, source: Source, { widthPx: width, heightPx: hei
   });
 }
 
+/** Lets waiting events run. A timer would be held back by 4 ms. */
+function nextTurn(): Promise<void> {
+  const { port1, port2 } = new MessageChannel();
+  port2.postMessage(null);
+  return new Promise<void>((resolve) => (port1.onmessage = () => resolve())).finally(() => port1.close());
+}
+
 /** Every frame of a range, upright and small, whatever its format. It reports its own progress. */
 export async function* smallFramesIn(
   host: EngineHost,
@@ -53,6 +60,8 @@ export async function* smallFramesIn(
   const work = new Workspace(createCpuDevice(heap), heap);
   const loader = createSourceLoader(work);
   for await (const picture of framesIn(host, asset, range, task.signal)) {
+    // The decoder is given its next packet by an event, and would otherwise stand idle during the measuring.
+    await nextTurn();
     const atMs = picture.timestampMs;
     const frame = shrunk(work, await loader.picture(picture, "whileUsed"), size);
     work.endFrame();
