@@ -91,6 +91,7 @@ describe.each(PLATFORMS)("importing on the %s", (platform) => {
       [written("subtitles.mkv", "1\n00:00:01,000 --> 00:00:02,000\nHello\n"), "convertUnknown"],
       [cutShort(masterClip(), 0.5), "convertDamaged"],
       [blank, "convertDamaged"],
+      [cutShort(savedAs("webp", "-t 0.2 -c:v libwebp_anim"), 0.1), "convertDamaged"],
       [cutShort(savedAs("png", "-frames:v 1"), 0.02), "convertDamaged"],
       [
         written("photo.heic", Buffer.concat([Buffer.from("\0\0\0\x18ftypheic"), randomBytes(99)])),
@@ -270,6 +271,27 @@ describe.each(PLATFORMS)("importing on the %s", (platform) => {
     await expect(interrupted(() => engine.engine.stop())).rejects.toMatchObject({ code: "cancelled" });
     await expect(engine.importFile(written("empty", ""))).rejects.toMatchObject({ code: "convertEmpty" });
     await expect.poll(storedFiles, { timeout: 60_000 }).toEqual(before);
+  });
+
+  it.runIf(platform === "browser")("takes the next way when FFmpeg's worker is killed halfway", async () => {
+    await engine.engine.stop();
+    const [worker] = await Promise.all([engine.page.waitForEvent("worker"), engine.importFile(masterClip())]);
+    await worker.evaluate(`self.Worker = class extends Worker {
+      constructor(...input) {
+        super(...input);
+        this.addEventListener("message", ({ data }) => {
+          if (data.name !== "frames" || self.killed) return;
+          self.killed = true;
+          this.onmessage = null;
+          super.terminate();
+        });
+      }
+    }; 0`);
+    const before = await storedFiles();
+    const asset = await engine.importFile(savedAs("avi", "-c:v mpeg4"));
+    expect(await worker.evaluate("self.killed")).toBe(true);
+    expect(asset).toMatchObject({ kind: "video", hasAudio: true });
+    expect(await storedFiles()).toEqual([...before, asset.localUri.split("/")[1]].sort());
   });
 
   it.runIf(platform === "browser")("says when the disk is full, and leaves nothing", async () => {

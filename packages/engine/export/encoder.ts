@@ -22,7 +22,9 @@ export interface H264Encoder {
 }
 
 export function encodeFailure(cause: unknown): EditorError {
-  return new EditorError("encodeFailed", { cause: cause instanceof Error ? cause.message : String(cause) });
+  const words = cause instanceof Error ? cause.message : String(cause);
+  // The message has a full stop of its own.
+  return new EditorError("encodeFailed", { cause: words.replace(/\.$/, "") });
 }
 
 /** Waits for a library's encoder, which may run in a worker that dies without a word. */

@@ -1,3 +1,4 @@
+import { EditorError } from "@/packages/timeline/errors";
 import type { Size } from "@/packages/timeline/queries";
 import { BT709 } from "../../decode/colour-space";
 import { patiently } from "../../decode/patience";
@@ -8,7 +9,7 @@ import { layerColour } from "../convert/picture-filters";
 import { FRAMES_LOOKED_AT, showsThrough, writeInLayers } from "../convert/transparency";
 import { storeConverted } from "../footage";
 import type { Layer } from "../inspect/probe";
-import { stageOf, type ImportJob, type StoredMedia } from "../job";
+import { stageOf, throwIfFinal, type ImportJob, type StoredMedia } from "../job";
 import { encodedSize } from "../picture-rules";
 import { layerPlanes } from "./layer-planes";
 
@@ -45,6 +46,9 @@ async function* drawingsOf(job: ImportJob, type: string, data: Uint8Array): Asyn
       job.report({ fraction: frameIndex / track.frameCount });
       yield { pixels: context.getImageData(0, 0, widthPx, heightPx), shownSize, startS, endS };
     }
+  } catch (error) {
+    throwIfFinal(job, error);
+    throw new EditorError("convertDamaged");
   } finally {
     decoder.close();
   }
