@@ -118,6 +118,7 @@ describe("the CPU compositor", () => {
   test.each([
     [1280, 720],
     [426, 240],
+    [320, 180],
     [96, 54],
   ])("scales to %i by %i as FFmpeg's bicubic does, with colour in its place", async (widthPx, heightPx) => {
     const scale = `scale=${widthPx}:${heightPx}:in_h_chr_pos=0:out_h_chr_pos=0:flags=bicubic+accurate_rnd`;

@@ -19,9 +19,10 @@ import {
 // As in ../key/reaches.ts.
 const REACH_SIDE: f32 = 32;
 const REACH_UNIT: f32 = 64;
-// As in ../gpu/picture-shaders.ts: how solid the surroundings are where the subject's rim ends.
+// As in ../gpu/picture-shaders.ts. How solid the surroundings are where the subject's rim ends.
 const RIM_FROM: f32 = 244;
 const RIM_TO: f32 = 254;
+const SURELY_SOLID = 250;
 
 function positive(value: v128): v128 {
   return greater(value, f32x4.splat(0));
@@ -140,7 +141,7 @@ export function keyGuessRow(
   for (let x = 0; x < count; x += 4) {
     if (
       allWithin(solidities + x, 0, i32(noise * 255)) ||
-      (allWithin(guesses + x, i32(RIM_TO), 255) && allWithin(solidities + x, 255, 255))
+      (allWithin(guesses + x, i32(RIM_TO), 255) && allWithin(solidities + x, SURELY_SOLID, 255))
     ) {
       store<u32>(guesses + x, load<u32>(solidities + x));
       continue;

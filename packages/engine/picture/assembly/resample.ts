@@ -201,6 +201,37 @@ function rightPairs(first: v128, second: v128): v128 {
   return i16x8.shuffle(first, second, 4, 12, 5, 13, 6, 14, 7, 15);
 }
 
+function fourHalved(samples: usize, weights: usize, half: v128): v128 {
+  const first = weighPairs(half, v128.load(samples), v128.load32_splat(weights));
+  const second = weighPairs(first, v128.load(samples, 4), v128.load32_splat(weights, 4));
+  const third = weighPairs(second, v128.load(samples, 8), v128.load32_splat(weights, 8));
+  return weighPairs(third, v128.load(samples, 12), v128.load32_splat(weights, 12));
+}
+
+/** As `filterColumns`, for eight taps and a step of just 2, where all outputs but those at the ends are weighed alike. */
+export function halveColumns(
+  target: usize,
+  words: usize,
+  starts: usize,
+  weights: usize,
+  taps: i32,
+  count: i32,
+  ditherRow: i32,
+): void {
+  const shift = WEIGHT_BITS + SPARE_BITS;
+  const half = roundingOf(ditherRow);
+  for (let x = 0; x < count; x += 8, starts += 32, weights += 128) {
+    if (load<i32>(starts, 28) - load<i32>(starts) !== 14) {
+      filterColumns(target + x, words, starts, weights, taps, 8, ditherRow);
+      continue;
+    }
+    const samples = samplesAt(words, starts);
+    const first = i32x4.shr_s(fourHalved(samples, weights, half), shift);
+    const second = i32x4.shr_s(fourHalved(samples + 16, weights, half), shift);
+    v128.store64_lane(target + x, toBytes(first, second), 0);
+  }
+}
+
 /** `taps` is 4 or a multiple of 8, planned for a multiple of 8 outputs. */
 export function filterColumns(
   target: usize,

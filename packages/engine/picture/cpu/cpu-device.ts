@@ -163,12 +163,14 @@ export function createCpuDevice(heap: Heap): Device {
       const ends = [start(columns, 0), start(columns, target.width - 1)];
       const first = Math.min(...ends);
       const count = Math.min(source.width, Math.max(...ends) + columns.taps) - first;
+      const isHalving = columns.taps === 8 && Math.abs(across.step - 2) < 1e-9;
+      const filterColumns = isHalving ? kernels.halveColumns : kernels.filterColumns;
       const rowTaps = Math.min(rows.taps, roundUp(source.height, 2));
       eachRow(target, (row) => {
         const samples = at(source, start(rows, row)) + first;
         const weights = rows.weights + 2 * row * rows.taps;
         kernels.filterRows(words.address + 2 * first, samples, strideOf(source), weights, rowTaps, count);
-        kernels.filterColumns(
+        filterColumns(
           at(target, row),
           words.address,
           columns.starts,

@@ -13,6 +13,7 @@ export type Kernels = { memory: WebAssembly.Memory } & Record<
   | "planTaps"
   | "filterRows"
   | "filterColumns"
+  | "halveColumns"
   | "widenRow"
   | "enlargeColumns"
   | "enlargeRows"

@@ -88,7 +88,7 @@ float level(ivec2 p) {
   ivec2 entry = ivec2(roundEven(direction * ${REACH_SIDE - 1}.)) + ivec2(0, part * ${REACH_SIDE});
   float reached = 255. * ${REACH_UNIT}. * away / reaches(entry);
   float inside = 255. * ramp(surroundings(p), 244., 254.);
-  if (min(inside, solidity(p)) > 254.5) return 255.;
+  if (inside > 254.5 && solidity(p) > 249.5) return solidity(p);
   return part == 0 ? reached : min(solidity(p), max(inside, reached));
 }`;
 
