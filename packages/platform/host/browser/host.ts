@@ -3,6 +3,7 @@ import type { ByteReader, EngineHost } from "@/packages/engine/host";
 import { writeFile } from "@/packages/engine/storage";
 import type { Task } from "@/packages/engine/task";
 import { EditorError } from "@/packages/timeline/errors";
+import { chunksOf } from "./blob-chunks";
 import { runFfmpeg } from "./ffmpeg";
 import { clearScratch, createFile, findFile, removeFile } from "./opfs";
 
@@ -35,12 +36,12 @@ export function createBrowserHost(): EngineHost {
   /** As a stream, which the browser reads ahead of the writing. */
   async function copy(source: MediaSource, file: StoredFile, task: Task): Promise<void> {
     const blob = await blobOf(source);
-    const chunks = blob.stream().getReader();
+    const chunks = chunksOf(blob);
     try {
       await writeFile(host, file, async (writer) => {
         for (let doneBytes = 0; doneBytes < blob.size;) {
-          const { value: bytes } = await chunks.read().catch(() => ({ value: undefined }));
-          if (!bytes) throw missing(source);
+          const bytes = await chunks.next().catch(() => undefined);
+          if (!bytes?.length) throw missing(source);
           task.signal.throwIfAborted();
           await writer.write(bytes, doneBytes);
           doneBytes += bytes.length;
