@@ -8,6 +8,9 @@ export const device = {
   notifications: new Map<string, { title: string; body: string }>(),
 };
 
+// The mock's clock stands in 1970, so the app would tidy every export away as old.
+Object.defineProperty(File.prototype, "lastModified", { get: () => Date.now() });
+
 const temporary = new Directory("file:///mock/tmp");
 temporary.create({ intermediates: true });
 const APP_FOLDERS = [Paths.document, Paths.cache, temporary];
