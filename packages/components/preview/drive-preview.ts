@@ -17,6 +17,7 @@ import {
   previewFailure,
   showFrame,
   tellPreview,
+  tellPreviewAfterRender,
 } from "./playback";
 import { previewOverrides } from "./preview-override";
 import { createSignal } from "./signal";
@@ -28,6 +29,8 @@ import { runningWork } from "./work";
 /** In device pixels. */
 export const canvasSize = createSignal({ widthPx: 0, heightPx: 0 });
 
+/** So many changes keep the engine busy for a while, which with few cores it would take from the timeline. */
+const LONG_RIPPLE_COUNT = 200;
 const REOPEN_DELAY_MS = 500;
 /** An engine that dies this often without showing a picture is not started again until the user asks. */
 const MOST_REOPENINGS = 3;
@@ -88,8 +91,9 @@ export function drivePreview(store: AppStore): () => void {
     const previous = sent;
     sent = overrides.reduce((variant, override) => override(variant), document);
     const changes = previous ? previewChanges(previous, sent) : [];
+    const tell = changes.length >= LONG_RIPPLE_COUNT ? tellPreviewAfterRender : tellPreview;
     if (!previous) tellPreview("previewOpen", { document: sent });
-    else if (changes.length > 0) tellPreview("previewChange", separateMoves(previous, changes));
+    else if (changes.length > 0) tell("previewChange", separateMoves(previous, changes));
     followExtent(document.project.fps);
     if (!previous) [sendSize, sendLoop, sendWatchers, sendPlayhead].forEach((send) => send());
   }

@@ -19,8 +19,25 @@ export const previewFailure = createSignal<unknown>(null);
 /** Pictures from before a play began still say that it is paused. */
 let engineIsPlaying = false;
 
+type Telling = Parameters<EngineClient["call"]>;
+let waiting: Telling | undefined;
+
+function tellWaiting(): void {
+  const telling = waiting;
+  waiting = undefined;
+  if (telling) tellPreview(...telling);
+}
+
+/** Once the page has rendered, or else just before whatever the preview is told next. */
+export function tellPreviewAfterRender(...telling: Telling): void {
+  tellWaiting();
+  waiting = telling;
+  setTimeout(tellWaiting);
+}
+
 /** Tells the preview something without waiting. A failure is shown in the picture's place. */
-export function tellPreview(...[name, input]: Parameters<EngineClient["call"]>): void {
+export function tellPreview(...[name, input]: Telling): void {
+  tellWaiting();
   engine.call(name, input).catch((error: { code?: string }) => {
     // A stopped engine is opened again, and told everything anew.
     if (error.code !== "cancelled" && error.code !== "engineStopped") previewFailure.set(error);

@@ -1,0 +1,18 @@
+import { expect, test, vi } from "vitest";
+import { showFrame, tellPreviewAfterRender } from "./playback";
+
+const call = vi.hoisted(() => vi.fn(async (_name: string) => {}));
+vi.mock("@/packages/platform/engine", () => ({ engine: { call } }));
+
+test("what waits for a render reaches the preview once, and before anything told later", () => {
+  vi.useFakeTimers();
+  const told = () => call.mock.calls.map(([name]) => name);
+  tellPreviewAfterRender("previewChange", { changes: [] });
+  expect(told()).toEqual([]);
+  showFrame(0);
+  tellPreviewAfterRender("previewLoop", { range: null });
+  expect(told()).toEqual(["previewChange", "previewSeek"]);
+  vi.runAllTimers();
+  expect(told()).toEqual(["previewChange", "previewSeek", "previewLoop"]);
+  vi.useRealTimers();
+});
