@@ -7,6 +7,7 @@ import { WEB_ROOT } from "@/apps/cli/paths";
 import { MEDIA_FOLDERS } from "@/packages/engine/files";
 import { RECORD_TABLES } from "@/packages/platform/records/types";
 import { SECRET_KEYS } from "@/packages/platform/secure-storage/types";
+import { WIPE_MARK } from "@/packages/platform/write-guard";
 import { startApp, type TestApp } from "../support/app";
 import { frameNumbers, numberedClip } from "../support/made-clips";
 import {
@@ -252,6 +253,17 @@ describe("deleting my data", () => {
     ).toEqual([]);
     expect((await marked(page)).length).toBeGreaterThan(3);
 
+    // The other tab hears late that the wipe is over, as it often does, and must not start another.
+    await other.evaluate(`{
+      const { getItem } = Storage.prototype;
+      let lateReads = 2;
+      Storage.prototype.getItem = function (key) {
+        return key === "${WIPE_MARK}" && lateReads-- > 0 ? "" : getItem.call(this, key);
+      };
+      window.wipes = 0;
+      window.channel = new BroadcastChannel("video-editor");
+      channel.onmessage = ({ data }) => data === "wipe" && wipes++;
+    }; 0`);
     await page.bringToFront();
     await press(page, "Back");
     await page.getByRole("tab", { name: "Settings" }).click();
@@ -269,7 +281,7 @@ describe("deleting my data", () => {
     }
     await startProject(other, [["Afresh.mp4", clip()]]);
     await projectCard(page, "Afresh").waitFor();
-    expect(await marked(page)).toEqual([]);
+    expect([await marked(page), await other.evaluate("wipes")]).toEqual([[], 1]);
     expect(pageErrors).toEqual([]);
     await context.close();
   });

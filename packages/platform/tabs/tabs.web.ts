@@ -1,4 +1,5 @@
 import { EditorError } from "@/packages/timeline/errors";
+import { sleep } from "@/packages/timeline/sleep";
 import { WIPE_MARK } from "../write-guard";
 import type { TabMessage, Tabs } from "./types";
 
@@ -7,6 +8,7 @@ const STORAGE_LOCK = "storage";
 const UNRESPONSIVE_TAB_MS = 3000;
 /** A page that is reloading holds its locks a moment longer. */
 const CLAIM_WAIT_MS = 400;
+const MARK_POLL_MS = 20;
 
 const channel = new BroadcastChannel("video-editor");
 let leaveStorage: (() => void) | undefined;
@@ -26,6 +28,12 @@ function hold(name: string, options: LockOptions, onLost?: () => void): Promise<
 
 async function enterStorage(): Promise<void> {
   leaveStorage = await hold(STORAGE_LOCK, { mode: "shared" }, () => onStorageLost?.());
+}
+
+/** A lock reaches other tabs sooner than a change of localStorage, so a finished wipe can look cut short. */
+async function untilMarkGoes(): Promise<void> {
+  const deadlineMs = Date.now() + UNRESPONSIVE_TAB_MS;
+  while (tabs.isWipeMarked() && Date.now() < deadlineMs) await sleep(MARK_POLL_MS);
 }
 
 export const tabs: Tabs = {
@@ -51,6 +59,7 @@ export const tabs: Tabs = {
       leaveStorage = undefined;
       await pause().finally(leave);
       await enterStorage();
+      await untilMarkGoes();
       resume();
     }
     onStorageLost = () => void standAside();
