@@ -2,7 +2,7 @@ import { MAIN_SLOT, type Edge } from "@/packages/timeline/edits";
 import type { Slot } from "@/packages/timeline/schema";
 import type { TimeRange } from "@/packages/timeline/time";
 import type { LoopPoint } from "../preview/loop-points";
-import { laneAt, RULER_PT, type Lane, type LaneFrame, type Placed } from "./lanes";
+import { laneAt, RULER_PT, type Lane, type Placed } from "./lanes";
 import { scrollY, viewport, xOfTime, type Viewport } from "./viewport";
 
 export const HANDLE_PT = 16;
@@ -30,12 +30,14 @@ export interface Scene {
 
 /** Where a lane has its button for adding media, if it has one. */
 export function addButtonOf(
-  { slot, track, top, height, isEmpty }: LaneFrame,
+  { slot, track, top, height, items }: Lane,
   view: Pick<Viewport, "width" | "fixedX">,
 ): (Record<"left" | "top" | "width" | "height", number> & { slot: Slot }) | undefined {
   if (!slot || slot === "CAP" || track?.locked) return undefined;
   if (slot === MAIN_SLOT) return { slot, top, height, left: view.width - ADD_PT - 4, width: ADD_PT };
-  return isEmpty ? { slot, top, height, left: view.fixedX ?? 20, width: INVITATION_PT } : undefined;
+  return items.length === 0
+    ? { slot, top, height, left: view.fixedX ?? 20, width: INVITATION_PT }
+    : undefined;
 }
 
 /** Whether the cut before a clip has the button that opens its transition. */
@@ -76,7 +78,7 @@ export function hitAt(
   const laneY = y - RULER_PT + scrollY.get();
   const lane = laneAt(lanes, laneY);
   if (!lane) return { kind: "empty" };
-  const adding = !readOnly && addButtonOf({ ...lane, isEmpty: lane.items.length === 0 }, viewport.get());
+  const adding = !readOnly && addButtonOf(lane, viewport.get());
   if (adding && x >= adding.left && x < adding.left + adding.width) return { kind: "add", slot: adding.slot };
 
   const trims = !lane.track?.locked;

@@ -24,18 +24,17 @@ export interface Placed extends TimeRange {
   item: Item;
 }
 
-/** A lane without its contents, which most edits leave as it is. */
+/** Where a lane lies, which most edits leave as it is. */
 export interface LaneFrame {
   key: string;
   /** Absent for a row of graphics. */
   slot?: Slot;
-  track?: Track;
   top: number;
   height: number;
-  isEmpty: boolean;
 }
 
-export interface Lane extends Omit<LaneFrame, "isEmpty"> {
+export interface Lane extends LaneFrame {
+  track?: Track;
   /** In timeline order. */
   items: Placed[];
 }
@@ -85,7 +84,7 @@ export const selectLanes = createSelector([selectDocument], (document) => layOut
 });
 
 export function selectLaneFrames(state: RootState): LaneFrame[] {
-  return selectLanes(state).map(({ items, ...frame }) => ({ ...frame, isEmpty: items.length === 0 }));
+  return selectLanes(state).map(({ key, slot, top, height }) => ({ key, slot, top, height }));
 }
 
 export function sameFrames(a: readonly LaneFrame[], b: readonly LaneFrame[]): boolean {

@@ -112,7 +112,7 @@ function Pages({ lanes }: { lanes: readonly LaneFrame[] }): ReactElement | null 
         <ScrolledSideways page={page}>
           <LaneItems page={page} />
         </ScrolledSideways>
-        <AddButtons lanes={lanes} />
+        <AddButtons />
       </ScrolledUp>
       <Lines />
     </>
@@ -174,8 +174,8 @@ function Tracks(): ReactElement {
     <>
       <View style={{ width: headerWidth, paddingTop: RULER_PT }}>
         <ScrolledUp lanes={lanes}>
-          {lanes.map(({ key, slot, track, height }) => (
-            <TrackHeader key={key} {...{ slot, track, height, wide }} />
+          {lanes.map(({ key, slot, height }) => (
+            <TrackHeader key={key} {...{ slot, height, wide }} />
           ))}
         </ScrolledUp>
       </View>

@@ -1,9 +1,11 @@
 import { memo, useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { useTranslation } from "@/packages/i18n";
-import { runEdit } from "@/packages/store/editor";
-import { useAppDispatch } from "@/packages/store/store";
+import { runEdit, selectDocument } from "@/packages/store/editor";
+import { useAppDispatch, useAppSelector, type RootState } from "@/packages/store/store";
 import { closeGaps, updateTrack } from "@/packages/timeline/edits";
+import { trackInSlot } from "@/packages/timeline/queries";
+import type { Track } from "@/packages/timeline/schema";
 import { Dialog, Icon, IconButton, ListRow, SwitchRow, Text, Touchable } from "../ui";
 import type { LaneFrame } from "./lanes";
 
@@ -13,13 +15,16 @@ export const WIDE_HEADER_PT = 136;
 /** A track's name, which opens its menu. Where there is room, mute and lock stand beside it. */
 export const TrackHeader = memo(function TrackHeader({
   slot,
-  track,
   height,
   wide,
-}: Pick<LaneFrame, "slot" | "track" | "height"> & { wide: boolean }): ReactElement {
+}: Pick<LaneFrame, "slot" | "height"> & { wide: boolean }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [menuOpen, setMenuOpen] = useState(false);
+  const trackOf = (state: RootState): Track | undefined => slot && trackInSlot(selectDocument(state), slot);
+  const muted = useAppSelector((state) => !!trackOf(state)?.muted);
+  const locked = useAppSelector((state) => !!trackOf(state)?.locked);
+  const trackId = useAppSelector((state) => menuOpen && trackOf(state)?.id);
   if (!slot) {
     return (
       <View className="w-11 items-center justify-center" style={{ height }}>
@@ -27,7 +32,6 @@ export const TrackHeader = memo(function TrackHeader({
       </View>
     );
   }
-  const { muted = false, locked = false } = track ?? {};
   const setMuted = (value: boolean): void => void dispatch(runEdit(updateTrack(slot, { muted: value })));
   const setLocked = (value: boolean): void => void dispatch(runEdit(updateTrack(slot, { locked: value })));
   const [title, muteLabel, lockLabel] = ["track", "mute", "lock"].map((key) =>
@@ -76,13 +80,13 @@ export const TrackHeader = memo(function TrackHeader({
       <Dialog visible={menuOpen} title={title} onClose={() => setMenuOpen(false)}>
         {hasSound && <SwitchRow label={muteLabel} value={muted} onChange={setMuted} />}
         <SwitchRow label={lockLabel} value={locked} onChange={setLocked} />
-        {hasSound && track && (
+        {hasSound && trackId && (
           <ListRow
             icon="format-indent-decrease"
             title={t("commands.closeGaps")}
             onPress={() => {
               setMenuOpen(false);
-              dispatch(runEdit(closeGaps(track.id)));
+              dispatch(runEdit(closeGaps(trackId)));
             }}
           >
             {null}
