@@ -2,8 +2,8 @@ import { useEffect, useState } from "react";
 import { useAppStore, type RootState } from "@/packages/store/store";
 
 /**
- * A selector that follows the store one frame behind. For the columns of tools, which are slow to render
- * and must not hold up the timeline's answer to an edit. Both functions have to be stable.
+ * A selector that follows the store one frame behind. For tools and their buttons, which are slow to
+ * render and must not hold up the timeline's answer to an edit. Both functions have to be stable.
  */
 export function useAfterPaint<Value>(
   select: (state: RootState) => Value,

@@ -1,7 +1,10 @@
 import { useTranslation } from "@/packages/i18n";
-import { useAppDispatch, useAppSelector } from "@/packages/store/store";
+import { useAppSelector, useAppStore } from "@/packages/store/store";
 import type { IconName } from "../ui";
 import { COMMANDS, type CommandName } from "./commands";
+import { useAfterPaint } from "./use-after-paint";
+
+const always = (): boolean => true;
 
 export interface CommandProps {
   label: string;
@@ -13,10 +16,11 @@ export interface CommandProps {
 
 /** The props of a button that runs a command. */
 export function useCommand(name: CommandName): CommandProps {
-  const { icon = "circle", enabled, isOn, run } = COMMANDS[name];
+  const { icon = "circle", enabled = always, isOn, run } = COMMANDS[name];
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const disabled = useAppSelector((state) => !!enabled && !enabled(state));
+  const store = useAppStore();
+  const disabled = !useAfterPaint(enabled);
   const selected = useAppSelector((state) => isOn?.(state));
-  return { label: t(`commands.${name}`), icon, disabled, selected, onPress: () => dispatch(run) };
+  const onPress = (): void => void (enabled(store.getState()) && store.dispatch(run));
+  return { label: t(`commands.${name}`), icon, disabled, selected, onPress };
 }

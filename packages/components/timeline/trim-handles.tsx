@@ -2,6 +2,7 @@ import { clsx } from "clsx";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useTranslation } from "@/packages/i18n";
+import { Box } from "@/packages/platform/drawing";
 import { runEdit } from "@/packages/store/editor";
 import { useAppDispatch, useAppSelector } from "@/packages/store/store";
 import { MAIN_SLOT, trimItem, type Edge } from "@/packages/timeline/edits";
@@ -49,7 +50,7 @@ export function TrimHandles({ lane, placed, page, fps }: TrimHandlesProps): Reac
           height: lane.height - 2 * INSET_PT,
         }}
       >
-        <View pointerEvents="none" className="h-4 w-0.5 rounded-full bg-onPrimary" />
+        <Box className="pointer-events-none h-4 w-0.5 rounded-full bg-onPrimary" />
       </View>
     );
   return (
