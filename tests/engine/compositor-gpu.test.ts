@@ -1,0 +1,168 @@
+import { describe, expect, test } from "vitest";
+import { packLut } from "@/packages/tools/colour/lut";
+import { keyPlateAnalysis } from "@/packages/tools/compositing/chroma-key";
+import { TRANSITION_STYLES } from "@/packages/tools/compositing/transitions";
+import { BLEND_MODES } from "@/packages/tools/plan/layer";
+import { rawFrame } from "../support/compositor";
+import type { Request } from "../support/compositor-page";
+import { size, BUSY, page, request, effect, withPictures } from "../support/compositor-pictures";
+import { activityAt, footageSamples } from "../support/footage-samples";
+import { ffmpeg, meanDifference } from "../support/judge";
+import { PICTURE_EFFECTS, PICTURE_TOOLS } from "../support/picture-tools";
+import { screenScene } from "../support/screen-scene";
+
+withPictures();
+
+describe("the GPU compositor", () => {
+  async function expectAgreement(name: string, cpuRequest: Request) {
+    const [cpu, gpu] = [await page.planes(cpuRequest), await page.planes({ ...cpuRequest, choice: "gpu" })];
+    expect(await page.call("kindOf", "gpu"), name).toBe("gpu");
+    expect(meanDifference(cpu, gpu), name).toBeLessThan(0.5);
+    expect(
+      cpu.filter((level, index) => Math.abs(level - gpu[index]) > 2).length / cpu.length,
+      name,
+    ).toBeLessThan(0.01);
+    return cpu;
+  }
+
+  test("agrees with the CPU for every picture tool", async () => {
+    const pair = (effects: unknown[]) =>
+      request(
+        [
+          { asset: "smooth" },
+          { asset: "busy", effects: [{ type: "transform", params: { scale: 0.9 } }, ...effects] },
+        ],
+        { timelineMs: 500 },
+      );
+    const plain = await page.planes(pair([]));
+    const idle: string[] = [];
+    for (const one of PICTURE_EFFECTS) {
+      if ((await expectAgreement(one.type, pair([one]))).equals(plain)) idle.push(one.type);
+    }
+    expect(idle).toEqual([]);
+  });
+
+  test("agrees for the tools that need an analysis, a file or a mask", async () => {
+    const footage = footageSamples(60, (frame) => ({
+      x: 0.01 * Math.sin(2 * frame),
+      y: 0.008 * Math.cos(3 * frame),
+      turn: 0.01 * Math.sin(frame),
+      activity: activityAt(0.8),
+    }));
+    const mask = { assetId: "ramp" };
+    const needy: Record<string, object> = {
+      stabilise: {},
+      reframe: {},
+      lutImport: { lut: packLut(9, (colour) => void colour.reverse()) },
+      speed: { blendFrames: true },
+      magicMask: mask,
+      backgroundBlur: mask,
+      textBehindPerson: mask,
+    };
+    const graphics = [{ id: "card", type: "shapes", durationMs: 2000 }];
+    const speedKeyframes = [{ atMs: 0, speed: 0.5 }];
+    const clipWith = (effects: object): Request => ({
+      document: page.documentOf([{ asset: "busy", speedKeyframes, ...effects }], { graphics }),
+      size: { widthPx: 240, heightPx: 180 },
+      timelineMs: 500,
+      analysis: { footage },
+    });
+    const plain = await page.planes(clipWith({}));
+    for (const [type, params] of Object.entries(needy))
+      expect((await expectAgreement(type, clipWith(effect(type, params)))).equals(plain), type).toBe(false);
+
+    const covered = [...PICTURE_EFFECTS.map(({ type }) => type), ...Object.keys(needy)];
+    expect(PICTURE_TOOLS.map(({ key }) => key).filter((key) => !covered.includes(key))).toEqual([]);
+  });
+
+  test("agrees for every preset of the looks", async () => {
+    const small = { size: { widthPx: 160, heightPx: 90 }, timelineMs: 500 };
+    for (const { key, presets = {} } of PICTURE_TOOLS.filter(({ group }) => group === "looks")) {
+      for (const [name, params] of Object.entries(presets))
+        await expectAgreement(
+          `${key} ${name}`,
+          request([{ asset: "smooth", ...effect(key, params) }], small),
+        );
+    }
+  });
+
+  test("agrees for a blur and an overlay that follow a track", async () => {
+    const along = (from: number, to: number) => ({
+      keyframes: [
+        { atMs: 0, value: from },
+        { atMs: 1000, value: to },
+      ],
+    });
+    const layers = [
+      { asset: "busy", ...effect("regionBlur", { x: along(30, 70), y: along(60, 40), style: "pixelate" }) },
+      { asset: "sticker", ...effect("transform", { x: along(-0.3, 0.2), scale: along(0.3, 0.5) }) },
+    ];
+    const early = await expectAgreement("early", request(layers, { timelineMs: 133 }));
+    expect((await expectAgreement("late", request(layers, { timelineMs: 767 }))).equals(early)).toBe(false);
+  });
+
+  test("agrees for hair, glass and a coloured veil keyed with a plate, and for their matte", async () => {
+    const scene = screenScene({ width: 320, height: 180, frames: 1, veil: [230, 60, 60], hasGlass: true });
+    await page.addPicture("filmed", ffmpeg("-i", scene.foreground, "-f", "rawvideo", "-"), size);
+    const study = keyPlateAnalysis.request(
+      await page.engine.importFile(scene.foreground),
+      { startMs: 0, endMs: 1 },
+      { keyColour: scene.keyColour },
+    );
+    const analysis = { keyPlate: await page.engine.engine.call("analyse", study) };
+    for (const showMatte of [false, true]) {
+      const layers = [{ asset: "smooth" }, { asset: "filmed", ...effect("chromaKey", { showMatte }) }];
+      await expectAgreement(`matte ${showMatte}`, request(layers, { analysis }));
+    }
+  });
+
+  test("agrees for transitions, blends, mattes, titles and odd sources", async () => {
+    for (const style of TRANSITION_STYLES) {
+      const clips = [
+        { asset: "smooth", outMs: 1000 },
+        { asset: "busy", slot: "V1", startMs: 1000, ...effect("transitions", { style }) },
+      ];
+      await expectAgreement(style, request(clips, { timelineMs: 900 }));
+    }
+    for (const mode of BLEND_MODES)
+      await expectAgreement(
+        mode,
+        request([{ asset: "busy" }, { asset: "disc", ...effect("blendMode", { mode }) }]),
+      );
+    for (const matte of [
+      { kind: "raster", raster: true, space: "picture" },
+      { kind: "media", mask: "ramp" },
+    ]) {
+      await expectAgreement(
+        matte.kind,
+        request([{ asset: "busy" }, { asset: "smooth" }], { top: { mattes: [matte] }, blendFrames: true }),
+      );
+    }
+    const key = { keyColour: "#ffffff", shrink: 30, feather: 30, left: 10 };
+    await expectAgreement(
+      "grey key",
+      request([{ asset: "smooth" }, { asset: "patches", ...effect("chromaKey", key) }]),
+    );
+    const form = { format: "NV12", matrix: "smpte170m", fullRange: true, rotationDegrees: 90 } as const;
+    await page.addPicture(
+      "odd",
+      rawFrame(`${BUSY},scale=333:201`, form),
+      { widthPx: 333, heightPx: 201 },
+      form,
+      { widthPx: 201, heightPx: 333 },
+    );
+    const graphics = [{ id: "bar", type: "shapes", durationMs: 2000, ...effect("blur") }];
+    await expectAgreement("odd", {
+      document: page.documentOf([{ asset: "odd" }], { graphics }),
+      size,
+      timelineMs: 1000,
+    });
+  });
+
+  test("hands the very frame that it fails on to the CPU when its context is lost", async () => {
+    const graded = request([{ asset: "busy", ...effect("filters") }]);
+    await page.call("loseGpu");
+    expect((await page.planes({ ...graded, choice: "gpu" })).equals(await page.planes(graded))).toBe(true);
+    expect(await page.call("kindOf", "gpu")).toBe("cpu");
+  });
+});
