@@ -1,3 +1,5 @@
+import { EditorError } from "@/packages/timeline/errors";
+
 /** The folders of the device's media store: OPFS in a browser, the app's own folder on a phone. */
 export const MEDIA_FOLDERS = [
   /** Imported copies and transcodes, which `localUri` names. */
@@ -25,6 +27,10 @@ export interface PickedFile {
 }
 
 export type MediaSource = StoredFile | PickedFile;
+
+export function missingMedia(source: MediaSource): EditorError {
+  return new EditorError("mediaMissing", { name: typeof source === "string" ? source : source.name });
+}
 
 const STORED_FILE = new RegExp(`^(${MEDIA_FOLDERS.join("|")})/\\w[\\w.-]*$`);
 

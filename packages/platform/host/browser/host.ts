@@ -1,8 +1,7 @@
-import type { MediaSource, PickedFile, StoredFile } from "@/packages/engine/files";
+import { missingMedia, type MediaSource, type PickedFile, type StoredFile } from "@/packages/engine/files";
 import type { ByteReader, EngineHost } from "@/packages/engine/host";
 import { writeFile } from "@/packages/engine/storage";
 import type { Task } from "@/packages/engine/task";
-import { EditorError } from "@/packages/timeline/errors";
 import { chunksOf } from "./blob-chunks";
 import { runFfmpeg } from "./ffmpeg";
 import { clearScratch, createFile, findFile, removeFile } from "./opfs";
@@ -15,7 +14,7 @@ export function createBrowserHost(): EngineHost {
   async function blobOf(named: MediaSource): Promise<Blob> {
     const source = links.get(named) ?? named;
     const blob = typeof source === "string" ? await findFile(source) : source.handle;
-    if (!(blob instanceof Blob)) throw missing(source);
+    if (!(blob instanceof Blob)) throw missingMedia(source);
     return blob;
   }
 
@@ -27,7 +26,7 @@ export function createBrowserHost(): EngineHost {
         const buffer = await blob
           .slice(startByte, endByte)
           .arrayBuffer()
-          .catch(() => Promise.reject(missing(source)));
+          .catch(() => Promise.reject(missingMedia(source)));
         return new Uint8Array(buffer);
       },
     };
@@ -41,7 +40,7 @@ export function createBrowserHost(): EngineHost {
       await writeFile(host, file, async (writer) => {
         for (let doneBytes = 0; doneBytes < blob.size;) {
           const bytes = await chunks.next().catch(() => undefined);
-          if (!bytes?.length) throw missing(source);
+          if (!bytes?.length) throw missingMedia(source);
           task.signal.throwIfAborted();
           await writer.write(bytes, doneBytes);
           doneBytes += bytes.length;
@@ -66,8 +65,4 @@ export function createBrowserHost(): EngineHost {
     ffmpeg: (job, task) => runFfmpeg(job, { blobOf, create: host.create }, task),
   };
   return host;
-}
-
-function missing(source: MediaSource): EditorError {
-  return new EditorError("mediaMissing", { name: typeof source === "string" ? source : source.name });
 }

@@ -1,7 +1,6 @@
-import type { MediaSource, StoredFile } from "@/packages/engine/files";
+import { missingMedia, type MediaSource, type StoredFile } from "@/packages/engine/files";
 import { lengthOfPart, type BytePart, type ByteReader, type ByteWriter } from "@/packages/engine/host";
 import type { Caller } from "@/packages/engine/peer";
-import { EditorError } from "@/packages/timeline/errors";
 import { decodeInto, toBase64 } from "./base64";
 import type { PhoneHostTasks } from "./contract";
 
@@ -32,7 +31,7 @@ class Pipeline {
 export async function openReader(call: Caller<PhoneHostTasks>, source: MediaSource): Promise<ByteReader> {
   const sizeBytes = await call("sizeBytes", { source });
   if (sizeBytes === null) {
-    throw new EditorError("mediaMissing", { name: typeof source === "string" ? source : source.name });
+    throw missingMedia(source);
   }
   return {
     sizeBytes,

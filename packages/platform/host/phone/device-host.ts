@@ -1,4 +1,4 @@
-import { isStoredFile, type MediaSource, type StoredFile } from "@/packages/engine/files";
+import { missingMedia, isStoredFile, type MediaSource, type StoredFile } from "@/packages/engine/files";
 import { ffmpegArguments, type FfmpegJob, type FfmpegResult } from "@/packages/engine/host";
 import { dispatch, type Handlers } from "@/packages/engine/peer";
 import type { Task } from "@/packages/engine/task";
@@ -32,7 +32,7 @@ function createDeviceHost(device: PhoneDevice): AppHost {
     try {
       return device.open(uriOf(source), "read");
     } catch {
-      throw new EditorError("mediaMissing", { name: typeof source === "string" ? source : source.name });
+      throw missingMedia(source);
     }
   }
 
